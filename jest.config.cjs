@@ -1,0 +1,29 @@
+const NODE_AREAS = '(plots|cli|server)';
+
+// These packages ship only ES modules or untranspiled source.
+const TRANSPILED = [
+  '(jest-)?react-native[^/]*', '@react-native[^/]*', '@react-navigation', '@notifee', '@reduxjs',
+  '@exodus', '@turf', 'react-redux', 'immer', 'nanoid', 'flatbush', 'flatqueue', 'robust-predicates',
+  'rbush', 'quickselect', 'kdbush', 'tinyqueue', 'standard-navigation',
+];
+const transformIgnorePatterns = [`node_modules/(?!(${TRANSPILED.join('|')})/)`];
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testRegex: `/tests/${NODE_AREAS}/.*\\.test\\.js$`,
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testRegex: `/tests/(?!${NODE_AREAS}/).*\\.test\\.js$`,
+      setupFiles: ['<rootDir>/tests/support/mockNativeModules.js'],
+      moduleNameMapper: { '\\.ttf$': '<rootDir>/tests/support/fontFile.js' },
+      transformIgnorePatterns,
+    },
+  ],
+};
