@@ -1,0 +1,76 @@
+import L from 'leaflet';
+import { latLngInView, pointOf } from './places';
+
+const TARGET = 48;
+
+// In order of priority. A marker is left out while another is within `room` pixels; zooming in shows it.
+const KINDS = {
+  selected: { room: 0, pressable: true, draggable: true },
+  alert: { room: 0 },
+  pin: { room: 0 },
+  corner: { room: 16, pressable: true },
+  between: { room: 30, pressable: true },
+};
+
+export const addMarkerLayer = (map, { onMove }) => {
+  const layer = L.layerGroup().addTo(map);
+  let wanted = [];
+  let shown = [];
+  let dragging = false;
+
+  const addMarker = ({ id, kind }, place) => {
+    const { draggable = false } = KINDS[kind];
+    L.marker(place, {
+      draggable,
+      interactive: draggable,
+      keyboard: false,
+      zIndexOffset: KINDS[kind].room === 0 ? 1000 : 0,
+      icon: L.divIcon({ className: `marker ${kind}`, iconSize: [TARGET, TARGET] }),
+    })
+      .on('dragstart', () => {
+        dragging = true;
+      })
+      .on('dragend', ({ target }) => {
+        dragging = false;
+        onMove(id, pointOf(target.getLatLng()));
+      })
+      .addTo(layer);
+  };
+
+  const draw = () => {
+    if (dragging) return;
+    const view = map.getBounds().pad(0.2);
+    layer.clearLayers();
+    shown = [];
+    Object.entries(KINDS).forEach(([kind, { room }]) => {
+      wanted.filter((marker) => marker.kind === kind).forEach((marker) => {
+        const place = latLngInView(map, marker.point);
+        if (!view.contains(place)) return;
+        const pixel = map.project(place);
+        const isCrowded = shown.some((other) => KINDS[other.kind].pressable
+          && other.pixel.distanceTo(pixel) < room);
+        if (isCrowded) return;
+        shown.push({ ...marker, pixel });
+        addMarker(marker, place);
+      });
+    });
+  };
+  map.on('moveend', draw);
+
+  return {
+    show: (markers) => {
+      wanted = markers;
+      draw();
+    },
+
+    /** Corners lie closer together than a finger is wide, so the nearest one takes the tap. */
+    idAt: (latLng) => {
+      const pixel = map.project(latLng);
+      const away = (marker) => marker.pixel.distanceTo(pixel);
+      const [nearest] = shown
+        .filter((marker) => KINDS[marker.kind].pressable && away(marker) <= TARGET / 2)
+        .sort((a, b) => away(a) - away(b));
+      return nearest?.id ?? null;
+    },
+  };
+};

@@ -1,0 +1,83 @@
+import L from 'leaflet';
+import { pointOf } from './places';
+import { indexPlots, projectPlot, toWorld } from './plotIndex';
+import { DOT_RADIUS, paintPlots } from './plotPainter';
+
+const TILE = 256;
+const PLOTS_PER_FRAME = 300;
+const FINGER_RADIUS = 24;
+
+const encloses = ({ path }, x, y) => {
+  let inside = false;
+  for (let at = 0, before = path.length - 2; at < path.length; before = at, at += 2) {
+    const [x1, y1, x2, y2] = [path[before], path[before + 1], path[at], path[at + 1]];
+    if ((y1 > y) !== (y2 > y) && x < x1 + ((y - y1) / (y2 - y1)) * (x2 - x1)) inside = !inside;
+  }
+  return inside;
+};
+
+/** The site's plots, painted on canvas tiles a few hundred to a frame: Leaflet's own shapes would stall. */
+export const addPlotLayer = (map) => {
+  let search = indexPlots([]);
+  let arriving = [];
+  const unpainted = new Map();
+  let frame = null;
+
+  const paintSome = () => {
+    let budget = PLOTS_PER_FRAME;
+    for (const [canvas, painting] of unpainted) {
+      while (budget > 0 && !painting.next().done) budget -= 1;
+      if (budget === 0) break;
+      unpainted.delete(canvas);
+    }
+    frame = unpainted.size > 0 ? requestAnimationFrame(paintSome) : null;
+  };
+
+  function* paintTile(canvas, { x, y, z }) {
+    const scale = TILE * 2 ** z;
+    const [left, top, margin] = [x * TILE, y * TILE, DOT_RADIUS + 2];
+    const box = [left - margin, top - margin, left + TILE + margin, top + TILE + margin];
+    const found = search(...box.map((pixels) => pixels / scale));
+    if (found.length === 0) return;
+    const density = Math.min(window.devicePixelRatio, 2);
+    const pen = Object.assign(canvas, { width: TILE * density, height: TILE * density }).getContext('2d');
+    pen.scale(density, density);
+    yield* paintPlots(pen, found, { scale, left, top });
+  }
+
+  const layer = Object.assign(L.gridLayer({ zIndex: 3, updateWhenZooming: false, updateWhenIdle: false }), {
+    createTile: (coords) => {
+      const canvas = document.createElement('canvas');
+      unpainted.set(canvas, paintTile(canvas, coords));
+      frame ??= requestAnimationFrame(paintSome);
+      return canvas;
+    },
+  });
+  layer.on('tileunload', ({ tile }) => unpainted.delete(tile)).addTo(map);
+
+  return {
+    receive: ({ plots, first, last }) => {
+      if (first) arriving = [];
+      plots.forEach((plot) => arriving.push(projectPlot(plot)));
+      if (!last) return;
+      search = indexPlots(arriving);
+      layer.redraw();
+    },
+
+    /** The plot under a finger: a dot just there, else the boundary around it, else the nearest. */
+    idAt: (latLng) => {
+      const { x, y } = toWorld(...pointOf(latLng));
+      const pixel = 1 / (TILE * 2 ** map.getZoom());
+      const reach = FINGER_RADIUS * pixel;
+      let best = { id: null, rank: Infinity };
+      search(x - reach, y - reach, x + reach, y + reach).forEach(({ plot, shift }) => {
+        if (plot.tone === 'alert') return;
+        const away = Math.hypot((plot.left + plot.right) / 2 + shift - x, (plot.top + plot.bottom) / 2 - y);
+        const isHit = plot.isPoint ? away < 2 * DOT_RADIUS * pixel : encloses(plot, x - shift, y);
+        const rank = isHit ? away : away + 1;
+        if ((isHit || away < reach) && rank < best.rank) best = { id: plot.id, rank };
+      });
+      return best.id;
+    },
+  };
+};
