@@ -1,0 +1,63 @@
+import axios from 'axios';
+import { ApiError } from './ApiError';
+import { readServerAddress } from './serverAddress';
+
+const SIGN_IN_TIMEOUT_MS = 30000;
+const SYNC_TIMEOUT_MS = 120000;
+const PULL_LIMIT = 250;
+
+const failureOf = (error) => {
+  if (axios.isCancel(error)) return Object.assign(new Error('Cancelled'), { name: 'AbortError' });
+  const { status, data } = error.response ?? {};
+  // A reply that breaks off has a status too.
+  if (!(status >= 400)) return new ApiError('unreachable', error.message);
+  if (status >= 500) return new ApiError('server-failed', error.message);
+  if (status === 401 && data?.code !== 'wrong-credentials') return new ApiError('unauthorized');
+  return new ApiError(data?.code ?? 'bad-reply', data?.message);
+};
+
+const hasRecords = (reply) => Array.isArray(reply?.sites) && Array.isArray(reply.farms);
+
+/** The calls to one server. Each failure is an ApiError, or an AbortError once `signal` has fired. */
+export const createClient = ({ serverUrl, token }, signal) => {
+  // A hotspot's sign-in page answers anything with 200, so each reply's shape is checked.
+  const send = async (request, isExpected) => {
+    const { url, problem } = readServerAddress(serverUrl);
+    if (problem) throw new ApiError(problem);
+    const response = await axios({
+      method: 'post',
+      baseURL: url,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      timeout: token ? SYNC_TIMEOUT_MS : SIGN_IN_TIMEOUT_MS,
+      signal,
+      ...request,
+    }).catch((error) => {
+      throw failureOf(error);
+    });
+    if (!isExpected(response.data)) throw new ApiError('bad-reply');
+    return response;
+  };
+
+  const beginSession = async (url, data) => (
+    (await send({ url, data }, (reply) => reply?.token && reply.user?.id)).data
+  );
+
+  return {
+    login: (credentials) => beginSession('/auth/login', credentials),
+    register: (details) => beginSession('/auth/register', details),
+    logout: () => send({ url: '/auth/logout', data: {} }, () => true),
+
+    async push(records) {
+      const { data, headers } = await send(
+        { url: '/sync/push', data: records },
+        (reply) => Array.isArray(reply?.accepted) && Array.isArray(reply.rejected) && hasRecords(reply.newer),
+      );
+      return { ...data, serverTime: Date.parse(headers.date) };
+    },
+
+    async pull(cursor) {
+      const request = { method: 'get', url: '/sync/pull', params: { cursor, limit: PULL_LIMIT } };
+      return (await send(request, hasRecords)).data;
+    },
+  };
+};

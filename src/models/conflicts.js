@@ -1,0 +1,21 @@
+import { isLater, isPending, withSyncState } from './record.js';
+
+/** What to store of a record that the device, the server or both have. Null leaves it as it is. */
+export const afterMerge = (local, remote) => {
+  if (!local) return remote.deleted ? null : withSyncState(remote, 'synced');
+  // The server lacks this version, as after its database was put back from an older copy.
+  if (!remote || isLater(local, remote)) return isPending(local) ? null : withSyncState(local, 'pending');
+  // The server wins a tie, as it does in a push.
+  return isLater(remote, local) || isPending(local) ? withSyncState(remote, 'synced') : null;
+};
+
+/** What to store once the server has answered for `sent`. Null leaves the record as it is. */
+export const afterPush = (local, sent, answer) => {
+  if (!sent) return afterMerge(local, answer.newer);
+  // Edited while its push was in flight: the edit has yet to be sent.
+  if (local && local.updatedAt !== sent.updatedAt) return null;
+  if (answer.newer) return withSyncState(answer.newer, 'synced');
+  if (!local) return null;
+  if (answer.restampAt) return { ...local, updatedAt: answer.restampAt, syncState: 'pending' };
+  return withSyncState(local, answer.accepted ? 'synced' : 'error');
+};

@@ -1,0 +1,26 @@
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Fact from '../../components/Fact';
+import useText from '../../i18n/useText';
+
+const SHOWN_SITES = 20;
+
+/** What the account has on the server. */
+const RemoteSites = ({ sites }) => {
+  const { t } = useText();
+  const farmCount = sites.reduce((sum, site) => sum + site.farmCount, 0);
+  const totals = `${t('restore.sites', { count: sites.length })} · ${t('restore.farms', { count: farmCount })}`;
+  return (
+    <Card title={t('restore.found')}>
+      <AppText>{totals}</AppText>
+      {sites.slice(0, SHOWN_SITES).map((site) => (
+        <Fact key={site.id} label={site.name ?? t('restore.unnamed')} value={t('restore.farms', { count: site.farmCount })} />
+      ))}
+      {sites.length > SHOWN_SITES && (
+        <AppText variant="small" tone="muted">{t('restore.more', { count: sites.length - SHOWN_SITES })}</AppText>
+      )}
+    </Card>
+  );
+};
+
+export default RemoteSites;

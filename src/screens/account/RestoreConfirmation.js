@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import Notice from '../../components/Notice';
+import ProgressBar from '../../components/ProgressBar';
+import TextField from '../../components/TextField';
+import { showToast } from '../../components/toast';
+import useTask from '../../components/useTask';
+import useText from '../../i18n/useText';
+import { restoreBackup } from '../../redux/syncThunks';
+import { failureKey } from '../../services/sync/failureKey';
+
+/** `mode` is 'merge' or 'replace'. */
+const RestoreConfirmation = ({
+  remote, mode, onBack, onDone,
+}) => {
+  const { t } = useText();
+  const dispatch = useDispatch();
+  const task = useTask();
+  const { pending, running } = useSelector((state) => state.sync);
+  const [typed, setTyped] = useState('');
+  const word = t('restore.replaceWord');
+  const replaces = mode === 'replace';
+
+  const restore = async () => {
+    if (!await task.run(() => dispatch(restoreBackup(remote, mode)))) return;
+    showToast(t('restore.done'));
+    onDone();
+  };
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t(`restore.${mode}Title`)}
+      message={t(`restore.${mode}Message`)}
+      confirmLabel={t(`restore.${mode}`)}
+      disabled={replaces && typed.trim().toUpperCase() !== word}
+      busy={task.busy}
+      error={task.error && t(failureKey(task.error))}
+      onConfirm={restore}
+      onClose={() => task.busy || onBack()}
+    >
+      {replaces && (
+        <>
+          {pending > 0
+            ? <Notice tone="warning" message={t('restore.replaceDrops', { count: pending })} />
+            : <Notice message={t('restore.replaceDropsNone')} />}
+          <TextField label={t('restore.replaceLabel', { word })} autoCapitalize="characters" value={typed} onChangeText={setTyped} />
+        </>
+      )}
+      {task.busy && <ProgressBar label={t('sync.running.restore')} progress={running?.progress ?? 0} />}
+    </ConfirmSheet>
+  );
+};
+
+export default RestoreConfirmation;

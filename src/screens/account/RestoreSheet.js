@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import ProgressBar from '../../components/ProgressBar';
+import Sheet from '../../components/Sheet';
+import useText from '../../i18n/useText';
+import { downloadBackup } from '../../redux/syncThunks';
+import { listRemoteSites } from '../../services/sync/download';
+import { failureKey } from '../../services/sync/failureKey';
+import RemoteSites from './RemoteSites';
+import RestoreConfirmation from './RestoreConfirmation';
+
+/** Downloads the backup and shows what is in it. Nothing on the device changes before the confirmation. */
+const RestoreSheet = ({ onClose }) => {
+  const { t } = useText();
+  const dispatch = useDispatch();
+  const running = useSelector((state) => state.sync.running);
+  const [result, setResult] = useState(null);
+  const [mode, setMode] = useState(null);
+
+  useEffect(() => {
+    if (result) return undefined;
+    const stopper = new AbortController();
+    dispatch(downloadBackup(stopper.signal)).then(
+      (remote) => setResult({ remote, sites: listRemoteSites(remote) }),
+      (error) => stopper.signal.aborted || setResult({ error }),
+    );
+    return () => stopper.abort();
+  }, [dispatch, result]);
+
+  if (mode) {
+    return (
+      <RestoreConfirmation remote={result.remote} mode={mode} onBack={() => setMode(null)} onDone={onClose} />
+    );
+  }
+
+  return (
+    <Sheet visible title={t('restore.title')} onClose={onClose}>
+      {!result && (
+        <ProgressBar
+          label={t(running?.direction === 'backup' ? 'sync.running.backup' : 'restore.downloading')}
+          progress={running?.progress ?? 0}
+        />
+      )}
+      {result?.error && (
+        <>
+          <Notice tone="error" message={t(failureKey(result.error))} />
+          <Button label={t('restore.tryAgain')} onPress={() => setResult(null)} />
+        </>
+      )}
+      {result?.sites && (
+        <>
+          {result.sites.length > 0 ? <RemoteSites sites={result.sites} /> : <Notice message={t('restore.empty')} />}
+          <AppText variant="small">{t('restore.mergeHint')}</AppText>
+          <Button label={t('restore.merge')} onPress={() => setMode('merge')} />
+          <Button kind="secondary" label={t('restore.replace')} onPress={() => setMode('replace')} />
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+export default RestoreSheet;

@@ -1,0 +1,18 @@
+import TextField from '../../components/TextField';
+import useText from '../../i18n/useText';
+
+const ServerField = (props) => {
+  const { t } = useText();
+  return (
+    <TextField
+      label={t('account.server')}
+      hint={t('account.serverHint')}
+      placeholder="https://"
+      inputMode="url"
+      autoCapitalize="none"
+      {...props}
+    />
+  );
+};
+
+export default ServerField;

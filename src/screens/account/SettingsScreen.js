@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import AppText from '../../components/AppText';
+import MenuRow from '../../components/MenuRow';
+import Page from '../../components/Page';
+import SelectField from '../../components/SelectField';
+import SwitchRow from '../../components/SwitchRow';
+import useText from '../../i18n/useText';
+import { UNITS } from '../../plots/units';
+import { selectServerUrl, selectUser } from '../../redux/sessionSlice';
+import { settingsChanged } from '../../redux/settingsSlice';
+import { setWifiOnly } from '../../redux/syncThunks';
+import { canChooseServer } from '../../services/auth/defaultServer';
+import ServerSheet from './ServerSheet';
+import SignOutSheet from './SignOutSheet';
+
+const ACCURACIES_M = [5, 10, 15, 20, 30, 50, 100];
+// Each in its own language, so that it can be found from any other.
+const LANGUAGES = [{ value: 'en', label: 'English' }, { value: 'fr', label: 'Français' }];
+
+const SettingsScreen = ({ navigation }) => {
+  const { t, language } = useText();
+  const dispatch = useDispatch();
+  const settings = useSelector((state) => state.settings);
+  const user = useSelector(selectUser);
+  const serverUrl = useSelector(selectServerUrl);
+  const [sheet, setSheet] = useState(null);
+  const change = (changes) => dispatch(settingsChanged(changes));
+
+  return (
+    <Page title={t('settings.title')}>
+      <Card title={user?.displayName ?? t('account.title')}>
+        <AppText variant="small">{user?.email ?? t('account.signInHint')}</AppText>
+        {user
+          ? <Button kind="secondary" compact label={t('account.signOut')} onPress={() => setSheet('signOut')} />
+          : <Button compact label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />}
+      </Card>
+      <SelectField
+        label={t('settings.language')}
+        value={language}
+        options={LANGUAGES}
+        onChange={(value) => change({ language: value })}
+      />
+      <SelectField
+        label={t('settings.areaUnit')}
+        value={settings.areaUnit}
+        options={UNITS.map((value) => ({ value, label: t(`settings.units.${value}`) }))}
+        onChange={(areaUnit) => change({ areaUnit })}
+      />
+      <SelectField
+        label={t('settings.accuracy')}
+        hint={t('settings.accuracyHint')}
+        value={String(settings.minAccuracyM)}
+        options={ACCURACIES_M.map((metres) => ({ value: String(metres), label: t('settings.metres', { metres }) }))}
+        onChange={(value) => change({ minAccuracyM: Number(value) })}
+      />
+      <View>
+        <SwitchRow
+          label={t('settings.wifiOnly')}
+          hint={t('settings.wifiOnlyHint')}
+          value={settings.wifiOnly}
+          onChange={(value) => dispatch(setWifiOnly(value))}
+        />
+        <MenuRow
+          label={t('account.server')}
+          hint={serverUrl || t('account.serverNone')}
+          disabled={!canChooseServer}
+          onPress={() => setSheet('server')}
+        />
+      </View>
+      {sheet === 'server' && <ServerSheet onClose={() => setSheet(null)} />}
+      {sheet === 'signOut' && <SignOutSheet onClose={() => setSheet(null)} />}
+    </Page>
+  );
+};
+
+export default SettingsScreen;

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { readServerAddress } from '../../api/serverAddress';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import TextField from '../../components/TextField';
+import { showToast } from '../../components/toast';
+import useTask from '../../components/useTask';
+import useText from '../../i18n/useText';
+import { useRecords } from '../../redux/hooks';
+import { selectServerUrl } from '../../redux/sessionSlice';
+import { signIn } from '../../redux/sessionThunks';
+import { canChooseServer } from '../../services/auth/defaultServer';
+import { failureKey } from '../../services/sync/failureKey';
+import PasswordField from './PasswordField';
+import ServerField from './ServerField';
+import { signInProblems } from './signInProblems';
+
+const SignInScreen = ({ navigation }) => {
+  const { t } = useText();
+  const dispatch = useDispatch();
+  const records = useRecords();
+  const task = useTask();
+  const online = useSelector((state) => state.sync.online);
+  const serverUrl = useSelector(selectServerUrl);
+  const [owner] = useState(() => records.owner()?.user);
+  const [isNew, setIsNew] = useState(false);
+  const [submitted, setSubmitted] = useState(false);
+  const [form, setForm] = useState({
+    name: '', email: owner?.email ?? '', password: '', address: serverUrl,
+  });
+  const problems = signInProblems(form, isNew);
+  const title = t(isNew ? 'account.create' : 'account.signIn');
+  const isSomeoneElse = owner && owner.email !== form.email.trim().toLowerCase();
+
+  const submit = async () => {
+    setSubmitted(true);
+    if (Object.values(problems).some(Boolean)) return;
+    const signedIn = await task.run(() => dispatch(signIn({
+      serverUrl: readServerAddress(form.address).url,
+      email: form.email.trim(),
+      password: form.password,
+      displayName: isNew ? form.name.trim() : undefined,
+    })));
+    if (!signedIn) return;
+    showToast(t('account.signedIn', { name: records.owner().user.displayName }));
+    // Other screens may show the last account's sites, so none is kept but the one that asked.
+    const asker = navigation.getState().routes.findLast(({ name }) => ['Backup', 'Settings'].includes(name));
+    navigation.reset({ routes: [{ name: 'Sites' }, ...(asker ? [{ name: asker.name }] : [])] });
+  };
+
+  const field = (name) => ({
+    value: form[name],
+    error: submitted && problems[name] ? t(problems[name]) : undefined,
+    onChangeText: (text) => setForm((current) => ({ ...current, [name]: text })),
+    onSubmitEditing: submit,
+  });
+
+  const switchForm = () => {
+    setIsNew(!isNew);
+    setSubmitted(false);
+  };
+
+  const footer = (
+    <>
+      {!canChooseServer && problems.address && <Notice tone="error" message={t('sync.failures.address-insecure')} />}
+      {task.error && <Notice tone="error" message={t(failureKey(task.error))} />}
+      <Button label={title} busy={task.busy} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Page title={title} footer={footer}>
+      <AppText>{t(isNew && !owner ? 'account.createHint' : 'account.signInHint')}</AppText>
+      {!online && <Notice tone="warning" title={t('sync.needsInternet')} />}
+      {isNew && <TextField label={t('account.name')} autoComplete="name" maxLength={80} {...field('name')} />}
+      <TextField label={t('account.email')} inputMode="email" autoCapitalize="none" autoComplete="email" {...field('email')} />
+      <PasswordField isNew={isNew} {...field('password')} />
+      {canChooseServer && <ServerField {...field('address')} />}
+      {isSomeoneElse && <Notice message={t('account.otherOwner', { email: owner.email })} />}
+      <Button kind="text" label={t(isNew ? 'account.signInInstead' : 'account.createInstead')} onPress={switchForm} />
+      {!isNew && <AppText variant="small" tone="muted" center>{t('account.forgotten')}</AppText>}
+    </Page>
+  );
+};
+
+export default SignInScreen;

@@ -1,0 +1,34 @@
+import { useDispatch, useSelector } from 'react-redux';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import Notice from '../../components/Notice';
+import useTask from '../../components/useTask';
+import useText from '../../i18n/useText';
+import { signOut } from '../../redux/sessionThunks';
+
+const SignOutSheet = ({ onClose }) => {
+  const { t, failure } = useText();
+  const dispatch = useDispatch();
+  const task = useTask();
+  const pending = useSelector((state) => state.sync.pending);
+
+  const confirm = async () => {
+    if (await task.run(() => dispatch(signOut()))) onClose();
+  };
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('account.signOutTitle')}
+      message={t('account.signOutMessage')}
+      confirmLabel={t('account.signOut')}
+      busy={task.busy}
+      error={task.error && failure(task.error)}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {pending > 0 && <Notice tone="warning" message={t('account.signOutPending', { count: pending })} />}
+    </ConfirmSheet>
+  );
+};
+
+export default SignOutSheet;

@@ -1,0 +1,121 @@
+import { commit } from './commit';
+import { FarmIndex } from './FarmIndex';
+import { Snapshot } from './Snapshot';
+import { readManifest } from './storedManifest';
+import { sweep } from './sweep';
+import { createLock, joinTabs } from './tabs';
+import { createValues } from './values';
+
+/** Gives one task at a time, across tabs too, a fresh view of the records, and tells what changed. */
+export class Database {
+  constructor(name) {
+    this.values = createValues(name);
+    this.lock = createLock(name);
+    this.tabs = joinTabs((siteIds) => this.catchUp(siteIds));
+    this.listeners = new Set();
+    this.index = new FarmIndex();
+    // What the screens show between tasks. No write relies on these two.
+    this.manifest = null;
+    this.summaries = new Map();
+  }
+
+  emit(event) {
+    this.listeners.forEach((listener) => listener(event));
+  }
+
+  /** Returns `report(code, siteId)`, which tells of each problem once. */
+  reporter() {
+    const told = new Set();
+    return (code, siteId = null) => {
+      if (!told.has(`${code} ${siteId}`)) this.emit({ type: 'problem', code, siteId });
+      told.add(`${code} ${siteId}`);
+    };
+  }
+
+  snapshotOf(manifest, report = this.reporter()) {
+    return new Snapshot({
+      values: this.values, manifest, index: this.index, report,
+    });
+  }
+
+  run(task) {
+    return this.lock(async () => {
+      const report = this.reporter();
+      return task(this.snapshotOf(await readManifest(this.values, report), report));
+    });
+  }
+
+  /** Shows all that `snapshot` holds, in place of what was shown. */
+  async show(snapshot) {
+    await snapshot.readSummaries();
+    this.manifest = snapshot.manifest;
+    this.summaries = new Map(snapshot.summaries);
+    this.emit({ type: 'summaries' });
+  }
+
+  open() {
+    return this.run(async (snapshot) => {
+      await this.show(snapshot);
+      await sweep(snapshot).catch(() => {});
+    });
+  }
+
+  /** Another tab has changed the farms of these sites; null stands for all. */
+  async catchUp(siteIds) {
+    try {
+      await this.run((snapshot) => this.show(snapshot));
+      siteIds.forEach((siteId) => this.emit({ type: 'stale', siteId }));
+    } catch (error) {
+      this.reporter()(error.code);
+    }
+  }
+
+  /** Goes by what is stored, so it is safe even after a write whose outcome is unknown. */
+  async tidy() {
+    const quietly = () => {};
+    try {
+      await sweep(this.snapshotOf(await readManifest(this.values, quietly), quietly));
+    } catch {
+      // The next launch sweeps again.
+    }
+  }
+
+  async commitOrTidy(snapshot, changes, options) {
+    try {
+      return await commit(snapshot, changes, options);
+    } catch (error) {
+      this.index = new FarmIndex();
+      await this.tidy();
+      throw error;
+    }
+  }
+
+  /** Commits, and tells which farms changed: all of `changes.farms`, or only the ids in `changes.noticed`. */
+  async save(snapshot, changes, options) {
+    const { manifest, summaries, edits } = await this.commitOrTidy(snapshot, changes, options);
+    this.manifest = manifest;
+    summaries.forEach((summary, siteId) => {
+      if (summary) this.summaries.set(siteId, summary);
+      else this.summaries.delete(siteId);
+    });
+
+    const noticed = (id) => changes.noticed?.has(id) ?? true;
+    const events = [...edits]
+      .map(([siteId, { put, removed }]) => ({
+        type: 'farms', siteId, put: put.filter(({ id }) => noticed(id)), removed: removed.filter(noticed),
+      }))
+      .filter(({ put, removed }) => put.length + removed.length > 0);
+    this.tabs.tell(events.map(({ siteId }) => siteId));
+    this.emit({ type: 'summaries', byUser: !changes.noticed });
+    events.forEach((event) => this.emit(event));
+  }
+
+  /** Commits a change so wide that every reader must start again. */
+  async saveAndReload(snapshot, changes, options) {
+    const { manifest } = await this.commitOrTidy(snapshot, changes, options);
+    this.tabs.tell([null]);
+    await this.show(this.snapshotOf(manifest));
+    this.emit({ type: 'stale', siteId: null });
+    await this.tidy();
+  }
+}

@@ -1,0 +1,36 @@
+import { accountRecords } from './accountRecords';
+import { Database } from './Database';
+import { farmRecords } from './farmRecords';
+import { noteRecords } from './noteRecords';
+import { siteRecords } from './siteRecords';
+import { syncRecords } from './syncRecords';
+import { askToKeepData } from './tabs';
+
+/**
+ * Sites, farms and notes on this device; docs/storage.md explains how they are kept.
+ * Every failure is a StorageError. Listeners hear:
+ * - `{ type: 'summaries', byUser }`: counts, sites or the session may have changed
+ * - `{ type: 'farms', siteId, put, removed }`: before the write's promise resolves; not for sync states
+ * - `{ type: 'stale', siteId }`: load the site again, or everything when it is null
+ * - `{ type: 'problem', code, siteId }`: something could not be read, and was left as it is
+ */
+export const createRecordStore = (databaseName = 'records') => {
+  const database = new Database(databaseName);
+  return {
+    open() {
+      askToKeepData();
+      return database.open();
+    },
+    subscribe(listener) {
+      database.listeners.add(listener);
+      return () => {
+        database.listeners.delete(listener);
+      };
+    },
+    ...siteRecords(database),
+    ...farmRecords(database),
+    ...noteRecords(database),
+    ...accountRecords(database),
+    ...syncRecords(database),
+  };
+};
