@@ -1,0 +1,131 @@
+import { COMMODITIES } from '../commodities.js';
+import { sameRing } from '../geometry/coordinates.js';
+import { MedianPlace } from '../geometry/MedianPlace.js';
+import { eachInSteps } from '../steps.js';
+import { hectaresOf } from '../units.js';
+import { checkBoundary } from './checkBoundary.js';
+import { clashFinding, farFinding } from './comparisons.js';
+import { Neighbourhood, entryFor } from './Neighbourhood.js';
+
+const sameGround = (farm, other) => farm.longitude === other.longitude && farm.latitude === other.latitude
+  && sameRing(farm.polygon, other.polygon);
+
+function comparisons(entry, clashes, site) {
+  const findings = clashes.map((clash) => clashFinding(entry, clash));
+  const far = farFinding(entry.farm, site);
+  if (far) findings.push(far);
+  return findings;
+}
+
+/** A set of farms and what comparing them finds. It never changes a farm. */
+class Survey {
+  constructor(entries, neighbourhood, median) {
+    this.entries = entries;
+    this.neighbourhood = neighbourhood;
+    this.median = median;
+  }
+
+  get size() {
+    return this.entries.size;
+  }
+
+  get(id) {
+    return this.entries.get(id)?.farm;
+  }
+
+  farms() {
+    return Array.from(this.entries.values(), (entry) => entry.farm);
+  }
+
+  /** A farm's own findings, then its comparisons. */
+  findingsOf(id) {
+    const entry = this.entries.get(id);
+    if (!entry) return [];
+    const compared = comparisons(entry, this.neighbourhood.clashesOf(entry), this.median);
+    return compared.length === 0 ? entry.farm.findings : entry.farm.findings.concat(compared);
+  }
+
+  validationOf(id) {
+    const entry = this.entries.get(id);
+    return entry ? this.validationOfEntry(entry) : 'ok';
+  }
+
+  put(farm) {
+    const known = this.entries.get(farm.id);
+    if (known && sameGround(known.farm, farm)) {
+      known.farm = farm;
+      return;
+    }
+    if (known) this.unindex(known);
+    const entry = entryFor(farm);
+    this.entries.set(farm.id, entry);
+    this.neighbourhood.add(entry);
+    this.median.add(farm);
+  }
+
+  remove(id) {
+    const entry = this.entries.get(id);
+    if (entry) this.unindex(entry);
+    this.entries.delete(id);
+  }
+
+  /** The comparisons that `{ id?, polygon }` or `{ id?, latitude, longitude }` would have if it were saved. */
+  probe(draft) {
+    let farm = draft;
+    if (draft.polygon) {
+      const { ring, areaHa, centroid } = checkBoundary(draft.polygon);
+      if (!centroid) return [];
+      farm = {
+        polygon: ring, computedAreaHa: areaHa, longitude: centroid[0], latitude: centroid[1],
+      };
+    }
+    const entry = entryFor(farm);
+    const saved = this.entries.get(draft.id);
+    const site = { place: this.median.place, count: this.size + (saved ? 0 : 1) };
+    return comparisons(entry, this.neighbourhood.findClashes(entry, saved), site);
+  }
+
+  /** The farms that touch [west, south, east, north]. */
+  within([west, south, east, north]) {
+    const box = {
+      west, south, east: east < west ? east + 360 : east, north,
+    };
+    return this.neighbourhood.within(box).map((entry) => entry.farm);
+  }
+
+  readiness() {
+    const counts = { ok: 0, warning: 0, error: 0 };
+    const totals = new Map(COMMODITIES.map((commodity) => [commodity, { commodity, farms: 0, hectares: 0 }]));
+    this.entries.forEach((entry) => {
+      counts[this.validationOfEntry(entry)] += 1;
+      const total = totals.get(entry.farm.commodity) ?? totals.get('other');
+      total.farms += 1;
+      total.hectares += hectaresOf(entry.farm);
+    });
+    return { ...counts, commodities: Array.from(totals.values()).filter((total) => total.farms > 0) };
+  }
+
+  // Every comparison is a warning.
+  validationOfEntry(entry) {
+    const { farm } = entry;
+    if (farm.validation !== 'ok') return farm.validation;
+    return this.neighbourhood.clashesOf(entry).length > 0 || farFinding(farm, this.median) ? 'warning' : 'ok';
+  }
+
+  unindex(entry) {
+    this.neighbourhood.remove(entry);
+    this.median.remove(entry.farm);
+  }
+}
+
+/** Compares farms with each other. `idOf` stands in for the id of farms that have none yet. */
+export function* surveyFarms(farms, idOf = (farm) => farm.id) {
+  const entries = new Map();
+  const neighbourhood = new Neighbourhood();
+  yield* eachInSteps(farms, (farm, index) => entries.set(idOf(farm, index), entryFor(farm)), 0, 0.2);
+  const listed = Array.from(entries.values());
+  yield* eachInSteps(listed, (entry) => neighbourhood.load(entry), 0.2, 0.4);
+  const median = new MedianPlace(listed.map((entry) => entry.farm));
+  yield* eachInSteps(listed, (entry) => neighbourhood.clashesOf(entry), 0.4, 1);
+  return new Survey(entries, neighbourhood, median);
+}

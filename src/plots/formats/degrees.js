@@ -1,0 +1,66 @@
+import { plainDigits, readDecimal } from './numbers.js';
+
+// O is ouest or oeste, L is leste; LU, LS, BT and BB are Indonesian.
+const HEMISPHERES = {
+  latitude: new Map(Object.entries({
+    N: 1, NORTH: 1, NORD: 1, LU: 1, S: -1, SOUTH: -1, SUD: -1, LS: -1,
+  })),
+  longitude: new Map(Object.entries({
+    E: 1, EAST: 1, EST: 1, L: 1, BT: 1, W: -1, WEST: -1, OUEST: -1, O: -1, BB: -1,
+  })),
+};
+const PART = '(\\d+(?:[.,]\\d+)?)';
+const ANGLE = new RegExp(
+  `^([A-Z]*) ?([-+]?) ?${PART} ?(?:[°: ] ?(?:${PART} ?(?:[': ] ?(?:${PART} ?(?:"|'')?)?)?)?)? ?([A-Z]*)$`,
+);
+const MAX_ANGLE_LENGTH = 50;
+
+/** 1 or -1 for a word that names a hemisphere of this axis, else undefined. */
+export const hemisphereSign = (word, axis) => HEMISPHERES[axis].get(word.toUpperCase());
+
+const plainMarks = (text) => plainDigits(
+  text.replace(/[º˚]/g, '°').replace(/[′´]/g, "'").replace(/[″“”]/g, '"'),
+).replace(/\s+/g, ' ').replace(/^'/, '').toUpperCase();
+
+function readAngle(text, axis) {
+  const match = text.length < MAX_ANGLE_LENGTH && ANGLE.exec(plainMarks(text));
+  if (!match) return NaN;
+  const [, before, sign, degrees, minutes, seconds, after] = match;
+  const parts = [degrees, minutes, seconds].filter(Boolean).map(readDecimal);
+  const hemisphere = before || after ? hemisphereSign(before + after, axis) : undefined;
+  const isSound = parts.slice(0, -1).every(Number.isInteger) && parts.slice(1).every((part) => part < 60);
+  // "6 20" could be a decimal that lost its mark, and "-6 N" contradicts itself.
+  const isMarked = parts.length === 1 || hemisphere || /[°º˚:]/.test(text);
+  if (!isSound || !isMarked || ((before || after) && !hemisphere) || (sign === '-' && hemisphere > 0)) return NaN;
+  const angle = parts.reduce((sum, part, index) => sum + part / 60 ** index, 0);
+  return sign === '-' || hemisphere < 0 ? -angle : angle;
+}
+
+/**
+ * Degrees from "6.2045", "6,2045", "6.2045° N" or "6°12'16.2"N", else NaN.
+ * @param {string} text trimmed
+ * @param {'latitude'|'longitude'} axis
+ */
+export function readDegrees(text, axis) {
+  const decimal = readDecimal(text);
+  return Number.isNaN(decimal) ? readAngle(text, axis) : decimal;
+}
+
+const MAX_PAIR_LENGTH = 2 * MAX_ANGLE_LENGTH;
+const reads = (text, axis) => !Number.isNaN(readDegrees(text, axis));
+
+/** Cuts "lat, lon" at the one place where both halves are coordinates, else null. */
+export function splitPair(text) {
+  // "5,78" is one number with a decimal comma.
+  if (text.length > MAX_PAIR_LENGTH || (/^-?\d+,\d+$/.test(text) && text !== '0,0')) return null;
+  for (const separator of [/ *[;/\t] */g, / *, +/g, / +/g, /,/g]) {
+    const cuts = Array.from(text.matchAll(separator), (match) => (
+      [text.slice(0, match.index), text.slice(match.index + match[0].length)]
+    ));
+    const sound = cuts.filter(([lat, lon]) => reads(lat, 'latitude') && reads(lon, 'longitude'));
+    if (sound.length === 1) return sound[0];
+    const lonFirst = cuts.filter(([lon, lat]) => reads(lat, 'latitude') && reads(lon, 'longitude'));
+    if (lonFirst.length === 1) return lonFirst[0].reverse();
+  }
+  return null;
+}

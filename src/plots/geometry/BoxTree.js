@@ -1,0 +1,106 @@
+const LEAF_SIZE = 12;
+// Under a millionth of a degree there is nothing left to tell apart.
+const LEAST_HALF = 2 ** -20;
+
+/** A square of the quadtree. It holds the entries whose boxes start in it, and the box round them all. */
+const square = (x, y, half) => ({
+  x, y, half, west: Infinity, south: Infinity, east: -Infinity, north: -Infinity, entries: [], quarters: null,
+});
+
+const quarterOf = (node, x, y) => (x < node.x ? 0 : 1) + (y < node.y ? 0 : 2);
+
+function childFor(node, { west, south }) {
+  const { quarters } = node;
+  const quarter = quarterOf(node, west, south);
+  if (quarters[quarter] === null) {
+    const half = node.half / 2;
+    const x = node.x + (west < node.x ? -half : half);
+    quarters[quarter] = square(x, node.y + (south < node.y ? -half : half), half);
+  }
+  return quarters[quarter];
+}
+
+function place(start, entry) {
+  const {
+    west, south, east, north,
+  } = entry.box;
+  let node = start;
+  for (;;) {
+    if (west < node.west) node.west = west;
+    if (south < node.south) node.south = south;
+    if (east > node.east) node.east = east;
+    if (north > node.north) node.north = north;
+    if (node.quarters === null) break;
+    node = node.quarters[(west < node.x ? 0 : 1) + (south < node.y ? 0 : 2)] ?? childFor(node, entry.box);
+  }
+  const { entries } = node;
+  entries.push(entry);
+  if (entries.length > LEAF_SIZE && node.half > LEAST_HALF) {
+    node.entries = null;
+    node.quarters = [null, null, null, null];
+    entries.forEach((held) => place(node, held));
+  }
+}
+
+function search(node, west, south, east, north, test) {
+  const items = node.quarters ?? node.entries;
+  const isLeaf = node.quarters === null;
+  for (let index = 0, { length } = items; index < length; index += 1) {
+    const item = items[index];
+    const box = isLeaf ? item.box : item;
+    if (box !== null && box.west <= east && box.east >= west && box.south <= north && box.north >= south
+      && (isLeaf ? test(item) : search(item, west, south, east, north, test))) return true;
+  }
+  return false;
+}
+
+/**
+ * A spatial index of entries that have a `box` in degrees. Unlike the packed R-trees it takes changes,
+ * and a search can stop early, which keeps a thousand plots on one spot from costing a million tests.
+ */
+export class BoxTree {
+  root = null;
+
+  add(entry) {
+    const { west, south } = entry.box;
+    // On whole degrees, halving and doubling a square stay exact.
+    this.root ??= square(Math.round(west), Math.round(south), 1);
+    while (!this.covers(west, south)) this.growToward(west, south);
+    place(this.root, entry);
+  }
+
+  covers(x, y) {
+    const { root } = this;
+    return !(x < root.x - root.half || x >= root.x + root.half
+      || y < root.y - root.half || y >= root.y + root.half);
+  }
+
+  growToward(x, y) {
+    const old = this.root;
+    const { half } = old;
+    const root = square(old.x + (x < old.x ? -half : half), old.y + (y < old.y ? -half : half), 2 * half);
+    Object.assign(root, {
+      west: old.west, south: old.south, east: old.east, north: old.north, entries: null,
+    });
+    root.quarters = [null, null, null, null];
+    root.quarters[quarterOf(root, old.x, old.y)] = old;
+    this.root = root;
+  }
+
+  remove(entry) {
+    let node = this.root;
+    while (node.quarters !== null) node = childFor(node, entry.box);
+    node.entries.splice(node.entries.indexOf(entry), 1);
+  }
+
+  /** Tests the entries whose boxes touch `box`, also across 180°, until one passes. */
+  some({
+    west, south, east, north,
+  }, test) {
+    const { root } = this;
+    if (root === null) return false;
+    return search(root, west, south, east, north, test)
+      || (west + 360 <= root.east && search(root, west + 360, south, east + 360, north, test))
+      || (east - 360 >= root.west && search(root, west - 360, south, east - 360, north, test));
+  }
+}

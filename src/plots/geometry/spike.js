@@ -1,0 +1,35 @@
+import { MICRO } from './coordinates.js';
+import { distanceM } from './distance.js';
+import { RADIANS, metresPerDegree } from './ellipsoid.js';
+
+/**
+ * The longest corner of a snapped ring that is sharper than `maxAngle` degrees between two sides
+ * of `minSideM` or more.
+ * @returns {?{at: number[], lengthM: number}}
+ */
+export function findSpike({ ring, xs, ys }, maxAngle, minSideM) {
+  const { east, north } = metresPerDegree(ring[0][1]);
+  const scaleX = east / MICRO;
+  const scaleY = north / MICRO;
+  const minSquare = minSideM * minSideM;
+  const count = xs.length - 1;
+  let spike = null;
+  let inX = -xs[count - 1] * scaleX;
+  let inY = -ys[count - 1] * scaleY;
+  let inSquare = inX * inX + inY * inY;
+  for (let index = 0; index < count; index += 1) {
+    const outX = (xs[index + 1] - xs[index]) * scaleX;
+    const outY = (ys[index + 1] - ys[index]) * scaleY;
+    const outSquare = outX * outX + outY * outY;
+    if (inSquare >= minSquare && outSquare >= minSquare
+      && -(inX * outX + inY * outY) > Math.cos(maxAngle * RADIANS) * Math.sqrt(inSquare * outSquare)) {
+      const at = ring[index];
+      const lengthM = Math.min(distanceM(at, ring[index + 1]), distanceM(at, ring[(index || count) - 1]));
+      if (!spike || lengthM > spike.lengthM) spike = { at, lengthM };
+    }
+    inX = outX;
+    inY = outY;
+    inSquare = outSquare;
+  }
+  return spike;
+}

@@ -1,0 +1,29 @@
+const ACCENTS = /[\u0300-\u036f\u200b-\u200f\ufeff]/g;
+const BETWEEN_WORDS = /[^a-z0-9\u00c0-\u1fff\u2c00-\uffff]+/;
+
+/** The words of a header or keyword, without case, accents or punctuation. */
+export const wordsOf = (text) => (
+  text.normalize('NFKD').replace(ACCENTS, '').toLowerCase().split(BETWEEN_WORDS)
+    .filter(Boolean)
+);
+
+/** One spelling for "Hévéa", "HEVEA" and " hevea. ", or for "farmer_name" and "Farmer Name". */
+export const fold = (text) => wordsOf(text).join('');
+
+export const foldList = (list) => list.split(',').map(fold);
+
+/** Turns `{ meaning: 'word, other word' }` into a function from any spelling to its meaning. */
+export function wordTable(table) {
+  const meanings = new Map(Object.entries(table).flatMap(([meaning, list]) => (
+    foldList(list).map((word) => [word, meaning])
+  )));
+  return (text) => meanings.get(fold(text));
+}
+
+const NO_VALUE = /^(|-+|–|—|\?+|n\/?a|n\.a\.?|n\/d|#n\/a|nan|null|none|nil|undefined)$/i;
+
+/** Whether trimmed text is what people and programs write for "nothing here". */
+export const meansNothing = (text) => text.length < 10 && NO_VALUE.test(text);
+
+/** Shortens a user's text for quoting in a message. */
+export const excerpt = (text) => (text.length > 40 ? `${text.slice(0, 40)}…` : text);
