@@ -18,12 +18,12 @@ const NONE = [];
  * - `region`: [west, south, east, north], fitted whenever its numbers change
  * - `plots`: `{ id, tone, point | polygon }`, see plotShapes.js
  * - `markers`: `{ id, point, kind }`; the kinds are in page/markerLayer.js
- * - `polygon`: the boundary in hand, open or closed
+ * - `polygon`: the boundary in hand, open or closed; `overlaps`: the rings that it shares with neighbours
  * - `position`: the phone's `{ point, accuracyM }`
  */
 const MapView = ({
-  region, plots = NONE, markers = NONE, polygon, position, interactive = true, label, style,
-  onPress, onPlotPress, onMarkerPress, onMarkerMove,
+  region, plots = NONE, markers = NONE, polygon, overlaps = NONE, position,
+  interactive = true, label, style, onPress, onPlotPress, onMarkerPress, onMarkerMove,
 }) => {
   const { t } = useText();
   const serverUrl = useSelector(selectServerUrl);
@@ -50,7 +50,9 @@ const MapView = ({
 
   useEffect(() => send(setup()), [send]);
   useEffect(() => send({ type: 'region', region: JSON.parse(regionText) }), [send, regionText]);
-  useEffect(() => send({ type: 'shape', polygon: polygon ?? NONE, markers }), [send, polygon, markers]);
+  useEffect(() => send({
+    type: 'shape', polygon: polygon ?? NONE, overlaps, markers,
+  }), [send, polygon, overlaps, markers]);
   useEffect(() => send({ type: 'position', position }), [send, position]);
   useEffect(() => {
     if (loads === 0) return undefined;

@@ -34,7 +34,7 @@ const showShape = addShapeLayer(map);
 const position = addPositionLayer(map);
 const markers = addMarkerLayer(map, { onMove: (id, point) => tellApp({ type: 'move', id, point }) });
 
-const shown = { polygon: [], position: null, region: null };
+const shown = { shape: { polygon: [], overlaps: [] }, position: null, region: null };
 let userHasMoved = false;
 
 const fitRegion = () => {
@@ -42,7 +42,7 @@ const fitRegion = () => {
   const [west, south, east, north] = shown.region;
   map.fitBounds([[south, west], [north, east < west ? east + 360 : east]], FIT);
   // The view may now be on another copy of the world.
-  showShape(shown.polygon);
+  showShape(shown.shape);
   position.show(shown.position, { follow: false });
 };
 
@@ -83,8 +83,8 @@ const HANDLERS = {
   },
   plots: plots.receive,
   shape: (shape) => {
-    shown.polygon = shape.polygon;
-    showShape(shape.polygon);
+    shown.shape = shape;
+    showShape(shape);
     markers.show(shape.markers);
   },
   position: (message) => {

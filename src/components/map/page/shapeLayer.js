@@ -8,12 +8,18 @@ export const addShapeLayer = (map) => {
   const fill = L.polygon([], {
     ...quiet, stroke: false, fillColor: colors.header, fillOpacity: 0.45,
   }).addTo(map);
+  const shared = L.polygon([], {
+    ...quiet, stroke: false, fillColor: colors.error, fillOpacity: 0.55,
+  }).addTo(map);
   const halo = L.polyline([], { ...quiet, color: colors.surface, weight: 6 }).addTo(map);
   const closing = L.polyline([], { ...quiet, weight: 2, dashArray: '4 7' }).addTo(map);
   const line = L.polyline([], { ...quiet, weight: 3 }).addTo(map);
 
-  return (polygon) => {
-    const corners = polygon.map((corner) => latLngInView(map, corner));
+  const inView = (ring) => ring.map((corner) => latLngInView(map, corner));
+
+  return ({ polygon, overlaps }) => {
+    const corners = inView(polygon);
+    shared.setLatLngs(overlaps.map((ring) => [inView(ring)]));
     [fill, halo, line].forEach((layer) => layer.setLatLngs(corners));
     closing.setLatLngs(corners.length > 2 ? [corners[corners.length - 1], corners[0]] : []);
   };

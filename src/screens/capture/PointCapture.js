@@ -1,0 +1,77 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import MapView from '../../components/map/MapView';
+import Page from '../../components/Page';
+import useText from '../../i18n/useText';
+import { placeText } from '../../plots/geometry/coordinates';
+import AccuracyBadge from './AccuracyBadge';
+import LocationNotice, { isBlocked } from './LocationNotice';
+import MapOverlay from './MapOverlay';
+import TypedPoint from './TypedPoint';
+import useAccuracyGate from './useAccuracyGate';
+import useLeave from '../farmForm/useLeave';
+import useLocation from './useLocation';
+import useNeighbours from './useNeighbours';
+
+const NO_POINTS = [];
+
+const PointCapture = ({ work }) => {
+  const { t } = useText();
+  const leave = useLeave();
+  const location = useLocation();
+  const { fix } = location;
+  const gate = useAccuracyGate(fix);
+  const { plots, region } = useNeighbours(work, NO_POINTS, fix);
+  const [typing, setTyping] = useState(false);
+  const markers = useMemo(() => (fix ? [{ id: 'fix', kind: 'pin', point: fix.point }] : []), [fix]);
+
+  const notice = <LocationNotice location={location} wayOn={t('point.wayOn')} />;
+  if (typing || isBlocked(location)) {
+    return (
+      <TypedPoint
+        work={work}
+        notice={notice}
+        onStart={() => setTyping(true)}
+        onUseGps={isBlocked(location) ? null : () => setTyping(false)}
+      />
+    );
+  }
+
+  const save = () => gate.admit((taken) => {
+    work.change(() => ({
+      fix: { ...taken, capturedAt: new Date().toISOString() }, using: 'fix', typed: null, sketch: null,
+    }));
+    leave();
+  });
+
+  return (
+    <Page
+      title={t('point.title')}
+      scroll={false}
+      footer={(
+        <>
+          {fix && !gate.passes && <Button kind="secondary" compact label={t('point.saveAnyway')} onPress={save} />}
+          <Button label={t('point.save')} disabled={!gate.passes} onPress={save} />
+          <Button kind="text" label={t('farmForm.typeCoordinates')} onPress={() => setTyping(true)} />
+        </>
+      )}
+    >
+      <MapView region={region} plots={plots} markers={markers} position={fix} style={styles.map} />
+      <MapOverlay
+        figure={fix && placeText(fix.point)}
+        detail={fix && !gate.passes ? t('point.waiting', { limit: gate.limitM }) : t('point.hint')}
+        badge={<AccuracyBadge location={location} gate={gate} />}
+      >
+        {notice}
+      </MapOverlay>
+      {gate.warning}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
+
+export default PointCapture;

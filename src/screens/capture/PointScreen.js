@@ -1,0 +1,14 @@
+import useText from '../../i18n/useText';
+import DraftLoader from '../farmForm/DraftLoader';
+import PointCapture from './PointCapture';
+
+const PointScreen = ({ route: { params } }) => {
+  const { t } = useText();
+  return (
+    <DraftLoader title={t('point.title')} siteId={params.siteId} draftId={params.draftId}>
+      {(work) => <PointCapture work={work} />}
+    </DraftLoader>
+  );
+};
+
+export default PointScreen;

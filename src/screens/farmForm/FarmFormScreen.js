@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import useText from '../../i18n/useText';
+import { newId } from '../../models/ids';
+import DraftLoader from './DraftLoader';
+import FarmForm from './FarmForm';
+
+/** A new farm gets its id here, so that its draft can never be taken for another farm's. */
+const FarmFormScreen = ({ route: { params } }) => {
+  const { t } = useText();
+  const [freshId] = useState(newId);
+  const draftId = params.draftId ?? params.farmId ?? freshId;
+  return (
+    <DraftLoader key={draftId} title={t(params.farmId ? 'farmForm.editTitle' : 'farmForm.newTitle')} siteId={params.siteId} draftId={draftId}>
+      {(work) => <FarmForm work={work} start={params.start} />}
+    </DraftLoader>
+  );
+};
+
+export default FarmFormScreen;
