@@ -34,6 +34,7 @@ export default [
       'import-x/no-restricted-paths': ['error', { zones: oneWayZones }],
       // Node needs the extension; a module with a .web.js twin must go without.
       'import-x/extensions': 'off',
+      'import-x/no-unresolved': ['error', { ignore: ['/build/mapPage$'] }],
       'import-x/prefer-default-export': 'off',
       // The app's libraries are bundled, so they are development dependencies of the command.
       'import-x/no-extraneous-dependencies': ['error', { devDependencies: true }],
@@ -75,6 +76,6 @@ export default [
   },
   { files: RUN_BY_NODE, languageOptions: { globals: globals.node } },
   { files: ['cli/**', 'scripts/**', 'bench/**'], rules: { 'no-console': 'off' } },
-  { files: ['**/*.web.js', 'web/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['**/*.web.js', 'web/**', 'src/components/map/page/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -19,6 +19,10 @@ export const colors = {
   scrim: 'rgba(0, 58, 96, 0.6)',
 };
 
+export const tints = {
+  info: colors.card, ok: colors.okTint, warning: colors.warningTint, error: colors.errorTint,
+};
+
 // Each name is both the file's name (Android) and its PostScript name (iOS).
 export const fonts = {
   regular: 'HankenGrotesk-Regular',

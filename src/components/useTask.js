@@ -1,0 +1,34 @@
+import { useRef, useState } from 'react';
+
+/**
+ * Runs something that the user asked for, once at a time, so that a double tap does it once.
+ * `run(work)` calls `work({ onProgress, signal })` and resolves to whether it finished.
+ */
+const useTask = () => {
+  const running = useRef(null);
+  const [progress, setProgress] = useState(null);
+  const [error, setError] = useState(null);
+
+  const run = async (work) => {
+    if (running.current) return false;
+    running.current = new AbortController();
+    setError(null);
+    setProgress(0);
+    try {
+      await work({ onProgress: setProgress, signal: running.current.signal });
+      return true;
+    } catch (failure) {
+      if (failure.name !== 'AbortError') setError(failure);
+      return false;
+    } finally {
+      running.current = null;
+      setProgress(null);
+    }
+  };
+
+  return {
+    run, cancel: () => running.current?.abort(), busy: progress !== null, progress, error,
+  };
+};
+
+export default useTask;

@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export const useServices = () => useContext(ServicesContext);
+
+export const useRecords = () => useServices().records;

@@ -1,0 +1,33 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const sitesSlice = createSlice({
+  name: 'sites',
+  initialState: { summaries: [], problems: [] },
+  reducers: {
+    summariesRead: (state, { payload }) => ({ ...state, summaries: payload }),
+    problemFound: (state, { payload: { code, siteId = null } }) => {
+      if (!state.problems.some((known) => known.code === code && known.siteId === siteId)) {
+        state.problems.push({ code, siteId });
+      }
+    },
+  },
+});
+
+const { summariesRead } = sitesSlice.actions;
+export const { problemFound } = sitesSlice.actions;
+
+/** Mirrors the record store's site summaries and its reports of unreadable data. */
+export const followRecords = () => (dispatch, getState, { records }) => records.subscribe((event) => {
+  if (event.type === 'problem') dispatch(problemFound(event));
+  else if (event.type !== 'farms') dispatch(summariesRead(records.summaries()));
+});
+
+export const openRecords = () => async (dispatch, getState, { records }) => {
+  await records.open();
+  dispatch(summariesRead(records.summaries()));
+};
+
+export const selectSummaries = (state) => state.sites.summaries;
+export const selectSummary = (state, siteId) => state.sites.summaries.find(({ site }) => site.id === siteId);
+
+export default sitesSlice.reducer;

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ChipGroup from '../../components/ChipGroup';
+import Column from '../../components/Column';
+import CountryField from '../../components/CountryField';
+import ListHeading from '../../components/ListHeading';
+import LongList from '../../components/LongList';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import ProgressBar from '../../components/ProgressBar';
+import StorageProblems from '../../components/StorageProblems';
+import useTask from '../../components/useTask';
+import useText from '../../i18n/useText';
+import { shareFiles } from '../../services/files';
+import { space } from '../../themes/theme';
+import LeftOutRow from './LeftOutRow';
+import PlanSummary from './PlanSummary';
+import useExportPlan from './useExportPlan';
+
+const FORMATS = ['eu', 'csv', 'geojson'];
+const HAND_OVER = Platform.OS === 'web'
+  ? { icon: 'download', label: 'export.download' }
+  : { icon: 'share-variant', label: 'export.share' };
+
+const ExportScreen = ({ route: { params } }) => {
+  const { t, failure } = useText();
+  const scopes = [params.farmIds && 'selected', params.siteId && 'site', 'all'].filter(Boolean);
+  const [scope, setScope] = useState(scopes[0]);
+  const [format, setFormat] = useState(params.format ?? FORMATS[0]);
+  const [country, setCountry] = useState(null);
+  const sharing = useTask();
+
+  const siteId = scope === 'all' ? undefined : params.siteId;
+  const eu = format === 'eu';
+  const {
+    plan, busy, progress, error,
+  } = useExportPlan({
+    siteId, farmIds: scope === 'selected' ? params.farmIds : undefined, format, country: eu ? country : null,
+  });
+  const files = plan?.files ?? [];
+  const leftOut = plan?.leftOut ?? [];
+  const needsCountry = eu && plan?.withoutCountry > 0;
+
+  // A country given for one scope need not be that of another's farms.
+  const changeScope = (next) => {
+    setScope(next);
+    setCountry(null);
+  };
+
+  const header = (
+    <Column>
+      <View style={styles.choices}>
+        <StorageProblems siteId={siteId} />
+        <ChipGroup
+          label={t('export.scope')}
+          options={scopes.map((value) => ({ value, label: t(`export.scopes.${value}`, { count: params.farmIds?.length }) }))}
+          value={scope}
+          onChange={changeScope}
+        />
+        <ChipGroup
+          label={t('export.format')}
+          options={FORMATS.map((value) => ({ value, label: t(`export.formats.${value}`) }))}
+          value={format}
+          onChange={setFormat}
+        />
+        <AppText variant="small" tone="muted">{t(`export.formatHints.${format}`)}</AppText>
+        {(needsCountry || (eu && country !== null)) && (
+          <CountryField
+            label={t('export.country')}
+            placeholder={t('common.choose')}
+            error={needsCountry && t('export.withoutCountry', { count: plan.withoutCountry })}
+            hint={t('export.countryHint')}
+            value={country}
+            onChange={setCountry}
+          />
+        )}
+        {files.length > 0 && <PlanSummary plan={plan} format={format} />}
+        {!busy && !error && !needsCountry && files.length === 0 && <Notice tone="warning" title={t('export.nothing')} />}
+      </View>
+      {leftOut.length > 0 && <ListHeading title={t('export.leftOut', { count: leftOut.length })} />}
+    </Column>
+  );
+  const footer = (
+    <>
+      {(error || sharing.error) && <Notice tone="error" message={failure(error ?? sharing.error)} />}
+      {busy && progress > 0 && <ProgressBar label={t('export.preparing')} progress={progress} />}
+      <Button
+        icon={HAND_OVER.icon}
+        label={t(HAND_OVER.label, { count: Math.max(1, files.length) })}
+        disabled={files.length === 0}
+        busy={sharing.busy}
+        onPress={() => sharing.run(() => shareFiles(files))}
+      />
+    </>
+  );
+
+  return (
+    <Page title={t('export.title')} scroll={false} footer={footer}>
+      <LongList
+        data={leftOut}
+        keyExtractor={({ farm }) => farm.id}
+        renderItem={({ item }) => <LeftOutRow {...item} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={(
+          <Column style={styles.note}><AppText variant="small" tone="muted">{t('common.scopeOfChecks')}</AppText></Column>
+        )}
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  choices: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.md },
+  note: { padding: space.lg },
+});
+
+export default ExportScreen;

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import Column from '../../components/Column';
+import MenuRow from '../../components/MenuRow';
+import useText from '../../i18n/useText';
+import { space } from '../../themes/theme';
+
+/** A farm that stays out of the EU file, and why; it opens the farm to mend it. */
+const LeftOutRow = ({ farm, reason }) => {
+  const { message } = useText();
+  const { navigate } = useNavigation();
+  return (
+    <Column style={styles.inset}>
+      <MenuRow
+        icon="alert-octagon-outline"
+        label={farm.farmerName}
+        hint={message(reason)}
+        aria-label={`${farm.farmerName}, ${message(reason)}`}
+        onPress={() => navigate('FarmDetails', { siteId: farm.siteId, farmId: farm.id })}
+      />
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: space.lg },
+});
+
+export default LeftOutRow;

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Fact from '../../components/Fact';
+import Notice from '../../components/Notice';
+import useText from '../../i18n/useText';
+import { colors, space } from '../../themes/theme';
+
+/** The files that an export will write, and what the reader should know about them. */
+const PlanSummary = ({ plan: { files, warnedCount }, format }) => {
+  const { t, area } = useText();
+  const eu = format === 'eu';
+  return (
+    <>
+      <Card title={t('export.goesIn')}>
+        {files.map((file) => (
+          <View key={file.name} style={styles.file}>
+            <Fact
+              label={t(eu ? `commodities.${file.commodity}` : `export.formats.${format}`)}
+              value={`${t('farms.count', { count: file.farmCount })} · ${area(file.hectares)}`}
+            />
+            <AppText variant="label" tone="muted">{file.name}</AppText>
+          </View>
+        ))}
+      </Card>
+      {files.some(({ parts }) => parts > 1) && <Notice message={t(eu ? 'export.euParts' : 'export.parts')} />}
+      {eu && warnedCount > 0 && <Notice tone="warning" message={t('export.warned', { count: warnedCount })} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  file: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.header },
+});
+
+export default PlanSummary;

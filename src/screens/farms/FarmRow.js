@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { commodityName } from '../../components/choices';
+import FarmBadge, { verdictOf } from '../../components/FarmBadge';
+import Icon from '../../components/Icon';
+import ListRow from '../../components/ListRow';
+import PlotOutline from '../../components/PlotOutline';
+import useText from '../../i18n/useText';
+import { hectaresOf } from '../../plots/units';
+
+/** `selected` is undefined outside multi-select. */
+const FarmRow = ({
+  farm, findings, selected, onPress, onLongPress,
+}) => {
+  const { t, area } = useText();
+  const subtitle = `${commodityName(t, farm)} · ${area(hectaresOf(farm))}`;
+  const selecting = selected !== undefined;
+  return (
+    <ListRow
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      aria-label={[farm.farmerName, subtitle, t(`geometry.${farm.geometryType}`), verdictOf(t, findings)].join(', ')}
+      selected={selected}
+      onPress={() => onPress(farm)}
+      onLongPress={onLongPress && (() => onLongPress(farm))}
+      lead={selected ? <Icon name="check" tone="surface" /> : <PlotOutline polygon={farm.polygon} />}
+      title={farm.farmerName}
+      subtitle={subtitle}
+      trailing={<FarmBadge findings={findings} />}
+    />
+  );
+};
+
+const codesOf = (findings) => findings.map(({ code }) => code).join();
+
+// The survey builds a farm's findings afresh on each call, so they are compared by content.
+const sameRow = (last, next) => Object.keys(next).every((prop) => (
+  prop === 'findings' ? codesOf(last.findings) === codesOf(next.findings) : last[prop] === next[prop]
+));
+
+export default memo(FarmRow, sameRow);

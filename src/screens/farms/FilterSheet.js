@@ -1,0 +1,36 @@
+import Button from '../../components/Button';
+import ChipGroup from '../../components/ChipGroup';
+import { commodityOptions } from '../../components/choices';
+import Sheet from '../../components/Sheet';
+import useText from '../../i18n/useText';
+import { NO_FILTERS } from './filterFarms';
+import { VALIDATIONS } from './Readiness';
+
+const FilterSheet = ({
+  visible, filters, shownCount, onFilter, onClose,
+}) => {
+  const { t } = useText();
+  const groups = {
+    validation: VALIDATIONS.map((value) => ({ value, label: t(`farms.readiness.${value}`) })),
+    geometryType: ['point', 'polygon'].map((value) => ({ value, label: t(`geometry.${value}`) })),
+    commodity: commodityOptions(t),
+  };
+  return (
+    <Sheet visible={visible} title={t('farms.filter')} onClose={onClose}>
+      {Object.entries(groups).map(([name, options]) => (
+        <ChipGroup
+          key={name}
+          optional
+          label={t(`farms.filters.${name}`)}
+          options={options}
+          value={filters[name]}
+          onChange={(value) => onFilter({ [name]: value })}
+        />
+      ))}
+      <Button label={t('farms.show', { count: shownCount })} onPress={onClose} />
+      <Button kind="text" label={t('farms.clearFilters')} onPress={() => onFilter(NO_FILTERS)} />
+    </Sheet>
+  );
+};
+
+export default FilterSheet;

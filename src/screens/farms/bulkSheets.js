@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { commodityOptions, siteOptions } from '../../components/choices';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import ProgressBar from '../../components/ProgressBar';
+import SelectField from '../../components/SelectField';
+import TextField from '../../components/TextField';
+import { showToast } from '../../components/toast';
+import useTask from '../../components/useTask';
+import useText from '../../i18n/useText';
+import { reviseFarm } from '../../plots/checks/revise';
+import { useRecords } from '../../redux/hooks';
+import { selectSummaries } from '../../redux/sitesSlice';
+import { runInSlices } from '../../services/runInSlices';
+
+const idsOf = (farms) => farms.map(({ id }) => id);
+
+/** Confirms and runs `work`, with the texts under `selection.<name>Sheet`. */
+const BulkSheet = ({
+  name, farms, work, onDone, onClose, children, ...props
+}) => {
+  const { t, failure } = useText();
+  const task = useTask();
+  const [count] = useState(farms.length);
+  const say = (key) => t(`selection.${name}Sheet.${key}`, { count });
+  const confirm = async () => {
+    if (!await task.run(work)) return;
+    showToast(say('done'));
+    onDone();
+  };
+  return (
+    <ConfirmSheet
+      visible
+      title={say('title')}
+      confirmLabel={say('confirm')}
+      onConfirm={confirm}
+      busy={task.busy}
+      error={task.error && failure(task.error)}
+      onClose={() => {
+        task.cancel();
+        onClose();
+      }}
+      {...props}
+    >
+      {children}
+      {task.progress > 0 && <ProgressBar label={t('common.saving')} progress={task.progress} />}
+    </ConfirmSheet>
+  );
+};
+
+export const DeleteSheet = ({ siteId, ...props }) => {
+  const { t } = useText();
+  const records = useRecords();
+  const work = (control) => records.deleteFarms(siteId, idsOf(props.farms), control);
+  return <BulkSheet name="delete" message={t('selection.deleteSheet.message')} work={work} {...props} />;
+};
+
+export const MoveSheet = ({ siteId, ...props }) => {
+  const { t } = useText();
+  const records = useRecords();
+  const others = useSelector(selectSummaries).filter(({ site }) => site.id !== siteId);
+  const [targetId, setTargetId] = useState(null);
+  const work = (control) => records.moveFarms(siteId, idsOf(props.farms), targetId, control);
+  return (
+    <BulkSheet name="move" disabled={!targetId} work={work} {...props}>
+      <SelectField
+        label={t('common.site')}
+        placeholder={t('common.choose')}
+        hint={others.length === 0 && t('selection.moveSheet.noOtherSite')}
+        options={siteOptions(others)}
+        value={targetId}
+        onChange={setTargetId}
+      />
+    </BulkSheet>
+  );
+};
+
+function* reviseAll(farms, changes) {
+  const revised = [];
+  for (const farm of farms) {
+    revised.push(reviseFarm(farm, changes).farm);
+    yield revised.length / farms.length;
+  }
+  return revised;
+}
+
+export const SetCommoditySheet = ({ siteId, ...props }) => {
+  const { t } = useText();
+  const records = useRecords();
+  const [commodity, setCommodity] = useState(null);
+  const [word, setWord] = useState('');
+  const other = commodity === 'other';
+  const work = async ({ onProgress, signal }) => {
+    const changes = { commodity, commodityOther: other ? word : null };
+    const revised = await runInSlices(reviseAll(props.farms, changes), {
+      signal, onProgress: (share) => onProgress(share / 2),
+    });
+    await records.saveFarms(siteId, revised, { signal, onProgress: (share) => onProgress(0.5 + share / 2) });
+  };
+  return (
+    <BulkSheet name="setCommodity" disabled={!commodity || (other && !word.trim())} work={work} {...props}>
+      <SelectField
+        label={t('common.commodity')}
+        placeholder={t('common.choose')}
+        options={commodityOptions(t)}
+        value={commodity}
+        onChange={setCommodity}
+      />
+      {other && <TextField label={t('selection.setCommoditySheet.word')} value={word} onChangeText={setWord} />}
+    </BulkSheet>
+  );
+};

@@ -1,0 +1,82 @@
+import { useMemo, useState } from 'react';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Page from '../../components/Page';
+import SelectField from '../../components/SelectField';
+import SwitchRow from '../../components/SwitchRow';
+import useText from '../../i18n/useText';
+import { IMPORT_FIELDS, missingFields } from '../../plots/formats/matchColumns';
+import { sampleValues } from '../../plots/formats/openTable';
+import useStepBack from './useStepBack';
+
+const SAMPLE_LENGTH = 40;
+const NEED_OF_FIELD = {
+  farmer_name: 'farmer_name', latitude: 'position', longitude: 'position', point: 'position', polygon: 'position', size: 'size',
+};
+
+const shorten = (text) => (text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text);
+
+/** Lets the user say which column holds what. The fields in doubt come first. */
+const ColumnsStep = ({ file: { table, contested, matching }, onDone, onBack }) => {
+  const { t } = useText();
+  const [columns, setColumns] = useState(matching.columns);
+  const [numberPlots, setNumberPlots] = useState(matching.numberPlots);
+  useStepBack(onBack);
+
+  const samples = useMemo(
+    () => table.headers.map((_, index) => sampleValues(table, index).map(shorten)),
+    [table],
+  );
+  const fields = useMemo(() => {
+    const lacking = missingFields(table, matching.columns, matching);
+    const inDoubt = (field) => field in contested || lacking.includes(NEED_OF_FIELD[field]);
+    return [...IMPORT_FIELDS.filter(inDoubt), ...IMPORT_FIELDS.filter((field) => !inDoubt(field))];
+  }, [table, contested, matching]);
+  const missing = missingFields(table, columns, { numberPlots });
+  const headerOf = (index) => table.headers[index] || t('import.columns.unnamed', { number: index + 1 });
+  const options = table.headers.map((_, index) => ({ value: String(index), label: headerOf(index) }));
+
+  // A column holds one thing, so choosing it takes it from any other field.
+  const assign = (field, value) => setColumns(Object.fromEntries([
+    ...Object.entries(columns).filter(([other, index]) => other !== field && String(index) !== value),
+    ...(value === null ? [] : [[field, Number(value)]]),
+  ]));
+  const hintFor = (field) => {
+    if (field in columns) return t('import.columns.samples', { values: samples[columns[field]].join(' | ') || '–' });
+    return field in contested && t('import.columns.contested', { headers: contested[field].map(headerOf).join(', ') });
+  };
+
+  return (
+    <Page
+      title={t('import.columns.title')}
+      onBack={onBack}
+      footer={(
+        <>
+          {missing.length > 0 && <AppText aria-live="polite" variant="small" tone="error">{t(`import.columns.missing.${missing[0]}`)}</AppText>}
+          <Button label={t('import.columns.next')} disabled={missing.length > 0} onPress={() => onDone({ columns, numberPlots })} />
+        </>
+      )}
+    >
+      <AppText variant="small" tone="muted">{t('import.columns.intro')}</AppText>
+      <SwitchRow
+        label={t('import.columns.numberPlots')}
+        hint={t('import.columns.numberPlotsHint')}
+        value={numberPlots}
+        onChange={setNumberPlots}
+      />
+      {fields.map((field) => (
+        <SelectField
+          key={field}
+          label={t(`import.fields.${field}`)}
+          placeholder={t('import.columns.none')}
+          options={options}
+          value={columns[field]?.toString()}
+          hint={hintFor(field)}
+          onChange={(value) => assign(field, value)}
+        />
+      ))}
+    </Page>
+  );
+};
+
+export default ColumnsStep;

@@ -1,0 +1,33 @@
+import { commodityOptions, unitOptions } from '../../components/choices';
+import SelectField from '../../components/SelectField';
+import useText from '../../i18n/useText';
+
+/** The commodity and unit for the rows that name none. */
+const FileChoices = ({ preview, choices, onChoose }) => {
+  const { t } = useText();
+  return (
+    <>
+      {preview.rowsWithoutCommodity > 0 && (
+        <SelectField
+          label={t('import.fileCommodity')}
+          hint={t('import.withoutCommodity', { count: preview.rowsWithoutCommodity })}
+          placeholder={t('common.choose')}
+          options={commodityOptions(t).filter(({ value }) => value !== 'other')}
+          value={choices.commodity}
+          onChange={(commodity) => onChoose({ commodity })}
+        />
+      )}
+      {preview.rowsWithoutUnit > 0 && (
+        <SelectField
+          label={t('import.fileUnit')}
+          hint={t('import.withoutUnit', { count: preview.rowsWithoutUnit })}
+          options={unitOptions(t)}
+          value={choices.unit}
+          onChange={(unit) => onChoose({ unit })}
+        />
+      )}
+    </>
+  );
+};
+
+export default FileChoices;

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import MapView from '../../components/map/MapView';
+import { regionAround, shapeOf } from '../../components/map/plotShapes';
+import SwitchRow from '../../components/SwitchRow';
+import useText from '../../i18n/useText';
+import { distanceM } from '../../plots/geometry/distance';
+import { sizes, space } from '../../themes/theme';
+
+const drawRows = (rows) => {
+  const placed = rows.filter(({ farm }) => farm);
+  return {
+    region: regionAround(placed.map(({ farm }) => farm)),
+    plots: placed.map(({ farm, validation }) => shapeOf(farm, validation)),
+  };
+};
+
+/** Where a file's plots lie, in words and on the map, so that swapped axes are noticed in time. */
+const FilePlace = ({ preview: { rows, centre }, choices, onChoose }) => {
+  const { t, number } = useText();
+  const { region, plots } = useMemo(() => drawRows(rows), [rows]);
+  const inWords = () => {
+    const [longitude, latitude] = centre;
+    const kilometres = distanceM(region.slice(0, 2), region.slice(2)) / 1000;
+    return t('import.place.words', {
+      latitude: t(`import.place.${latitude < 0 ? 'south' : 'north'}`, { degrees: number(Math.abs(latitude), 2) }),
+      longitude: t(`import.place.${longitude < 0 ? 'west' : 'east'}`, { degrees: number(Math.abs(longitude), 2) }),
+      kilometres: number(kilometres, kilometres < 10 ? 1 : 0),
+    });
+  };
+  const placed = Boolean(centre && region);
+  return (
+    <View style={styles.frame}>
+      <AppText variant="small">{placed ? inWords() : t('import.place.none')}</AppText>
+      {placed && <MapView region={region} plots={plots} interactive={false} label={t('import.place.map')} style={styles.map} />}
+      <SwitchRow label={t('common.swapAxes')} value={choices.swapAxes} onChange={(swapAxes) => onChoose({ swapAxes })} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { gap: space.sm },
+  map: { height: 150, borderRadius: sizes.radius },
+});
+
+export default FilePlace;

@@ -1,0 +1,15 @@
+import Button from '../../components/Button';
+import ProgressBar from '../../components/ProgressBar';
+import useText from '../../i18n/useText';
+
+const TaskProgress = ({ label, progress, onCancel }) => {
+  const { t } = useText();
+  return (
+    <>
+      <ProgressBar label={label} progress={progress} />
+      <Button kind="secondary" compact label={t('common.cancel')} onPress={onCancel} />
+    </>
+  );
+};
+
+export default TaskProgress;

@@ -1,0 +1,114 @@
+import { useEffect, useRef, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import Button from '../../components/Button';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import CountryField from '../../components/CountryField';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import TextField from '../../components/TextField';
+import { showToast } from '../../components/toast';
+import useTask from '../../components/useTask';
+import useText from '../../i18n/useText';
+import { checkSite } from '../../models/site';
+import { useRecords } from '../../redux/hooks';
+import { selectSummary } from '../../redux/sitesSlice';
+
+const FIELDS = {
+  name: { autoCapitalize: 'words' },
+  agentName: { autoCapitalize: 'words' },
+  village: { autoCapitalize: 'words' },
+  district: { autoCapitalize: 'words' },
+  country: null,
+  email: { inputMode: 'email', autoCapitalize: 'none' },
+  phone: { inputMode: 'tel' },
+  description: { multiline: true },
+};
+
+const SiteFormScreen = ({ navigation, route }) => {
+  const { t, failure } = useText();
+  const records = useRecords();
+  const summary = useSelector((state) => selectSummary(state, route.params?.siteId));
+  const [site] = useState(summary?.site);
+  const [edits, setEdits] = useState({});
+  const [checked, setChecked] = useState(false);
+  const [done, setDone] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const [heldBack, setHeldBack] = useState(null);
+  const scrollRef = useRef(null);
+  const saving = useTask();
+  const removal = useTask();
+
+  const values = { ...(summary?.site ?? site), ...edits };
+  const errors = checkSite(values);
+
+  usePreventRemove(Object.keys(edits).length > 0 && !done, ({ data }) => setHeldBack(data.action));
+  useEffect(() => {
+    if (done) navigation.popTo('Sites');
+  }, [done, navigation]);
+
+  const finish = (message) => {
+    showToast(message);
+    setDone(true);
+  };
+  const save = async () => {
+    setChecked(true);
+    if (errors.name) scrollRef.current.scrollTo({ y: 0 });
+    if (Object.keys(errors).length > 0) return;
+    if (await saving.run(() => records.saveSite(values))) finish(t('common.saved'));
+  };
+  const remove = async () => {
+    if (await removal.run(() => records.deleteSite(site.id))) finish(t('siteForm.deleted'));
+  };
+
+  const renderField = ([name, input]) => {
+    const change = (value) => setEdits((last) => ({ ...last, [name]: value }));
+    const common = {
+      label: t(`siteForm.fields.${name}`),
+      error: checked && errors[name] && t(`siteForm.errors.${errors[name]}`),
+    };
+    return input
+      ? <TextField key={name} {...common} {...input} value={values[name] ?? ''} onChangeText={change} />
+      : <CountryField key={name} {...common} hint={t('siteForm.countryHint')} value={values[name]} onChange={change} />;
+  };
+
+  return (
+    <Page
+      title={t(site ? 'siteForm.editTitle' : 'siteForm.newTitle')}
+      action={site && { label: t('common.delete'), onPress: () => setDeleting(true) }}
+      scrollRef={scrollRef}
+      footer={(
+        <>
+          {saving.error && <Notice tone="error" message={failure(saving.error)} />}
+          {checked && !errors.name && Object.keys(errors).length > 0 && <Notice tone="error" message={t('siteForm.mend')} />}
+          <Button label={t('siteForm.save')} onPress={save} busy={saving.busy || done} />
+        </>
+      )}
+    >
+      {Object.entries(FIELDS).map(renderField)}
+      <ConfirmSheet
+        visible={deleting && !done}
+        title={t('siteForm.deleteTitle', { name: site?.name })}
+        message={t('siteForm.deleteMessage', { count: summary?.farmCount ?? 0 })}
+        confirmLabel={t('siteForm.delete')}
+        onConfirm={remove}
+        busy={removal.busy}
+        error={removal.error && failure(removal.error)}
+        onClose={() => setDeleting(false)}
+      />
+      <ConfirmSheet
+        visible={heldBack !== null}
+        title={t('siteForm.discardTitle')}
+        confirmLabel={t('siteForm.discard')}
+        cancelLabel={t('siteForm.keepEditing')}
+        onConfirm={() => {
+          setHeldBack(null);
+          navigation.dispatch(heldBack);
+        }}
+        onClose={() => setHeldBack(null)}
+      />
+    </Page>
+  );
+};
+
+export default SiteFormScreen;

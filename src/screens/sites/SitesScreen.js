@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Fuse from 'fuse.js';
+import { useSelector } from 'react-redux';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import EmptyState from '../../components/EmptyState';
+import FloatingButton, { FLOATING_CLEARANCE } from '../../components/FloatingButton';
+import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
+import LongList from '../../components/LongList';
+import MenuSheet from '../../components/MenuSheet';
+import Screen from '../../components/Screen';
+import SearchBar from '../../components/SearchBar';
+import StorageProblems from '../../components/StorageProblems';
+import SyncChip from '../../components/SyncChip';
+import useText from '../../i18n/useText';
+import { selectSummaries } from '../../redux/sitesSlice';
+import { space } from '../../themes/theme';
+import DraftBanner from '../farmForm/DraftBanner';
+import SiteRow from './SiteRow';
+
+const SEARCH = {
+  keys: ['site.name', 'site.village', 'site.district', 'site.agentName'],
+  threshold: 0.3,
+  ignoreDiacritics: true,
+  ignoreLocation: true,
+};
+
+const findSites = (summaries, query) => (query
+  ? new Fuse(summaries, SEARCH).search(query).map(({ item }) => item)
+  : [...summaries].sort((a, b) => Date.parse(b.editedAt) - Date.parse(a.editedAt)));
+
+const SitesScreen = ({ navigation: { navigate } }) => {
+  const { t } = useText();
+  const summaries = useSelector(selectSummaries);
+  const [query, setQuery] = useState('');
+  const [menuOpen, setMenuOpen] = useState(false);
+  const shown = useMemo(() => findSites(summaries, query.trim()), [summaries, query]);
+  const createSite = () => {
+    setQuery('');
+    navigate('SiteForm');
+  };
+  const menu = [
+    { icon: 'export-variant', label: t('sites.exportAll'), onPress: () => navigate('Export', {}) },
+    { icon: 'cloud-upload-outline', label: t('sites.backup'), onPress: () => navigate('Backup') },
+    { icon: 'cloud-download-outline', label: t('sites.restore'), onPress: () => navigate('Backup', { restore: true }) },
+    { icon: 'cog-outline', label: t('sites.settings'), onPress: () => navigate('Settings') },
+  ];
+
+  return (
+    <Screen>
+      <Header sky title={t('sites.title')} leading={null} trailing={<SyncChip />}>
+        <SearchBar label={t('sites.search')} value={query} onChangeText={setQuery}>
+          <IconButton boxed icon="menu" label={t('common.menu')} onPress={() => setMenuOpen(true)} />
+        </SearchBar>
+      </Header>
+      <LongList
+        data={shown}
+        keyExtractor={({ site }) => site.id}
+        renderItem={({ item }) => <SiteRow summary={item} onPress={() => navigate('Farms', { siteId: item.site.id })} />}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={(
+          <Column>
+            <StorageProblems style={styles.notice} />
+            <DraftBanner />
+          </Column>
+        )}
+        ListEmptyComponent={summaries.length > 0
+          ? <EmptyState icon="magnify" title={t('sites.noMatch')} message={t('sites.noMatchHint')} />
+          : (
+            <EmptyState icon="home-group" title={t('sites.empty')} message={t('sites.emptyHint')}>
+              <Button icon="plus" label={t('sites.create')} onPress={createSite} />
+            </EmptyState>
+          )}
+      />
+      {summaries.length > 0 && <FloatingButton label={t('sites.create')} onPress={createSite} />}
+      <MenuSheet visible={menuOpen} title={t('common.menu')} items={menu} onClose={() => setMenuOpen(false)} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: FLOATING_CLEARANCE },
+  notice: { margin: space.lg, marginBottom: 0 },
+});
+
+export default SitesScreen;
