@@ -27,3 +27,12 @@ export const meansNothing = (text) => text.length < 10 && NO_VALUE.test(text);
 
 /** Shortens a user's text for quoting in a message. */
 export const excerpt = (text) => (text.length > 40 ? `${text.slice(0, 40)}…` : text);
+
+/** Saves reading the same word again for each of 20,000 rows. */
+export function remembering(read) {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) results.set(key, read(key));
+    return results.get(key);
+  };
+}

@@ -50,7 +50,8 @@ export function clashFinding(entry, { other, overlap }) {
       code: 'same-place', variant, params: { name }, at: positionOf(entry.farm), otherId,
     };
   }
-  const params = { name, percent: Math.round(overlap.share * 100), area: roundHectares(overlap.sharedM2 / 1e4) };
+  const percent = Math.round(overlap.share * 100);
+  const params = { name, percent, area: roundHectares(overlap.sharedM2 / 1e4) };
   return {
     code: 'overlap', params, at: sharedSpot(entry.box, other.box), otherId,
   };

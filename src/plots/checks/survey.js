@@ -37,12 +37,21 @@ class Survey {
     return Array.from(this.entries.values(), (entry) => entry.farm);
   }
 
+  comparisonsOf(id) {
+    const entry = this.entries.get(id);
+    return entry ? comparisons(entry, this.neighbourhood.clashesOf(entry), this.median) : [];
+  }
+
   /** A farm's own findings, then its comparisons. */
   findingsOf(id) {
-    const entry = this.entries.get(id);
-    if (!entry) return [];
-    const compared = comparisons(entry, this.neighbourhood.clashesOf(entry), this.median);
-    return compared.length === 0 ? entry.farm.findings : entry.farm.findings.concat(compared);
+    const own = this.get(id)?.findings ?? [];
+    const compared = this.comparisonsOf(id);
+    return compared.length === 0 ? own : own.concat(compared);
+  }
+
+  /** The box round a farm: `{ west, south, east, north }`. */
+  boxOf(id) {
+    return this.entries.get(id).box;
   }
 
   validationOf(id) {
@@ -69,7 +78,7 @@ class Survey {
     this.entries.delete(id);
   }
 
-  /** The comparisons that `{ id?, polygon }` or `{ id?, latitude, longitude }` would have if it were saved. */
+  /** The comparisons that `{ id?, polygon }` or `{ id?, latitude, longitude }` would have once saved. */
   probe(draft) {
     let farm = draft;
     if (draft.polygon) {

@@ -51,7 +51,9 @@ export function passesAt(ring, lat) {
   for (let index = 1, { length } = ring; index < length; index += 1) {
     const to = ring[index];
     const isAbove = to[1] > lat;
-    if (isAbove !== wasAbove) passes.push(from[0] + ((lat - from[1]) * (to[0] - from[0])) / (to[1] - from[1]));
+    if (isAbove !== wasAbove) {
+      passes.push(from[0] + ((lat - from[1]) * (to[0] - from[0])) / (to[1] - from[1]));
+    }
     from = to;
     wasAbove = isAbove;
   }

@@ -1,0 +1,101 @@
+// The headers that name each field, in English, French, Spanish, Portuguese and Indonesian and as field
+// tools write them. Case, accents, punctuation and words such as "of" or "du" do not count.
+//   usual:  names the field, also after a form's group ("plot-farmer_name", "data:Farmer name")
+//   vague:  names it only as the whole header, and only when no usual header does
+//   ending: names it at the end of a longer header ("_GPS position_latitude")
+export const HEADER_WORDS = {
+  farmer_name: {
+    usual: `farmer name, farmer, farmers name, farmer's name, name of farmer, farmer full name, producer,
+      producer name, name of producer, grower, grower name, member name, owner name, nom du producteur,
+      producteur, nom et prénom, nom et prénoms, nom prénoms, nom et prénoms du producteur, nom du planteur,
+      planteur, nom de l'agriculteur, agriculteur, nom de l'exploitant, exploitant, nombre del productor,
+      productor, nombre del agricultor, agricultor, nombre y apellido, nombres y apellidos, nome do produtor,
+      produtor, nome do agricultor, nama petani, petani, nama pekebun, pekebun, nama pemilik`,
+    vague: `name, full name, owner, nom, nom complet, propriétaire, nombre, nombre completo, propietario, nome,
+      nome completo, proprietário, nama, nama lengkap, pemilik`,
+    lastResort: `farm name, farm, plot name, field name, production place, nom de la parcelle,
+      nom de l'exploitation, nombre de la finca, finca, nome da fazenda, fazenda, nome da propriedade, nama kebun`,
+  },
+  latitude: {
+    usual: `latitude, lat, latitud, lintang, garis lintang, centroid lat, centroid latitude, lat dd,
+      latitude dd, decimal latitude, latitude gps`,
+    vague: 'y, point y, y coord, coord y, y coordinate, coordonnée y, coordenada y, koordinat y',
+    ending: 'latitude, latitud, lat, lintang',
+  },
+  longitude: {
+    usual: `longitude, lon, long, lng, longitud, bujur, garis bujur, centroid lon, centroid longitude, lon dd,
+      long dd, longitude dd, decimal longitude, longitude gps`,
+    vague: 'x, point x, x coord, coord x, x coordinate, coordonnée x, coordenada x, koordinat x',
+    ending: 'longitude, longitud, lon, lng, gps long, bujur',
+  },
+  point: {
+    usual: `point, geopoint, gps, gps point, point gps, gps location, gps coordinates, coordinates, lat lon,
+      lat long, lat lng, latitude longitude, geolocation, coordonnées, coordonnées gps, géolocalisation,
+      coordenadas, coordenadas gps, punto gps, ponto gps, koordinat, titik koordinat, field center,
+      field centre, centroid`,
+    vague: 'location, position, localisation, ubicación, punto, localização, ponto, titik, lokasi',
+    ending: 'geopoint',
+  },
+  polygon: {
+    usual: `polygon, boundary, geometry, geom, the geom, wkt, wkt geom, geometry wkt, geojson, geoshape,
+      polygon coordinates, polygone, contour, géométrie, limites, polígono, geometría, poligon, geometri,
+      batas, batas lahan`,
+    vague: 'geo, shape',
+    ending: 'polygon, boundary, geoshape, wkt',
+  },
+  size: {
+    usual: `farm size, plot size, field size, land size, farm area, plot area, field area, land area,
+      declared size, declared area, superficie, superficie de la parcelle, surface de la parcelle,
+      superficie déclarée, taille de la parcelle, área de la finca, área de la parcela, tamaño de la finca,
+      área da propriedade, área do talhão, área plantada, luas, luas lahan, luas kebun, luas area, hectarage`,
+    vague: 'size, area, surface, taille, tamaño, extensión, tamanho, ukuran',
+    lastResort: 'total area, área total, superficie totale, superficie total, surface totale',
+  },
+  size_unit: {
+    usual: 'size unit, area unit, unit, units, unité, unité de surface, unidad, unidade, satuan, satuan luas',
+    vague: 'unit of measure, uom, unité de mesure, unidad de medida, unidade de medida',
+    ending: 'size unit, area unit, size units, area units',
+  },
+  commodity: {
+    usual: `commodity, crop, crop type, main crop, primary crop, commodity type, culture, type de culture,
+      culture principale, spéculation, filière, matière première, cultivo, tipo de cultivo, materia prima, rubro,
+      cultura, komoditas, komoditi, tanaman, jenis tanaman`,
+    vague: 'product, produce, produit, producto, produto, produk',
+  },
+  commodity_other: { usual: 'commodity other, other commodity, crop other, other crop' },
+  member_id: {
+    usual: `member id, member no, member number, member code, membership number, farmer id, farmer code,
+      farmer no, farmer number, producer id, producer code, grower id, code producteur, code planteur,
+      id producteur, numéro de membre, n° membre, no membre, code membre, id membre, matricule,
+      código de productor, id productor, código de socio, número de socio, id socio, código do produtor,
+      id produtor, número de membro, matrícula, id petani, kode petani, id anggota, no anggota, nomor anggota`,
+  },
+  village: {
+    usual: `village, farm village, village name, community, localité, nom du village, aldea, comunidad, vereda,
+      pueblo, caserío, localidad, aldeia, comunidade, povoado, vila, localidade, desa, nama desa, kampung`,
+    vague: 'town, locality, campement, dusun, kelurahan',
+  },
+  district: {
+    usual: 'district, farm district, district name, département, distrito, municipio, kabupaten, distrik',
+    vague: 'county, sous-préfecture, kecamatan, departamento, woreda',
+    lastResort: 'region, province, provincia, região, provinsi, admin level 1',
+  },
+  country: {
+    usual: 'producer country, country code, code pays, código de país, kode negara, country iso',
+    vague: 'country, country name, country of production, pays, país, negara, iso2',
+  },
+  id: { vague: 'id, uuid' },
+  captured_at: {
+    usual: `captured at, capture date, date captured, collection date, date of collection, date collected,
+      survey date, mapping date, date de collecte, date de capture, date de relevé, fecha de captura,
+      fecha de registro, data de coleta, data de captura, tanggal pengambilan, tanggal survei`,
+    vague: 'date, created at, fecha, data, tanggal, today, timestamp, created client timestamp',
+    lastResort: 'submission date, submission time',
+  },
+  accuracy: {
+    usual: 'accuracy, accuracy m, gps accuracy, précision gps, precisión, precisão, akurasi',
+    ending: 'accuracy, precision',
+  },
+};
+
+export const FILLER_WORDS = 'of, the, in, du, de, d, des, la, l, le, en, del, el, do, da, em, dalam';

@@ -1,0 +1,77 @@
+import { swapPosition } from '../geometry/coordinates.js';
+import { footprintOf } from '../geometry/footprint.js';
+import { valueText } from './cells.js';
+import { hemisphereSign, readDegrees } from './degrees.js';
+import { readHeader } from './readHeader.js';
+import { readShape } from './readShape.js';
+import { axisFinding } from './typed.js';
+
+// About a kilometre.
+const NEAR_DEGREES = 0.01;
+const CLEARLY_FARTHER = 10;
+
+/** Reads one axis as a number, null when blank or NaN. A header such as "Longitude (W)" gives the sign. */
+function axisReader(table, columns, axis) {
+  const column = columns[axis];
+  if (column === undefined) return () => null;
+  const isNegative = readHeader(table.headers[column]).notes
+    .some((note) => hemisphereSign(note.replace('°', '').trim(), axis) < 0);
+  return (cells) => {
+    const cell = cells[column];
+    let degrees = cell;
+    if (typeof cell !== 'number') {
+      const text = valueText(cell);
+      if (text === '') return null;
+      degrees = readDegrees(text, axis);
+    }
+    return isNegative ? -Math.abs(degrees) : degrees;
+  };
+}
+
+const swapped = (shape) => (shape.corners
+  ? { corners: shape.corners.map(swapPosition) }
+  : { ...shape, point: swapPosition(shape.point) });
+
+/** Whether a row's own [lon, lat] prove that its geometry is written latitude first. */
+function isWrittenSwapped({ corners, point }, lon, lat) {
+  const first = point ?? corners[0];
+  if (corners && Math.abs(first[0] - lon) + Math.abs(first[1] - lat) < NEAR_DEGREES) return false;
+  const box = footprintOf({ polygon: corners, longitude: first[0], latitude: first[1] });
+  const gapTo = (x, y) => Math.max(0, box.west - x, x - box.east, box.south - y, y - box.north);
+  return gapTo(lat, lon) < NEAR_DEGREES && gapTo(lon, lat) > CLEARLY_FARTHER * gapTo(lat, lon);
+}
+
+/**
+ * Makes the reader of a row's shape, from its boundary, its latitude and longitude, or its point cell,
+ * in that order. A boundary that cannot be read refuses the row: it never falls back to a point.
+ */
+export function positionReader(table, { columns, swapAxes }) {
+  const readLatitude = axisReader(table, columns, 'latitude');
+  const readLongitude = axisReader(table, columns, 'longitude');
+
+  function axisFault(cells, lat, lon) {
+    if (lat === null && lon === null) return null;
+    const axis = Number.isNaN(lat) || (lat === null && !Number.isNaN(lon)) ? 'latitude' : 'longitude';
+    return { finding: axisFinding(valueText(cells[columns[axis]]), axis) };
+  }
+
+  function readAsWritten(cells) {
+    const lat = readLatitude(cells);
+    const lon = readLongitude(cells);
+    const hasAxes = Number.isFinite(lat) && Number.isFinite(lon);
+    let shape = readShape(cells[columns.polygon]);
+    if (!shape || shape.isSpare) {
+      const other = readShape(cells[columns.point]);
+      if (other && !(other.finding && (shape || hasAxes))) shape = other;
+    }
+    if (!shape) return hasAxes ? { point: [lon, lat] } : axisFault(cells, lat, lon);
+    if (!hasAxes || shape.finding) return shape;
+    if (shape.isSpare) return { point: [lon, lat], accuracyM: shape.accuracyM };
+    return isWrittenSwapped(shape, lon, lat) ? swapped(shape) : shape;
+  }
+
+  return (cells) => {
+    const shape = readAsWritten(cells);
+    return swapAxes && shape && !shape.finding ? swapped(shape) : shape;
+  };
+}

@@ -1,0 +1,77 @@
+import { unitNamed } from '../units.js';
+import { excerpt, remembering } from '../words.js';
+import { valueText } from './cells.js';
+import { plainDigits, readPlainNumber, readingsOf } from './numbers.js';
+import { readHeader } from './readHeader.js';
+
+// A spreadsheet saves about ten digits of a number.
+const RESPELT_WITHIN = 1e-8;
+
+/** "2,5 ha" as the readings of its number and the word after it. */
+function splitSize(text) {
+  const [, number, word] = /^([^a-z]*(?:e[-+]?\d+)?)(.*)$/i.exec(plainDigits(text).slice(0, 80)) ?? ['', '', ''];
+  return { ...readingsOf(number), word };
+}
+
+/** The decimal mark that a column's cells prove, as 'point' or 'comma'; 'both' or null when they do not. */
+function provenMark(table, column) {
+  const marks = new Set();
+  table.rows.forEach(({ cells, fault }) => {
+    if (fault || typeof cells[column] !== 'string') return;
+    const { point, comma } = splitSize(cells[column]);
+    if (Number.isNaN(point) !== Number.isNaN(comma)) marks.add(Number.isNaN(comma) ? 'point' : 'comma');
+  });
+  return marks.size > 1 ? 'both' : Array.from(marks)[0] ?? null;
+}
+
+/**
+ * Makes the reader of a row's `{ size, unit }`, either of them null when not given, or its `{ finding }`.
+ * `known` is the farm that the row would update.
+ */
+export function sizeReader(table, { columns, unit: fileUnit }) {
+  const headerWord = columns.size === undefined ? null : readHeader(table.headers[columns.size]).unit;
+  const unitOf = remembering(unitNamed);
+  const markOf = remembering((column) => (column === undefined ? null : provenMark(table, column)));
+
+  function readUnit(words) {
+    const unknown = words.find((word) => (unitOf(word) ?? 'foreign') === 'foreign');
+    if (unknown) return { finding: { code: 'unit-unknown', params: { text: excerpt(unknown) } } };
+    const [first = null, second] = [unitOf(words[0] ?? ''), words.map(unitOf).find((unit) => unit !== unitOf(words[0]))];
+    return second ? { finding: { code: 'unit-unknown', variant: 'conflict', params: { first, second } } } : { unit: first };
+  }
+
+  // The point is the decimal mark of our own files, so "1.234" is doubted only where "1,234" is at home.
+  const trustsPoint = (unit) => !['comma', 'both'].includes(markOf(columns.latitude))
+    && (table.delimiter === ',' || unit !== 'm2');
+
+  function chooseReading({ point, comma }, unit, known) {
+    if (Number.isNaN(point) || point === comma) return comma;
+    if (Number.isNaN(comma)) return point;
+    if (point === known?.declaredSize || comma === known?.declaredSize) return known.declaredSize;
+    const mark = markOf(columns.size);
+    if (mark === 'comma') return comma;
+    return mark === 'point' || (mark === null && Math.abs(point) < Math.abs(comma) && trustsPoint(unit)) ? point : null;
+  }
+
+  return (cells, known) => {
+    if (known && columns.size === undefined) return { size: known.declaredSize, unit: null };
+    const cell = cells[columns.size];
+    const text = valueText(cell);
+    if (text === '') return { size: null, unit: null };
+    const plain = typeof cell === 'number' || text[text.length - 4] !== '.' ? readPlainNumber(text) : NaN;
+    const readings = Number.isNaN(plain) ? splitSize(text) : { point: plain, comma: plain, word: '' };
+    const invalid = () => ({ finding: { code: 'size-invalid', variant: 'text', params: { text: excerpt(text) } } });
+    if (!(readings.point > 0 || readings.comma > 0)) return invalid();
+
+    const unitWords = [readings.word, valueText(cells[columns.size_unit]), headerWord].filter(Boolean);
+    const { unit, finding } = readUnit(unitWords);
+    if (finding) return { finding };
+    const size = chooseReading(readings, unit ?? fileUnit, known);
+    if (size === null) {
+      const [small, large] = [readings.point, readings.comma].sort((a, b) => a - b);
+      return { finding: { code: 'number-ambiguous', params: { text: excerpt(text), small, large } } };
+    }
+    const isRespelt = known && Math.abs(size / known.declaredSize - 1) < RESPELT_WITHIN;
+    return { size: isRespelt ? known.declaredSize : size, unit };
+  };
+}
