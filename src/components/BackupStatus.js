@@ -1,8 +1,9 @@
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import useText from '../i18n/useText';
 import { selectUser } from '../redux/sessionSlice';
 import { selectWaitsForWifi } from '../redux/syncSlice';
-import { backUpNow } from '../redux/syncThunks';
+import { backUpNow, refreshSyncLog } from '../redux/syncThunks';
 import Button from './Button';
 import Card from './Card';
 import Fact from './Fact';
@@ -32,6 +33,10 @@ const BackupStatus = ({ onSignIn }) => {
   const user = useSelector(selectUser);
   const waitsForWifi = useSelector(selectWaitsForWifi);
   const obstacle = obstacleOf(sync, { user, waitsForWifi }, text);
+
+  useEffect(() => {
+    dispatch(refreshSyncLog());
+  }, [dispatch]);
 
   const backUp = async () => {
     if (await dispatch(backUpNow())) showToast(t('sync.backedUp'));

@@ -1,10 +1,13 @@
 import { isLater, isPending, withSyncState } from './record.js';
 
+/** Marked as synced but not on the server, as after its database was put back from an older copy. */
+export const isLacking = (local, remote) => !isPending(local) && (!remote || isLater(local, remote));
+
 /** What to store of a record that the device, the server or both have. Null leaves it as it is. */
 export const afterMerge = (local, remote) => {
   if (!local) return remote.deleted ? null : withSyncState(remote, 'synced');
-  // The server lacks this version, as after its database was put back from an older copy.
-  if (!remote || isLater(local, remote)) return isPending(local) ? null : withSyncState(local, 'pending');
+  if (isLacking(local, remote)) return withSyncState(local, 'pending');
+  if (!remote || isLater(local, remote)) return null;
   // The server wins a tie, as it does in a push.
   return isLater(remote, local) || isPending(local) ? withSyncState(remote, 'synced') : null;
 };

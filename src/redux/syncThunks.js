@@ -54,11 +54,14 @@ export const startSync = () => (dispatch, getState, { records, auth, sync }) => 
 
 export const setWifiOnly = (wifiOnly) => whileReconsidering(settingsChanged({ wifiOnly }));
 
+/** Another tab may have added to the log. */
+export const refreshSyncLog = () => (dispatch, getState, { sync }) => sync.engine.showLog();
+
 export const backUpNow = () => (dispatch, getState, { sync }) => sync.schedule.now();
 
 export const downloadBackup = (signal) => (dispatch, getState, { sync }) => sync.engine.download(signal);
 
-export const restoreBackup = (remote, mode) => async (dispatch, getState, { sync }) => {
-  await sync.engine.restore(remote, mode);
+export const restoreBackup = (backup, mode) => async (dispatch, getState, { sync }) => {
+  await sync.engine.restore(backup, mode);
   sync.schedule.reset();
 };

@@ -98,11 +98,9 @@ export default {
   restore: {
     title: 'Restore',
     downloading: 'Downloading your backup',
-    tryAgain: 'Try again',
     empty: 'This account has nothing on the server yet.',
     found: 'On the server',
     sites: { one: '%{count} site', other: '%{count} sites' },
-    farms: { one: '%{count} farm', other: '%{count} farms' },
     more: { one: 'and %{count} more site', other: 'and %{count} more sites' },
     unnamed: 'Site without a name',
     merge: 'Merge',
@@ -124,7 +122,6 @@ export default {
   settings: {
     title: 'Settings',
     areaUnit: 'Default area unit',
-    units: { ha: 'Hectares (ha)', acre: 'Acres', m2: 'Square metres (m²)' },
     accuracy: 'Minimum GPS accuracy',
     accuracyHint: 'A less accurate position is saved only after a warning.',
     metres: '%{metres} m',

@@ -9,12 +9,12 @@ const SHOWN_SITES = 20;
 const RemoteSites = ({ sites }) => {
   const { t } = useText();
   const farmCount = sites.reduce((sum, site) => sum + site.farmCount, 0);
-  const totals = `${t('restore.sites', { count: sites.length })} · ${t('restore.farms', { count: farmCount })}`;
+  const totals = `${t('restore.sites', { count: sites.length })} · ${t('farms.count', { count: farmCount })}`;
   return (
     <Card title={t('restore.found')}>
       <AppText>{totals}</AppText>
       {sites.slice(0, SHOWN_SITES).map((site) => (
-        <Fact key={site.id} label={site.name ?? t('restore.unnamed')} value={t('restore.farms', { count: site.farmCount })} />
+        <Fact key={site.id} label={site.name ?? t('restore.unnamed')} value={t('farms.count', { count: site.farmCount })} />
       ))}
       {sites.length > SHOWN_SITES && (
         <AppText variant="small" tone="muted">{t('restore.more', { count: sites.length - SHOWN_SITES })}</AppText>

@@ -12,7 +12,7 @@ import { failureKey } from '../../services/sync/failureKey';
 
 /** `mode` is 'merge' or 'replace'. */
 const RestoreConfirmation = ({
-  remote, mode, onBack, onDone,
+  backup, mode, onBack, onDone,
 }) => {
   const { t } = useText();
   const dispatch = useDispatch();
@@ -20,10 +20,11 @@ const RestoreConfirmation = ({
   const { pending, running } = useSelector((state) => state.sync);
   const [typed, setTyped] = useState('');
   const word = t('restore.replaceWord');
+  const dropped = pending + backup.lacking;
   const replaces = mode === 'replace';
 
   const restore = async () => {
-    if (!await task.run(() => dispatch(restoreBackup(remote, mode)))) return;
+    if (!await task.run(() => dispatch(restoreBackup(backup, mode)))) return;
     showToast(t('restore.done'));
     onDone();
   };
@@ -42,8 +43,8 @@ const RestoreConfirmation = ({
     >
       {replaces && (
         <>
-          {pending > 0
-            ? <Notice tone="warning" message={t('restore.replaceDrops', { count: pending })} />
+          {dropped > 0
+            ? <Notice tone="warning" message={t('restore.replaceDrops', { count: dropped })} />
             : <Notice message={t('restore.replaceDropsNone')} />}
           <TextField label={t('restore.replaceLabel', { word })} autoCapitalize="characters" value={typed} onChangeText={setTyped} />
         </>

@@ -24,7 +24,7 @@ const RestoreSheet = ({ onClose }) => {
     if (result) return undefined;
     const stopper = new AbortController();
     dispatch(downloadBackup(stopper.signal)).then(
-      (remote) => setResult({ remote, sites: listRemoteSites(remote) }),
+      (backup) => setResult({ backup, sites: listRemoteSites(backup.remote) }),
       (error) => stopper.signal.aborted || setResult({ error }),
     );
     return () => stopper.abort();
@@ -32,7 +32,7 @@ const RestoreSheet = ({ onClose }) => {
 
   if (mode) {
     return (
-      <RestoreConfirmation remote={result.remote} mode={mode} onBack={() => setMode(null)} onDone={onClose} />
+      <RestoreConfirmation backup={result.backup} mode={mode} onBack={() => setMode(null)} onDone={onClose} />
     );
   }
 
@@ -47,7 +47,7 @@ const RestoreSheet = ({ onClose }) => {
       {result?.error && (
         <>
           <Notice tone="error" message={t(failureKey(result.error))} />
-          <Button label={t('restore.tryAgain')} onPress={() => setResult(null)} />
+          <Button label={t('common.retry')} onPress={() => setResult(null)} />
         </>
       )}
       {result?.sites && (

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import AppText from '../../components/AppText';
+import { unitOptions } from '../../components/choices';
 import MenuRow from '../../components/MenuRow';
 import Page from '../../components/Page';
 import SelectField from '../../components/SelectField';
 import SwitchRow from '../../components/SwitchRow';
 import useText from '../../i18n/useText';
-import { UNITS } from '../../plots/units';
 import { selectServerUrl, selectUser } from '../../redux/sessionSlice';
 import { settingsChanged } from '../../redux/settingsSlice';
 import { setWifiOnly } from '../../redux/syncThunks';
@@ -47,7 +47,7 @@ const SettingsScreen = ({ navigation }) => {
       <SelectField
         label={t('settings.areaUnit')}
         value={settings.areaUnit}
-        options={UNITS.map((value) => ({ value, label: t(`settings.units.${value}`) }))}
+        options={unitOptions(t)}
         onChange={(areaUnit) => change({ areaUnit })}
       />
       <SelectField

@@ -46,6 +46,7 @@ const SignInScreen = ({ navigation }) => {
     })));
     if (!signedIn) return;
     showToast(t('account.signedIn', { name: records.owner().user.displayName }));
+    if (!navigation.isFocused()) return;
     // Other screens may show the last account's sites, so none is kept but the one that asked.
     const asker = navigation.getState().routes.findLast(({ name }) => ['Backup', 'Settings'].includes(name));
     navigation.reset({ routes: [{ name: 'Sites' }, ...(asker ? [{ name: asker.name }] : [])] });

@@ -38,7 +38,8 @@ export const farmRecords = (database) => ({
     const now = new Date().toISOString();
     const saved = new Map();
     await eachInSlices(farms, (fields) => {
-      const farm = edited(fields, snapshot.farm(fields.id), now);
+      // A farm that was deleted and purged while its form was open has only itself to follow.
+      const farm = edited(fields, snapshot.farm(fields.id) ?? (fields.createdAt && fields), now);
       farm.siteId = siteId;
       farm.remoteId ??= null;
       saved.set(farm.id, farm);

@@ -1,6 +1,18 @@
-import { afterMerge } from '../../models/conflicts';
+import { afterMerge, isLacking } from '../../models/conflicts';
 import { withSyncState } from '../../models/record';
 import { eachInSlices } from './inSlices';
+
+export const countLacking = async (snapshot, remote) => {
+  let count = 0;
+  const add = (records, theirs) => {
+    count += records.filter((record) => isLacking(record, theirs.get(record.id))).length;
+  };
+  for (const { site, buckets } of await snapshot.readSummaries()) {
+    add([site], remote.sites);
+    await snapshot.readBuckets(site.id, buckets, (farms) => add(farms, remote.farms));
+  }
+  return count;
+};
 
 /** The changes that leave the newer version of each id. `remote` holds two maps by id. */
 export const mergeChanges = async (snapshot, remote) => {

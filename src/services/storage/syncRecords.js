@@ -1,7 +1,7 @@
 import { afterPush } from '../../models/conflicts';
 import { withCurrentAccount } from '../../models/manifest';
 import { findFarms } from './findFarms';
-import { mergeChanges } from './mergeChanges';
+import { countLacking, mergeChanges } from './mergeChanges';
 import { pendingPlaces, readBatch } from './pendingBatches';
 import { StorageError } from './StorageError';
 
@@ -48,6 +48,8 @@ export const syncRecords = (database) => {
     settle: (session, sent, outcome) => runAs(session, async (snapshot) => {
       await database.save(snapshot, await settledChanges(snapshot, sent, outcome));
     }),
+
+    countLacking: (session, remote) => runAs(session, (snapshot) => countLacking(snapshot, remote)),
 
     /** `mode` is 'merge', or 'replace' to merge into an empty account that then takes this one's place. */
     restore: (session, remote, mode, options) => runAs(session, async (stored) => {

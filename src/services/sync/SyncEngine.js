@@ -29,16 +29,22 @@ export class SyncEngine {
     return this.run('backup', signal, upload);
   }
 
-  /** Changes nothing, so only a failure is logged. */
+  /**
+   * Resolves to `{ session, remote, lacking }`, where `lacking` counts the records marked as synced that
+   * the server turns out not to have. It changes nothing, so only a failure is logged.
+   */
   download(signal) {
-    return this.run('restore', signal, ({ client, onProgress }) => download(client, { onProgress }), false);
+    return this.run('restore', signal, async ({ session, client, onProgress }) => {
+      const remote = await download(client, { onProgress });
+      return { session, remote, lacking: await this.records.countLacking(session, remote) };
+    }, false);
   }
 
   /** Applies a download, once it has caught up with what reached the server while the user was deciding. */
-  restore(earlier, mode) {
+  restore({ session, remote: earlier }, mode) {
     return this.run('restore', undefined, async (run) => {
       const remote = await download(run.client, { earlier });
-      await this.records.restore(run.session, remote, mode, { onProgress: run.onProgress });
+      await this.records.restore(session, remote, mode, { onProgress: run.onProgress });
       const restored = [...remote.sites.values(), ...remote.farms.values()];
       run.onItems(restored.filter(({ deleted }) => !deleted).length);
     });

@@ -1,0 +1,175 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { siteWith, storedKeys, truncate } from '../storage/support';
+import { buildConfig } from '../support/native/config';
+import { network } from '../support/native/netinfo';
+import {
+  choose, createSite, launchApp, press, resetPhone, startOffline, type,
+} from '../support/renderApp';
+import { PASSWORD, register, startDevice } from '../sync/support/device';
+import { startTestServer } from '../sync/support/server';
+
+const PATIENT = { timeout: 15000 };
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+beforeEach(() => {
+  resetPhone();
+  server.reset();
+  buildConfig.SERVER_URL = server.url;
+});
+
+const see = async (text) => expect(await screen.findByText(text, {}, PATIENT)).toBeOnTheScreen();
+const openMenu = async (item) => {
+  await press('Menu');
+  await press(item);
+};
+
+const signIn = async ({ email }) => {
+  launchApp();
+  await press('Sign in');
+  await type('E-mail', email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  await see('No sites yet');
+};
+
+const accountWithBackup = async () => {
+  const account = await register(server);
+  const oldPhone = await startDevice(account);
+  await siteWith(oldPhone.records, 3);
+  await oldPhone.backUp();
+  return account;
+};
+
+test('acceptance 9: edits made offline are backed up on reconnecting', async () => {
+  await signIn(await register(server));
+  act(() => network.set('none'));
+  await createSite('North Ridge');
+  await createSite('South Ridge');
+  await see('Offline');
+
+  act(() => network.set('wifi'));
+  await see('Synced');
+  await openMenu('Backup');
+  await see('Backup · 2 items');
+  await see('Done');
+});
+
+test('acceptance 10: a new phone restores all sites and farms', async () => {
+  await signIn(await accountWithBackup());
+  await openMenu('Restore');
+  await see('1 site · 3 farms');
+  await press('Merge');
+  await press('Merge');
+  await see('Restore · 4 items');
+  await press('Back');
+  expect(await screen.findByRole('button', { name: /^North Ridge,.*3 farms/ })).toBeOnTheScreen();
+});
+
+test('Replace says what it will drop, and waits for the typed word', async () => {
+  await signIn(await accountWithBackup());
+  server.intercept = (pass, { path }) => (path === '/sync/push' ? undefined : pass());
+  await createSite('Not backed up');
+  await openMenu('Restore');
+  await see('1 site · 3 farms');
+  await press('Replace');
+  await see('1 change that is not backed up will be lost.');
+  expect(screen.getByRole('button', { name: 'Replace' })).toBeDisabled();
+
+  await type('Type REPLACE to confirm', 'REPLACE');
+  await press('Replace');
+  await see('Restore · 4 items');
+  await press('Back');
+  await screen.findByRole('button', { name: /^North Ridge,/ });
+  expect(screen.queryByText('Not backed up')).toBeNull();
+});
+
+test('backup and restore are disabled until sign-in, and need internet', async () => {
+  await startOffline();
+  await openMenu('Restore');
+  await see(/Sign in to back it up/);
+  expect(screen.getByRole('button', { name: 'Back up now' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
+  act(() => network.set('none'));
+  await see('Needs internet');
+});
+
+test('a build without a server asks for one, refuses plain HTTP, and creates an account', async () => {
+  buildConfig.SERVER_URL = '';
+  launchApp();
+  await press('Sign in');
+  await press('New here? Create an account');
+  await type('Your name', 'Asha Mwangi');
+  await type('E-mail', 'Asha@example.org ');
+  await type('Password', PASSWORD);
+  await press('Create account');
+  await see('Enter the address of your server.');
+  await type('Server address', 'http://farms.invalid');
+  await see(/must start with https/);
+
+  await type('Server address', server.url);
+  await press('Create account');
+  await see('No sites yet');
+  await openMenu('Settings');
+  await see('asha@example.org');
+  await see(server.url);
+});
+
+test('a wrong password is told, and what was typed stays', async () => {
+  const { email } = await register(server);
+  launchApp();
+  await press('Sign in');
+  await type('E-mail', email);
+  await type('Password', 'wrong horse');
+  await press('Sign in');
+  await see('The e-mail or the password is wrong.');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(email);
+});
+
+test('sign-out warns of pending changes, and keeps them', async () => {
+  await signIn(await register(server));
+  act(() => network.set('none'));
+  await createSite('North Ridge');
+  await openMenu('Settings');
+  await press('Sign out');
+  await see(/^1 change is not backed up/);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await screen.findByRole('button', { name: 'Sign in' });
+  await press('Back');
+  await see('North Ridge');
+});
+
+test('changing the server address signs out', async () => {
+  await signIn(await register(server));
+  await openMenu('Settings');
+  await press('Server address');
+  fireEvent.changeText(await screen.findByDisplayValue(server.url), 'farms.invalid');
+  await press('Save');
+  await see('https://farms.invalid');
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('the language is kept across a restart', async () => {
+  const app = await startOffline();
+  await openMenu('Settings');
+  await choose('Language', 'fr');
+  await see('Réglages');
+  await act(() => new Promise((resolve) => {
+    setTimeout(resolve, 100);
+  }));
+  app.unmount();
+  launchApp();
+  await see('À jour');
+});
+
+test('the user is told of a site that cannot be read', async () => {
+  const app = await startOffline();
+  await createSite('North Ridge');
+  app.unmount();
+  truncate(storedKeys(/site-/)[0]);
+  launchApp();
+  await see(/Some saved data is damaged/);
+});

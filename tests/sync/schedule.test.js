@@ -1,0 +1,115 @@
+import { createAppStore } from '../../src/redux/store';
+import { backUpNow, setWifiOnly, startSync } from '../../src/redux/syncThunks';
+import { disk } from '../support/native/asyncStorage';
+import { network } from '../support/native/netinfo';
+import { register } from './support/device';
+import { startTestServer } from './support/server';
+
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+
+let server;
+let store;
+let records;
+let engine;
+let stop;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  [disk, network, server].forEach((part) => part.reset());
+  const app = createAppStore();
+  ({ store, services: { records } } = app);
+  await app.rehydrated;
+  await records.open();
+  await app.services.auth.signIn(await register(server));
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
+  stop = store.dispatch(startSync());
+  ({ engine } = app.services.sync);
+  await jest.advanceTimersByTimeAsync(0);
+});
+afterEach(() => {
+  stop();
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+/** Lets time pass, and any backup that it starts finish. Resolves to the number of pushes so far. */
+const pushesAfter = async (delay) => {
+  jest.advanceTimersByTime(delay);
+  await engine.lock(() => {});
+  await new Promise(setImmediate);
+  return server.pushes().length;
+};
+const edit = () => records.saveSite({ name: 'North Ridge' });
+const syncState = () => store.getState().sync;
+
+test('edits are backed up by themselves, together', async () => {
+  await edit();
+  await edit();
+  expect(await pushesAfter(2 * SECOND)).toBe(1);
+  expect(syncState()).toMatchObject({ pending: 0, log: [{ status: 'done', itemCount: 2 }] });
+  expect(store.getState().settings.lastBackupAt).toBe(syncState().log[0].finishedAt);
+  expect(await pushesAfter(60 * MINUTE)).toBe(1);
+});
+
+test('a failure is retried after 30 s, 2 min and 10 min, and then by hand', async () => {
+  server.intercept = () => ({ status: 500, text: '' });
+  await edit();
+  expect(await pushesAfter(2 * SECOND)).toBe(1);
+  expect(records.summaries()[0].site.syncState).toBe('error');
+
+  for (const [index, delay] of [30 * SECOND, 2 * MINUTE, 10 * MINUTE].entries()) {
+    expect(syncState().retryAt).toBe(new Date(Date.now() + delay).toISOString());
+    expect(await pushesAfter(delay - 1)).toBe(index + 1);
+    expect(await pushesAfter(1)).toBe(index + 2);
+  }
+  expect(await pushesAfter(120 * MINUTE)).toBe(4);
+  expect(syncState()).toMatchObject({ failure: 'sync.failures.server-failed', retryAt: null });
+
+  server.intercept = null;
+  expect(await store.dispatch(backUpNow())).toBe(true);
+  expect(syncState()).toMatchObject({ failure: null, pending: 0 });
+});
+
+test('nothing is sent offline, nor on mobile data when Wi-Fi only is set', async () => {
+  store.dispatch(setWifiOnly(true));
+  network.set('none');
+  await edit();
+  expect(await pushesAfter(MINUTE)).toBe(0);
+  network.set('cellular');
+  expect(await pushesAfter(MINUTE)).toBe(0);
+  network.set('wifi');
+  expect(await pushesAfter(2 * SECOND)).toBe(1);
+});
+
+test('a backup stops when Wi-Fi is lost, and goes on when mobile data is allowed', async () => {
+  store.dispatch(setWifiOnly(true));
+  server.onCall('/sync/push', 1, () => new Promise(() => {
+    network.set('cellular');
+  }));
+  await edit();
+  await pushesAfter(2 * SECOND);
+  expect(await pushesAfter(60 * MINUTE)).toBe(1);
+  expect(syncState()).toMatchObject({ pending: 1, running: null, failure: null });
+
+  store.dispatch(setWifiOnly(false));
+  await pushesAfter(2 * SECOND);
+  expect(syncState().pending).toBe(0);
+});
+
+test('a 401 is not retried, and returns the app to offline mode', async () => {
+  server.intercept = () => ({ status: 401, text: '{"code":"unauthorized"}' });
+  await edit();
+  await pushesAfter(2 * SECOND);
+  expect(await pushesAfter(60 * MINUTE)).toBe(1);
+  expect(store.getState()).toMatchObject({ session: { user: null }, sync: { expired: true, pending: 1 } });
+});
+
+test('finding out about the connection asks no server', async () => {
+  const requests = jest.spyOn(global, 'fetch');
+  ['none', 'cellular', 'wifi'].forEach(network.set);
+  await jest.advanceTimersByTimeAsync(5 * MINUTE);
+  expect(requests).not.toHaveBeenCalled();
+});

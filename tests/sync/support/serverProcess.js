@@ -1,0 +1,5 @@
+// The real server in a process of its own, so that it can be killed.
+import { startServer } from '../../../server/start.js';
+
+process.on('disconnect', () => process.exit());
+process.send((await startServer({ dataDir: process.argv[2] })).url);
