@@ -1,0 +1,27 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+
+import { devDependencies } from '../../package.json';
+
+const manifestOf = (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`;
+const permissionsIn = (manifest) => readFileSync(manifest, 'utf8').match(/android\.permission\.\w+/g) ?? [];
+const nativeLibraries = Object.keys(devDependencies).filter((name) => existsSync(`node_modules/${name}/android/build.gradle`));
+
+test('every native library is autolinked for both phones', () => {
+  const { dependencies } = JSON.parse(execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config'], { encoding: 'utf8' }));
+  const linked = Object.values(dependencies).filter(({ platforms }) => platforms.android && platforms.ios);
+  expect(nativeLibraries).toContain('@notifee/react-native');
+  expect(linked.map(({ name }) => name).sort()).toEqual([...nativeLibraries].sort());
+});
+
+test('no library brings a permission that our manifest neither asks for nor removes', () => {
+  const decided = permissionsIn('android/app/src/main/AndroidManifest.xml');
+  const brought = nativeLibraries.map(manifestOf).filter(existsSync).flatMap(permissionsIn);
+  expect(brought.length).toBeGreaterThan(0);
+  expect(decided).toEqual(expect.arrayContaining(brought));
+});
+
+test('the lock file names no registry', () => {
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  expect(Object.keys(packages).filter((path) => packages[path].resolved)).toEqual([]);
+});
