@@ -17,13 +17,7 @@ const readPort = (text) => {
 // The server's libraries load only when one of its commands runs, so that `check` starts fast.
 const run = (name) => async (...args) => {
   const actions = await import('./serveActions.js');
-  try {
-    await actions[name](...args);
-  } catch (error) {
-    if (error.name !== 'ServerProblem') throw error;
-    console.error(`farmtrace: ${error.message}`);
-    process.exitCode = 2;
-  }
+  await actions[name](...args);
 };
 
 export const addServeCommands = (program) => {

@@ -12,13 +12,11 @@ const CONTENT_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-/** An onRequest hook. A route that may be cached replaces the cache-control header. */
 export const setSafeHeaders = async (request, reply) => {
   reply.headers({
     'content-security-policy': CONTENT_POLICY,
     'x-content-type-options': 'nosniff',
     'referrer-policy': 'no-referrer',
-    'cache-control': 'no-store',
   });
   if (request.protocol === 'https') reply.header('strict-transport-security', 'max-age=31536000');
 };

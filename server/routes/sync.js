@@ -12,7 +12,8 @@ const POSITION = { type: 'object', properties: { since: { type: 'string' }, curs
 export const syncRoutes = async (app, { db }) => {
   app.decorateRequest('userId', null);
   // On request, so that a stranger's body is never parsed.
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
     request.setDecorator('userId', await signedInUserId(db, request));
   });
 

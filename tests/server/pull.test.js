@@ -3,7 +3,7 @@ import { pushRecords } from '../../server/sync/push';
 import {
   aFarm, LATE, manyFarms, pullAll,
 } from './support/records';
-import { DATABASES, testServer } from './support/testServer';
+import { askPostgres, DATABASES, testServer } from './support/testServer';
 
 const pause = (ms) => new Promise((resolve) => {
   setTimeout(resolve, ms);
@@ -112,6 +112,14 @@ describe.each(DATABASES)('pull on %s', (name, newDatabase) => {
       await Promise.all([quickPush, db.destroy()]);
       const after = await reader.pull({ cursor: before.cursor });
       expect([...before.farms, ...after.farms]).toEqual([slowFarm, quickFarm]);
+    });
+
+    test('the server carries on after the database drops its connections', async () => {
+      const farm = aFarm();
+      await phone.push({ farms: [farm] });
+      await askPostgres(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
+        where datname = current_database() and pid <> pg_backend_pid()`, database.databaseUrl);
+      expect((await phone.pull()).farms).toEqual([farm]);
     });
   }
 

@@ -22,8 +22,8 @@ export const scratchFolder = () => {
   return folder;
 };
 
-export const askPostgres = async (statement) => {
-  const client = new pg.Client(TEST_DATABASE_URL);
+export const askPostgres = async (statement, databaseUrl = TEST_DATABASE_URL) => {
+  const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 };
