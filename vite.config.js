@@ -1,4 +1,5 @@
 import { defineConfig, transformWithOxc } from 'vite';
+import { offlineApp } from './web/plugins/offlineApp.js';
 
 const extensions = ['.web.js', '.web.ts', '.web.tsx', '.js', '.mjs', '.ts', '.tsx', '.json'];
 const JSX_IN_JS = /^(?!.*node_modules).*\.js$|node_modules\/react-native-[^/]+\/.*\.js$/;
@@ -15,7 +16,7 @@ const jsxInJs = {
 
 export default defineConfig({
   root: 'web',
-  plugins: [jsxInJs],
+  plugins: [jsxInJs, offlineApp()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions,
