@@ -18,12 +18,13 @@ const NONE = [];
  * - `region`: [west, south, east, north], fitted whenever its numbers change
  * - `plots`: `{ id, tone, point | polygon }`, see plotShapes.js
  * - `markers`: `{ id, point, kind }`; the kinds are in page/markerLayer.js
- * - `polygon`: the boundary in hand, open or closed; `overlaps`: the rings that it shares with neighbours
- * - `position`: the phone's `{ point, accuracyM }`
+ * - `polygon`: the boundary in hand, open or closed; `overlaps`: neighbours' rings, marked inside it
+ * - `position`: the phone's `{ point, accuracyM }`; `follow` keeps it in view
+ * - `coveredTop`: how many pixels of the map's top lie under something else
  */
 const MapView = ({
-  region, plots = NONE, markers = NONE, polygon, overlaps = NONE, position,
-  interactive = true, label, style, onPress, onPlotPress, onMarkerPress, onMarkerMove,
+  region, plots = NONE, markers = NONE, polygon, overlaps = NONE, position, follow = false,
+  coveredTop = 0, interactive = true, label, style, onPress, onPlotPress, onMarkerPress, onMarkerMove,
 }) => {
   const { t } = useText();
   const serverUrl = useSelector(selectServerUrl);
@@ -49,11 +50,12 @@ const MapView = ({
   const regionText = JSON.stringify(region ?? null);
 
   useEffect(() => send(setup()), [send]);
+  useEffect(() => send({ type: 'cover', top: coveredTop }), [send, coveredTop]);
   useEffect(() => send({ type: 'region', region: JSON.parse(regionText) }), [send, regionText]);
   useEffect(() => send({
     type: 'shape', polygon: polygon ?? NONE, overlaps, markers,
   }), [send, polygon, overlaps, markers]);
-  useEffect(() => send({ type: 'position', position }), [send, position]);
+  useEffect(() => send({ type: 'position', position, follow }), [send, position, follow]);
   useEffect(() => {
     if (loads === 0) return undefined;
     const sending = new AbortController();

@@ -1,19 +1,15 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import MapView from '../../components/map/MapView';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import useText from '../../i18n/useText';
 import { pointsOf } from '../../plots/walk/sketch';
 import { pointOfDraft } from '../farmForm/draftPlace';
-import FindingNotice from '../farmForm/FindingNotice';
-import AccuracyBadge from './AccuracyBadge';
+import BoundaryStatus from './BoundaryStatus';
 import { CornerTools, MappingTools } from './BoundaryTools';
+import CaptureMap from './CaptureMap';
 import { cornerMarkers } from './cornerMarkers';
 import HistoryButtons from './HistoryButtons';
-import LocationNotice from './LocationNotice';
-import MapOverlay from './MapOverlay';
 import useAccuracyGate from './useAccuracyGate';
 import useBoundaryEditor from './useBoundaryEditor';
 import useBoundaryReview from './useBoundaryReview';
@@ -22,14 +18,8 @@ import useLocation from './useLocation';
 import useMappingService from './useMappingService';
 import useNeighbours from './useNeighbours';
 
-const hintOf = ({ sketch, mode, selected }, gate) => {
-  if (selected !== null) return 'selected';
-  if (sketch.closed) return 'closed';
-  return mode === 'record' && !gate.passes ? 'waiting' : mode;
-};
-
 const BoundaryEditor = ({ work }) => {
-  const { t, area } = useText();
+  const { t } = useText();
   const leave = useLeave();
   const location = useLocation({ keepInBackground: true });
   const { fix } = location;
@@ -48,7 +38,7 @@ const BoundaryEditor = ({ work }) => {
   const markers = useMemo(() => [
     ...cornerMarkers(sketch, selected),
     ...review.findings.filter(({ at, otherId }) => at && !otherId).map(({ at }) => ({ kind: 'alert', point: at })),
-    ...(knownPoint ? [{ kind: 'pin', point: knownPoint }] : []),
+    ...(knownPoint && !sketch.closed ? [{ kind: 'pin', point: knownPoint }] : []),
   ], [sketch, selected, review, knownPoint]);
 
   const save = () => {
@@ -59,43 +49,33 @@ const BoundaryEditor = ({ work }) => {
     setClearing(false);
     editor.clear();
   };
-  const count = points.length;
-  const needsLocation = editor.mode !== 'tap' && !sketch.closed && selected === null;
 
   return (
     <Page
       title={t('boundary.title')}
-      action={count > 0 && !recording && { label: t('boundary.clear'), onPress: () => setClearing(true) }}
+      action={points.length > 0 && !recording && { label: t('boundary.clear'), onPress: () => setClearing(true) }}
       scroll={false}
       footer={selected === null
         ? <MappingTools editor={editor} location={location} canSave={review.canSave} onSave={save} />
         : <CornerTools editor={editor} location={location} />}
     >
-      <View style={styles.fill}>
-        <MapView
-          region={region}
-          plots={plots}
-          polygon={polygon}
-          overlaps={review.shared}
-          markers={markers}
-          position={fix}
-          onPress={editor.pressMap}
-          onMarkerPress={editor.pressMarker}
-          onMarkerMove={editor.moveMarker}
-          style={styles.fill}
-        />
-        <HistoryButtons editor={editor} />
-        <MapOverlay
-          figure={[review.areaHa > 0 && area(review.areaHa), t('boundary.corners', { count })].filter(Boolean).join(' · ')}
-          detail={t(`boundary.hints.${hintOf(editor, gate)}`, { corner: selected + 1, limit: gate.limitM })}
-          badge={<AccuracyBadge location={location} gate={gate} />}
-        >
-          {work.unstored && <Notice tone="error" message={t('draft.unstored')} />}
-          {review.findings.length > 0 && <FindingNotice finding={review.findings[0]} />}
-          {needsLocation && <LocationNotice location={location} wayOn={t('boundary.wayOn')} />}
-          {serviceRefused && recording && <Notice tone="warning" message={t('boundary.keepScreenOn')} />}
-        </MapOverlay>
-      </View>
+      <CaptureMap
+        region={region}
+        plots={plots}
+        polygon={polygon}
+        overlaps={review.overlapped}
+        markers={markers}
+        position={fix}
+        follow={editor.isWalking}
+        onPress={editor.pressMap}
+        onMarkerPress={editor.pressMarker}
+        onMarkerMove={editor.moveMarker}
+      >
+        <BoundaryStatus editor={editor} review={review} location={location} gate={gate} />
+        {work.unstored && <Notice tone="error" message={t('draft.unstored')} />}
+        {serviceRefused && recording && <Notice tone="warning" message={t('boundary.keepScreenOn')} />}
+      </CaptureMap>
+      <HistoryButtons editor={editor} />
       {gate.warning}
       <ConfirmSheet
         visible={clearing}
@@ -108,9 +88,5 @@ const BoundaryEditor = ({ work }) => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});
 
 export default BoundaryEditor;

@@ -5,12 +5,14 @@ import { openSettings } from '../../services/location/receiver';
 
 export const isBlocked = ({ status }) => ['denied', 'approximate', 'off'].includes(status);
 
+export const needsNotice = (location) => location.status === 'no-fix' || isBlocked(location);
+
 /** Says why there is no position, with the way to mend it. */
 const LocationNotice = ({ location, wayOn }) => {
   const { t } = useText();
   const [byHand, setByHand] = useState(false);
   const { status, retry } = location;
-  if (status !== 'no-fix' && !isBlocked(location)) return null;
+  if (!needsNotice(location)) return null;
 
   const settings = {
     label: t('location.openSettings'),
@@ -22,7 +24,7 @@ const LocationNotice = ({ location, wayOn }) => {
       tone="warning"
       title={t(`location.${status}.title`)}
       message={`${advice} ${wayOn}`}
-      actions={isBlocked(location) ? [settings, { label: t('location.retry'), onPress: retry }] : []}
+      actions={isBlocked(location) ? [settings, { label: t('common.retry'), onPress: retry }] : []}
     />
   );
 };

@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
-import MapView from '../../components/map/MapView';
 import Page from '../../components/Page';
 import useText from '../../i18n/useText';
 import { placeText } from '../../plots/geometry/coordinates';
 import AccuracyBadge from './AccuracyBadge';
+import CaptureMap from './CaptureMap';
 import LocationNotice, { isBlocked } from './LocationNotice';
-import MapOverlay from './MapOverlay';
+import Readout from './Readout';
 import TypedPoint from './TypedPoint';
 import useAccuracyGate from './useAccuracyGate';
 import useLeave from '../farmForm/useLeave';
@@ -57,21 +56,17 @@ const PointCapture = ({ work }) => {
         </>
       )}
     >
-      <MapView region={region} plots={plots} markers={markers} position={fix} style={styles.map} />
-      <MapOverlay
-        figure={fix && placeText(fix.point)}
-        detail={fix && !gate.passes ? t('point.waiting', { limit: gate.limitM }) : t('point.hint')}
-        badge={<AccuracyBadge location={location} gate={gate} />}
-      >
+      <CaptureMap region={region} plots={plots} markers={markers} position={fix} follow>
+        <Readout
+          figure={fix && placeText(fix.point)}
+          badge={<AccuracyBadge location={location} gate={gate} />}
+          hint={fix && !gate.passes ? t('point.waiting', { limit: gate.limitM }) : t('point.hint')}
+        />
         {notice}
-      </MapOverlay>
+      </CaptureMap>
       {gate.warning}
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  map: { flex: 1 },
-});
 
 export default PointCapture;

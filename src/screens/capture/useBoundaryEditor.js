@@ -61,6 +61,7 @@ const useBoundaryEditor = ({ draft, farm, change }, fix, gate) => {
     sketch,
     mode,
     recording,
+    isWalking: mode !== 'tap' && !sketch.closed && selected === null,
     selected,
     select,
     selectNext: (by) => select((selected + by + sketch.corners.length) % sketch.corners.length),

@@ -15,7 +15,7 @@ const DraftLoader = ({
   return (
     <Page title={title}>
       {work.error
-        ? <Notice tone="error" message={failure(work.error)} actions={[{ label: t('location.retry'), onPress: work.retry }]} />
+        ? <Notice tone="error" message={failure(work.error)} actions={[{ label: t('common.retry'), onPress: work.retry }]} />
         : <ActivityIndicator aria-label={title} color={colors.text} />}
     </Page>
   );

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import { commodityOptions } from '../../components/choices';
 import CountryField from '../../components/CountryField';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
 import useText from '../../i18n/useText';
-import { COMMODITIES } from '../../plots/commodities';
 import { MAX_TEXT_LENGTH } from '../../plots/limits';
 import { UNITS } from '../../plots/units';
 import { space } from '../../themes/theme';
@@ -26,11 +26,7 @@ export const MainFields = ({ form }) => {
   return (
     <>
       <TextField {...text('farmerName')} autoCapitalize="words" />
-      <SelectField
-        {...choice('commodity')}
-        placeholder={t('farmForm.chooseCommodity')}
-        options={COMMODITIES.map((value) => ({ value, label: t(`commodities.${value}`) }))}
-      />
+      <SelectField {...choice('commodity')} placeholder={t('common.choose')} options={commodityOptions(t)} />
       {form.values.commodity === 'other' && <TextField {...text('commodityOther')} maxLength={MAX_TEXT_LENGTH} />}
       <View style={styles.row}>
         <TextField {...text('declaredSize')} inputMode="decimal" style={styles.size} />

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import Card from '../../components/Card';
 import Fact from '../../components/Fact';
+import Notice from '../../components/Notice';
 import useText from '../../i18n/useText';
+import { levelOf } from '../../plots/checks/catalogue';
 import { readTypedNumber } from '../../plots/formats/typed';
 import { placeText } from '../../plots/geometry/coordinates';
 import { fromHectares } from '../../plots/units';
-import FindingNotice from './FindingNotice';
 import { checkDraft } from './formValues';
 
 // The place is judged as soon as it is known, so these stand in for a name or size still to be typed.
@@ -31,7 +32,7 @@ const usePreview = ({ draft, farm, survey }, { values, starting }) => {
 
 /** The point or boundary as it would be saved, with what the checks say about it. */
 const PlaceSummary = ({ work, form }) => {
-  const { t, size } = useText();
+  const { t, size, message } = useText();
   const preview = usePreview(work, form);
   if (!preview) return null;
   const { plot, hasSize, findings } = preview;
@@ -44,23 +45,24 @@ const PlaceSummary = ({ work, form }) => {
 
   return (
     <>
-      <Card>
-        {plot.polygon ? (
-          <>
-            <Fact label={t('farmForm.boundary')} value={t('boundary.corners', { count: plot.polygon.length - 1 })} />
-            <Fact label={t('farmForm.computedArea')} value={size(computed, sizeUnit)} />
-            <Fact label={t('farmForm.declaredSize')} value={hasSize ? size(plot.declaredSize, sizeUnit) : null} />
-          </>
-        ) : <Fact label={t('farmForm.point')} value={placeText([plot.longitude, plot.latitude])} />}
-        <Fact label={t('farmForm.accuracy')} value={plot.accuracyM && t('farmForm.metres', { accuracy: plot.accuracyM })} />
-      </Card>
       {findings.map((finding) => (
-        <FindingNotice
+        <Notice
           key={`${finding.code} ${finding.otherId}`}
-          finding={finding}
+          tone={levelOf(finding.code)}
+          message={message(finding)}
           actions={finding.code === 'size-mismatch' ? [takeComputed] : []}
         />
       ))}
+      <Card>
+        {plot.polygon ? (
+          <>
+            <Fact label={t('geometry.polygon')} value={t('boundary.corners', { count: plot.polygon.length - 1 })} />
+            <Fact label={t('farmForm.computedArea')} value={size(computed, sizeUnit)} />
+            <Fact label={t('farmForm.declaredSize')} value={hasSize ? size(plot.declaredSize, sizeUnit) : null} />
+          </>
+        ) : <Fact label={t('geometry.point')} value={placeText([plot.longitude, plot.latitude])} />}
+        <Fact label={t('farmForm.accuracy')} value={plot.accuracyM && t('farmForm.metres', { accuracy: plot.accuracyM })} />
+      </Card>
     </>
   );
 };

@@ -15,7 +15,7 @@ const mockNativeModule = {
   },
   startObserving: () => {
     mockPhone.watching = true;
-    if (!mockPhone.switchedOn) queueMicrotask(() => DeviceEventEmitter.emit('geolocationError', LOCATION_OFF));
+    if (!mockPhone.switchedOn) Promise.resolve().then(() => DeviceEventEmitter.emit('geolocationError', LOCATION_OFF));
   },
   stopObserving: () => {
     mockPhone.watching = false;

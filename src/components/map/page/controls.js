@@ -8,7 +8,7 @@ const button = (className, label, onPress) => {
 };
 
 /** Zoom and centring, at the bottom right where a thumb reaches them. */
-export const addControls = (map, labels, { onCentre }) => {
+export const addControls = (map, labels, onCentre) => {
   const column = L.DomUtil.create('div', 'controls');
   column.append(
     button('centre', labels.centre, onCentre),

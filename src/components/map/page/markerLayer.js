@@ -5,26 +5,28 @@ const TARGET = 48;
 
 // In order of priority. A marker is left out while another is within `room` pixels; zooming in shows it.
 const KINDS = {
-  selected: { room: 0, pressable: true, draggable: true },
-  alert: { room: 0 },
+  selected: {
+    room: 0, height: 2000, pressable: true, draggable: true,
+  },
+  alert: { room: 0, height: 1000 },
   pin: { room: 0 },
   corner: { room: 16, pressable: true },
   between: { room: 30, pressable: true },
 };
 
-export const addMarkerLayer = (map, { onMove }) => {
+export const addMarkerLayer = (map, camera, onMove) => {
   const layer = L.layerGroup().addTo(map);
   let wanted = [];
   let shown = [];
   let dragging = false;
 
   const addMarker = ({ id, kind }, place) => {
-    const { draggable = false } = KINDS[kind];
+    const { draggable = false, height = 0 } = KINDS[kind];
     L.marker(place, {
       draggable,
       interactive: draggable,
       keyboard: false,
-      zIndexOffset: KINDS[kind].room === 0 ? 1000 : 0,
+      zIndexOffset: height,
       icon: L.divIcon({ className: `marker ${kind}`, iconSize: [TARGET, TARGET] }),
     })
       .on('dragstart', () => {
@@ -59,7 +61,9 @@ export const addMarkerLayer = (map, { onMove }) => {
 
   return {
     show: (markers) => {
+      const [before, selected] = [wanted, markers].map((list) => list.find(({ kind }) => kind === 'selected'));
       wanted = markers;
+      if (selected && selected.id !== before?.id) camera.keepInView(latLngInView(map, selected.point));
       draw();
     },
 

@@ -71,7 +71,6 @@ export const addPlotLayer = (map) => {
       const reach = FINGER_RADIUS * pixel;
       let best = { id: null, rank: Infinity };
       search(x - reach, y - reach, x + reach, y + reach).forEach(({ plot, shift }) => {
-        if (plot.tone === 'alert') return;
         const away = Math.hypot((plot.left + plot.right) / 2 + shift - x, (plot.top + plot.bottom) / 2 - y);
         const isHit = plot.isPoint ? away < 2 * DOT_RADIUS * pixel : encloses(plot, x - shift, y);
         const rank = isHit ? away : away + 1;

@@ -14,7 +14,6 @@ const TONES = {
     color: colors.error, fill: 0.3, width: 2.5, dash: [2, 3], sides: 4,
   },
   focus: { color: colors.text, fill: 0.18, width: 3 },
-  alert: { color: colors.error, fill: 0.55, width: 1 },
 };
 
 const traceDot = (pen, x, y, sides) => {
