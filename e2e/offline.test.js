@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {
-  appendFileSync, cpSync, mkdtempSync, renameSync, rmSync,
+  appendFileSync, cpSync, mkdtempSync, rmSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -91,7 +91,7 @@ test('a new release replaces the cached one', async (t) => {
 test('a release that does not arrive whole leaves the last one working', async (t) => {
   const { page, appDir } = await visitOnce(t);
   release(appDir);
-  renameSync(join(appDir, 'assets'), join(appDir, 'lost'));
+  rmSync(join(appDir, 'icon.svg'));
   assert.equal(await lookForRelease(page), 'redundant');
   await page.reload();
   await continueOffline(page);
