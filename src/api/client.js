@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { AbortError } from './AbortError';
 import { ApiError } from './ApiError';
 import { readServerAddress } from './serverAddress';
 
@@ -7,7 +8,7 @@ const SYNC_TIMEOUT_MS = 120000;
 const PULL_LIMIT = 250;
 
 const failureOf = (error) => {
-  if (axios.isCancel(error)) return Object.assign(new Error('Cancelled'), { name: 'AbortError' });
+  if (axios.isCancel(error)) return new AbortError();
   const { status, data } = error.response ?? {};
   // A reply that breaks off has a status too.
   if (!(status >= 400)) return new ApiError('unreachable', error.message);

@@ -4,6 +4,7 @@ import useText from '../i18n/useText';
 import { selectUser } from '../redux/sessionSlice';
 import { selectWaitsForWifi } from '../redux/syncSlice';
 import { backUpNow, refreshSyncLog } from '../redux/syncThunks';
+import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
 import Fact from './Fact';
@@ -45,7 +46,7 @@ const BackupStatus = ({ onSignIn }) => {
   return (
     <>
       <Card>
-        <Fact label={t('account.title')} value={user?.email} />
+        {user && <AppText variant="small">{user.email}</AppText>}
         <Fact label={t('sync.lastBackup')} value={lastBackupAt ? text.dateTime(lastBackupAt) : t('sync.never')} />
         <Fact label={t('sync.pendingChanges')} value={text.number(sync.pending)} />
       </Card>

@@ -51,7 +51,7 @@ const SyncChip = () => {
 };
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.target, justifyContent: 'center' },
+  target: { minHeight: sizes.target, justifyContent: 'center', paddingRight: space.md },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

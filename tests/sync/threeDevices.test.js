@@ -57,7 +57,9 @@ test.each([1, 2, 3, 4])('three devices converge and lose no saved farm, seed %i'
     }
   };
 
+  let kills = 0;
   const killServer = async (pass) => {
+    kills += 1;
     const reply = pass().catch(() => undefined);
     await new Promise((resolve) => {
       setTimeout(resolve, random(6));
@@ -68,7 +70,11 @@ test.each([1, 2, 3, 4])('three devices converge and lose no saved farm, seed %i'
   };
 
   const syncOnBadLine = async (device, step) => {
-    const editInFlight = (pass) => editAtRandom(device, step).then(pass);
+    const editInFlight = async (pass) => {
+      const unsent = (await device.contents()).farms.filter(({ syncState }) => syncState !== 'synced');
+      for (const farm of unsent) note(farm, await device.edit(farm, { farmerName: `In flight ${step}` }));
+      return pass();
+    };
     const isBackup = random(2) === 0;
     const mishap = pick([dropRequest, dropReply, editInFlight, null, null, null]);
     const fault = step % 80 === 79 ? killServer : mishap;
@@ -77,6 +83,9 @@ test.each([1, 2, 3, 4])('three devices converge and lose no saved farm, seed %i'
     const mayReplace = !fault && device.records.pendingCount() === 0;
     await (isBackup ? device.backUp() : device.restore(mayReplace ? 'replace' : 'merge'))
       .catch((error) => expect(error.code).toBe('unreachable'));
+    // Whatever a device counts as backed up is on the server.
+    server.intercept = null;
+    expect(await device.engine.download()).toMatchObject({ lacking: 0 });
   };
 
   const start = Date.now();
@@ -87,6 +96,7 @@ test.each([1, 2, 3, 4])('three devices converge and lose no saved farm, seed %i'
     await (step % 80 === 79 || random(3) === 0 ? syncOnBadLine : editAtRandom)(devices[which], step);
   }
 
+  expect(kills).toBeGreaterThan(0);
   server.reset();
   for (const device of [...devices, ...devices, ...devices]) {
     await device.backUp();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { unitOptions } from '../../components/choices';
+import Fact from '../../components/Fact';
 import MenuRow from '../../components/MenuRow';
 import Page from '../../components/Page';
 import SelectField from '../../components/SelectField';
@@ -57,20 +57,20 @@ const SettingsScreen = ({ navigation }) => {
         options={ACCURACIES_M.map((metres) => ({ value: String(metres), label: t('settings.metres', { metres }) }))}
         onChange={(value) => change({ minAccuracyM: Number(value) })}
       />
-      <View>
-        <SwitchRow
-          label={t('settings.wifiOnly')}
-          hint={t('settings.wifiOnlyHint')}
-          value={settings.wifiOnly}
-          onChange={(value) => dispatch(setWifiOnly(value))}
-        />
+      <SwitchRow
+        label={t('settings.wifiOnly')}
+        hint={t('settings.wifiOnlyHint')}
+        value={settings.wifiOnly}
+        onChange={(value) => dispatch(setWifiOnly(value))}
+      />
+      {canChooseServer ? (
         <MenuRow
+          icon="server-network"
           label={t('account.server')}
           hint={serverUrl || t('account.serverNone')}
-          disabled={!canChooseServer}
           onPress={() => setSheet('server')}
         />
-      </View>
+      ) : <Fact label={t('account.server')} value={serverUrl} />}
       {sheet === 'server' && <ServerSheet onClose={() => setSheet(null)} />}
       {sheet === 'signOut' && <SignOutSheet onClose={() => setSheet(null)} />}
     </Page>

@@ -4,7 +4,6 @@ import { readServerAddress } from '../../api/serverAddress';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import Page from '../../components/Page';
 import TextField from '../../components/TextField';
 import { showToast } from '../../components/toast';
 import useTask from '../../components/useTask';
@@ -16,6 +15,7 @@ import { canChooseServer } from '../../services/auth/defaultServer';
 import { failureKey } from '../../services/sync/failureKey';
 import PasswordField from './PasswordField';
 import ServerField from './ServerField';
+import SignInFrame from './SignInFrame';
 import { signInProblems } from './signInProblems';
 
 const SignInScreen = ({ navigation }) => {
@@ -64,16 +64,8 @@ const SignInScreen = ({ navigation }) => {
     setSubmitted(false);
   };
 
-  const footer = (
-    <>
-      {!canChooseServer && problems.address && <Notice tone="error" message={t('sync.failures.address-insecure')} />}
-      {task.error && <Notice tone="error" message={t(failureKey(task.error))} />}
-      <Button label={title} busy={task.busy} onPress={submit} />
-    </>
-  );
-
   return (
-    <Page title={title} footer={footer}>
+    <SignInFrame title={title}>
       <AppText>{t(isNew && !owner ? 'account.createHint' : 'account.signInHint')}</AppText>
       {!online && <Notice tone="warning" title={t('sync.needsInternet')} />}
       {isNew && <TextField label={t('account.name')} autoComplete="name" maxLength={80} {...field('name')} />}
@@ -81,9 +73,12 @@ const SignInScreen = ({ navigation }) => {
       <PasswordField isNew={isNew} {...field('password')} />
       {canChooseServer && <ServerField {...field('address')} />}
       {isSomeoneElse && <Notice message={t('account.otherOwner', { email: owner.email })} />}
+      {!canChooseServer && problems.address && <Notice tone="error" message={t('sync.failures.address-insecure')} />}
+      {task.error && <Notice tone="error" message={t(failureKey(task.error))} />}
+      <Button label={title} busy={task.busy} onPress={submit} />
       <Button kind="text" label={t(isNew ? 'account.signInInstead' : 'account.createInstead')} onPress={switchForm} />
       {!isNew && <AppText variant="small" tone="muted" center>{t('account.forgotten')}</AppText>}
-    </Page>
+    </SignInFrame>
   );
 };
 

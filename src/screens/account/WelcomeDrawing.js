@@ -10,7 +10,7 @@ const WelcomeDrawing = () => (
   <Svg width="100%" height="100%" viewBox="0 0 320 210" aria-hidden>
     <Circle cx={240} cy={42} r={22} fill={colors.surface} />
     <Path d="M42 48a11 11 0 0 1 9-17 15 15 0 0 1 29-1 9 9 0 0 1 2 18z" fill={colors.card} />
-    <Path d="M20 124q50-70 120-30 80-50 162 34z" fill={colors.outline} opacity={0.45} />
+    <Path d="M6 146C20 70 90 62 146 90c64-34 156-24 168 56z" fill={colors.outline} opacity={0.45} />
     <Path d="M6 146c0-34 70-52 154-52s154 18 154 52-66 58-154 58S6 180 6 146z" fill={colors.card} />
     {TREES.map(([x, y, scale]) => (
       <G key={x} transform={`translate(${x} ${y}) scale(${scale})`}>

@@ -1,3 +1,4 @@
+import { AbortError } from '../../api/AbortError';
 import { entriesFor } from './values';
 
 const STAGE_LENGTH = 500000;
@@ -24,7 +25,7 @@ export class Batch {
   }
 
   async flush() {
-    if (this.signal?.aborted) throw Object.assign(new Error('Cancelled'), { name: 'AbortError' });
+    if (this.signal?.aborted) throw new AbortError();
     if (this.waiting.length > 0) await this.values.write(this.waiting);
     this.waiting = [];
     this.waitingLength = 0;

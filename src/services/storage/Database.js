@@ -6,6 +6,8 @@ import { sweep } from './sweep';
 import { createLock, joinTabs } from './tabs';
 import { createValues } from './values';
 
+const quietly = () => {};
+
 /** Gives one task at a time, across tabs too, a fresh view of the records, and tells what changed. */
 export class Database {
   constructor(name) {
@@ -53,6 +55,14 @@ export class Database {
     this.emit({ type: 'summaries' });
   }
 
+  /** Tells of problems after the 'stale' events, at which listeners forget the old ones. */
+  async showAgain(manifest, staleSiteIds) {
+    const snapshot = this.snapshotOf(manifest, quietly);
+    await this.show(snapshot);
+    staleSiteIds.forEach((siteId) => this.emit({ type: 'stale', siteId }));
+    snapshot.problems.forEach((code, siteId) => this.emit({ type: 'problem', code, siteId }));
+  }
+
   open() {
     return this.run(async (snapshot) => {
       await this.show(snapshot);
@@ -63,8 +73,7 @@ export class Database {
   /** Another tab has changed the farms of these sites; null stands for all. */
   async catchUp(siteIds) {
     try {
-      await this.run((snapshot) => this.show(snapshot));
-      siteIds.forEach((siteId) => this.emit({ type: 'stale', siteId }));
+      await this.run(({ manifest }) => this.showAgain(manifest, siteIds));
     } catch (error) {
       this.reporter()(error.code);
     }
@@ -72,7 +81,6 @@ export class Database {
 
   /** Goes by what is stored, so it is safe even after a write whose outcome is unknown. */
   async tidy() {
-    const quietly = () => {};
     try {
       await sweep(this.snapshotOf(await readManifest(this.values, quietly), quietly));
     } catch {
@@ -114,8 +122,7 @@ export class Database {
   async saveAndReload(snapshot, changes, options) {
     const { manifest } = await this.commitOrTidy(snapshot, changes, options);
     this.tabs.tell([null]);
-    await this.show(this.snapshotOf(manifest));
-    this.emit({ type: 'stale', siteId: null });
+    await this.showAgain(manifest, [null]);
     await this.tidy();
   }
 }

@@ -1,0 +1,23 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import Column from '../../components/Column';
+import HatchBand from '../../components/HatchBand';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import { space } from '../../themes/theme';
+
+/** Carries the Welcome screen's sky and hatch band over to the form. */
+const SignInFrame = ({ title, children }) => (
+  <Screen>
+    <Header sky title={title} />
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <HatchBand />
+      <Column style={styles.body}>{children}</Column>
+    </ScrollView>
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  body: { maxWidth: 460, gap: space.lg, padding: space.xl },
+});
+
+export default SignInFrame;
