@@ -8,6 +8,14 @@ const noteOf = (id) => `draft-${id}`;
 
 const readIndex = async (records) => await records.readNote(INDEX) ?? [];
 
+const unlist = async (records, id) => {
+  await records.writeNote(INDEX, (await readIndex(records)).filter((other) => other !== id));
+};
+
+export const NO_PLACE = {
+  fix: null, typed: null, using: null, sketch: null,
+};
+
 /**
  * A draft holds only what the user has changed, under the id that the farm has or will get:
  * - `fields`: the form's text
@@ -15,7 +23,7 @@ const readIndex = async (records) => await records.readNote(INDEX) ?? [];
  * - `sketch`: a boundary, see plots/walk/sketch.js
  */
 export const blankDraft = (siteId, id, storedName) => ({
-  id, siteId, storedName, fields: {}, fix: null, typed: null, using: null, sketch: null,
+  id, siteId, storedName, fields: {}, ...NO_PLACE,
 });
 
 const isBlank = ({
@@ -44,7 +52,7 @@ export const loadDrafts = (neededId) => async (dispatch, getState, { records }) 
 export const discardDraft = (id) => async (dispatch, getState, { records }) => {
   await records.removeNote(noteOf(id));
   dispatch(draftRemoved(id));
-  await records.writeNote(INDEX, (await readIndex(records)).filter((other) => other !== id));
+  await unlist(records, id);
 };
 
 /** Applies `change(draft)`, which gives the parts to replace, and stores the result at once. */
@@ -60,6 +68,7 @@ export const changeDraft = (blank, change) => async (dispatch, getState, { recor
     if (isBlank(draft)) {
       dispatch(draftRemoved(id));
       await records.removeNote(noteOf(id));
+      await unlist(records, id);
       return;
     }
     dispatch(draftChanged(draft));

@@ -1,7 +1,8 @@
 import './androidPicker';
 import { screen } from '@testing-library/react-native';
+import { createRecordStore } from '../../src/services/storage/recordStore';
 import { disk } from '../support/native/asyncStorage';
-import { press } from '../support/renderApp';
+import { createSite, openSite, press } from '../support/renderApp';
 import {
   addCorners, killAndRelaunch, openCapture, saveFarm, shapeOnMap, SQUARE, startFarm, startOnAndroid,
   storedFarms,
@@ -91,4 +92,30 @@ test('a draft that cannot be stored says so, and is stored whole with the next c
 
   await killAndRelaunch();
   expect(await screen.findByText('North Ridge · 5 corners')).toBeOnTheScreen();
+});
+
+test('a walk whose site was deleted goes on in another site', async () => {
+  await killAndRelaunch(async () => {
+    const records = createRecordStore();
+    await records.open();
+    await records.deleteSite(records.summaries()[0].site.id);
+  });
+  await screen.findByText(/^Its site was deleted/);
+  await createSite('South Ridge');
+  await openSite('South Ridge');
+  await press('Continue');
+  await finishAndCheck();
+});
+
+test('a draft that cannot be read is not overwritten, and opens on a second try', async () => {
+  await killAndRelaunch();
+  await screen.findByText('Unsaved: Asha Mwangi');
+  disk.fail('read', /draft-/);
+  await press('Continue');
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.queryByLabelText('Farmer or farm name')).toBeNull();
+
+  disk.mend();
+  await press('Try again');
+  expect(await screen.findByText('0.5 ha · 3 corners')).toBeOnTheScreen();
 });

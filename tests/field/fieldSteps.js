@@ -30,12 +30,13 @@ export const startOnAndroid = async () => {
   await startInSite();
 };
 
-export const killAndRelaunch = async () => {
+export const killAndRelaunch = async (meanwhile) => {
   // Lets the writes already asked for reach the disk, as they do within milliseconds on a phone.
   await act(() => new Promise((resolve) => {
     setTimeout(resolve, 20);
   }));
   screen.unmount();
+  await meanwhile?.();
   launchApp();
 };
 

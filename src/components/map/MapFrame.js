@@ -32,6 +32,7 @@ const MapFrame = ({
       onRenderProcessGone={restart}
       onContentProcessDidTerminate={restart}
       setBuiltInZoomControls={false}
+      textZoom={100}
       overScrollMode="never"
       scrollEnabled={false}
       style={styles.frame}

@@ -20,11 +20,12 @@ const NONE = [];
  * - `markers`: `{ id, point, kind }`; the kinds are in page/markerLayer.js
  * - `polygon`: the boundary in hand, open or closed; `overlaps`: neighbours' rings, marked inside it
  * - `position`: the phone's `{ point, accuracyM }`; `follow` keeps it in view
- * - `coveredTop`: how many pixels of the map's top lie under something else
+ * - `coveredTop`, `coveredBottom`: how many pixels of the map lie under something else
  */
 const MapView = ({
   region, plots = NONE, markers = NONE, polygon, overlaps = NONE, position, follow = false,
-  coveredTop = 0, interactive = true, label, style, onPress, onPlotPress, onMarkerPress, onMarkerMove,
+  coveredTop = 0, coveredBottom = 0, interactive = true, label, style,
+  onPress, onPlotPress, onMarkerPress, onMarkerMove,
 }) => {
   const { t } = useText();
   const serverUrl = useSelector(selectServerUrl);
@@ -50,7 +51,7 @@ const MapView = ({
   const regionText = JSON.stringify(region ?? null);
 
   useEffect(() => send(setup()), [send]);
-  useEffect(() => send({ type: 'cover', top: coveredTop }), [send, coveredTop]);
+  useEffect(() => send({ type: 'cover', top: coveredTop, bottom: coveredBottom }), [send, coveredTop, coveredBottom]);
   useEffect(() => send({ type: 'region', region: JSON.parse(regionText) }), [send, regionText]);
   useEffect(() => send({
     type: 'shape', polygon: polygon ?? NONE, overlaps, markers,

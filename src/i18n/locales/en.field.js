@@ -51,6 +51,7 @@ export default {
     unnamed: 'new farm',
     several: { one: '%{count} unsaved farm', other: '%{count} unsaved farms' },
     listTitle: 'Unsaved farms',
+    siteGone: 'Its site was deleted: continue it in another site',
     show: 'Show',
     continue: 'Continue',
     discard: 'Discard',

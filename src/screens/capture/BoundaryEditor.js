@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import Notice from '../../components/Notice';
-import Page from '../../components/Page';
 import useText from '../../i18n/useText';
 import { pointsOf } from '../../plots/walk/sketch';
 import { pointOfDraft } from '../farmForm/draftPlace';
 import BoundaryStatus from './BoundaryStatus';
 import { CornerTools, MappingTools } from './BoundaryTools';
 import CaptureMap from './CaptureMap';
+import CapturePage from './CapturePage';
 import { cornerMarkers } from './cornerMarkers';
-import HistoryButtons from './HistoryButtons';
+import HistoryButtons, { HISTORY_HEIGHT } from './HistoryButtons';
 import useAccuracyGate from './useAccuracyGate';
 import useBoundaryEditor from './useBoundaryEditor';
 import useBoundaryReview from './useBoundaryReview';
@@ -51,11 +51,10 @@ const BoundaryEditor = ({ work }) => {
   };
 
   return (
-    <Page
+    <CapturePage
       title={t('boundary.title')}
       action={points.length > 0 && !recording && { label: t('boundary.clear'), onPress: () => setClearing(true) }}
-      scroll={false}
-      footer={selected === null
+      tools={selected === null
         ? <MappingTools editor={editor} location={location} canSave={review.canSave} onSave={save} />
         : <CornerTools editor={editor} location={location} />}
     >
@@ -66,6 +65,7 @@ const BoundaryEditor = ({ work }) => {
         overlaps={review.overlapped}
         markers={markers}
         position={fix}
+        coveredBottom={HISTORY_HEIGHT}
         follow={editor.isWalking}
         onPress={editor.pressMap}
         onMarkerPress={editor.pressMarker}
@@ -85,7 +85,7 @@ const BoundaryEditor = ({ work }) => {
         onConfirm={clear}
         onClose={() => setClearing(false)}
       />
-    </Page>
+    </CapturePage>
   );
 };
 

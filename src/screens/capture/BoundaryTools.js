@@ -35,7 +35,7 @@ export const MappingTools = ({
           onPress={editor.toggleClosed}
           style={styles.grow}
         />
-        <Button compact label={t('boundary.save')} disabled={!canSave} onPress={onSave} style={styles.grow} />
+        <Button compact label={t('boundary.save')} disabled={!canSave} onPress={onSave} style={styles.save} />
       </View>
     </>
   );
@@ -63,4 +63,5 @@ export const CornerTools = ({ editor, location }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
+  save: { flexGrow: 1 },
 });

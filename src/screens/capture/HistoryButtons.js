@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import useText from '../../i18n/useText';
-import { colors, space } from '../../themes/theme';
+import { colors, sizes, space } from '../../themes/theme';
 
 const SCALE_BAR_HEIGHT = 34;
+export const HISTORY_HEIGHT = SCALE_BAR_HEIGHT + sizes.target;
 
 /** Undo, Redo and Edit corners, over the map. They rest while a walk adds corners by itself. */
 const HistoryButtons = ({ editor }) => {

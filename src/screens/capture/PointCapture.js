@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 import Button from '../../components/Button';
-import Page from '../../components/Page';
 import useText from '../../i18n/useText';
 import { placeText } from '../../plots/geometry/coordinates';
+import { NO_PLACE } from '../../redux/draftThunks';
 import AccuracyBadge from './AccuracyBadge';
 import CaptureMap from './CaptureMap';
+import CapturePage from './CapturePage';
 import LocationNotice, { isBlocked } from './LocationNotice';
 import Readout from './Readout';
 import TypedPoint from './TypedPoint';
@@ -38,17 +39,14 @@ const PointCapture = ({ work }) => {
   }
 
   const save = () => gate.admit((taken) => {
-    work.change(() => ({
-      fix: { ...taken, capturedAt: new Date().toISOString() }, using: 'fix', typed: null, sketch: null,
-    }));
+    work.change(() => ({ ...NO_PLACE, using: 'fix', fix: { ...taken, capturedAt: new Date().toISOString() } }));
     leave();
   });
 
   return (
-    <Page
+    <CapturePage
       title={t('point.title')}
-      scroll={false}
-      footer={(
+      tools={(
         <>
           {fix && !gate.passes && <Button kind="secondary" compact label={t('point.saveAnyway')} onPress={save} />}
           <Button label={t('point.save')} disabled={!gate.passes} onPress={save} />
@@ -65,7 +63,7 @@ const PointCapture = ({ work }) => {
         {notice}
       </CaptureMap>
       {gate.warning}
-    </Page>
+    </CapturePage>
   );
 };
 

@@ -3,6 +3,7 @@ import Button from '../../components/Button';
 import Page from '../../components/Page';
 import useText from '../../i18n/useText';
 import { readTypedPoint } from '../../plots/formats/typed';
+import { NO_PLACE } from '../../redux/draftThunks';
 import CoordinateFields from '../farmForm/CoordinateFields';
 import { NOTHING_TYPED } from '../farmForm/draftPlace';
 import useLeave from '../farmForm/useLeave';
@@ -24,7 +25,7 @@ const TypedPoint = ({
   const save = () => {
     setTried(true);
     if (finding) return;
-    change(() => ({ using: 'typed', fix: null, sketch: null }));
+    change(() => ({ ...NO_PLACE, using: 'typed', typed }));
     leave();
   };
 

@@ -27,7 +27,7 @@ const useAccuracyGate = (fix) => {
       cancelLabel={t('location.wait')}
       onConfirm={() => {
         setHeld(null);
-        held.take(passes ? fix : { ...held.fix, lowAccuracy: true });
+        held.take({ ...held.fix, lowAccuracy: true });
       }}
       onClose={() => setHeld(null)}
     />

@@ -9,7 +9,10 @@ import {
   tappedCorner,
 } from '../../plots/walk/cornerEdits';
 import { recordFix } from '../../plots/walk/recordFix';
-import { redo, sketchOf, undo } from '../../plots/walk/sketch';
+import {
+  isEdited, redo, sketchOf, undo,
+} from '../../plots/walk/sketch';
+import { NO_PLACE } from '../../redux/draftThunks';
 import { readMarkerId } from './cornerMarkers';
 import useRepeatCheck from './useRepeatCheck';
 
@@ -85,7 +88,10 @@ const useBoundaryEditor = ({ draft, farm, change }, fix, gate) => {
     clear: andDeselect(clearSketch),
     accept: () => {
       setMode('position');
-      edit((current) => ({ ...closeSketch(current), acceptedAt: new Date().toISOString() }));
+      change((latest) => (isEdited(latest.sketch)
+        ? { sketch: { ...closeSketch(latest.sketch), acceptedAt: new Date().toISOString() } }
+        // The stored boundary, taken as it is, also outranks a point captured since.
+        : NO_PLACE));
     },
 
     pressMap: (point) => {

@@ -17,9 +17,8 @@ const useInBackground = () => {
  * not. A refused watch starts afresh on coming back, which is how a visit to the settings takes effect.
  */
 const useLocation = ({ keepInBackground = false } = {}) => {
-  const [service] = useState(createLocationService);
+  const [service, setService] = useState(createLocationService);
   const [location, setLocation] = useState(NOT_WATCHING);
-  const [attempt, setAttempt] = useState(0);
   const inBackground = useInBackground();
   const isWanted = useIsFocused() && (!inBackground || (keepInBackground && location.permitted));
 
@@ -30,9 +29,10 @@ const useLocation = ({ keepInBackground = false } = {}) => {
       service.stop();
       setLocation(NOT_WATCHING);
     };
-  }, [service, isWanted, attempt]);
+  }, [service, isWanted]);
 
-  return { ...location, retry: () => setAttempt(attempt + 1) };
+  // A new service asks for permission again.
+  return { ...location, retry: () => setService(createLocationService()) };
 };
 
 export default useLocation;

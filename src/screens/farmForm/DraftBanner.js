@@ -1,41 +1,48 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import useText from '../../i18n/useText';
 import { isEdited } from '../../plots/walk/sketch';
 import { selectDrafts } from '../../redux/draftSlice';
-import { loadDrafts } from '../../redux/draftThunks';
+import { changeDraft, loadDrafts } from '../../redux/draftThunks';
 import { selectSummaries } from '../../redux/sitesSlice';
 import { space } from '../../themes/theme';
 import DiscardSheet from './DiscardSheet';
 import { isUnfinished } from './draftPlace';
 
-/** Offers the unsaved farms of one site, or of all. */
+/** Offers the unsaved farms of one site, or of all. One whose site was deleted can go on in any other. */
 const DraftBanner = ({ siteId, style }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { t, failure } = useText();
-  const isFocused = useIsFocused();
-  // Behind the form, the banner need not follow every keystroke.
-  const drafts = useSelector((state) => (isFocused ? selectDrafts(state) : null));
+  const [reading, setReading] = useState(null);
+  const error = reading?.error;
+  // Nothing shows until it has been read for this account, nor follows keystrokes from behind the form.
+  const drafts = useSelector((state) => (reading ? selectDrafts(state) : null));
   const summaries = useSelector(selectSummaries);
-  const [error, setError] = useState(null);
   const [listing, setListing] = useState(false);
   const [discarding, setDiscarding] = useState(null);
 
   useFocusEffect(useCallback(() => {
-    dispatch(loadDrafts()).then(() => setError(null), setError);
+    let isShown = true;
+    const show = (result) => isShown && setReading(result);
+    dispatch(loadDrafts()).then(() => show({}), (cause) => show({ error: cause }));
+    return () => {
+      isShown = false;
+      setReading(null);
+    };
   }, [dispatch]));
 
   const siteOf = (draft) => summaries.find(({ site }) => site.id === draft.siteId)?.site;
   const waiting = Object.values(drafts ?? {})
-    .filter((draft) => siteOf(draft) && (!siteId || draft.siteId === siteId));
+    .filter((draft) => !siteId || !siteOf(draft) || draft.siteId === siteId);
 
   const resume = (draft) => {
-    const params = { siteId: draft.siteId, draftId: draft.id };
+    const params = { siteId: siteId ?? draft.siteId, draftId: draft.id };
+    dispatch(changeDraft(draft, () => ({ siteId: params.siteId })));
     setListing(false);
     navigation.navigate('FarmForm', isUnfinished(draft) ? { ...params, start: 'boundary' } : params);
   };
@@ -45,11 +52,11 @@ const DraftBanner = ({ siteId, style }) => {
       key={draft.id}
       title={t('draft.waiting', { name: draft.fields.farmerName?.trim() || draft.storedName || t('draft.unnamed') })}
       message={[
-        !siteId && siteOf(draft).name,
+        siteOf(draft) ? !siteId && siteOf(draft).name : t('draft.siteGone'),
         isEdited(draft.sketch) && t('boundary.corners', { count: draft.sketch.corners.length }),
       ].filter(Boolean).join(' · ')}
       actions={[
-        { label: t('draft.continue'), onPress: () => resume(draft) },
+        { label: t('draft.continue'), disabled: !siteId && !siteOf(draft), onPress: () => resume(draft) },
         { label: t('draft.discard'), onPress: () => setDiscarding(draft) },
       ]}
     />

@@ -36,8 +36,10 @@ const useFarmForm = ({
   });
 
   const store = async (checked) => {
-    await records.saveFarms(draft.siteId, [{ ...checked, id: isGone ? newId() : draft.id }]);
-    showToast(t('farmForm.saved'));
+    if (JSON.stringify(checked) !== JSON.stringify(farm)) {
+      await records.saveFarms(draft.siteId, [{ ...checked, id: isGone ? newId() : draft.id }]);
+      showToast(t('farmForm.saved'));
+    }
     // A draft that stays behind is offered again and saves onto the same farm, so no harm is done.
     await dispatch(discardDraft(draft.id)).catch(() => {});
   };

@@ -1,16 +1,18 @@
 const MARGIN = 32;
-const CONTROLS_WIDTH = 64;
+const CONTROLS_WIDTH = 58;
 const CLOSEST_FIT = 18;
 
-/** Decides what the map looks at, keeping clear of the controls and of what the app lays over its top. */
+const inset = (covered, whole) => Math.min(Math.max(MARGIN, covered + MARGIN / 2), 0.4 * whole);
+
+/** Decides what the map looks at, keeping clear of the controls and of what the app lays over it. */
 export const createCamera = (map) => {
-  const covered = { top: 0, right: 0 };
+  const covered = { top: 0, bottom: 0, right: 0 };
   let region = null;
   let hasMovedOn = false;
 
   const padding = () => ({
-    paddingTopLeft: [MARGIN, Math.min(covered.top + MARGIN, map.getSize().y / 2)],
-    paddingBottomRight: [Math.max(MARGIN, covered.right), MARGIN],
+    paddingTopLeft: [MARGIN, inset(covered.top, map.getSize().y)],
+    paddingBottomRight: [inset(covered.right, map.getSize().x), inset(covered.bottom, map.getSize().y)],
   });
 
   const fit = () => {
@@ -36,9 +38,7 @@ export const createCamera = (map) => {
       map.invalidateSize();
       fit();
     },
-    coverTop: (pixels) => {
-      covered.top = pixels;
-    },
+    cover: ({ top, bottom }) => Object.assign(covered, { top, bottom }),
     makeRoomForControls: () => {
       covered.right = CONTROLS_WIDTH;
     },

@@ -27,7 +27,7 @@ const map = L.map('map', {
   doubleClickZoom: false,
   fadeAnimation: false,
 });
-L.control.scale({ imperial: false }).addTo(map);
+L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
 addGrid(map);
 const plots = addPlotLayer(map);
 const showShape = addShapeLayer(map);
@@ -59,7 +59,7 @@ const HANDLERS = {
     addControls(map, labels, position.centre);
     camera.makeRoomForControls();
   },
-  cover: ({ top }) => camera.coverTop(top),
+  cover: camera.cover,
   region: ({ region }) => camera.show(region),
   plots: plots.receive,
   shape: (shape) => {
