@@ -3,7 +3,7 @@ const NODE_AREAS = '(plots|cli|server)';
 // These packages ship only ES modules or untranspiled source.
 const TRANSPILED = [
   '(jest-)?react-native[^/]*', '@react-native[^/]*', '@react-navigation', '@notifee', '@reduxjs',
-  '@exodus', '@turf', 'react-redux', 'immer', 'nanoid', 'flatbush', 'flatqueue', 'robust-predicates',
+  '@exodus', '@turf', 'react-redux', 'immer', 'nanoid', 'robust-predicates',
   'rbush', 'quickselect', 'kdbush', 'tinyqueue', 'standard-navigation',
 ];
 const transformIgnorePatterns = [`node_modules/(?!(${TRANSPILED.join('|')})/)`];

@@ -35,6 +35,16 @@ body,
   outline-offset: -2px;
 }
 
+/* The frame around a text field shows its focus. */
+input:focus-visible:not([role='switch']),
+textarea:focus-visible {
+  outline: none;
+}
+
+div:has(> input[role='searchbox']:focus-visible) {
+  box-shadow: 0 0 0 2px #003a60;
+}
+
 /* The field draws its own arrow. */
 select {
   appearance: none;

@@ -25,10 +25,10 @@ const findChromium = () => {
  * The real server on loopback with the built app, and a browser to visit it. Each `openDevice` is a
  * fresh install; its `requests` and `errors` collect every address asked for and every uncaught error.
  */
-export const startRig = async (serverOptions = {}) => {
+export const startRig = async ({ flags = [], ...serverOptions } = {}) => {
   const dataDir = mkdtempSync(join(tmpdir(), 'farmtrace-e2e-'));
   const server = await startServer({ dataDir, appDir: resolve(process.env.APP_DIR ?? 'dist'), ...serverOptions });
-  const browser = await chromium.launch({ executablePath: findChromium(), args: QUIET_FLAGS });
+  const browser = await chromium.launch({ executablePath: findChromium(), args: [...QUIET_FLAGS, ...flags] });
 
   const openDevice = async (contextOptions = {}) => {
     const context = await browser.newContext({ viewport: PHONE, locale: 'en-GB', ...contextOptions });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList, Pressable, StyleSheet } from 'react-native';
 import useText from '../i18n/useText';
-import { foldForSearch } from '../services/search';
+import { fold } from '../plots/words';
 import { colors, sizes, space } from '../themes/theme';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
@@ -24,9 +24,10 @@ const CountryField = ({
     setQuery(null);
     onChange(code);
   };
-  const wanted = foldForSearch(query ?? '');
+  const wanted = fold(query ?? '');
+  const placeIn = ({ cca2, name }) => (fold(cca2) === wanted ? 0 : fold(name).indexOf(wanted));
   const choices = wanted
-    ? countries.filter(({ cca2, name }) => foldForSearch(`${name} ${cca2}`).includes(wanted))
+    ? countries.filter((country) => placeIn(country) >= 0).sort((a, b) => placeIn(a) - placeIn(b))
     : [{ cca2: null, name: none }, ...countries];
 
   return (

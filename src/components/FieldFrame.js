@@ -7,7 +7,7 @@ const FieldFrame = ({
   label, error, hint, focused = false, style, children,
 }) => (
   <View style={style}>
-    <AppText variant="label" tone={error ? 'error' : 'muted'} numberOfLines={1} style={styles.label} aria-hidden>
+    <AppText variant="label" tone={error ? 'error' : 'muted'} style={styles.label} aria-hidden>
       {label}
     </AppText>
     <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>{children}</View>

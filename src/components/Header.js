@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs,
   },
-  title: { flex: 1, marginRight: space.sm },
+  title: { flex: 1, marginRight: space.sm, marginVertical: space.sm },
   inset: { marginLeft: space.md },
 });
 

@@ -9,7 +9,7 @@ const MenuRow = ({
 }) => (
   <Pressable
     role="button"
-    aria-label={label}
+    aria-label={[label, hint, value].filter(Boolean).join(', ')}
     disabled={disabled}
     onPress={onPress}
     style={({ pressed }) => [styles.row, pressed && styles.pressed]}

@@ -8,10 +8,10 @@ import StatusMark from './StatusMark';
 const Notice = ({
   tone = 'info', title, message, actions = [], style,
 }) => (
-  <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tints[tone] }, style]}>
+  <View style={[styles.notice, { backgroundColor: tints[tone] }, style]}>
     <View style={styles.row}>
       <View style={styles.mark}><StatusMark tone={tone} /></View>
-      <View style={styles.words}>
+      <View accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={styles.words}>
         {title ? <AppText variant="heading">{title}</AppText> : null}
         {message ? <AppText variant="small">{message}</AppText> : null}
       </View>

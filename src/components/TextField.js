@@ -39,8 +39,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: type.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 2 * sizes.target, paddingVertical: space.lg, textAlignVertical: 'top' },
 });

@@ -5,6 +5,10 @@ const sitesSlice = createSlice({
   initialState: { summaries: [], problems: [] },
   reducers: {
     summariesRead: (state, { payload }) => ({ ...state, summaries: payload }),
+    // Those that still hold are reported again.
+    siteProblemsForgotten: (state) => {
+      state.problems = state.problems.filter(({ siteId }) => !siteId);
+    },
     problemFound: (state, { payload: { code, siteId = null } }) => {
       if (!state.problems.some((known) => known.code === code && known.siteId === siteId)) {
         state.problems.push({ code, siteId });
@@ -13,11 +17,12 @@ const sitesSlice = createSlice({
   },
 });
 
-const { summariesRead } = sitesSlice.actions;
+const { summariesRead, siteProblemsForgotten } = sitesSlice.actions;
 export const { problemFound } = sitesSlice.actions;
 
 /** Mirrors the record store's site summaries and its reports of unreadable data. */
 export const followRecords = () => (dispatch, getState, { records }) => records.subscribe((event) => {
+  if (event.type === 'stale' && event.siteId === null) dispatch(siteProblemsForgotten());
   if (event.type === 'problem') dispatch(problemFound(event));
   else if (event.type !== 'farms') dispatch(summariesRead(records.summaries()));
 });

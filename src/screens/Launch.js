@@ -6,11 +6,12 @@ import EmptyState from '../components/EmptyState';
 import useText from '../i18n/useText';
 import { openRecords } from '../redux/sitesSlice';
 import { startSync } from '../redux/syncThunks';
+import { declareLanguage } from '../services/pageLanguage';
 
 /** Shows its children once the stored data is open, or says why it could not be opened. */
 const Launch = ({ rehydrated, children }) => {
   const dispatch = useDispatch();
-  const { t, failure } = useText();
+  const { t, failure, language } = useText();
   const [attempt, setAttempt] = useState(0);
   const [{ ready, error }, setOutcome] = useState({});
 
@@ -20,6 +21,7 @@ const Launch = ({ rehydrated, children }) => {
       .then(() => setOutcome({ ready: true }), (cause) => setOutcome({ error: cause }));
   }, [attempt, dispatch, rehydrated]);
   useEffect(() => (ready ? dispatch(startSync()) : undefined), [ready, dispatch]);
+  useEffect(() => declareLanguage(language), [language]);
 
   if (ready) return children;
   return (

@@ -1,3 +1,5 @@
+import { AbortError } from '../api/AbortError';
+
 const SLICE_MS = 30;
 
 const giveWay = () => new Promise((resolve) => {
@@ -8,7 +10,7 @@ const giveWay = () => new Promise((resolve) => {
 export const runInSlices = async (steps, { onProgress, signal } = {}) => {
   let deadline = Date.now() + SLICE_MS;
   for (;;) {
-    if (signal?.aborted) throw Object.assign(new Error('Cancelled'), { name: 'AbortError' });
+    if (signal?.aborted) throw new AbortError();
     const { done, value } = steps.next();
     if (done) return value;
     if (Date.now() >= deadline) {

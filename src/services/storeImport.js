@@ -1,19 +1,16 @@
 import { describe } from '../plots/messages';
+import { eachInSteps } from '../plots/steps';
 import { runInSlices } from './runInSlices';
-
-const ROWS_PER_STEP = 200;
 
 function* sortRows(rows) {
   const farms = [];
   const errors = [];
-  for (let index = 0; index < rows.length; index += 1) {
-    const {
-      row, status, farm, findings,
-    } = rows[index];
+  yield* eachInSteps(rows, ({
+    row, status, farm, findings,
+  }) => {
     if (status === 'valid' || status === 'update') farms.push(farm);
-    if (status === 'invalid') errors.push({ row, message: findings.map(describe).join(' ') });
-    if (index % ROWS_PER_STEP === 0) yield 0;
-  }
+    if (status === 'invalid') errors.push({ row, message: findings.map((finding) => describe(finding)).join(' ') });
+  });
   return { farms, errors };
 }
 
@@ -21,7 +18,7 @@ function* sortRows(rows) {
 export const storeImport = async (records, {
   siteId, fileName, format, rows,
 }, control) => {
-  const { farms, errors } = await runInSlices(sortRows(rows), control);
+  const { farms, errors } = await runInSlices(sortRows(rows), { signal: control.signal });
   const importJob = {
     fileName, format, totalRows: rows.length, imported: farms.length, rejected: errors.length, errors,
   };

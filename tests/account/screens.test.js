@@ -145,7 +145,7 @@ test('sign-out warns of pending changes, and keeps them', async () => {
 test('changing the server address signs out', async () => {
   await signIn(await register(server));
   await openMenu('Settings');
-  await press('Server address');
+  await press(/^Server address,/);
   fireEvent.changeText(await screen.findByDisplayValue(server.url), 'farms.invalid');
   await press('Save');
   await see('https://farms.invalid');

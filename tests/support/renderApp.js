@@ -1,4 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  fireEventAsync, render, screen, waitFor,
+} from '@testing-library/react-native';
 import App from '../../App';
 import { disk as storage } from './native/asyncStorage';
 import { disk as fileSystem } from './native/fs';
@@ -12,18 +14,19 @@ export const resetPhone = () => [storage, fileSystem, network, picker, shareShee
 
 /** Waits for an enabled control with this label, then presses it. */
 export const press = async (name, role = 'button') => {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
 };
 
 export const type = async (label, text) => {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 };
 
-/** Picks a value in a SelectField. */
-export const choose = async (label, value) => {
+/** Picks the option of a SelectField that has this label or value. */
+export const choose = async (label, wanted) => {
   let node = await screen.findByRole('combobox', { name: label });
   while (!node.props.items) node = node.parent;
-  fireEvent(node, 'valueChange', value);
+  const { value } = node.props.items.find((item) => item.label === wanted || item.value === wanted);
+  await fireEventAsync(node, 'valueChange', value);
 };
 
 /** Starts the app on whatever is stored, as after a kill. */
@@ -50,6 +53,14 @@ export const openSite = async (name) => {
   await screen.findByRole('button', { name: 'Add farm' });
 };
 
+/** From a first launch to the empty farm list of a new site. */
+export const startInSite = async (name = 'North Ridge') => {
+  const app = await startOffline();
+  await createSite(name);
+  await openSite(name);
+  return app;
+};
+
 /** From a farm list, picks a file and waits for whatever follows. */
 export const pickFile = async (name, text) => {
   await press('Import');
@@ -62,4 +73,18 @@ export const importFile = async (name, text) => {
   await pickFile(name, text);
   await press(/^Import \d+ farms?$/);
   await press('Show farms');
+};
+
+/** The files on the share sheet, once it has opened. */
+export const waitForShare = async () => {
+  await waitFor(() => expect(shareSheet.opened).not.toEqual([]));
+  return shareSheet.opened.at(-1);
+};
+
+/** From a farm list, exports in a format that gives one file. */
+export const exportedFiles = async (format) => {
+  await press('Export');
+  await press(format, 'checkbox');
+  await press('Share file');
+  return waitForShare();
 };

@@ -1,5 +1,5 @@
-import account from './en.account';
-import field from './en.field';
+import account from './en.account.js';
+import field from './en.field.js';
 
 export default {
   ...account,
@@ -38,7 +38,7 @@ export default {
   unitSymbols: { ha: 'ha', acre: 'acre', m2: 'm²' },
   unitNames: { ha: 'Hectares', acre: 'Acres', m2: 'Square metres' },
   geometry: { point: 'Point', polygon: 'Boundary' },
-  validation: { ok: 'Ready' },
+  validation: { ok: 'Ready', warning: 'Warning', error: 'Error' },
   findingTitles: {
     'polygon-required': 'Polygon required over 4 ha',
     'area-too-small': 'Area too small',
@@ -57,7 +57,6 @@ export default {
     title: 'Sites',
     search: 'Search sites',
     create: 'Create site',
-    edited: 'edited %{date}',
     empty: 'No sites yet',
     emptyHint: 'A site is a cooperative, a village or a buying point. Create one to hold its farms.',
     noMatch: 'No site matches',
@@ -135,7 +134,7 @@ export default {
     deleteSheet: {
       title: { one: 'Delete this farm?', other: 'Delete %{count} farms?' },
       message: 'This cannot be undone.',
-      confirm: { one: 'Delete farm', other: 'Delete farms' },
+      confirm: 'Delete',
       done: { one: 'Farm deleted', other: '%{count} farms deleted' },
     },
     moveSheet: {
@@ -201,14 +200,15 @@ export default {
     previewTitle: 'Preview',
     fileIntoSite: '%{file} into %{site}',
     groups: {
-      valid: 'Valid', needFixing: 'Of those, to fix', invalid: 'Invalid', duplicate: 'Duplicates', update: 'Updates',
+      valid: 'Valid', needFixing: 'Need fixing', warned: 'Warnings', invalid: 'Invalid', duplicate: 'Duplicates', update: 'Updates',
     },
     statuses: {
-      valid: 'Valid', needFixing: 'To fix', invalid: 'Invalid', duplicate: 'Duplicate', update: 'Update',
+      valid: 'Valid', needFixing: 'To fix', warned: 'Warning', invalid: 'Invalid', duplicate: 'Duplicate', update: 'Update',
     },
     row: 'Row %{row}',
     rows: { one: '%{count} row', other: '%{count} rows' },
     allRows: 'Show all rows',
+    validNote: 'Valid rows are imported, also those that need fixing or have warnings.',
     noName: 'No name',
     fileCommodity: 'Commodity of this file',
     withoutCommodity: { one: 'For the row that names none.', other: 'For the %{count} rows that name none.' },
@@ -257,6 +257,8 @@ export default {
       district: 'District',
       country: 'Country',
       id: 'Farm ID from an export',
+      commodity_other: 'Name of an “other” commodity',
+      accuracy: 'GPS accuracy',
       captured_at: 'Date captured',
     },
     summary: {
@@ -264,7 +266,8 @@ export default {
       stored: { one: '%{count} farm saved', other: '%{count} farms saved' },
       counts: {
         valid: 'Added',
-        needFixing: 'Of those, to fix',
+        needFixing: 'Of those, with an error',
+        warned: 'Of those, with a warning',
         invalid: 'Refused',
         duplicate: 'Duplicates skipped',
         update: 'Updated',
@@ -295,13 +298,16 @@ export default {
     preparing: 'Preparing the file…',
     goesIn: 'What goes in',
     leftOut: { one: 'Left out: %{count} farm', other: 'Left out: %{count} farms' },
+    leftOutReminder: {
+      one: '%{count} farm is left out. The end of this page says why.',
+      other: '%{count} farms are left out. The end of this page says why.',
+    },
     warned: {
       one: '%{count} farm goes in with a warning. The buyer may ask about it.',
       other: '%{count} farms go in with warnings. The buyer may ask about them.',
     },
     parts: 'This is more than one import takes, so it comes in numbered parts. Import each in turn.',
     euParts: 'One statement takes 1,000 producers per commodity and 25 MB, so this comes in numbered parts. Upload each part in a statement of its own.',
-    nothing: 'Nothing to export',
     share: { one: 'Share file', other: 'Share %{count} files' },
     download: { one: 'Download file', other: 'Download %{count} files' },
   },

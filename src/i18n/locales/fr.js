@@ -1,6 +1,6 @@
-import account from './fr.account';
-import field from './fr.field';
-import plots from './fr.plots';
+import account from './fr.account.js';
+import field from './fr.field.js';
+import plots from './fr.plots.js';
 
 export default {
   ...account,
@@ -40,7 +40,7 @@ export default {
   unitSymbols: { ha: 'ha', acre: 'acre', m2: 'm²' },
   unitNames: { ha: 'Hectares', acre: 'Acres', m2: 'Mètres carrés' },
   geometry: { point: 'Point', polygon: 'Contour' },
-  validation: { ok: 'Prête' },
+  validation: { ok: 'Prête', warning: 'Alerte', error: 'Erreur' },
   findingTitles: {
     'polygon-required': 'Polygone requis au-delà de 4 ha',
     'area-too-small': 'Surface trop petite',
@@ -59,7 +59,6 @@ export default {
     title: 'Sites',
     search: 'Chercher un site',
     create: 'Créer un site',
-    edited: 'modifié le %{date}',
     empty: 'Aucun site pour l’instant',
     emptyHint: 'Un site est une coopérative, un village ou un point d’achat. Créez-en un pour y ranger ses parcelles.',
     noMatch: 'Aucun site ne correspond',
@@ -137,7 +136,7 @@ export default {
     deleteSheet: {
       title: { one: 'Supprimer cette parcelle ?', other: 'Supprimer %{count} parcelles ?' },
       message: 'Cette action est définitive.',
-      confirm: { one: 'Supprimer la parcelle', other: 'Supprimer les parcelles' },
+      confirm: 'Supprimer',
       done: { one: 'Parcelle supprimée', other: '%{count} parcelles supprimées' },
     },
     moveSheet: {
@@ -154,7 +153,7 @@ export default {
     },
   },
   details: {
-    title: 'Fiche de la parcelle',
+    title: 'Parcelle',
     gone: 'Cette parcelle n’est plus dans ce site',
     mapLabel: 'La parcelle et ses voisines',
     ready: 'Cette parcelle passe tous les contrôles.',
@@ -203,14 +202,15 @@ export default {
     previewTitle: 'Aperçu',
     fileIntoSite: '%{file} dans %{site}',
     groups: {
-      valid: 'Valides', needFixing: 'Dont à corriger', invalid: 'Invalides', duplicate: 'Doublons', update: 'Mises à jour',
+      valid: 'Valides', needFixing: 'À corriger', warned: 'Alertes', invalid: 'Invalides', duplicate: 'Doublons', update: 'Mises à jour',
     },
     statuses: {
-      valid: 'Valide', needFixing: 'À corriger', invalid: 'Invalide', duplicate: 'Doublon', update: 'Mise à jour',
+      valid: 'Valide', needFixing: 'À corriger', warned: 'Alerte', invalid: 'Invalide', duplicate: 'Doublon', update: 'Mise à jour',
     },
     row: 'Ligne %{row}',
     rows: { one: '%{count} ligne', other: '%{count} lignes' },
     allRows: 'Toutes les lignes',
+    validNote: 'Les lignes valides sont importées, y compris celles à corriger ou en alerte.',
     noName: 'Sans nom',
     fileCommodity: 'Produit de ce fichier',
     withoutCommodity: { one: 'Pour la ligne qui n’en indique pas.', other: 'Pour les %{count} lignes qui n’en indiquent pas.' },
@@ -246,7 +246,7 @@ export default {
       next: 'Voir l’aperçu',
     },
     fields: {
-      farmer_name: 'Nom du producteur ou de la parcelle',
+      farmer_name: 'Producteur ou parcelle',
       latitude: 'Latitude',
       longitude: 'Longitude',
       point: 'Point en une seule cellule',
@@ -259,6 +259,8 @@ export default {
       district: 'District',
       country: 'Pays',
       id: 'Identifiant issu d’un export',
+      commodity_other: 'Nom d’un produit « autre »',
+      accuracy: 'Précision GPS',
       captured_at: 'Date du relevé',
     },
     summary: {
@@ -266,7 +268,8 @@ export default {
       stored: { one: '%{count} parcelle enregistrée', other: '%{count} parcelles enregistrées' },
       counts: {
         valid: 'Ajoutées',
-        needFixing: 'Dont à corriger',
+        needFixing: 'Dont avec erreur',
+        warned: 'Dont avec alerte',
         invalid: 'Refusées',
         duplicate: 'Doublons ignorés',
         update: 'Mises à jour',
@@ -297,13 +300,16 @@ export default {
     preparing: 'Préparation du fichier…',
     goesIn: 'Ce qui est inclus',
     leftOut: { one: 'Exclue : %{count} parcelle', other: 'Exclues : %{count} parcelles' },
+    leftOutReminder: {
+      one: '%{count} parcelle est exclue. Voir la liste en bas de page.',
+      other: '%{count} parcelles sont exclues. Voir la liste en bas de page.',
+    },
     warned: {
       one: '%{count} parcelle est incluse avec une alerte. L’acheteur peut poser des questions.',
       other: '%{count} parcelles sont incluses avec des alertes. L’acheteur peut poser des questions.',
     },
     parts: 'Cela dépasse la limite d’un import : le fichier est découpé en parties numérotées. Importez-les l’une après l’autre.',
     euParts: 'Une déclaration accepte 1 000 producteurs par produit et 25 Mo : le fichier est découpé en parties numérotées. Déposez chaque partie dans sa propre déclaration.',
-    nothing: 'Rien à exporter',
     share: { one: 'Partager le fichier', other: 'Partager %{count} fichiers' },
     download: { one: 'Télécharger le fichier', other: 'Télécharger %{count} fichiers' },
   },

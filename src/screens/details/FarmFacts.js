@@ -13,7 +13,7 @@ const FarmFacts = ({ farm, site }) => {
   const cards = {
     plot: {
       declaredSize: size(farm.declaredSize, farm.sizeUnit),
-      computedArea: farm.polygon && area(farm.computedAreaHa),
+      computedArea: farm.computedAreaHa && area(farm.computedAreaHa),
       geometry: farm.polygon ? t('details.corners', { count: farm.polygon.length - 1 }) : t('geometry.point'),
       latitude: number(farm.latitude),
       longitude: number(farm.longitude),

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import MapView from '../../components/map/MapView';
 import { regionAround, shapeOf } from '../../components/map/plotShapes';
 import useText from '../../i18n/useText';
-import { sharedRings } from '../../plots/checks/overlapShape';
 import { sizes } from '../../themes/theme';
 
 // About 100 m, so that a point still shows its surroundings.
@@ -21,14 +20,15 @@ const drawFarm = (survey, farmId) => {
   const neighbours = survey.within(surroundingsOf(region)).filter(({ id }) => id !== farmId);
   const overlaps = findings
     .filter(({ code }) => code === 'overlap')
-    .flatMap(({ otherId }) => sharedRings(farm, survey.get(otherId)));
+    .map(({ otherId }) => survey.get(otherId).polygon);
   return {
     region,
     plots: [
       ...neighbours.map((neighbour) => shapeOf(neighbour, 'neighbour')),
       shapeOf(farm, 'focus'),
-      ...overlaps.map((polygon, index) => ({ id: `overlap ${index}`, tone: 'alert', polygon })),
     ],
+    polygon: farm.polygon,
+    overlaps,
     markers: findings.filter(({ at }) => at).map(({ at }, index) => ({ id: `finding ${index}`, point: at, kind: 'alert' })),
   };
 };

@@ -3,7 +3,7 @@ import Notice from '../../components/Notice';
 import { showToast } from '../../components/toast';
 import useTask from '../../components/useTask';
 import useText from '../../i18n/useText';
-import { levelOf } from '../../plots/checks/catalogue';
+import { validationOf } from '../../plots/checks/catalogue';
 import { useRecords } from '../../redux/hooks';
 import { mendsFor, REVISIONS } from './mends';
 
@@ -33,7 +33,7 @@ const Findings = ({ farm, findings }) => {
       {findings.map((finding) => (
         <Notice
           key={`${finding.code} ${finding.otherId}`}
-          tone={levelOf(finding.code)}
+          tone={validationOf([finding])}
           message={message(finding)}
           actions={mendsFor(finding).map((name) => ({
             label: t(`details.mends.${name}`), onPress: () => mend(name, finding),

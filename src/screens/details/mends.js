@@ -5,6 +5,7 @@ const MENDS_BY_CODE = {
   'polygon-required': ['mapBoundary', 'editFarm'],
   'size-mismatch': ['useComputedSize', 'editFarm'],
   'tiny-plot': ['editBoundary'],
+  'self-intersection': ['editBoundary'],
   spike: ['editBoundary'],
   overlap: ['openOther', 'editBoundary'],
   'same-place': ['openOther', 'editFarm'],

@@ -37,7 +37,7 @@ const ExportScreen = ({ route: { params } }) => {
   const {
     plan, busy, progress, error,
   } = useExportPlan({
-    siteId, farmIds: scope === 'selected' ? params.farmIds : undefined, format, country: eu ? country : null,
+    siteId, farmIds: scope === 'selected' ? params.farmIds : undefined, format, country,
   });
   const files = plan?.files ?? [];
   const leftOut = plan?.leftOut ?? [];
@@ -77,7 +77,7 @@ const ExportScreen = ({ route: { params } }) => {
           />
         )}
         {files.length > 0 && <PlanSummary plan={plan} format={format} />}
-        {!busy && !error && !needsCountry && files.length === 0 && <Notice tone="warning" title={t('export.nothing')} />}
+        {!busy && !error && !needsCountry && files.length === 0 && <Notice tone="warning" title={t('messages.nothing-to-export')} />}
       </View>
       {leftOut.length > 0 && <ListHeading title={t('export.leftOut', { count: leftOut.length })} />}
     </Column>
@@ -85,6 +85,9 @@ const ExportScreen = ({ route: { params } }) => {
   const footer = (
     <>
       {(error || sharing.error) && <Notice tone="error" message={failure(error ?? sharing.error)} />}
+      {leftOut.length > 0 && files.length > 0 && (
+        <AppText variant="small" tone="error" center>{t('export.leftOutReminder', { count: leftOut.length })}</AppText>
+      )}
       {busy && progress > 0 && <ProgressBar label={t('export.preparing')} progress={progress} />}
       <Button
         icon={HAND_OVER.icon}

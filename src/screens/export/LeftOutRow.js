@@ -15,7 +15,6 @@ const LeftOutRow = ({ farm, reason }) => {
         icon="alert-octagon-outline"
         label={farm.farmerName}
         hint={message(reason)}
-        aria-label={`${farm.farmerName}, ${message(reason)}`}
         onPress={() => navigate('FarmDetails', { siteId: farm.siteId, farmId: farm.id })}
       />
     </Column>

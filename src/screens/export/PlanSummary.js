@@ -22,9 +22,11 @@ const PlanSummary = ({ plan: { files, warnedCount }, format }) => {
             <AppText variant="label" tone="muted">{file.name}</AppText>
           </View>
         ))}
+        {eu && warnedCount > 0 && (
+          <AppText variant="small" tone="warning">{t('export.warned', { count: warnedCount })}</AppText>
+        )}
       </Card>
       {files.some(({ parts }) => parts > 1) && <Notice message={t(eu ? 'export.euParts' : 'export.parts')} />}
-      {eu && warnedCount > 0 && <Notice tone="warning" message={t('export.warned', { count: warnedCount })} />}
     </>
   );
 };

@@ -18,7 +18,7 @@ const FarmRow = ({
     <ListRow
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selected}
-      aria-label={[farm.farmerName, subtitle, t(`geometry.${farm.geometryType}`), verdictOf(t, findings)].join(', ')}
+      aria-label={[farm.farmerName, subtitle, verdictOf(t, findings), t(`geometry.${farm.geometryType}`)].join(', ')}
       selected={selected}
       onPress={() => onPress(farm)}
       onLongPress={onLongPress && (() => onLongPress(farm))}

@@ -39,7 +39,7 @@ const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
   const readiness = useMemo(() => contents?.survey.readiness(), [contents]);
   const shown = (survey && listing.result) ?? [];
   const selected = useMemo(
-    () => contents && selection.ids && [...selection.ids].map((id) => contents.survey.get(id)).filter(Boolean),
+    () => selection.ids && [...selection.ids].map((id) => contents?.survey.get(id)).filter(Boolean),
     [contents, selection.ids],
   );
   const openFarm = useCallback(({ id }) => navigation.navigate('FarmDetails', { siteId, farmId: id }), [navigation, siteId]);
@@ -57,7 +57,7 @@ const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
   const header = (
     <Column>
       <StorageProblems siteId={siteId} style={styles.notice} />
-      <DraftBanner siteId={siteId} />
+      <DraftBanner siteId={siteId} style={styles.notice} />
       <SiteLoading {...openSite} />
       {hasFarms && (
         <>

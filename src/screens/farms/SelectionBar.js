@@ -17,7 +17,7 @@ const SelectionBar = ({ siteId, farms, onDone }) => {
 
   const exportAs = (format) => () => (farms.length > 0
     ? navigate('Export', { siteId, farmIds: farms.map(({ id }) => id), format })
-    : showToast(t('export.nothing'), 'info'));
+    : showToast(t('messages.nothing-to-export'), 'info'));
   const ask = (sheet) => () => (farms.length > 0 ? setOpenSheet(() => sheet) : showToast(t('selection.none'), 'info'));
   const actions = [
     ['share', 'share-variant-outline', exportAs('csv')],
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   rule: { borderTopWidth: 1, borderColor: colors.divider },
   bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   action: {
-    flexGrow: 1, flexBasis: 0, minWidth: sizes.target + space.lg, alignItems: 'center', paddingVertical: space.sm,
+    flexGrow: 1, minWidth: sizes.target, alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: space.sm,
   },
   pressed: { backgroundColor: colors.card },
 });

@@ -17,7 +17,8 @@ function* drawSite(survey, validation) {
   const farms = yield* filterFarms(survey, '', { ...NO_FILTERS, validation });
   const plots = farms.map((farm) => shapeOf(farm, survey.validationOf(farm.id)));
   yield 1;
-  return { plots, region: regionAround(farms) };
+  // One stray plot would shrink all the others to a speck.
+  return { plots, region: regionAround(farms.filter((farm) => !survey.isFar(farm))) ?? regionAround(farms) };
 }
 
 const SiteMapScreen = ({ navigation, route: { params: { siteId } } }) => {
@@ -35,7 +36,7 @@ const SiteMapScreen = ({ navigation, route: { params: { siteId } } }) => {
 
   return (
     <Page title={site?.name} scroll={false}>
-      <SiteLoading {...openSite} />
+      <SiteLoading {...openSite} error={openSite.error ?? drawing.error} />
       {survey && (
         <View style={styles.legend}>
           <Column>

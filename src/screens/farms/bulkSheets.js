@@ -9,6 +9,7 @@ import { showToast } from '../../components/toast';
 import useTask from '../../components/useTask';
 import useText from '../../i18n/useText';
 import { reviseFarm } from '../../plots/checks/revise';
+import { eachInSteps } from '../../plots/steps';
 import { useRecords } from '../../redux/hooks';
 import { selectSummaries } from '../../redux/sitesSlice';
 import { runInSlices } from '../../services/runInSlices';
@@ -77,10 +78,9 @@ export const MoveSheet = ({ siteId, ...props }) => {
 
 function* reviseAll(farms, changes) {
   const revised = [];
-  for (const farm of farms) {
-    revised.push(reviseFarm(farm, changes).farm);
-    yield revised.length / farms.length;
-  }
+  // A farm that another program put on the server may be one that the checks refuse; it keeps its error.
+  const revise = (farm) => reviseFarm(farm, changes).farm ?? { ...farm, ...changes };
+  yield* eachInSteps(farms, (farm) => revised.push(revise(farm)), 0, 0.5);
   return revised;
 }
 
@@ -92,9 +92,7 @@ export const SetCommoditySheet = ({ siteId, ...props }) => {
   const other = commodity === 'other';
   const work = async ({ onProgress, signal }) => {
     const changes = { commodity, commodityOther: other ? word : null };
-    const revised = await runInSlices(reviseAll(props.farms, changes), {
-      signal, onProgress: (share) => onProgress(share / 2),
-    });
+    const revised = await runInSlices(reviseAll(props.farms, changes), { signal, onProgress });
     await records.saveFarms(siteId, revised, { signal, onProgress: (share) => onProgress(0.5 + share / 2) });
   };
   return (

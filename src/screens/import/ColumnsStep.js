@@ -7,14 +7,12 @@ import SwitchRow from '../../components/SwitchRow';
 import useText from '../../i18n/useText';
 import { IMPORT_FIELDS, missingFields } from '../../plots/formats/matchColumns';
 import { sampleValues } from '../../plots/formats/openTable';
+import { excerpt } from '../../plots/words';
 import useStepBack from './useStepBack';
 
-const SAMPLE_LENGTH = 40;
 const NEED_OF_FIELD = {
   farmer_name: 'farmer_name', latitude: 'position', longitude: 'position', point: 'position', polygon: 'position', size: 'size',
 };
-
-const shorten = (text) => (text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text);
 
 /** Lets the user say which column holds what. The fields in doubt come first. */
 const ColumnsStep = ({ file: { table, contested, matching }, onDone, onBack }) => {
@@ -24,7 +22,7 @@ const ColumnsStep = ({ file: { table, contested, matching }, onDone, onBack }) =
   useStepBack(onBack);
 
   const samples = useMemo(
-    () => table.headers.map((_, index) => sampleValues(table, index).map(shorten)),
+    () => table.headers.map((_, index) => sampleValues(table, index).map(excerpt)),
     [table],
   );
   const fields = useMemo(() => {

@@ -5,13 +5,16 @@ import MapView from '../../components/map/MapView';
 import { regionAround, shapeOf } from '../../components/map/plotShapes';
 import SwitchRow from '../../components/SwitchRow';
 import useText from '../../i18n/useText';
+import { hasFinding } from '../../plots/checks/catalogue';
 import { distanceM } from '../../plots/geometry/distance';
 import { sizes, space } from '../../themes/theme';
 
 const drawRows = (rows) => {
   const placed = rows.filter(({ farm }) => farm);
   return {
-    region: regionAround(placed.map(({ farm }) => farm)),
+    // One stray plot would shrink all the others to a speck; its row tells of it.
+    region: regionAround(placed.filter((row) => !hasFinding(row, 'far-from-site')).map(({ farm }) => farm))
+      ?? regionAround(placed.map(({ farm }) => farm)),
     plots: placed.map(({ farm, validation }) => shapeOf(farm, validation)),
   };
 };

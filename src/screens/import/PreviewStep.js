@@ -39,9 +39,10 @@ const PreviewStep = ({
   useStepBack(back);
 
   const siteReady = contents !== null && loading.progress === null;
+  const siteCountry = site?.country;
   const checking = useSteps(useMemo(() => siteReady && (() => (
-    previewImport(file.table, { ...file.matching, ...choices }, contents.survey.farms())
-  )), [siteReady, contents, file, choices]));
+    previewImport(file.table, { ...file.matching, ...choices, siteCountry }, contents.survey.farms())
+  )), [siteReady, contents, file, choices, siteCountry]));
   const preview = checking.result;
   const rows = useMemo(
     () => (group ? preview?.rows.filter(ROW_GROUPS[group].has) : preview?.rows) ?? [],
@@ -91,6 +92,9 @@ const PreviewStep = ({
             selected={group}
             onSelect={showGroup}
           />
+          {preview.counts.needFixing + preview.counts.warned > 0 && (
+            <AppText variant="label" tone="muted" center>{t('import.validNote')}</AppText>
+          )}
         </Card>
         <FileChoices preview={preview} choices={choices} onChoose={onChoose} />
         <FilePlace preview={preview} choices={choices} onChoose={onChoose} />

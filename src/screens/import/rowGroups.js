@@ -1,13 +1,14 @@
-const needsFixing = ({ status, validation }) => status === 'valid' && validation !== 'ok';
 const withStatus = (wanted) => ({ status }) => status === wanted;
+const validWith = (wanted) => ({ status, validation }) => status === 'valid' && validation === wanted;
 
 /** The preview's counts, each with its mark and the rows that it stands for. */
 export const ROW_GROUPS = {
   valid: { tone: 'ok', has: withStatus('valid') },
-  needFixing: { tone: 'warning', has: needsFixing },
+  needFixing: { tone: 'error', has: validWith('error') },
+  warned: { tone: 'warning', has: validWith('warning') },
   invalid: { tone: 'error', has: withStatus('invalid') },
   duplicate: { tone: 'info', has: withStatus('duplicate') },
   update: { tone: 'info', has: withStatus('update') },
 };
 
-export const groupOf = (row) => (needsFixing(row) ? 'needFixing' : row.status);
+export const groupOf = (row) => ['needFixing', 'warned'].find((group) => ROW_GROUPS[group].has(row)) ?? row.status;

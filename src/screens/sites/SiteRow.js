@@ -1,9 +1,7 @@
 import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import useText from '../../i18n/useText';
-
-const initialsOf = (name) => name.split(/\s+/).slice(0, 2).map((word) => [...word][0]).join('')
-  .toUpperCase();
 
 const SiteRow = ({ summary: { site, farmCount, editedAt }, onPress }) => {
   const { t, date } = useText();
@@ -11,9 +9,9 @@ const SiteRow = ({ summary: { site, farmCount, editedAt }, onPress }) => {
   const farms = t('farms.count', { count: farmCount });
   return (
     <ListRow
-      aria-label={[site.name, place, farms, t('sites.edited', { date: date(editedAt) })].filter(Boolean).join(', ')}
+      aria-label={[site.name, place, farms, date(editedAt)].filter(Boolean).join(', ')}
       onPress={onPress}
-      lead={<AppText variant="heading" allowFontScaling={false}>{initialsOf(site.name)}</AppText>}
+      lead={<Icon name="home-group" size={28} />}
       title={site.name}
       subtitle={place}
       trailing={(

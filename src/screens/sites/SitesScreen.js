@@ -63,7 +63,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
         ListHeaderComponent={(
           <Column>
             <StorageProblems style={styles.notice} />
-            <DraftBanner />
+            <DraftBanner style={styles.notice} />
           </Column>
         )}
         ListEmptyComponent={summaries.length > 0
