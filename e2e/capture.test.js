@@ -55,7 +55,7 @@ test('acceptance 3: a point captured at 12 m accuracy gives a valid point farm',
   await mapOf(page).locator('.pin').waitFor();
   await press(page, 'Save point');
   await see(page, '6.701234, -1.612345');
-  await saveFarm(page, 'Asha Mwangi, Cocoa · 2 ha, Point, Ready');
+  await saveFarm(page, 'Asha Mwangi, Cocoa · 2 ha, Ready, Point');
   assert.deepEqual(errors, []);
 });
 
@@ -63,7 +63,7 @@ test('acceptance 4: a point for 6 ha is saved with the badge "Polygon required o
   const { page } = await startFarm('6');
   await press(page, 'Type coordinates');
   await type(page, 'Latitude', '6.701234, -1.612345');
-  await saveFarm(page, /^Asha Mwangi, Cocoa · 6 ha, Point/);
+  await saveFarm(page, /^Asha Mwangi, Cocoa · 6 ha, .*Point$/);
   assert.match(await button(page, /^Asha Mwangi,/).innerText(), /Polygon required over 4 ha/);
 });
 
@@ -72,7 +72,7 @@ test('acceptance 5: four corners of a 100 m square give 1.00 ha', async () => {
   await press(page, 'Map boundary');
   await addCorners(page, SQUARE);
   await press(page, 'Save');
-  await saveFarm(page, 'Asha Mwangi, Cocoa · 1 ha, Boundary, Ready');
+  await saveFarm(page, 'Asha Mwangi, Cocoa · 1 ha, Ready, Boundary');
   assert.deepEqual(errors, []);
 });
 
@@ -111,7 +111,7 @@ test('acceptance 11: with location denied, Capture point offers typed entry and 
   await type(page, 'Latitude', '6,701234');
   await type(page, 'Longitude', '-1,612345');
   await press(page, 'Save point');
-  await saveFarm(page, 'Asha Mwangi, Cocoa · 2 ha, Point, Ready');
+  await saveFarm(page, 'Asha Mwangi, Cocoa · 2 ha, Ready, Point');
   assert.deepEqual(errors, []);
 });
 
@@ -138,7 +138,7 @@ test('a recorded walk survives a rotation, the browser\'s Back and a reload', as
   await press(page, 'Save');
   await press(page, 'Save farm');
   await press(page, /^North Ridge,/);
-  await button(page, 'Asha Mwangi, Cocoa · 1 ha, Boundary, Ready').waitFor();
+  await button(page, 'Asha Mwangi, Cocoa · 1 ha, Ready, Boundary').waitFor();
 });
 
 test('a double tap, on the button or on the map, adds one corner', async () => {

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useText from '../../i18n/useText';
 import { selectServerUrl } from '../../redux/sessionSlice';
-import { runInSlices } from '../../services/runInSlices';
 import { colors } from '../../themes/theme';
 import MapFrame from './MapFrame';
 import { mapHtml } from './mapHtml';
-import { sendPlots } from './plotMessages';
+import { plotMessages } from './plotMessages';
 
 const NONE = [];
 
@@ -32,12 +31,13 @@ const MapView = ({
   const tilesUrl = serverUrl && `${serverUrl}/tiles/`;
   const html = useMemo(() => mapHtml(tilesUrl), [tilesUrl]);
   const frame = useRef(null);
+  const unsentPlots = useRef(null);
   const name = label ?? t('map.label');
 
   // The page starts empty each time it loads, so everything is sent again when this count rises.
   const [loads, setLoads] = useState(0);
   const send = useCallback((message) => {
-    if (loads > 0) frame.current?.post(JSON.stringify(message));
+    if (loads > 0 && message) frame.current?.post(JSON.stringify(message));
   }, [loads]);
 
   const setup = useEffectEvent(() => ({
@@ -58,17 +58,14 @@ const MapView = ({
   }), [send, polygon, overlaps, markers]);
   useEffect(() => send({ type: 'position', position, follow }), [send, position, follow]);
   useEffect(() => {
-    if (loads === 0) return undefined;
-    const sending = new AbortController();
-    runInSlices(sendPlots(plots, send), { signal: sending.signal }).catch((error) => {
-      if (error.name !== 'AbortError') throw error;
-    });
-    return () => sending.abort();
-  }, [send, loads, plots]);
+    unsentPlots.current = plotMessages(plots);
+    send(unsentPlots.current.next().value);
+  }, [send, plots]);
 
   const receive = (text) => {
     const message = JSON.parse(text);
     if (message.type === 'ready') setLoads((count) => count + 1);
+    else if (message.type === 'more') send(unsentPlots.current.next().value);
     else if (message.type === 'move') onMarkerMove?.(message.id, message.point);
     else if (message.markerId && onMarkerPress) onMarkerPress(message.markerId);
     else if (message.plotId && onPlotPress) onPlotPress(message.plotId);

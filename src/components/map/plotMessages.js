@@ -1,7 +1,7 @@
-const CORNERS_PER_MESSAGE = 2000;
+const CORNERS_PER_MESSAGE = 3000;
 
-/** Steps that send the plots in short messages, since one long one would stall both app and page. */
-export function* sendPlots(plots, send) {
+/** The plots as short messages. The page asks for each in turn, as one long one would stall both sides. */
+export function* plotMessages(plots) {
   let sent = 0;
   do {
     const first = sent === 0;
@@ -10,9 +10,8 @@ export function* sendPlots(plots, send) {
       batch.push(plots[sent]);
       corners += 4 + (plots[sent].polygon?.length ?? 0);
     }
-    send({
+    yield {
       type: 'plots', plots: batch, first, last: sent === plots.length,
-    });
-    yield sent / (plots.length || 1);
+    };
   } while (sent < plots.length);
 }

@@ -1,7 +1,7 @@
 import L from 'leaflet';
 
 // A tile set often stops short of the zoom at which a plot is mapped; coarser tiles are then stretched.
-const ZOOMS_TO_TRY = [0, -1, -2, -4];
+const ZOOMS_TO_TRY = [0, -1, -2, -3, -4];
 const FAILURES_IN_A_ROW = 6;
 const FIRST_REST_MS = 5000;
 const LONGEST_REST_MS = 300000;

@@ -61,7 +61,10 @@ const HANDLERS = {
   },
   cover: camera.cover,
   region: ({ region }) => camera.show(region),
-  plots: plots.receive,
+  plots: (message) => {
+    plots.receive(message);
+    if (!message.last) tellApp({ type: 'more' });
+  },
   shape: (shape) => {
     showShape(shape);
     markers.show(shape.markers);

@@ -1,12 +1,16 @@
 import Flatbush from 'flatbush';
-import L from 'leaflet';
 import { longitudeNear } from '../longitudes';
 
 // A plot at 180° sticks out of one side of the world and belongs on the other side too.
 const WORLD_COPIES = [0, -1, 1];
+const MAX_LATITUDE = 85.05;
 
 /** Web Mercator, with the whole world as the square from 0 to 1. */
-export const toWorld = (lon, lat) => L.CRS.EPSG3857.latLngToPoint({ lng: lon, lat }, 0).divideBy(256);
+export const worldX = (lon) => lon / 360 + 0.5;
+export const worldY = (lat) => {
+  const radians = (Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180;
+  return 0.5 - Math.atanh(Math.sin(radians)) / (2 * Math.PI);
+};
 
 export const projectPlot = ({
   id, tone, point, polygon,
@@ -17,7 +21,8 @@ export const projectPlot = ({
     id, tone, path, isPoint: !polygon, left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity,
   };
   corners.forEach(([lon, lat], index) => {
-    const { x, y } = toWorld(longitudeNear(lon, corners[0][0]), lat);
+    const x = worldX(longitudeNear(lon, corners[0][0]));
+    const y = worldY(lat);
     path[2 * index] = x;
     path[2 * index + 1] = y;
     plot.left = Math.min(plot.left, x);

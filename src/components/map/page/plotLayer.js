@@ -1,10 +1,14 @@
 import L from 'leaflet';
 import { pointOf } from './places';
-import { indexPlots, projectPlot, toWorld } from './plotIndex';
+import {
+  indexPlots, projectPlot, worldX, worldY,
+} from './plotIndex';
 import { DOT_RADIUS, paintPlots } from './plotPainter';
 
 const TILE = 256;
-const PLOTS_PER_FRAME = 300;
+const DOTS_PER_FRAME = 200;
+const CANVAS_COST = 70;
+const SEARCH_COST = 0.02;
 const FINGER_RADIUS = 24;
 
 const encloses = ({ path }, x, y) => {
@@ -24,11 +28,13 @@ export const addPlotLayer = (map) => {
   let frame = null;
 
   const paintSome = () => {
-    let budget = PLOTS_PER_FRAME;
+    let budget = DOTS_PER_FRAME;
     for (const [canvas, painting] of unpainted) {
-      while (budget > 0 && !painting.next().done) budget -= 1;
-      if (budget === 0) break;
-      unpainted.delete(canvas);
+      while (budget > 0 && unpainted.has(canvas)) {
+        const { done, value: cost } = painting.next();
+        if (done) unpainted.delete(canvas);
+        else budget -= cost;
+      }
     }
     frame = unpainted.size > 0 ? requestAnimationFrame(paintSome) : null;
   };
@@ -39,6 +45,7 @@ export const addPlotLayer = (map) => {
     const box = [left - margin, top - margin, left + TILE + margin, top + TILE + margin];
     const found = search(...box.map((pixels) => pixels / scale));
     if (found.length === 0) return;
+    yield CANVAS_COST + found.length * SEARCH_COST;
     const density = Math.min(window.devicePixelRatio, 2);
     const pen = Object.assign(canvas, { width: TILE * density, height: TILE * density }).getContext('2d');
     pen.scale(density, density);
@@ -66,7 +73,8 @@ export const addPlotLayer = (map) => {
 
     /** The plot under a finger: a dot just there, else the boundary around it, else the nearest. */
     idAt: (latLng) => {
-      const { x, y } = toWorld(...pointOf(latLng));
+      const [lon, lat] = pointOf(latLng);
+      const [x, y] = [worldX(lon), worldY(lat)];
       const pixel = 1 / (TILE * 2 ** map.getZoom());
       const reach = FINGER_RADIUS * pixel;
       let best = { id: null, rank: Infinity };

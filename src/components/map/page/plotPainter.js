@@ -2,6 +2,8 @@ import { colors } from '../../../themes/theme';
 
 export const DOT_RADIUS = 6;
 const SMALLEST_OUTLINE = 8;
+const SKIP_COST = 0.05;
+const CORNER_COST = 0.05;
 
 // In painting order. Line patterns and dot shapes differ too, so that no state is told by colour alone.
 const TONES = {
@@ -62,9 +64,9 @@ const paintOutline = (pen, path, { scale, left, top }, tone) => {
 };
 
 /**
- * Paints one tile, yielding after each plot. `scale` is the world's width in pixels, and `left` and `top`
- * the tile's corner. A plot too small to make out is a dot, and plots that would hide each other are
- * painted once.
+ * Paints one tile, yielding the cost of each plot, counted in dots. `scale` is the world's width in pixels,
+ * and `left` and `top` the tile's corner. A plot too small to make out is a dot, and plots that would
+ * hide each other are painted once.
  */
 export function* paintPlots(pen, found, { scale, left, top }) {
   for (const [name, tone] of Object.entries(TONES)) {
@@ -77,11 +79,14 @@ export function* paintPlots(pen, found, { scale, left, top }) {
       const isDot = span < SMALLEST_OUTLINE;
       const cell = isDot ? DOT_RADIUS : 1;
       const spot = `${Math.round(x / cell)} ${Math.round(y / cell)} ${isDot || Math.round(span)}`;
-      if (painted.has(spot)) continue;
+      if (painted.has(spot)) {
+        yield SKIP_COST;
+        continue;
+      }
       painted.add(spot);
       if (isDot) paintDot(pen, x - left, y - top, tone);
       else paintOutline(pen, plot.path, { scale, left: left - shift * scale, top }, tone);
-      yield;
+      yield isDot ? 1 : 1 + plot.path.length * CORNER_COST;
     }
   }
 }
