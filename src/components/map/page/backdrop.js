@@ -1,5 +1,8 @@
 import L from 'leaflet';
 
+// Where the map waits for its first region. A tile there says nothing about the tiles of a site.
+export const WORLD_ZOOM = 2;
+
 // A tile set often stops short of the zoom at which a plot is mapped; coarser tiles are then stretched.
 const ZOOMS_TO_TRY = [0, -1, -2, -3, -4];
 const FAILURES_IN_A_ROW = 6;
@@ -54,7 +57,7 @@ export const addTiles = (map, template) => {
   };
 
   const lookForTiles = async () => {
-    if (layer || Date.now() < askAgainAt) return;
+    if (layer || map.getZoom() <= WORLD_ZOOM || Date.now() < askAgainAt) return;
     askAgainAt = Infinity;
     const zoom = await findTiledZoom(map, template);
     askAgainAt = Date.now() + restMs;

@@ -2,7 +2,7 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { colors } from '../../../themes/theme';
-import { addGrid, addTiles } from './backdrop';
+import { addGrid, addTiles, WORLD_ZOOM } from './backdrop';
 import { createCamera } from './camera';
 import { addControls } from './controls';
 import { listenToApp, tellApp } from './host';
@@ -19,7 +19,7 @@ Object.entries(colors).forEach(([name, color]) => document.body.style.setPropert
 
 const map = L.map('map', {
   center: [0, 0],
-  zoom: 2,
+  zoom: WORLD_ZOOM,
   minZoom: 1,
   maxZoom: 21,
   zoomControl: false,
