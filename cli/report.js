@@ -25,7 +25,6 @@ export function readingLines({ table, columns, preview }, options) {
 }
 
 export function summaryLine({ counts, rows }) {
-  const warned = rows.filter((row) => row.validation === 'warning').length;
-  const valid = `${counts.valid} valid (${counts.needFixing} with errors, ${warned} with warnings)`;
+  const valid = `${counts.valid} valid (${counts.needFixing} with errors, ${counts.warned} with warnings)`;
   return `${counted(rows.length, 'row')}: ${valid}, ${counts.invalid} invalid, ${counts.duplicate} duplicate`;
 }

@@ -13,4 +13,4 @@ export function printLines(lines) {
   process.stdout.write(`${lines.map(printable).join('\n')}\n`);
 }
 
-export const counted = (count, noun) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;

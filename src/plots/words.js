@@ -20,10 +20,12 @@ export function wordTable(table) {
   return (text) => meanings.get(fold(text));
 }
 
-const NO_VALUE = /^(|-+|–|—|\?+|n\/?a|n\.a\.?|n\/d|#n\/a|nan|null|none|nil|undefined)$/i;
+const NO_VALUE = new Set([
+  '-', '--', '---', '–', '—', '?', 'na', 'n/a', 'n.a.', 'n/d', '#n/a', 'nan', 'null', 'none', 'nil', 'undefined',
+]);
 
 /** Whether trimmed text is what people and programs write for "nothing here". */
-export const meansNothing = (text) => text.length < 10 && NO_VALUE.test(text);
+export const meansNothing = (text) => text === '' || (text.length < 10 && NO_VALUE.has(text.toLowerCase()));
 
 /** Shortens a user's text for quoting in a message. */
 export const excerpt = (text) => (text.length > 40 ? `${text.slice(0, 40)}…` : text);
@@ -32,7 +34,8 @@ export const excerpt = (text) => (text.length > 40 ? `${text.slice(0, 40)}…` :
 export function remembering(read) {
   const results = new Map();
   return (key) => {
-    if (!results.has(key)) results.set(key, read(key));
-    return results.get(key);
+    const known = results.get(key);
+    if (known !== undefined || results.has(key)) return known;
+    return results.set(key, read(key)).get(key);
   };
 }

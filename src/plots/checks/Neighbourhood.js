@@ -17,6 +17,7 @@ const isWithGone = (clash) => clash.other.isGone;
 const knowsAll = (entry) => entry.clashes !== null && entry.clashes.length < MAX_CLASHES;
 
 function overlapBetween(entry, other, isIndexed) {
+  if (!canOverlap(other)) return null;
   if (!isIndexed || !knowsAll(other)) return overlapOf(entry, other);
   return other.clashes.find((clash) => clash.other === entry)?.overlap;
 }
@@ -26,6 +27,8 @@ export class Neighbourhood {
   points = new BoxTree();
 
   boundaries = new BoxTree();
+
+  lastCrowd = [];
 
   /** Indexes an entry before any clash has been asked for. */
   load(entry) {
@@ -57,16 +60,21 @@ export class Neighbourhood {
 
   /** The same for any entry, indexed or not, leaving `self` aside. */
   findClashes(entry, self) {
+    const isPoint = entry.box.ring === null;
     const clashes = [];
-    if (!entry.box.ring) {
-      const test = (other) => other !== self && liesAt(entry, other)
-        && clashes.push({ other, overlap: null }) === MAX_CLASHES;
-      if (!this.points.some(samePlaceBox(entry.farm), test)) this.boundaries.some(entry.box, test);
-    } else if (canOverlap(entry)) {
-      this.boundaries.some(entry.box, (other) => {
-        const overlap = other !== self && canOverlap(other) && overlapBetween(entry, other, entry === self);
-        return Boolean(overlap) && clashes.push({ other, overlap }) === MAX_CLASHES;
-      });
+    if (!isPoint && !canOverlap(entry)) return clashes;
+    const test = (other) => {
+      if (other === self || clashes.some((clash) => clash.other === other)) return false;
+      const overlap = isPoint ? null : overlapBetween(entry, other, entry === self);
+      if (isPoint ? liesAt(entry, other) : overlap) clashes.push({ other, overlap });
+      return clashes.length === MAX_CLASHES;
+    };
+    // Stacked plots tend to come one after another, and then the last one's clashes spare a search.
+    const isFull = this.lastCrowd.some((other) => !other.isGone && test(other))
+      || (isPoint && this.points.some(samePlaceBox(entry.farm), test))
+      || this.boundaries.some(entry.box, test);
+    if (entry === self && (isFull || this.lastCrowd.length > 0)) {
+      this.lastCrowd = isFull ? [entry, ...clashes.map((clash) => clash.other)] : [];
     }
     return clashes;
   }

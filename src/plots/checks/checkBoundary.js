@@ -48,9 +48,9 @@ export function checkBoundary(corners) {
   if (corners.length === 0) return refused(tooFew(0));
   const snapped = snapRing(corners);
   if (!snapped) return refused(rangeFinding(corners));
-  const { ring } = snapped;
-  if (ring.length - 1 > MAX_VERTICES) {
-    return refused({ code: 'too-many-vertices', params: { count: ring.length - 1, limit: MAX_VERTICES } }, ring);
+  const { ring, count } = snapped;
+  if (count > MAX_VERTICES) {
+    return refused({ code: 'too-many-vertices', params: { count, limit: MAX_VERTICES } }, ring);
   }
   if (isLine(snapped)) return refused(lineFinding(ring), ring, 0);
 

@@ -3,11 +3,12 @@ import { atSamePlace, samePlaceBox } from './comparisons.js';
 
 function nameKey(name) {
   const key = name.normalize('NFKC').toLowerCase();
-  return key.split(/\s+/).join('');
+  // Names seldom hold tabs or line breaks, and a regular expression is slow on Hermes.
+  return key.split(key.includes('\t') || key.includes('\n') ? /\s/ : ' ').join('');
 }
 
 export const duplicateFinding = (row) => (
-  row === null ? { code: 'duplicate', variant: 'site' } : { code: 'duplicate', variant: 'file', params: { row } }
+  row === null ? { code: 'duplicate', variant: 'site' } : { code: 'duplicate', variant: 'file', params: { row: String(row) } }
 );
 
 function entryFor(farm, row) {

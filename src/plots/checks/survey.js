@@ -59,6 +59,10 @@ class Survey {
     return entry ? this.validationOfEntry(entry) : 'ok';
   }
 
+  isFar(farm) {
+    return farFinding(farm, this.median) !== null;
+  }
+
   put(farm) {
     const known = this.entries.get(farm.id);
     if (known && sameGround(known.farm, farm)) {
@@ -118,7 +122,7 @@ class Survey {
   validationOfEntry(entry) {
     const { farm } = entry;
     if (farm.validation !== 'ok') return farm.validation;
-    return this.neighbourhood.clashesOf(entry).length > 0 || farFinding(farm, this.median) ? 'warning' : 'ok';
+    return this.neighbourhood.clashesOf(entry).length > 0 || this.isFar(farm) ? 'warning' : 'ok';
   }
 
   unindex(entry) {

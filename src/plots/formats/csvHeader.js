@@ -18,8 +18,11 @@ function candidates(lines, delimiter, start) {
   const records = new CsvRecords(lines, { delimiter, start });
   const found = [];
   let dataRows = 0;
-  for (let row = 1; !records.isDone && found.length < MAX_TITLE_ROWS && dataRows < DATA_ROWS_SEEN; row += 1) {
+  let row = records.skipEmpty();
+  while (!records.isDone && found.length < MAX_TITLE_ROWS && dataRows < DATA_ROWS_SEEN) {
     const { cells } = records.next();
+    const place = { delimiter, row: row + 1, nextLine: records.position };
+    row += 1 + records.skipEmpty();
     if (cells.length > MAX_COLUMNS) {
       if (found.length === 0) throw new FileProblem('too-many-columns', { params: { limit: MAX_COLUMNS } });
       break;
@@ -30,10 +33,8 @@ function candidates(lines, delimiter, start) {
     const fields = new Set(isData ? [] : filled.map((cell) => readHeader(cell).field).filter(Boolean));
     if (isData) dataRows += 1;
     found.push({
-      delimiter,
-      row,
+      ...place,
       cells,
-      nextLine: records.position,
       isData,
       fields: fields.size,
       words: dataRows > 0 ? 0 : filled.filter((cell) => !isValue(cell)).length,

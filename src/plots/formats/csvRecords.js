@@ -20,13 +20,20 @@ export class CsvRecords {
   /** `width` is the number of cells in a full row. */
   constructor(lines, { delimiter, start = 0, width = 3 }) {
     Object.assign(this, {
-      lines, delimiter, width, position: start,
+      lines, delimiter, width, position: start, openUntil: 0,
     });
     this.spacedQuote = new RegExp(`(^|[${delimiter}]) +"`, 'g');
   }
 
   get isDone() {
     return this.position >= this.lines.length;
+  }
+
+  /** Passes over empty lines, and returns how many. */
+  skipEmpty() {
+    const start = this.position;
+    while (this.lines[this.position] === '') this.position += 1;
+    return this.position - start;
   }
 
   nextBatch() {
@@ -71,16 +78,20 @@ export class CsvRecords {
   /** The record of a quoted cell with line breaks in it, or null when the quote is a stray one. */
   continueFrom(firstLine) {
     const { lines, position } = this;
+    if (position + 1 < this.openUntil) return null;
     const isFullRow = (line) => line.split(this.delimiter).length >= this.width
       && line.split(this.delimiter).some(looksLikeCoordinate);
     const startsFull = isFullRow(firstLine);
-    for (let end = position; end < Math.min(lines.length, position + MAX_CELL_LINES); end += 1) {
+    const last = Math.min(lines.length, position + MAX_CELL_LINES);
+    for (let end = position; end < last; end += 1) {
       if (startsFull && isFullRow(lines[end])) return null;
       if (!lines[end].includes('"')) continue;
       const { cells, isOpen } = this.parseOne(lines.slice(position - 1, end + 1).join('\n'));
       if (cells) this.position = end + 1;
       if (!isOpen) return cells;
     }
+    // None of these lines closes a quote, so they need not be tried for the next stray one.
+    this.openUntil = last;
     return null;
   }
 }

@@ -33,6 +33,7 @@ export function* csvTable(text) {
   };
   while (!records.isDone) {
     records.nextBatch().forEach(take);
+    row += records.skipEmpty();
     if (rows.length > MAX_ROWS) throw new FileProblem('too-many-rows', { params: { limit: MAX_ROWS } });
     yield records.position / lines.length;
   }

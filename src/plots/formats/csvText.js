@@ -3,12 +3,11 @@ import Papa from 'papaparse';
 // Without it Excel garbles accents.
 export const BYTE_ORDER_MARK = '\ufeff';
 
-const LINE_END = '\r\n';
+export const LINE_END = '\r\n';
 
-// Excel cuts a comma file at semicolons in some countries, where a formula could start after one.
-const needsQuotes = (cell) => typeof cell === 'string' && (cell.includes(';') || cell.includes('\t'));
+export const csvLine = (cells, delimiter = ',') => Papa.unparse([cells], { delimiter }) + LINE_END;
 
-/** Rows of cells as CSV, each with its line end. */
-export const csvLines = (rows, delimiter = ',') => (
-  Papa.unparse(rows, { delimiter, newline: LINE_END, quotes: needsQuotes }) + LINE_END
-);
+const needsQuotes = (text) => text.includes(',') || text.includes('"') || text.includes('\n');
+
+/** One cell of a comma file. Few need quoting, and Papa Parse is slow on Hermes. */
+export const csvCell = (text) => (needsQuotes(text) ? Papa.unparse([[text]]) : text);

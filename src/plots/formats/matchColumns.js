@@ -15,6 +15,13 @@ const isCopy = (table, column, other) => table.rows.every(({ cells }) => (
   cellText(cells[column]) === cellText(cells[other])
 ));
 
+/** "location" may hold the names of places, and "has_polygon" yes or no. */
+function isFalseFriend(table, { field, column }) {
+  if ((field !== 'point' && field !== 'polygon') || table.headers[column] === field) return false;
+  const texts = table.rows.map((row) => valueText(row.cells[column])).filter(Boolean);
+  return texts.length > 0 && !texts.some((text) => /\d[\s.,°]+-?\d/.test(text));
+}
+
 /** The columns that name a field most surely, less the empty ones and the copies. */
 function bestColumns(table, matches) {
   const filled = matches.length > 1 ? matches.filter(({ column }) => isFilled(table, column)) : matches;
@@ -46,7 +53,7 @@ export function matchColumns(table) {
     else if (rivals.length > 0) [columns[field]] = rivals;
   };
   IMPORT_FIELDS.forEach((field) => {
-    const named = matches.filter((match) => match.field === field);
+    const named = matches.filter((match) => match.field === field && !isFalseFriend(table, match));
     const hasGeometry = field === 'polygon' && table.format === 'geojson' && table.rows.some((row) => row.cells[GEOMETRY_COLUMN]);
     if (hasGeometry) settle(field, [GEOMETRY_COLUMN]);
     else if (named.length > 0) settle(field, bestColumns(table, named));

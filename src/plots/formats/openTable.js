@@ -3,6 +3,7 @@ import { cellText } from './cells.js';
 import { csvTable } from './csvTable.js';
 import { geoJsonTable } from './geoJsonTable.js';
 
+const START_LENGTH = 10000;
 const SAMPLE_COUNT = 3;
 const SAMPLE_LENGTH = 80;
 
@@ -12,9 +13,9 @@ const SAMPLE_LENGTH = 80;
  */
 export function* openTable(fileText) {
   const text = fileText[0] === '\ufeff' ? fileText.slice(1) : fileText;
-  const start = text.trimStart().slice(0, 100);
-  if (start === '') throw new FileProblem('file-empty');
-  if (start.includes('\0')) throw new FileProblem('not-utf8');
+  const start = text.slice(0, START_LENGTH).trimStart();
+  // UTF-16 without its mark passes for UTF-8 with a NUL beside every letter.
+  if (start.slice(0, 4).includes('\0')) throw new FileProblem('not-utf8');
   if (/^<[?a-z!]/i.test(start)) throw new FileProblem('format-unknown');
   return yield* (/^(\{|\[\s*([[\]{]|$))/.test(start) ? geoJsonTable(text) : csvTable(text));
 }

@@ -13,7 +13,7 @@ function settleKnown(row, known, earlier) {
     return sameValues(row.farm, known) ? { status: 'duplicate', findings: [duplicateFinding(null)] } : { status: 'update' };
   }
   if (sameValues(row.farm, earlier.farm)) return { status: 'duplicate', findings: [duplicateFinding(earlier.row)] };
-  return { status: 'invalid', farm: null, findings: [{ code: 'id-repeated', params: { row: earlier.row } }] };
+  return { status: 'invalid', farm: null, findings: [{ code: 'id-repeated', params: { row: String(earlier.row) } }] };
 }
 
 function* checkRows(table, choices, siteFarms) {
@@ -72,11 +72,12 @@ function* compareRows(rows, otherFarms) {
 
 function countRows(rows) {
   const counts = {
-    valid: 0, needFixing: 0, invalid: 0, duplicate: 0, update: 0,
+    valid: 0, needFixing: 0, warned: 0, invalid: 0, duplicate: 0, update: 0,
   };
   rows.forEach(({ status, validation }) => {
     counts[status] += 1;
     if (status === 'valid' && validation === 'error') counts.needFixing += 1;
+    if (status === 'valid' && validation === 'warning') counts.warned += 1;
   });
   return counts;
 }

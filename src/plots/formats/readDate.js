@@ -21,6 +21,7 @@ function provenOrder(table, column, readingsOf) {
  * the `known` farm stands where the cell is just a shorter spelling of it.
  */
 export function dateReader(table, { columns }) {
+  if (columns.captured_at === undefined) return () => ({});
   const readingsOf = remembering(dateReadings);
   const orderOf = remembering((column) => provenOrder(table, column, readingsOf));
 

@@ -45,15 +45,16 @@ export function rowReader(table, choices) {
     return stored && text !== stored && isRespeltNumber(text, stored) ? stored : text;
   }
 
+  /** The row's own commodity, else null. */
   function readCommodityOf(cells, known) {
-    if (known && columns.commodity === undefined && givenCommodity(known)) return known;
-    const named = commodityOf(readWords(cells, columns.commodity, known?.commodityOther) ?? '');
-    if (named.commodity !== 'other' || named.commodityOther) return named.commodity ? named : fileCommodity;
+    if (columns.commodity === undefined) return known && givenCommodity(known) ? known : null;
+    const named = commodityOf(readWords(cells, columns.commodity, known?.commodityOther));
+    if (named.commodity !== 'other' || named.commodityOther) return named.commodity ? named : null;
     return { commodity: 'other', commodityOther: textAt(cells[columns.commodity_other]) };
   }
 
   function readCountryOf(cells, known, findings) {
-    if (known && columns.country === undefined) return known.country;
+    if (columns.country === undefined) return known ? known.country : choices.country;
     const text = cellText(cells[columns.country]);
     const country = countryOf(text);
     // An export fills in the site's country, which is no change to the farm.
@@ -66,8 +67,9 @@ export function rowReader(table, choices) {
   function readAccuracy(cells, shape) {
     // Beside a boundary, a form's accuracy column belongs to some point.
     if (shape?.corners && table.format === 'csv') return null;
-    const cell = cells[columns.accuracy];
-    const metres = cell === undefined ? shape?.accuracyM : readDecimal(valueText(cell).replace(/ ?m$/i, ''));
+    const metres = columns.accuracy === undefined
+      ? shape?.accuracyM
+      : readDecimal(valueText(cells[columns.accuracy]).replace(/ ?m$/i, ''));
     return metres > 0 && metres < Infinity ? metres : null;
   }
 
@@ -81,7 +83,8 @@ export function rowReader(table, choices) {
     const measure = readSize(cells, known);
     const when = readDate(cells, known);
     const findings = [shape?.finding, measure.finding, when.finding].filter(Boolean);
-    const { commodity, commodityOther } = readCommodityOf(cells, known);
+    const ownCommodity = readCommodityOf(cells, known);
+    const { commodity, commodityOther } = ownCommodity ?? fileCommodity;
     const accuracyM = readAccuracy(cells, shape);
     const plot = {
       farmerName,
@@ -104,7 +107,7 @@ export function rowReader(table, choices) {
       name: farmerName,
       plot,
       findings,
-      lacksCommodity: !commodityOf(textAt(cells[columns.commodity])).commodity,
+      lacksCommodity: !ownCommodity,
       lacksUnit: measure.size > 0 && !measure.unit,
     };
   };

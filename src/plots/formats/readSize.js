@@ -24,21 +24,24 @@ function provenMark(table, column) {
   return marks.size > 1 ? 'both' : Array.from(marks)[0] ?? null;
 }
 
+/** The one unit that a cell, its unit column and its header name between them. */
+function readUnit(...given) {
+  const words = given.filter(Boolean);
+  const unknown = words.find((word) => (unitNamed(word) ?? 'foreign') === 'foreign');
+  if (unknown) return { finding: { code: 'unit-unknown', params: { text: excerpt(unknown) } } };
+  const [first = null, second] = new Set(words.map(unitNamed));
+  if (second) return { finding: { code: 'unit-unknown', variant: 'conflict', params: { first, second } } };
+  return { unit: first };
+}
+
 /**
  * Makes the reader of a row's `{ size, unit }`, either of them null when not given, or its `{ finding }`.
  * `known` is the farm that the row would update.
  */
 export function sizeReader(table, { columns, unit: fileUnit }) {
   const headerWord = columns.size === undefined ? null : readHeader(table.headers[columns.size]).unit;
-  const unitOf = remembering(unitNamed);
+  const unitOf = remembering((inCell) => remembering((beside) => readUnit(inCell, beside, headerWord)));
   const markOf = remembering((column) => (column === undefined ? null : provenMark(table, column)));
-
-  function readUnit(words) {
-    const unknown = words.find((word) => (unitOf(word) ?? 'foreign') === 'foreign');
-    if (unknown) return { finding: { code: 'unit-unknown', params: { text: excerpt(unknown) } } };
-    const [first = null, second] = [unitOf(words[0] ?? ''), words.map(unitOf).find((unit) => unit !== unitOf(words[0]))];
-    return second ? { finding: { code: 'unit-unknown', variant: 'conflict', params: { first, second } } } : { unit: first };
-  }
 
   // The point is the decimal mark of our own files, so "1.234" is doubted only where "1,234" is at home.
   const trustsPoint = (unit) => !['comma', 'both'].includes(markOf(columns.latitude))
@@ -58,13 +61,14 @@ export function sizeReader(table, { columns, unit: fileUnit }) {
     const cell = cells[columns.size];
     const text = valueText(cell);
     if (text === '') return { size: null, unit: null };
-    const plain = typeof cell === 'number' || text[text.length - 4] !== '.' ? readPlainNumber(text) : NaN;
+    const mayBeThousands = typeof cell !== 'number' && text[text.length - 4] === '.';
+    const plain = mayBeThousands ? NaN : readPlainNumber(text);
     const readings = Number.isNaN(plain) ? splitSize(text) : { point: plain, comma: plain, word: '' };
     const invalid = () => ({ finding: { code: 'size-invalid', variant: 'text', params: { text: excerpt(text) } } });
     if (!(readings.point > 0 || readings.comma > 0)) return invalid();
 
-    const unitWords = [readings.word, valueText(cells[columns.size_unit]), headerWord].filter(Boolean);
-    const { unit, finding } = readUnit(unitWords);
+    const beside = columns.size_unit === undefined ? '' : valueText(cells[columns.size_unit]);
+    const { unit, finding } = unitOf(readings.word)(beside);
     if (finding) return { finding };
     const size = chooseReading(readings, unit ?? fileUnit, known);
     if (size === null) {

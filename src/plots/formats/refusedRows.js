@@ -1,6 +1,6 @@
 import { eachInSteps } from '../steps.js';
 import { cellText, guardFormula, unguardFormula } from './cells.js';
-import { BYTE_ORDER_MARK, csvLines } from './csvText.js';
+import { BYTE_ORDER_MARK, csvLine } from './csvText.js';
 import { readDecimal } from './numbers.js';
 
 // They come first, so that they stay readable beside a row whose cells have shifted.
@@ -15,7 +15,7 @@ function safeCell(cell) {
 export function* writeRefusedRows(table, preview, describeFinding) {
   const delimiter = table.delimiter ?? ',';
   const stale = table.headers[0] === ADDED_HEADERS[0] ? ADDED_HEADERS.length : 0;
-  const line = (added, cells) => csvLines([[...added, ...cells.slice(stale)].map(safeCell)], delimiter);
+  const line = (added, cells) => csvLine([...added, ...cells.slice(stale)].map(safeCell), delimiter);
   const lines = [BYTE_ORDER_MARK, line(ADDED_HEADERS, table.headers)];
   yield* eachInSteps(preview.rows, ({ row, status, findings }, index) => {
     if (status === 'invalid') lines.push(line([row, findings.map(describeFinding).join(' ')], table.rows[index].cells));

@@ -1,6 +1,8 @@
 import { givenCommodity } from '../checks/revise.js';
 import { guardFormula } from './cells.js';
-import { BYTE_ORDER_MARK, csvLines } from './csvText.js';
+import {
+  BYTE_ORDER_MARK, LINE_END, csvCell, csvLine,
+} from './csvText.js';
 import { ringText } from './geometryText.js';
 
 const HEADERS = [
@@ -9,12 +11,12 @@ const HEADERS = [
 ];
 
 export const CSV_FILE = {
-  extension: 'csv', mimeType: 'text/csv', head: BYTE_ORDER_MARK + csvLines([HEADERS]), between: '', foot: '',
+  extension: 'csv', mimeType: 'text/csv', head: BYTE_ORDER_MARK + csvLine(HEADERS), between: '', foot: '',
 };
 
-const text = (value) => (value ? guardFormula(value) : null);
+const text = (value) => (value ? csvCell(guardFormula(value)) : '');
 
-export const csvRow = (farm, country) => csvLines([[
+export const csvRow = (farm, country) => [
   text(farm.id),
   text(farm.farmerName),
   text(farm.memberId),
@@ -26,6 +28,6 @@ export const csvRow = (farm, country) => csvLines([[
   farm.sizeUnit,
   farm.latitude.toFixed(6),
   farm.longitude.toFixed(6),
-  farm.polygon && ringText(farm.polygon),
+  farm.polygon ? `"${ringText(farm.polygon)}"` : '',
   text(farm.capturedAt),
-]]);
+].join(',') + LINE_END;

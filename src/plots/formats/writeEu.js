@@ -1,6 +1,6 @@
 import { hasFinding, levelOf } from '../checks/catalogue.js';
 import { checkBoundary } from '../checks/checkBoundary.js';
-import { partsAcross180 } from '../geometry/clip.js';
+import { partsAcross180 } from '../geometry/antimeridian.js';
 import { hectaresOf, roundHectares } from '../units.js';
 import { excerpt } from '../words.js';
 import { featureText, geometryText, ringText } from './geometryText.js';

@@ -43,13 +43,21 @@ function place(start, entry) {
 }
 
 function search(node, west, south, east, north, test) {
-  const items = node.quarters ?? node.entries;
-  const isLeaf = node.quarters === null;
-  for (let index = 0, { length } = items; index < length; index += 1) {
-    const item = items[index];
-    const box = isLeaf ? item.box : item;
-    if (box !== null && box.west <= east && box.east >= west && box.south <= north && box.north >= south
-      && (isLeaf ? test(item) : search(item, west, south, east, north, test))) return true;
+  const { quarters, entries } = node;
+  if (quarters === null) {
+    for (let index = 0, { length } = entries; index < length; index += 1) {
+      const { box } = entries[index];
+      if (box.west <= east && box.east >= west && box.south <= north && box.north >= south
+        && test(entries[index])) return true;
+    }
+    return false;
+  }
+  // The nearest quarter first: there a search among stacked plots ends soonest.
+  const first = (west < node.x ? 0 : 1) + (south < node.y ? 0 : 2);
+  for (let index = first; index < first + 4; index += 1) {
+    const child = quarters[index > 3 ? index - 4 : index];
+    if (child !== null && child.west <= east && child.east >= west && child.south <= north
+      && child.north >= south && search(child, west, south, east, north, test)) return true;
   }
   return false;
 }

@@ -6,7 +6,7 @@ import { localPlane } from './localPlane.js';
 const SMALL_REACH = 5000;
 
 function measureSmall({
-  ring, xs, ys, centre,
+  ring, count, xs, ys, centre,
 }) {
   const origin = ring[0];
   const { east, north } = metresPerDegree(origin[1]);
@@ -21,7 +21,7 @@ function measureSmall({
   let twiceArea = 0;
   let lastX = 0;
   let lastY = 0;
-  for (let index = 1, end = xs.length - 1; index < end; index += 1) {
+  for (let index = 1; index < count; index += 1) {
     const lon = xs[index];
     const lat = ys[index];
     const x = lon - converge * lon * lat;

@@ -62,7 +62,7 @@ export function sharedAreaM2(a, b, leastM2) {
     west, south, width, height,
   } = commonBox(a, b, turn);
   const { east, north } = metresPerDegree(south + height / 2);
-  if (width <= 0 || width * height * east * north <= leastM2) return 0;
+  if (width <= 0 || height <= 0 || width * height * east * north <= leastM2) return 0;
 
   const ours = stripsOf(a.ring, west, south, width);
   const theirs = stripsOf(b.ring, west - turn, south, width);

@@ -7,12 +7,13 @@ import { RADIANS, metresPerDegree } from './ellipsoid.js';
  * of `minSideM` or more.
  * @returns {?{at: number[], lengthM: number}}
  */
-export function findSpike({ ring, xs, ys }, maxAngle, minSideM) {
+export function findSpike({
+  ring, count, xs, ys,
+}, maxAngle, minSideM) {
   const { east, north } = metresPerDegree(ring[0][1]);
   const scaleX = east / MICRO;
   const scaleY = north / MICRO;
   const minSquare = minSideM * minSideM;
-  const count = xs.length - 1;
   let spike = null;
   let inX = -xs[count - 1] * scaleX;
   let inY = -ys[count - 1] * scaleY;
