@@ -21,11 +21,11 @@ export const roundHectares = (hectares) => (
 
 /** One of UNITS, 'foreign' for a land measure that we do not convert, or undefined. */
 export const unitNamed = wordTable({
-  ha: 'ha, has, hect, hectare, hectares, hectárea, hectáreas, hektar, hektare, hectar, hectars',
+  ha: 'ha, has, hect, hectare, hectares, hectárea, hectáreas, hektar, hektare, hectar, hectars, hectares (ha)',
   acre: 'acre, acres, ac, acr, ekar',
   m2: `m2, sqm, sq m, sq meter, sq meters, sq metre, sq metres, square meter, square meters, square metre,
     square metres, mètre carré, mètres carrés, metro cuadrado, metros cuadrados, metro quadrado,
-    metros quadrados, meter persegi, mt2, mts2`,
+    metros quadrados, meter persegi, mt2, mts2, square meters (m2), square metres (m2)`,
   foreign: `km2, sqkm, square kilometres, square kilometers, ft2, sqft, square feet, are, ares, manzana,
     manzanas, mz, tarea, tareas, cuerda, cuerdas, cuadra, cuadras, fanegada, fanegadas, alqueire, alqueires,
     tarefa, tarefas, rai, rante, bigha, feddan, lima, poles, decimals, cents, guntha`,

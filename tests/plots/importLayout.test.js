@@ -51,11 +51,17 @@ test.each([
   ['an unquoted comma in a name', ROWS[1].replace(' ', ', '), 'row-unreadable'],
   ['an unquoted decimal comma', ROWS[1].replace('1.5', '4,8'), 'row-unreadable'],
   ['one before an empty cell', ROWS[1].replace('1.5,Béyo', '4,8,'), 'row-unreadable'],
-  ['one in a row that stops short', ROWS[1].replace('1.5,Béyo', '4,8'), 'row-unreadable'],
+  ['a village with a number for a name', ROWS[1].replace('1.5,Béyo', '4,8'), 'Kofi Boadu'],
   ['a row that stops short', ROWS[1].replace(',Béyo', ''), 'Kofi Boadu'],
   ['a farm called Total', ROWS[1].replace('Kofi Boadu', 'Total'), 'Total'],
 ])('%s does not touch the other rows', (_, line, second) => {
   expect(valuesOf(withSecond(line), 'farmerName')).toEqual(['Asha Mwangi', second, 'Yaw Oppong']);
+});
+
+test('an unquoted decimal comma shows where other rows stop short, or where a unit belongs', () => {
+  const short = [HEADER, ROWS[0].replace(',Kibo', ''), ROWS[1].replace('1.5,Béyo', '4,8')];
+  expect(valuesOf(short.join('\n'), 'declaredSize')).toEqual([2, 'row-unreadable']);
+  expect(valuesOf([HEADER.replace('village', 'unit'), short[2]].join('\n'), 'declaredSize')).toEqual(['row-unreadable']);
 });
 
 test('two stray quotes do not swallow the rows between them', () => {

@@ -79,6 +79,10 @@ describe('axes', () => {
     expect(previewOf(text, { swapAxes: true }).bounds).toEqual([...RING[0], ...RING[2]]);
   });
 
+  test.each(['-2.487631 6.204517', '6.204517N 2.487631W', 'POINT (-2.487631 6.204517)'])('a header can give the order of %s', (cell) => {
+    expect(farmsOf(inCell(cell, 'GPS (lon/lat)')).map(positionOf)).toEqual([HOME]);
+  });
+
   test('a header can give the hemisphere', () => {
     expect(farmsOf('name,Latitude (N),Longitude (°W),size\nAma,6.204517,2.487631,1').map(positionOf)).toEqual([HOME]);
   });

@@ -15,6 +15,7 @@ export const HEADER_WORDS = {
       nome completo, proprietário, nama, nama lengkap, pemilik`,
     lastResort: `farm name, farm, plot name, field name, production place, nom de la parcelle,
       nom de l'exploitation, nombre de la finca, finca, nome da fazenda, fazenda, nome da propriedade, nama kebun`,
+    ending: 'farmer name, producer name',
   },
   latitude: {
     usual: `latitude, lat, latitud, lintang, garis lintang, centroid lat, centroid latitude, lat dd,
@@ -32,7 +33,7 @@ export const HEADER_WORDS = {
     usual: `point, geopoint, gps, gps point, point gps, gps location, gps coordinates, coordinates, lat lon,
       lat long, lat lng, latitude longitude, geolocation, coordonnées, coordonnées gps, géolocalisation,
       coordenadas, coordenadas gps, punto gps, ponto gps, koordinat, titik koordinat, field center,
-      field centre, centroid`,
+      field centre, centroid, lon lat, long lat, lng lat, longitude latitude`,
     vague: 'location, position, localisation, ubicación, punto, localização, ponto, titik, lokasi',
     ending: 'geopoint',
   },
@@ -50,6 +51,7 @@ export const HEADER_WORDS = {
       área da propriedade, área do talhão, área plantada, luas, luas lahan, luas kebun, luas area, hectarage`,
     vague: 'size, area, surface, taille, tamaño, extensión, tamanho, ukuran',
     lastResort: 'total area, área total, superficie totale, superficie total, surface totale',
+    ending: 'farm size, plot size, field size, farm area, plot area, field area',
   },
   size_unit: {
     usual: 'size unit, area unit, unit, units, unité, unité de surface, unidad, unidade, satuan, satuan luas',

@@ -1,9 +1,10 @@
-import { swapPosition } from '../geometry/coordinates.js';
 import { footprintOf } from '../geometry/footprint.js';
+import { fold } from '../words.js';
 import { valueText } from './cells.js';
 import { hemisphereSign, readDegrees } from './degrees.js';
 import { readHeader } from './readHeader.js';
 import { readShape } from './readShape.js';
+import { swapShape } from './shapes.js';
 import { axisFinding } from './typed.js';
 
 // About a kilometre.
@@ -28,9 +29,12 @@ function axisReader(table, columns, axis) {
   };
 }
 
-const swapped = (shape) => (shape.corners
-  ? { corners: shape.corners.map(swapPosition) }
-  : { ...shape, point: swapPosition(shape.point) });
+/** Reads a column of shapes. A header such as "GPS (lon, lat)" gives the order of bare pairs. */
+function shapeReader(table, column) {
+  if (column === undefined) return () => null;
+  const isLongitudeFirst = /(lon|long|lng|longitude?)lat/.test(fold(table.headers[column]));
+  return (cells) => readShape(cells[column], isLongitudeFirst);
+}
 
 /** Whether a row's own [lon, lat] prove that its geometry is written latitude first. */
 function isWrittenSwapped({ corners, point }, lon, lat) {
@@ -48,6 +52,8 @@ function isWrittenSwapped({ corners, point }, lon, lat) {
 export function positionReader(table, { columns, swapAxes }) {
   const readLatitude = axisReader(table, columns, 'latitude');
   const readLongitude = axisReader(table, columns, 'longitude');
+  const readBoundary = shapeReader(table, columns.polygon);
+  const readPoint = shapeReader(table, columns.point);
 
   function axisFault(cells, lat, lon) {
     if (lat === null && lon === null) return null;
@@ -59,19 +65,16 @@ export function positionReader(table, { columns, swapAxes }) {
     const lat = readLatitude(cells);
     const lon = readLongitude(cells);
     const hasAxes = Number.isFinite(lat) && Number.isFinite(lon);
-    let shape = readShape(cells[columns.polygon]);
+    let shape = readBoundary(cells);
     if (!shape || shape.isSpare) {
-      const other = readShape(cells[columns.point]);
+      const other = readPoint(cells);
       if (other && !(other.finding && (shape || hasAxes))) shape = other;
     }
     if (!shape) return hasAxes ? { point: [lon, lat] } : axisFault(cells, lat, lon);
     if (!hasAxes || shape.finding) return shape;
     if (shape.isSpare) return { point: [lon, lat], accuracyM: shape.accuracyM };
-    return isWrittenSwapped(shape, lon, lat) ? swapped(shape) : shape;
+    return isWrittenSwapped(shape, lon, lat) ? swapShape(shape) : shape;
   }
 
-  return (cells) => {
-    const shape = readAsWritten(cells);
-    return swapAxes && shape && !shape.finding ? swapped(shape) : shape;
-  };
+  return swapAxes ? (cells) => swapShape(readAsWritten(cells)) : readAsWritten;
 }

@@ -2,7 +2,9 @@ import { excerpt } from '../words.js';
 import { valueText } from './cells.js';
 import { readDegrees } from './degrees.js';
 import { plainDigits, readDecimal } from './numbers.js';
-import { UNREADABLE, arrayShape, geometryShape } from './shapes.js';
+import {
+  UNREADABLE, arrayShape, geometryShape, swapShape,
+} from './shapes.js';
 import { splitPastedPoint } from './typed.js';
 
 const WKT_START = /^(?:SRID=4326; ?)?((?:multi)?(?:point|polygon|linestring|curve|surface)|curvepolygon|geometrycollection) ?(?:zm?|m)?\s*(?=\(|empty$)/i;
@@ -64,19 +66,25 @@ function readLatitudeFirst(text) {
   return { corners: vertices.map((vertex) => vertex.point) };
 }
 
-function readText(text) {
+function readText(text, isLongitudeFirst) {
   if (text[0] === '[' || text[0] === '{') return readJson(text);
   const wkt = WKT_START.exec(text.slice(0, 60));
-  return wkt ? readWkt(wkt[1], text.slice(wkt[0].length)) : readLatitudeFirst(text);
+  if (wkt) return readWkt(wkt[1], text.slice(wkt[0].length));
+  const shape = readLatitudeFirst(text);
+  // Hemisphere letters have settled the order already.
+  return isLongitudeFirst && !/[a-z]/i.test(text) ? swapShape(shape) : shape;
 }
 
-/** The shape in a cell: GeoJSON, a JSON array of [lon, lat], WKT, an ODK geoshape or "lat, lon". */
-export function readShape(cell) {
+/**
+ * The shape in a cell: GeoJSON, a JSON array of [lon, lat], WKT, an ODK geoshape or "lat, lon".
+ * `isLongitudeFirst` turns the last two round.
+ */
+export function readShape(cell, isLongitudeFirst = false) {
   if (typeof cell === 'object' && cell !== null) return jsonShape(cell);
   const text = valueText(cell);
   if (text === '') return null;
-  let shape = readText(text);
-  if (shape?.finding === UNREADABLE.finding) shape = readText(plainDigits(text));
+  let shape = readText(text, isLongitudeFirst);
+  if (shape?.finding === UNREADABLE.finding) shape = readText(plainDigits(text), isLongitudeFirst);
   if (shape?.finding !== UNREADABLE.finding) return shape;
   return { finding: { code: 'position-unreadable', variant: 'text', params: { text: excerpt(text) } } };
 }

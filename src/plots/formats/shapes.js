@@ -1,8 +1,14 @@
 // A shape is `{ point }`, `{ corners }` or `{ finding }`, with positions as [lon, lat]; null is no shape.
+import { swapPosition } from '../geometry/coordinates.js';
 import { excerpt } from '../words.js';
 import { readDecimal } from './numbers.js';
 
 export const UNREADABLE = { finding: { code: 'position-unreadable' } };
+
+export function swapShape(shape) {
+  if (shape?.corners) return { corners: shape.corners.map(swapPosition) };
+  return shape?.point ? { ...shape, point: swapPosition(shape.point) } : shape;
+}
 
 const numberOf = (value) => (typeof value === 'string' ? readDecimal(value.trim()) : value);
 
