@@ -1,5 +1,5 @@
 // JSON.stringify would drop trailing zeros, and the EU asks for six decimals.
-export const positionText = (lon, lat) => `[${lon.toFixed(6)},${lat.toFixed(6)}]`;
+const positionText = (lon, lat) => `[${lon.toFixed(6)},${lat.toFixed(6)}]`;
 
 export function ringText(ring) {
   const numbers = [];
