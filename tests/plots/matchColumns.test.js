@@ -71,3 +71,15 @@ test('no header word is claimed by two fields', () => {
   ));
   expect(misread).toEqual([]);
 });
+
+test.each([
+  ['Nom;Prénoms', 'KOUAME;Yao Jean', 'KOUAME Yao Jean'],
+  ['Last Name;First Name', 'Boadu;Kofi', 'Kofi Boadu'],
+  ['Nombre;Apellido', 'Juan;Pérez', 'Juan Pérez'],
+  ['Nom;Prénom', 'Koffi;Koffi', 'Koffi Koffi'],
+  ['Nom;Prénom', 'Koné;N/A', 'Koné'],
+  ['Surname;Other names', 'Boadu;', 'Boadu'],
+  ['Farmer name;First name;Last name', 'Kofi Boadu;Kofi;BOADU', 'Kofi Boadu'],
+])('a name under "%s" as "%s" is "%s"', (headers, cells, name) => {
+  expect(farmsOf(`${headers};lat;lon;size\n${cells};6.204517;-2.487631;2`)[0].farmerName).toBe(name);
+});

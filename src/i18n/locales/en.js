@@ -239,6 +239,7 @@ export default {
     },
     fields: {
       farmer_name: 'Farmer or farm name',
+      name_rest: 'Rest of the name',
       latitude: 'Latitude',
       longitude: 'Longitude',
       point: 'Point in one cell',

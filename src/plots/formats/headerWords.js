@@ -2,6 +2,7 @@
 // tools write them. Case, accents, punctuation and words such as "of" or "du" do not count.
 //   usual:  names the field, also after a form's group ("plot-farmer_name", "data:Farmer name")
 //   vague:  names it only as the whole header, and only when no usual header does
+//   lastResort: names it only when nothing else does
 //   ending: names it at the end of a longer header ("_GPS position_latitude")
 export const HEADER_WORDS = {
   farmer_name: {
@@ -14,8 +15,16 @@ export const HEADER_WORDS = {
     vague: `name, full name, owner, nom, nom complet, propriétaire, nombre, nombre completo, propietario, nome,
       nome completo, proprietário, nama, nama lengkap, pemilik`,
     lastResort: `farm name, farm, plot name, field name, production place, nom de la parcelle,
-      nom de l'exploitation, nombre de la finca, finca, nome da fazenda, fazenda, nome da propriedade, nama kebun`,
+      nom de l'exploitation, nombre de la finca, finca, nome da fazenda, fazenda, nome da propriedade, nama kebun,
+      first name, first names, given name, given names, other names, farmer first name, nom de famille, nombres,
+      primeiro nome, nama depan`,
     ending: 'farmer name, producer name',
+  },
+  // The second of two columns that share a name, in the order in which each language writes them.
+  name_rest: {
+    usual: `last name, surname, family name, farmer last name, farmer surname, prénom, prénoms,
+      prénom du producteur, prénoms du producteur, prénom du planteur, prénoms du planteur, apellido, apellidos,
+      sobrenome, apelido, nama belakang`,
   },
   latitude: {
     usual: `latitude, lat, latitud, lintang, garis lintang, centroid lat, centroid latitude, lat dd,

@@ -73,7 +73,7 @@ export function missingFields(table, columns, { numberPlots } = {}) {
     return shape?.corners || (field === 'polygon' && shape?.finding);
   }));
   const given = {
-    farmer_name: has('farmer_name') || numberPlots,
+    farmer_name: has('farmer_name') || has('name_rest') || numberPlots,
     position: has('polygon') || has('point') || (has('latitude') && has('longitude')),
     size: has('size') || hasBoundaries(),
   };

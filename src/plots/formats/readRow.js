@@ -2,7 +2,7 @@ import { givenCommodity } from '../checks/revise.js';
 import { readCommodity } from '../commodities.js';
 import { readCountry } from '../countries.js';
 import {
-  excerpt, fold, meansNothing, remembering,
+  excerpt, fold, meansNothing, remembering, wordsOf,
 } from '../words.js';
 import { cellText, unguardFormula, valueText } from './cells.js';
 import { readDecimal } from './numbers.js';
@@ -45,6 +45,16 @@ export function rowReader(table, choices) {
     return stored && text !== stored && isRespeltNumber(text, stored) ? stored : text;
   }
 
+  function readName(cells, known) {
+    const name = readWords(cells, columns.farmer_name, known?.farmerName);
+    const rest = columns.name_rest === undefined ? '' : valueText(cells[columns.name_rest]);
+    if (!name || !rest) return name || rest;
+    // Some files give the whole name beside its parts.
+    const words = wordsOf(name);
+    const isWhole = words.length > 1 && wordsOf(rest).every((word) => words.includes(word));
+    return isWhole ? name : `${name} ${rest}`;
+  }
+
   /** The row's own commodity, else null. */
   function readCommodityOf(cells, known) {
     if (columns.commodity === undefined) return known && givenCommodity(known) ? known : null;
@@ -74,7 +84,7 @@ export function rowReader(table, choices) {
   }
 
   return ({ cells, fault }, ordinal, known) => {
-    const farmerName = readWords(cells, columns.farmer_name, known?.farmerName) || textAt(cells[placeColumn])
+    const farmerName = readName(cells, known) || textAt(cells[placeColumn])
       || (choices.numberPlots ? known?.farmerName ?? `Plot ${ordinal}` : '');
     if (fault || isShifted(cells)) {
       return { name: farmerName, plot: null, findings: [fault ?? { code: 'row-unreadable', variant: 'cells' }] };
