@@ -92,3 +92,14 @@ test.each([
   ['Béyo / Nord', 'beyo-nord'], ['../../etc', 'etc'], ['a\u202egpj.exe\n', 'a-gpj-exe'], ['咖啡 农场', '咖啡-农场'], ['?*', 'unnamed'],
   ['x'.repeat(300), 'x'.repeat(48)],
 ])('file name for %j', (name, safe) => expect(safeFileName(name)).toBe(safe));
+
+test('an export of several sites measures each plot from its own site', () => {
+  const site = (siteId, count, lon) => Array.from({ length: count }, (_, index) => (
+    { ...farmOf(`${siteId}${index}`, { point: [lon + index / 100, 6.204517] }), siteId }
+  ));
+  const farms = [...site('west', 7, -2.487631), ...site('east', 5, 102.487631)];
+  expect(exportOf('geojson', farms).warnedCount).toBe(0);
+  expect(exportOf('geojson', [...farms, {
+    ...farms[0], id: 'stray', siteId: 'east', latitude: 6.3,
+  }]).warnedCount).toBe(1);
+});

@@ -3,6 +3,7 @@ import { sameRing } from '../geometry/coordinates.js';
 import { MedianPlace } from '../geometry/MedianPlace.js';
 import { eachInSteps } from '../steps.js';
 import { hectaresOf } from '../units.js';
+import { remembering } from '../words.js';
 import { checkBoundary } from './checkBoundary.js';
 import { clashFinding, farFinding } from './comparisons.js';
 import { Neighbourhood, entryFor } from './Neighbourhood.js';
@@ -19,10 +20,10 @@ function comparisons(entry, clashes, site) {
 
 /** A set of farms and what comparing them finds. It never changes a farm. */
 class Survey {
-  constructor(entries, neighbourhood, median) {
+  constructor(entries, neighbourhood, medianOf) {
     this.entries = entries;
     this.neighbourhood = neighbourhood;
-    this.median = median;
+    this.medianOf = medianOf;
   }
 
   get size() {
@@ -39,7 +40,7 @@ class Survey {
 
   comparisonsOf(id) {
     const entry = this.entries.get(id);
-    return entry ? comparisons(entry, this.neighbourhood.clashesOf(entry), this.median) : [];
+    return entry ? comparisons(entry, this.neighbourhood.clashesOf(entry), this.medianOf(entry.farm)) : [];
   }
 
   /** A farm's own findings, then its comparisons. */
@@ -60,7 +61,7 @@ class Survey {
   }
 
   isFar(farm) {
-    return farFinding(farm, this.median) !== null;
+    return farFinding(farm, this.medianOf(farm)) !== null;
   }
 
   put(farm) {
@@ -73,7 +74,7 @@ class Survey {
     const entry = entryFor(farm);
     this.entries.set(farm.id, entry);
     this.neighbourhood.add(entry);
-    this.median.add(farm);
+    this.medianOf(farm).add(farm);
   }
 
   remove(id) {
@@ -94,7 +95,7 @@ class Survey {
     }
     const entry = entryFor(farm);
     const saved = this.entries.get(draft.id);
-    const site = { place: this.median.place, count: this.size + (saved ? 0 : 1) };
+    const site = { place: this.medianOf(draft).place, count: this.size + (saved ? 0 : 1) };
     return comparisons(entry, this.neighbourhood.findClashes(entry, saved), site);
   }
 
@@ -127,18 +128,31 @@ class Survey {
 
   unindex(entry) {
     this.neighbourhood.remove(entry);
-    this.median.remove(entry.farm);
+    this.medianOf(entry.farm).remove(entry.farm);
   }
 }
 
-/** Compares farms with each other. `idOf` stands in for the id of farms that have none yet. */
-export function* surveyFarms(farms, idOf = (farm) => farm.id) {
+/** Makes the function from a farm to the median of its site. */
+function siteMedians(farms, siteOf) {
+  const bySite = new Map();
+  farms.forEach((farm) => {
+    if (!bySite.has(siteOf(farm))) bySite.set(siteOf(farm), []);
+    bySite.get(siteOf(farm)).push(farm);
+  });
+  const medianOfSite = remembering((site) => new MedianPlace(bySite.get(site) ?? []));
+  return (farm) => medianOfSite(siteOf(farm));
+}
+
+/**
+ * Compares farms with each other. `idOf` stands in for the id of farms that have none yet. They count as
+ * one site unless `siteOf` tells them apart.
+ */
+export function* surveyFarms(farms, { idOf = (farm) => farm.id, siteOf = () => null } = {}) {
   const entries = new Map();
   const neighbourhood = new Neighbourhood();
   yield* eachInSteps(farms, (farm, index) => entries.set(idOf(farm, index), entryFor(farm)), 0, 0.2);
   const listed = Array.from(entries.values());
   yield* eachInSteps(listed, (entry) => neighbourhood.load(entry), 0.2, 0.4);
-  const median = new MedianPlace(listed.map((entry) => entry.farm));
   yield* eachInSteps(listed, (entry) => neighbourhood.clashesOf(entry), 0.4, 1);
-  return new Survey(entries, neighbourhood, median);
+  return new Survey(entries, neighbourhood, siteMedians(listed.map((entry) => entry.farm), siteOf));
 }

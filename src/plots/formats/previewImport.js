@@ -54,7 +54,7 @@ function* markDuplicates(rows, siteFarms) {
 /** Adds the comparisons to the rows that would be stored, and returns the box round them. */
 function* compareRows(rows, otherFarms) {
   const farms = rows.map((row) => row.farm).concat(otherFarms);
-  const survey = yield* stretch(surveyFarms(farms, (farm, index) => index), 0, 0.9);
+  const survey = yield* stretch(surveyFarms(farms, { idOf: (farm, index) => index }), 0, 0.9);
   let [west, south, east, north] = [180, 90, -180, -90];
   yield* eachInSteps(rows, (entry, index) => {
     const row = entry;
