@@ -5,8 +5,8 @@ import {
 import { FIVE_ROWS, MESSY } from '../tests/support/plotFiles.js';
 import { startRig } from './support/browser.js';
 import {
-  button, choose, chooseFile, confirmImport, continueOffline, createSite, download, importFile, press, see,
-  startInSite, tick, type,
+  button, choose, chooseCountry, chooseFile, confirmImport, continueOffline, createSite, download, importFile,
+  press, see, startInSite, tick, type,
 } from './support/steps.js';
 
 let rig;
@@ -90,9 +90,7 @@ test('a messy file is mended from the details screen and ends as a complete EU f
   await figure('Ready: 6');
 
   await press(page, 'Export');
-  await press(page, /^Country of production/);
-  await page.getByRole('searchbox', { name: 'Search countries' }).fill('gha');
-  await press(page, 'Ghana, GH');
+  await chooseCountry(page, 'Country of production', 'Ghana');
   const files = await download(page, 'Download 2 files', 2);
   const plots = files.flatMap(({ text }) => JSON.parse(text).features).map(({ properties }) => (
     [properties.ProducerName, properties.ProducerCountry, Number(properties.Area.toFixed(2))]

@@ -11,6 +11,12 @@ export const type = (page, label, text) => page.getByRole('textbox', { name: lab
 export const choose = (page, label, option) => page.getByRole('combobox', { name: label, exact: true })
   .selectOption({ label: option });
 
+export const chooseCountry = async (page, label, country) => {
+  await press(page, new RegExp(`^${label}:`));
+  await page.getByRole('dialog').getByRole('searchbox').fill(country);
+  await press(page, new RegExp(`^${country},`));
+};
+
 /** Waits until this text is on the screen in front. */
 export const see = (page, text) => page.getByText(text, { exact: true })
   .filter({ visible: true }).first().waitFor();

@@ -7,6 +7,7 @@ import Page from '../../components/Page';
 import SiteLoading from '../../components/SiteLoading';
 import useSteps from '../../components/useSteps';
 import useText from '../../i18n/useText';
+import { eachInSteps } from '../../plots/steps';
 import useOpenSite from '../../redux/useOpenSite';
 import { colors, space } from '../../themes/theme';
 import FarmRow from './FarmRow';
@@ -15,10 +16,14 @@ import { ValidationFigures } from './Readiness';
 
 function* drawSite(survey, validation) {
   const farms = yield* filterFarms(survey, '', { ...NO_FILTERS, validation });
-  const plots = farms.map((farm) => shapeOf(farm, survey.validationOf(farm.id)));
-  yield 1;
+  const plots = [];
+  const near = [];
+  yield* eachInSteps(farms, (farm) => {
+    plots.push(shapeOf(farm, survey.validationOf(farm.id)));
+    if (!survey.isFar(farm)) near.push(farm);
+  });
   // One stray plot would shrink all the others to a speck.
-  return { plots, region: regionAround(farms.filter((farm) => !survey.isFar(farm))) ?? regionAround(farms) };
+  return { plots, region: regionAround(near) ?? regionAround(farms) };
 }
 
 const SiteMapScreen = ({ navigation, route: { params: { siteId } } }) => {

@@ -9,6 +9,7 @@ import { showToast } from '../../components/toast';
 import useTask from '../../components/useTask';
 import useText from '../../i18n/useText';
 import { reviseFarm } from '../../plots/checks/revise';
+import { MAX_TEXT_LENGTH } from '../../plots/limits';
 import { eachInSteps } from '../../plots/steps';
 import { useRecords } from '../../redux/hooks';
 import { selectSummaries } from '../../redux/sitesSlice';
@@ -104,7 +105,9 @@ export const SetCommoditySheet = ({ siteId, ...props }) => {
         value={commodity}
         onChange={setCommodity}
       />
-      {other && <TextField label={t('selection.setCommoditySheet.word')} value={word} onChangeText={setWord} />}
+      {other && (
+        <TextField label={t('farmForm.commodityOther')} value={word} onChangeText={setWord} maxLength={MAX_TEXT_LENGTH} />
+      )}
     </BulkSheet>
   );
 };
