@@ -18,8 +18,8 @@ const isCopy = (table, column, other) => table.rows.every(({ cells }) => (
 /** "location" may hold the names of places, and "has_polygon" yes or no. */
 function isFalseFriend(table, { field, column }) {
   if ((field !== 'point' && field !== 'polygon') || table.headers[column] === field) return false;
-  const texts = table.rows.map((row) => valueText(row.cells[column])).filter(Boolean);
-  return texts.length > 0 && !texts.some((text) => /\d[\s.,°]+-?\d/.test(text));
+  const anyText = (test) => table.rows.some((row) => test(valueText(row.cells[column])));
+  return anyText(Boolean) && !anyText((text) => /\d[\s.,°]+-?\d/.test(text));
 }
 
 /** The columns that name a field most surely, less the empty ones and the copies. */
