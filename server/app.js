@@ -21,6 +21,11 @@ const sendProblem = (error, request, reply) => {
   return reply.code(problem.status).send(problem.toJSON());
 };
 
+// The compression plugin reports a client that went away mid-download, which is no fault of ours.
+function logMethod(args, write) {
+  if (!/^premature close$/i.test(args[0]?.message)) write.apply(this, args);
+}
+
 export const createApp = ({
   db, https, behindProxy, appDir, tilesFile,
 }) => {
@@ -36,7 +41,7 @@ export const createApp = ({
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
     ajv: { customOptions: { coerceTypes: false } },
-    logger: { level: 'error', stream: process.stderr },
+    logger: { level: 'error', stream: process.stderr, hooks: { logMethod } },
     frameworkErrors: sendProblem,
   });
 

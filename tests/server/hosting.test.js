@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import {
   mkdirSync, readFileSync, statSync, writeFileSync,
 } from 'node:fs';
@@ -93,6 +94,17 @@ test('the browser app is served with its policy, and only hashed files may be ke
   expect(await cachingOf('/sync/pull')).toBe('no-store');
   expect(await call('/missing.js')).toMatchObject({ status: 404, body: { code: 'not-found' } });
   expect(await call('/tiles/%zz/0/0')).toMatchObject({ status: 400, body: { code: 'bad-request' } });
+});
+
+test('a download that the client breaks off is not logged as a fault', async () => {
+  const appDir = scratchFolder();
+  writeFileSync(join(appDir, 'index.html'), randomBytes(8 * 2 ** 20).toString('hex'));
+  const { url } = await serverWith({ appDir });
+  const log = jest.spyOn(process.stderr, 'write');
+  await (await fetch(url)).body.cancel();
+  await (await fetch(url)).arrayBuffer();
+  expect(log).not.toHaveBeenCalled();
+  log.mockRestore();
 });
 
 test('a push over 8 MB is refused before it is read', async () => {
