@@ -10,7 +10,7 @@ export const LOCALES = { en: { ...en, messages: MESSAGES }, fr };
 
 const COORDINATE_DECIMALS = 6;
 
-export const deviceLanguage = () => {
+const deviceLanguage = () => {
   const language = Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2);
   return language in LOCALES ? language : 'en';
 };

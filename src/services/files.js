@@ -7,6 +7,7 @@ import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 
 import { refuseOversized } from '../plots/formats/fileSize';
+import { cutText } from './cutText';
 import { textOfBytes } from './filesText';
 import { runInSlices } from './runInSlices';
 
@@ -27,10 +28,9 @@ function* bytesOfBase64(base64, size) {
 }
 
 const writeText = async (path, text) => {
-  const bytes = utf8fromStringLoose(text);
   await RNFS.writeFile(path, '', 'base64');
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    await RNFS.appendFile(path, toBase64(bytes.subarray(start, start + PIECE_BYTES)), 'base64');
+  for (const piece of cutText(text, PIECE_BYTES)) {
+    await RNFS.appendFile(path, toBase64(utf8fromStringLoose(piece)), 'base64');
   }
 };
 

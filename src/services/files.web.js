@@ -1,8 +1,12 @@
 import { refuseOversized } from '../plots/formats/fileSize';
+import { cutText } from './cutText';
 import { textOfBytes } from './filesText';
+import { mapInSlices } from './inSlices';
 
 // Browsers drop downloads that start in quick succession.
 const PAUSE_BETWEEN_DOWNLOADS_MS = 250;
+// Encoding a whole large file at once would freeze the page.
+const PIECE_LENGTH = 250_000;
 const KEEP_DOWNLOAD_ADDRESS_MS = 60_000;
 
 const chooseFile = () => new Promise((resolve) => {
@@ -24,19 +28,20 @@ export const pickTextFile = async () => {
   return { name: file.name, text: textOfBytes(new Uint8Array(await file.arrayBuffer())) };
 };
 
-const download = ({ name, mimeType, text }) => {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+const download = async ({ name, mimeType, text }) => {
+  const pieces = await mapInSlices(cutText(text, PIECE_LENGTH), (piece) => new Blob([piece]));
+  const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_ADDRESS_MS);
 };
 
 export const shareFiles = async ([first, ...others]) => {
-  download(first);
+  await download(first);
   for (const file of others) {
     await new Promise((resolve) => {
       setTimeout(resolve, PAUSE_BETWEEN_DOWNLOADS_MS);
     });
-    download(file);
+    await download(file);
   }
   return true;
 };

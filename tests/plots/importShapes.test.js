@@ -76,7 +76,7 @@ describe('axes', () => {
   test('nothing else does, but the switch', () => {
     const text = collectionOf([[{ name: 'Ama' }, swapped]]);
     expect(previewOf(text).centre).toEqual([6.204969, -2.487179]);
-    expect(previewOf(text, { swapAxes: true }).bounds).toEqual([...RING[0], ...RING[2]]);
+    expect(farmsOf(text, { swapAxes: true })[0].polygon).toEqual(RING);
   });
 
   test.each(['-2.487631 6.204517', '6.204517N 2.487631W', 'POINT (-2.487631 6.204517)'])('a header can give the order of %s', (cell) => {

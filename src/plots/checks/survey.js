@@ -50,11 +50,6 @@ class Survey {
     return compared.length === 0 ? own : own.concat(compared);
   }
 
-  /** The box round a farm: `{ west, south, east, north }`. */
-  boxOf(id) {
-    return this.entries.get(id).box;
-  }
-
   validationOf(id) {
     const entry = this.entries.get(id);
     return entry ? this.validationOfEntry(entry) : 'ok';

@@ -51,23 +51,16 @@ function* markDuplicates(rows, siteFarms) {
   }, 0.5, 1);
 }
 
-/** Adds the comparisons to the rows that would be stored, and returns the box round them. */
+/** Adds the comparisons to the rows that would be stored. */
 function* compareRows(rows, otherFarms) {
   const farms = rows.map((row) => row.farm).concat(otherFarms);
   const survey = yield* stretch(surveyFarms(farms, { idOf: (farm, index) => index }), 0, 0.9);
-  let [west, south, east, north] = [180, 90, -180, -90];
   yield* eachInSteps(rows, (entry, index) => {
     const row = entry;
     const compared = survey.comparisonsOf(index);
     if (compared.length > 0) row.findings = row.findings.concat(compared);
     row.validation = validationOf(row.findings);
-    const box = survey.boxOf(index);
-    if (box.west < west) west = box.west;
-    if (box.south < south) south = box.south;
-    if (box.east > east) east = box.east;
-    if (box.north > north) north = box.north;
   }, 0.9, 1);
-  return rows.length > 0 ? [west, south, east, north] : null;
 }
 
 function countRows(rows) {
@@ -100,9 +93,9 @@ export function* previewImport(table, choices, siteFarms = []) {
   yield* stretch(markDuplicates(rows, untouched.concat(updates)), 0.6, 0.7);
 
   const stored = rows.filter((row) => row.status === 'valid' || row.status === 'update');
-  const bounds = yield* stretch(compareRows(stored, untouched), 0.7, 1);
+  yield* stretch(compareRows(stored, untouched), 0.7, 1);
   const centre = new MedianPlace(stored.map((row) => row.farm)).place;
   return {
-    counts: countRows(rows), rows, ...lacking, centre, bounds,
+    counts: countRows(rows), rows, ...lacking, centre,
   };
 }

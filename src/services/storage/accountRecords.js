@@ -1,6 +1,6 @@
 import { currentAccount, sessionOf, signedIn } from '../../models/manifest';
 import { isPending, withSyncState } from '../../models/record';
-import { eachInSlices } from './inSlices';
+import { eachInSlices } from '../inSlices';
 
 const allAsPending = async (snapshot) => {
   const summaries = await snapshot.readSummaries();

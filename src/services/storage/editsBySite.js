@@ -1,5 +1,5 @@
 import { isSpent } from '../../models/record';
-import { eachInSlices } from './inSlices';
+import { eachInSlices } from '../inSlices';
 
 /**
  * Sorts records into what each site must do: `{ site, replaced, added, put, removed, editedAt }`, where

@@ -2,7 +2,7 @@ import { newId } from '../../models/ids';
 import { deletedFarm, edited } from '../../models/record';
 import { farmCountOf } from '../../models/summary';
 import { findEarlierVersions, findFarms } from './findFarms';
-import { eachInSlices } from './inSlices';
+import { eachInSlices } from '../inSlices';
 import { jobKey } from './keys';
 
 /** Stores `change(farm, now)` for each of these farms that is still there. */

@@ -1,4 +1,4 @@
-import { eachInSlices } from './inSlices';
+import { eachInSlices } from '../inSlices';
 
 /** Holds the farms with these ids, wherever they are. Where the index is right, no other bucket is read. */
 export const findFarms = async (snapshot, ids, likelySiteId) => {

@@ -1,6 +1,6 @@
 import { afterMerge, isLacking } from '../../models/conflicts';
 import { withSyncState } from '../../models/record';
-import { eachInSlices } from './inSlices';
+import { eachInSlices } from '../inSlices';
 
 export const countLacking = async (snapshot, remote) => {
   let count = 0;

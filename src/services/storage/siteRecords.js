@@ -1,7 +1,7 @@
 import { deletedFarm, deletedSite, edited } from '../../models/record';
 import { tidySite } from '../../models/site';
 import { farmCountOf, pendingCountOf } from '../../models/summary';
-import { mapInSlices } from './inSlices';
+import { mapInSlices } from '../inSlices';
 
 export const siteRecords = (database) => ({
   summaries: () => [...database.summaries.values()]

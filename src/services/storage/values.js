@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { fromStoredForm, toStoredForm } from '../../models/storedForm';
+import { cutText } from '../cutText';
 import { inGroups } from './inGroups';
 import { StorageError } from './StorageError';
 
@@ -13,24 +14,11 @@ const partKey = (key, index) => `${key}#${index}`;
 /** The key of the value that a stored key is, or is a part of. */
 export const valueKeyOf = (storedKey) => storedKey.split('#')[0];
 
-const cut = (text) => {
-  const parts = [];
-  let start = 0;
-  while (start < text.length) {
-    // Half of a surrogate pair would not survive the way to SQLite.
-    const splitsPair = text.codePointAt(start + PART_LENGTH - 1) > 0xFFFF;
-    const end = start + PART_LENGTH - (splitsPair ? 1 : 0);
-    parts.push(text.slice(start, end));
-    start = end;
-  }
-  return parts;
-};
-
 /** The `[key, text]` entries that store some JSON text: one, or a head and its parts. */
 export const entriesFor = (key, json) => {
   const text = toStoredForm(json);
   if (text.length <= PART_LENGTH) return [[key, text]];
-  const parts = cut(text);
+  const parts = cutText(text, PART_LENGTH);
   return [[key, `parts:${parts.length}`], ...parts.map((part, index) => [partKey(key, index), part])];
 };
 

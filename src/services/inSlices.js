@@ -1,5 +1,5 @@
-import { eachInSteps } from '../../plots/steps';
-import { runInSlices } from '../runInSlices';
+import { eachInSteps } from '../plots/steps';
+import { runInSlices } from './runInSlices';
 
 /** `items.forEach(visit)` that gives way to the screen. */
 export const eachInSlices = (items, visit, signal) => runInSlices(eachInSteps(items, visit), { signal });
