@@ -22,6 +22,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testRegex: `/tests/(?!${NODE_AREAS}/).*\\.test\\.js$`,
       setupFiles: ['<rootDir>/tests/support/mockNativeModules.js'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/quietConsole.js'],
       moduleNameMapper: { '\\.ttf$': '<rootDir>/tests/support/fontFile.js' },
       transformIgnorePatterns,
     },

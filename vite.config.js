@@ -26,5 +26,13 @@ export default defineConfig({
       { find: /^moment$/, replacement: 'moment/moment.js' },
     ],
   },
-  build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 3000 },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 3000,
+    rolldownOptions: {
+      // Libraries carry server-component directives and probe for optional exports; neither concerns us.
+      onLog: (level, log, print) => log.id?.includes('node_modules') || print(level, log),
+    },
+  },
 });

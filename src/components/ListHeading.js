@@ -16,6 +16,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     paddingLeft: space.lg,
     paddingRight: space.xs,

@@ -22,6 +22,10 @@ const createText = (language, areaUnit) => {
     return formats[maxDecimals].format(value);
   };
 
+  const degreesFormat = new Intl.NumberFormat(language, {
+    minimumFractionDigits: COORDINATE_DECIMALS, maximumFractionDigits: COORDINATE_DECIMALS,
+  });
+
   const i18n = new I18n(LOCALES, { locale: language, enableFallback: true });
   i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
   // One pass, so that a placeholder inside a farmer's name stays text.
@@ -42,6 +46,7 @@ const createText = (language, areaUnit) => {
     language,
     t,
     number,
+    degrees: (value) => degreesFormat.format(value),
     size,
     area: (hectares) => size(fromHectares(hectares, areaUnit), areaUnit),
     date: (iso) => moment(iso).locale(language).format(t('formats.date')),

@@ -124,8 +124,8 @@ export default {
     none: 'Sélectionnez d’abord une parcelle',
     share: 'Partager',
     export: 'Exporter',
-    setCommodity: 'Choisir le produit',
-    move: 'Changer de site',
+    setCommodity: 'Produit',
+    move: 'Déplacer',
     delete: 'Supprimer',
     deleteSheet: {
       title: { one: 'Supprimer cette parcelle ?', other: 'Supprimer %{count} parcelles ?' },

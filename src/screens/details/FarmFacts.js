@@ -6,7 +6,7 @@ import useText from '../../i18n/useText';
 
 const FarmFacts = ({ farm, site }) => {
   const {
-    t, number, size, area, dateTime,
+    t, number, degrees, size, area, dateTime,
   } = useText();
   const { nameOf } = useCountries();
   const country = farm.country ?? site?.country;
@@ -15,8 +15,8 @@ const FarmFacts = ({ farm, site }) => {
       declaredSize: size(farm.declaredSize, farm.sizeUnit),
       computedArea: farm.computedAreaHa && area(farm.computedAreaHa),
       geometry: farm.polygon ? t('details.corners', { count: farm.polygon.length - 1 }) : t('geometry.point'),
-      latitude: number(farm.latitude),
-      longitude: number(farm.longitude),
+      latitude: degrees(farm.latitude),
+      longitude: degrees(farm.longitude),
       accuracy: farm.accuracyM && `${number(farm.accuracyM, 1)} m`,
       source: t(`details.sources.${farm.source}`),
       capturedAt: farm.capturedAt && dateTime(farm.capturedAt),

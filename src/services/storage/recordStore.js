@@ -4,7 +4,6 @@ import { farmRecords } from './farmRecords';
 import { noteRecords } from './noteRecords';
 import { siteRecords } from './siteRecords';
 import { syncRecords } from './syncRecords';
-import { askToKeepData } from './tabs';
 
 /**
  * Sites, farms and notes on this device; docs/storage.md explains how they are kept.
@@ -17,10 +16,7 @@ import { askToKeepData } from './tabs';
 export const createRecordStore = (databaseName = 'records') => {
   const database = new Database(databaseName);
   return {
-    open() {
-      askToKeepData();
-      return database.open();
-    },
+    open: () => database.open(),
     subscribe(listener) {
       database.listeners.add(listener);
       return () => {

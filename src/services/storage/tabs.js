@@ -11,5 +11,3 @@ export const createLock = () => {
 };
 
 export const joinTabs = () => ({ tell() {} });
-
-export const askToKeepData = () => {};

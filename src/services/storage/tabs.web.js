@@ -5,8 +5,3 @@ export const joinTabs = (onNews) => {
   channel.onmessage = ({ data }) => onNews(data);
   return { tell: (news) => channel.postMessage(news) };
 };
-
-/** Otherwise a browser may clear the records when the disk runs low. */
-export const askToKeepData = () => {
-  navigator.storage?.persist?.().catch(() => {});
-};

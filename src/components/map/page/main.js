@@ -22,6 +22,7 @@ const map = L.map('map', {
   zoom: WORLD_ZOOM,
   minZoom: 1,
   maxZoom: 21,
+  zoomSnap: 0.25,
   zoomControl: false,
   attributionControl: false,
   doubleClickZoom: false,
