@@ -85,7 +85,9 @@ export function* planExport({
   const fallbackCountry = (isEu && country) || null;
   const countryOf = (farm) => farm.country || sitesById.get(farm.siteId)?.country || fallbackCountry;
   const siteNameOf = (farm) => sitesById.get(farm.siteId)?.name ?? name;
-  const survey = yield* stretch(surveyFarms(scope, { siteOf: (farm) => farm.siteId }), 0, 0.3);
+  // A CSV carries no findings.
+  const compared = format === 'csv' ? [] : scope;
+  const survey = yield* stretch(surveyFarms(compared, { siteOf: (farm) => farm.siteId }), 0, 0.3);
 
   const plan = {
     files: [], leftOut: [], warnedCount: 0, withoutCountry: 0,
