@@ -77,6 +77,7 @@ test.each([
   ['f\0a\0r\0m\0', 'not-utf8'],
   ['<?xml version="1.0"?><kml/>', 'format-unknown'],
   ['{"type":"FeatureCollection","features":[{', 'json-broken'],
+  ['// plots\n{\n "type": "FeatureCollection",\n "features": []\n}', 'json-broken'],
   ['{"rows":[]}', 'not-geojson'],
   [`${'['.repeat(100000)}${']'.repeat(100000)}`, 'not-geojson'],
   [`${HEADER}${`\n${ROWS[0]}`.repeat(20001)}`, 'too-many-rows'],

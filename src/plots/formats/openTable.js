@@ -7,6 +7,9 @@ const START_LENGTH = 10000;
 const SAMPLE_COUNT = 3;
 const SAMPLE_LENGTH = 80;
 
+// GeoJSON under a comment or a title is broken GeoJSON, not a table without columns.
+const isJson = (start) => /^(\{|\[\s*([[\]{]|$))/.test(start) || /^\{\s*"type": ?"Feature/m.test(start);
+
 /**
  * Opens the text of a CSV or GeoJSON file as one kind of table: `{ format, headers, rowCount }`, and
  * `rows` of `{ row, cells, fault }`. Throws a FileProblem when the file as a whole is unusable.
@@ -17,7 +20,7 @@ export function* openTable(fileText) {
   // UTF-16 without its mark passes for UTF-8 with a NUL beside every letter.
   if (start.slice(0, 4).includes('\0')) throw new FileProblem('not-utf8');
   if (/^<[?a-z!]/i.test(start)) throw new FileProblem('format-unknown');
-  return yield* (/^(\{|\[\s*([[\]{]|$))/.test(start) ? geoJsonTable(text) : csvTable(text));
+  return yield* (isJson(start) ? geoJsonTable(text) : csvTable(text));
 }
 
 /** The first few different values of a column, for a person to recognise it by. */
