@@ -22,6 +22,8 @@ const BAY = inMetres([
   [0, 0], [300, 0], [300, 200], [200, 200], [200, 100], [100, 100], [100, 200], [0, 200],
 ]);
 
+const STRAY = inMetres([[0, 0], [100, 0], [20000, 20000], [0, 100]]);
+
 test.each([
   ['identical rings', HECTARE, HECTARE, [100]],
   ['a plot inside another', HECTARE, rectangle(30, 30, 20, 20), [100]],
@@ -30,6 +32,8 @@ test.each([
   ['a common border', HECTARE, rectangle(100, 0, 100, 100), []],
   ['a common corner', HECTARE, rectangle(100, 100, 100, 100), []],
   ['a plot that fills the bay of another', BAY, rectangle(100, 100, 100, 100), []],
+  ['a plot beside the spike of a stray corner', STRAY, rectangle(5000, 4000, 100, 100), []],
+  ['a plot inside that spike', STRAY, rectangle(995, 995, 10, 10), [100]],
   ['under 1% of the smaller', HECTARE, rectangle(99.2, 0, 100, 100), []],
   ['over 1% of the smaller', HECTARE, rectangle(98.8, 0, 100, 100), [1]],
   ['under 10 m²', rectangle(0, 0, 10, 10), rectangle(9.2, 0, 10, 10), []],
@@ -53,6 +57,16 @@ test('the shared area of concave plots agrees with turf, and the marked spot lie
   holds(fc.property(anyOutline, anyOutline, between(0, 150), (first, second, gap) => {
     const placed = (outline, east) => inMetres(outline.map(([x, y]) => [x * 100 + east, y * 100]));
     expectLikeTurf(placed(first, 0), placed(second, gap));
+  }));
+});
+
+test('it agrees for a small plot anywhere in the box of a large one', () => {
+  const offset = between(-900, 900);
+  holds(fc.property(anyOutline, anyOutline, offset, offset, (large, small, east, north) => {
+    expectLikeTurf(
+      inMetres(small.map(([x, y]) => [x * 100 + east, y * 100 + north])),
+      inMetres(large.map(([x, y]) => [x * 1000, y * 1000])),
+    );
   }));
 });
 

@@ -14,6 +14,31 @@ function commonBox(a, b, turn) {
   };
 }
 
+/** Whether a box lies wholly outside a ring. A stray corner makes a ring's box cover plots far from it. */
+function missesBox(ring, west, south, width, height) {
+  const centreX = west + width / 2;
+  const centreY = south + height / 2;
+  let isInside = false;
+  let fromX = ring[0][0] - centreX;
+  let fromY = ring[0][1] - centreY;
+  for (let index = 1, { length } = ring; index < length; index += 1) {
+    const toX = ring[index][0] - centreX;
+    const toY = ring[index][1] - centreY;
+    const isAboveOrBelow = (2 * fromY > height && 2 * toY > height)
+      || (2 * fromY < -height && 2 * toY < -height);
+    if (!isAboveOrBelow) {
+      const cross = fromX * toY - toX * fromY;
+      const isAside = (2 * fromX > width && 2 * toX > width) || (2 * fromX < -width && 2 * toX < -width);
+      const reach = width * Math.abs(toY - fromY) + height * Math.abs(toX - fromX);
+      if (!isAside && 2 * Math.abs(cross) <= reach) return false;
+      if ((fromY > 0) !== (toY > 0) && (cross > 0) === (toY > fromY)) isInside = !isInside;
+    }
+    fromX = toX;
+    fromY = toY;
+  }
+  return !isInside;
+}
+
 /** The edges that run over or under a box, from its south-west corner and sorted from the west. */
 function stripsOf(ring, west, south, width) {
   const strips = [];
@@ -63,6 +88,8 @@ export function sharedAreaM2(a, b, leastM2) {
   } = commonBox(a, b, turn);
   const { east, north } = metresPerDegree(south + height / 2);
   if (width <= 0 || height <= 0 || width * height * east * north <= leastM2) return 0;
+  const isLarger = (a.east - a.west) * (a.north - a.south) > (b.east - b.west) * (b.north - b.south);
+  if (missesBox((isLarger ? a : b).ring, isLarger ? west : west - turn, south, width, height)) return 0;
 
   const ours = stripsOf(a.ring, west, south, width);
   const theirs = stripsOf(b.ring, west - turn, south, width);
