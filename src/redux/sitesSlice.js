@@ -5,9 +5,9 @@ const sitesSlice = createSlice({
   initialState: { summaries: [], problems: [] },
   reducers: {
     summariesRead: (state, { payload }) => ({ ...state, summaries: payload }),
-    // Those that still hold are reported again.
-    siteProblemsForgotten: (state) => {
-      state.problems = state.problems.filter(({ siteId }) => !siteId);
+    // For one site, or without one for all. Those that still hold are reported again.
+    siteProblemsForgotten: (state, { payload: forgotten }) => {
+      state.problems = state.problems.filter(({ siteId }) => !siteId || (forgotten && siteId !== forgotten));
     },
     problemFound: (state, { payload: { code, siteId = null } }) => {
       if (!state.problems.some((known) => known.code === code && known.siteId === siteId)) {
@@ -30,6 +30,10 @@ export const followRecords = () => (dispatch, getState, { records }) => records.
 export const openRecords = () => async (dispatch, getState, { records }) => {
   await records.open();
   dispatch(summariesRead(records.summaries()));
+};
+
+export const showSite = (siteId) => (dispatch, getState, { openSite }) => {
+  if (openSite.open(siteId)) dispatch(siteProblemsForgotten(siteId));
 };
 
 export const selectSummaries = (state) => state.sites.summaries;

@@ -17,6 +17,8 @@ export const createOpenSite = (records) => {
   const listeners = new Set();
   let view = CLOSED_SITE;
   let loading = null;
+  // Unlike damage, a failed read may succeed the next time.
+  let missedSome = false;
 
   const show = (changes) => {
     view = { ...view, ...changes };
@@ -26,6 +28,7 @@ export const createOpenSite = (records) => {
   const load = async (siteId, shownMeanwhile) => {
     loading?.abort();
     loading = new AbortController();
+    missedSome = false;
     const { signal } = loading;
     const showIfCurrent = (changes) => signal.aborted || show(changes);
     show({
@@ -58,15 +61,21 @@ export const createOpenSite = (records) => {
     if (view.siteId === null) return;
     const concernsUs = event.siteId === view.siteId;
     if (event.type === 'farms' && concernsUs) apply(event);
+    if (event.type === 'problem' && concernsUs && event.code === 'unreadable') missedSome = true;
     if (event.type === 'stale' && (concernsUs || event.siteId === null)) load(view.siteId, view.survey);
   });
+
+  const holds = (siteId) => siteId === view.siteId && !view.error && !missedSome;
 
   return {
     view: () => view,
     /** The farms of a site if it is the open one and up to date, else null. */
-    farmsOf: (siteId) => (siteId === view.siteId && view.progress === null && view.survey?.farms()) || null,
+    farmsOf: (siteId) => (holds(siteId) && view.progress === null ? view.survey.farms() : null),
+    /** Loads a site unless it is open and whole, and says whether it did. */
     open: (siteId) => {
-      if (siteId !== view.siteId || view.error) load(siteId, null);
+      if (holds(siteId)) return false;
+      load(siteId, siteId === view.siteId ? view.survey : null);
+      return true;
     },
     subscribe: (listener) => {
       listeners.add(listener);

@@ -80,11 +80,13 @@ const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
       )}
     </Column>
   );
+  // A site whose farms could not be read is not empty.
+  const isEmpty = openSite.farmCount === 0;
   const empty = hasFarms ? (
     <EmptyState icon="magnify" title={t('farms.noMatch')}>
       <Button kind="secondary" label={t('farms.showAll')} onPress={showAll} />
     </EmptyState>
-  ) : (
+  ) : isEmpty && (
     <EmptyState icon="sprout-outline" title={t('farms.empty')} message={t('farms.emptyHint')}>
       <Button icon="plus" label={t('farms.add')} onPress={addFarm} />
       <Button kind="secondary" icon="tray-arrow-down" label={t('farms.import')} onPress={() => navigation.navigate('Import', { siteId })} />
@@ -116,10 +118,10 @@ const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
         )}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
-        ListEmptyComponent={survey && !listing.busy && openSite.progress === null ? empty : null}
+        ListEmptyComponent={(survey && !listing.busy && openSite.progress === null && empty) || null}
       />
       {selected && <SelectionBar siteId={siteId} farms={selected} onDone={selection.end} />}
-      {hasFarms && !selected && <FloatingButton label={t('farms.add')} onPress={addFarm} />}
+      {survey && !isEmpty && !selected && <FloatingButton label={t('farms.add')} onPress={addFarm} />}
       <FilterSheet
         visible={filtersOpen}
         filters={filters}

@@ -9,6 +9,7 @@ import ListHeading from '../../components/ListHeading';
 import LongList from '../../components/LongList';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
+import StorageProblems from '../../components/StorageProblems';
 import useSteps from '../../components/useSteps';
 import useTask from '../../components/useTask';
 import useText from '../../i18n/useText';
@@ -83,6 +84,7 @@ const PreviewStep = ({
           tableTop.current = nativeEvent.layout.height;
         }}
       >
+        <StorageProblems siteId={siteId} />
         <Card style={styles.counts}>
           <AppText variant="small" center>{t('import.fileIntoSite', { file: file.name, site: site?.name })}</AppText>
           <Figures
