@@ -14,6 +14,9 @@ export const fromHectares = (hectares, unit) => hectares / HECTARES_IN[unit];
 /** The size that is shown and summed: a boundary's computed area, else the declared size. */
 export const hectaresOf = (farm) => farm.computedAreaHa ?? toHectares(farm.declaredSize, farm.sizeUnit);
 
+/** A boundary's computed area as the size to declare in `unit`. */
+export const computedSizeIn = (farm, unit) => Number(fromHectares(farm.computedAreaHa, unit).toFixed(4));
+
 /** To the square metre, but never down to nothing. */
 export const roundHectares = (hectares) => (
   hectares < 0.01 ? Number(hectares.toPrecision(3)) : Math.round(hectares * 1e4) / 1e4

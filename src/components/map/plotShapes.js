@@ -1,11 +1,10 @@
+import { positionOf } from '../../plots/geometry/coordinates';
 import { longitudeNear } from './longitudes';
-
-const pointOf = (farm) => [farm.longitude, farm.latitude];
 
 /** A farm as the map takes it: its id and geometry, and none of the user's text. */
 export const shapeOf = (farm, tone) => (farm.polygon
   ? { id: farm.id, tone, polygon: farm.polygon }
-  : { id: farm.id, tone, point: pointOf(farm) });
+  : { id: farm.id, tone, point: positionOf(farm) });
 
 /** [west, south, east, north] around [lon, lat] points, or null. Across 180° one side runs past ±180. */
 export const regionOfPoints = (points) => {
@@ -25,5 +24,5 @@ export const regionOfPoints = (points) => {
 const MANY_FARMS = 500;
 
 export const regionAround = (farms) => regionOfPoints(farms.length > MANY_FARMS
-  ? farms.map(pointOf)
-  : farms.flatMap((farm) => farm.polygon ?? [pointOf(farm)]));
+  ? farms.map(positionOf)
+  : farms.flatMap((farm) => farm.polygon ?? [positionOf(farm)]));

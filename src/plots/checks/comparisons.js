@@ -1,4 +1,4 @@
-import { inRange } from '../geometry/coordinates.js';
+import { inRange, positionOf } from '../geometry/coordinates.js';
 import { distanceM } from '../geometry/distance.js';
 import { RADIANS } from '../geometry/ellipsoid.js';
 import { containsPoint } from '../geometry/footprint.js';
@@ -13,8 +13,6 @@ const FAR_LEAST_PLOTS = 5;
 // No degree of latitude is shorter, and no two degrees taken at right angles span more.
 const SHORTEST_DEGREE_M = 110000;
 const LONGEST_DIAGONAL_M = 158000;
-
-const positionOf = (farm) => [farm.longitude, farm.latitude];
 
 export const atSamePlace = (farm, other) => distanceM(positionOf(farm), positionOf(other)) <= SAME_PLACE_M;
 

@@ -1,4 +1,4 @@
-import { swapPosition } from '../geometry/coordinates.js';
+import { positionOf, swapPosition } from '../geometry/coordinates.js';
 import { hasFinding } from './catalogue.js';
 import { checkPlot } from './checkPlot.js';
 
@@ -15,7 +15,7 @@ export function reviseFarm(farm, changes) {
   const checked = checkPlot({
     ...farm,
     commodity: givenCommodity(farm),
-    point: [farm.longitude, farm.latitude],
+    point: positionOf(farm),
     polygon: changes.point ? null : farm.polygon,
     lowAccuracy: hasFinding(farm, 'low-accuracy'),
     ...changes,

@@ -21,6 +21,9 @@ export function wrapLongitude(degrees) {
 
 export const roundPosition = (lon, lat) => [roundCoordinate(wrapLongitude(lon)), roundCoordinate(lat)];
 
+/** A farm's point, or the centroid of its boundary, as [lon, lat]. */
+export const positionOf = (farm) => [farm.longitude, farm.latitude];
+
 export const swapPosition = (position) => [position[1], position[0]];
 
 /** Either may be null. */

@@ -1,5 +1,5 @@
 import { reviseFarm, swapAxes } from '../../plots/checks/revise';
-import { fromHectares } from '../../plots/units';
+import { computedSizeIn } from '../../plots/units';
 
 const MENDS_BY_CODE = {
   'polygon-required': ['mapBoundary', 'editFarm'],
@@ -20,7 +20,5 @@ export const mendsFor = ({ code, swapMends }) => [
 /** The mends that need no form; each gives what `reviseFarm` gives. */
 export const REVISIONS = {
   swapAxes,
-  useComputedSize: (farm) => reviseFarm(farm, {
-    declaredSize: Number(fromHectares(farm.computedAreaHa, farm.sizeUnit).toFixed(4)),
-  }),
+  useComputedSize: (farm) => reviseFarm(farm, { declaredSize: computedSizeIn(farm, farm.sizeUnit) }),
 };

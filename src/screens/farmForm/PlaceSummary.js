@@ -5,8 +5,8 @@ import Notice from '../../components/Notice';
 import useText from '../../i18n/useText';
 import { levelOf } from '../../plots/checks/catalogue';
 import { readTypedNumber } from '../../plots/formats/typed';
-import { placeText } from '../../plots/geometry/coordinates';
-import { fromHectares } from '../../plots/units';
+import { placeText, positionOf } from '../../plots/geometry/coordinates';
+import { computedSizeIn, fromHectares } from '../../plots/units';
 import { checkDraft } from './formValues';
 
 // The place is judged as soon as it is known, so these stand in for a name or size still to be typed.
@@ -40,7 +40,7 @@ const PlaceSummary = ({ work, form }) => {
   const computed = plot.polygon && fromHectares(plot.computedAreaHa, sizeUnit);
   const takeComputed = {
     label: t('farmForm.useComputed'),
-    onPress: () => form.type({ declaredSize: String(Number(computed.toFixed(4))) }),
+    onPress: () => form.type({ declaredSize: String(computedSizeIn(plot, sizeUnit)) }),
   };
 
   return (
@@ -60,7 +60,7 @@ const PlaceSummary = ({ work, form }) => {
             <Fact label={t('farmForm.computedArea')} value={size(computed, sizeUnit)} />
             <Fact label={t('farmForm.declaredSize')} value={hasSize ? size(plot.declaredSize, sizeUnit) : null} />
           </>
-        ) : <Fact label={t('geometry.point')} value={placeText([plot.longitude, plot.latitude])} />}
+        ) : <Fact label={t('geometry.point')} value={placeText(positionOf(plot))} />}
         <Fact label={t('farmForm.accuracy')} value={plot.accuracyM && t('farmForm.metres', { accuracy: plot.accuracyM })} />
       </Card>
     </>
