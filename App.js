@@ -3,7 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import Toasts from './src/components/Toasts';
+import Toasts from './src/components/display/Toasts';
 import Navigator from './src/navigation/Navigator';
 import { ServicesContext } from './src/redux/hooks';
 import { createAppStore } from './src/redux/store';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
-import { planExport } from '../src/plots/formats/planExport.js';
+import { planExport } from '../src/plots/formats/export/planExport.js';
 import { describe } from '../src/plots/messages.js';
 import { finish } from '../src/plots/steps.js';
 import { previewFile } from './previewFile.js';

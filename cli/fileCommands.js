@@ -1,6 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { readCountry } from '../src/plots/countries.js';
-import { IMPORT_FIELDS } from '../src/plots/formats/matchColumns.js';
+import { IMPORT_FIELDS } from '../src/plots/formats/table/matchColumns.js';
 import { UNITS, unitNamed } from '../src/plots/units.js';
 import { check } from './check.js';
 

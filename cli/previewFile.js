@@ -1,9 +1,9 @@
 import { readFileSync, statSync } from 'node:fs';
 import { FileProblem } from '../src/plots/FileProblem.js';
-import { refuseOversized } from '../src/plots/formats/fileSize.js';
-import { matchColumns, missingFields } from '../src/plots/formats/matchColumns.js';
-import { openTable } from '../src/plots/formats/openTable.js';
-import { previewImport } from '../src/plots/formats/previewImport.js';
+import { refuseOversized } from '../src/plots/formats/table/fileSize.js';
+import { matchColumns, missingFields } from '../src/plots/formats/table/matchColumns.js';
+import { openTable } from '../src/plots/formats/table/openTable.js';
+import { previewImport } from '../src/plots/formats/import/previewImport.js';
 import { finish } from '../src/plots/steps.js';
 import { excerpt, fold } from '../src/plots/words.js';
 import { EXIT_FINDINGS } from './terminal.js';

@@ -8,7 +8,7 @@ import { after, test } from 'node:test';
 import { withIds } from '../bench/coreFiles.js';
 import { generateFarms, seededRandom } from '../bench/sites.js';
 import { checkPlot } from '../src/plots/checks/checkPlot.js';
-import { planExport } from '../src/plots/formats/planExport.js';
+import { planExport } from '../src/plots/formats/export/planExport.js';
 import { finish } from '../src/plots/steps.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'farmtrace-gdal-'));

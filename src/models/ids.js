@@ -22,4 +22,4 @@ export const newId = () => {
 };
 
 /** A short name for a stored value, which need only differ from the others of its site. */
-export const newToken = () => takeDigits(12);
+export const newKeySuffix = () => takeDigits(12);

@@ -1,7 +1,7 @@
 /**
  * The manifest names everything on the device: `{ accounts, current, token }`. Each account is
  * `{ id, owner, sites }`: `owner` is `{ user, serverUrl }`, or null until someone signs in, and
- * `sites` lists `[siteId, token of its summary]`. The session's token belongs to the current account.
+ * `sites` lists `[siteId, suffix of its summary key]`. The session's token belongs to the current account.
  */
 const newAccount = (id) => ({ id, owner: null, sites: [] });
 

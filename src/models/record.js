@@ -5,7 +5,7 @@ export const isPending = (record) => record.syncState !== 'synced';
 export const isLater = (record, other) => Date.parse(record.updatedAt) > Date.parse(other.updatedAt);
 
 /** A deletion that the server knows of need not be kept. */
-export const isSpent = (record) => record.deleted && !isPending(record);
+export const isSyncedDeletion = (record) => record.deleted && !isPending(record);
 
 export const withSyncState = (record, syncState) => ({ ...record, syncState });
 

@@ -26,8 +26,8 @@ export function* eachInSteps(items, visit, from = 0, to = 1) {
   }
 }
 
-/** Runs long work as one stretch of a longer job. */
-export function* stretch(steps, from, to) {
+/** Runs long work as part of a longer job, whose progress it takes from `from` to `to`. */
+export function* withinProgress(steps, from, to) {
   let step = steps.next();
   while (!step.done) {
     yield from + (to - from) * step.value;

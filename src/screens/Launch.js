@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import Button from '../components/Button';
-import EmptyState from '../components/EmptyState';
+import Button from '../components/controls/Button';
+import EmptyState from '../components/layout/EmptyState';
 import useText from '../i18n/useText';
 import { openRecords } from '../redux/sitesSlice';
 import { startSync } from '../redux/syncThunks';

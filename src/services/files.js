@@ -6,10 +6,10 @@ import {
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 
-import { refuseOversized } from '../plots/formats/fileSize';
+import { refuseOversized } from '../plots/formats/table/fileSize';
 import { cutText } from './cutText';
 import { textOfBytes } from './filesText';
-import { runInSlices } from './runInSlices';
+import { runSteps } from './runSteps';
 
 // Bytes cross to native code as base64; in pieces, the screen keeps moving meanwhile.
 const PIECE_BYTES = 3 * 64 * 1024;
@@ -44,7 +44,7 @@ const readPicked = async (uri) => {
     refuseOversized(size);
     // The library's own 'utf8' mode holds Hermes for ten seconds on 10 MB.
     const base64 = await RNFS.readFile(path, 'base64');
-    return textOfBytes(await runInSlices(bytesOfBase64(base64, size)));
+    return textOfBytes(await runSteps(bytesOfBase64(base64, size)));
   } finally {
     await RNFS.unlink(path.slice(0, path.lastIndexOf('/')));
   }

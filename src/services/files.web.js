@@ -1,7 +1,7 @@
-import { refuseOversized } from '../plots/formats/fileSize';
+import { refuseOversized } from '../plots/formats/table/fileSize';
 import { cutText } from './cutText';
 import { textOfBytes } from './filesText';
-import { mapInSlices } from './inSlices';
+import { runMap } from './runSteps';
 
 // Browsers drop downloads that start in quick succession.
 const PAUSE_BETWEEN_DOWNLOADS_MS = 250;
@@ -29,7 +29,7 @@ export const pickTextFile = async () => {
 };
 
 const download = async ({ name, mimeType, text }) => {
-  const pieces = await mapInSlices(cutText(text, PIECE_LENGTH), (piece) => new Blob([piece]));
+  const pieces = await runMap(cutText(text, PIECE_LENGTH), (piece) => new Blob([piece]));
   const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_ADDRESS_MS);

@@ -1,7 +1,7 @@
 import { surveyFarms } from '../plots/checks/survey';
-import { runInSlices } from './runInSlices';
+import { runSteps } from './runSteps';
 
-// More changes than this are read afresh in slices, rather than applied at once.
+// More changes than this are read afresh in steps, rather than applied at once.
 const SMALL_CHANGE = 20;
 
 export const CLOSED_SITE = {
@@ -38,7 +38,7 @@ export const createOpenSite = (records) => {
       const farms = await records.loadFarms(siteId, {
         signal, onProgress: (share) => showIfCurrent({ progress: share / 2 }),
       });
-      const survey = await runInSlices(surveyFarms(farms), {
+      const survey = await runSteps(surveyFarms(farms), {
         signal, onProgress: (share) => showIfCurrent({ progress: 0.5 + share / 2 }),
       });
       showIfCurrent({ survey, version: view.version + 1, progress: null });

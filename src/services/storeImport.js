@@ -1,6 +1,6 @@
 import { describe } from '../plots/messages';
 import { eachInSteps } from '../plots/steps';
-import { runInSlices } from './runInSlices';
+import { runSteps } from './runSteps';
 
 function* sortRows(rows) {
   const farms = [];
@@ -18,7 +18,7 @@ function* sortRows(rows) {
 export const storeImport = async (records, {
   siteId, fileName, format, rows,
 }, control) => {
-  const { farms, errors } = await runInSlices(sortRows(rows), { signal: control.signal });
+  const { farms, errors } = await runSteps(sortRows(rows), { signal: control.signal });
   const importJob = {
     fileName, format, totalRows: rows.length, imported: farms.length, rejected: errors.length, errors,
   };

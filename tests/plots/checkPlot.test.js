@@ -1,6 +1,6 @@
 import { checkPlot } from '../../src/plots/checks/checkPlot';
 import { reviseFarm, swapAxes } from '../../src/plots/checks/revise';
-import { readTypedNumber, readTypedPoint, splitPastedPoint } from '../../src/plots/formats/typed';
+import { readTypedNumber, readTypedPoint, splitPastedPoint } from '../../src/plots/formats/values/typed';
 import { MESSAGES } from '../../src/plots/messages';
 import {
   HOME, PLOT, codesOf, farmOf, rectangle,

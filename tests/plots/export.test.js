@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { COMMODITIES } from '../../src/plots/commodities';
-import { safeFileName } from '../../src/plots/formats/fileName';
+import { safeFileName } from '../../src/plots/formats/export/fileName';
 import { MAX_FILE_BYTES } from '../../src/plots/limits';
 import { UNITS } from '../../src/plots/units';
 import { exportOf, farmsOf } from './support/files';

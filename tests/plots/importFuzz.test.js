@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { matchColumns, missingFields } from '../../src/plots/formats/matchColumns';
-import { writeRefusedRows } from '../../src/plots/formats/refusedRows';
+import { matchColumns, missingFields } from '../../src/plots/formats/table/matchColumns';
+import { writeRefusedRows } from '../../src/plots/formats/import/refusedRows';
 import { describe as describeFinding, MESSAGES, messageKey } from '../../src/plots/messages';
 import { finish } from '../../src/plots/steps';
 import { previewOf, tableOf } from './support/files';

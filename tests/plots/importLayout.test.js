@@ -1,5 +1,5 @@
 import { describe as describeFinding } from '../../src/plots/messages';
-import { writeRefusedRows } from '../../src/plots/formats/refusedRows';
+import { writeRefusedRows } from '../../src/plots/formats/import/refusedRows';
 import { finish } from '../../src/plots/steps';
 import {
   farmsOf, previewOf, tableOf, valuesOf,

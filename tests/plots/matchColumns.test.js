@@ -1,6 +1,6 @@
-import { HEADER_WORDS } from '../../src/plots/formats/headerWords';
-import { matchColumns, missingFields } from '../../src/plots/formats/matchColumns';
-import { readHeader } from '../../src/plots/formats/readHeader';
+import { HEADER_WORDS } from '../../src/plots/formats/table/headerWords';
+import { matchColumns, missingFields } from '../../src/plots/formats/table/matchColumns';
+import { readHeader } from '../../src/plots/formats/table/readHeader';
 import { collectionOf, farmsOf, tableOf } from './support/files';
 
 const SHAPE = '6.204517 -2.487631 0 0;6.204517 -2.486727 0 0;6.205421 -2.486727 0 0';

@@ -108,7 +108,7 @@ export function sharedAreaM2(a, b, leastM2) {
   return Math.abs(area) * east * north;
 }
 
-function widestSharedStretch(a, b, turn, lat) {
+function widestSharedSpan(a, b, turn, lat) {
   const passes = [
     ...passesAt(a.ring, lat).map((lon) => ({ lon, ring: 0 })),
     ...passesAt(b.ring, lat).map((lon) => ({ lon: lon + turn, ring: 1 })),
@@ -132,8 +132,8 @@ export function sharedSpot(a, b) {
   for (let parts = 2; parts <= SCAN_LINES; parts *= 2) {
     for (let line = 1; line < parts; line += 2) {
       const lat = south + (height * line) / parts;
-      const stretch = widestSharedStretch(a, b, turn, lat);
-      if (stretch.width > 2e-6) return roundPosition(stretch.middle, lat);
+      const span = widestSharedSpan(a, b, turn, lat);
+      if (span.width > 2e-6) return roundPosition(span.middle, lat);
     }
   }
   return roundPosition(west + width / 2, south + height / 2);

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import BackupStatus from '../../components/BackupStatus';
-import Button from '../../components/Button';
-import Page from '../../components/Page';
+import BackupStatus from '../../components/backup/BackupStatus';
+import Button from '../../components/controls/Button';
+import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
 import { selectUser } from '../../redux/sessionSlice';
 import RestoreSheet from './RestoreSheet';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import IconButton from '../../components/IconButton';
-import TextField from '../../components/TextField';
+import IconButton from '../../components/controls/IconButton';
+import TextField from '../../components/fields/TextField';
 import useText from '../../i18n/useText';
 
 const PasswordField = ({ isNew, ...props }) => {

@@ -1,6 +1,6 @@
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Fact from '../../components/Fact';
+import AppText from '../../components/display/AppText';
+import Card from '../../components/layout/Card';
+import Fact from '../../components/display/Fact';
 import useText from '../../i18n/useText';
 
 const SHOWN_SITES = 20;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import Notice from '../../components/Notice';
-import ProgressBar from '../../components/ProgressBar';
-import TextField from '../../components/TextField';
-import { showToast } from '../../components/toast';
-import useTask from '../../components/useTask';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import Notice from '../../components/display/Notice';
+import ProgressBar from '../../components/display/ProgressBar';
+import TextField from '../../components/fields/TextField';
+import { showToast } from '../../components/display/toast';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { restoreBackup } from '../../redux/syncThunks';
 import { failureKey } from '../../services/sync/failureKey';

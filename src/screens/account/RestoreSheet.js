@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import ProgressBar from '../../components/ProgressBar';
-import Sheet from '../../components/Sheet';
+import AppText from '../../components/display/AppText';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/display/Notice';
+import ProgressBar from '../../components/display/ProgressBar';
+import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
 import { downloadBackup } from '../../redux/syncThunks';
 import { listRemoteSites } from '../../services/sync/download';

@@ -1,4 +1,4 @@
-import TextField from '../../components/TextField';
+import TextField from '../../components/fields/TextField';
 import useText from '../../i18n/useText';
 
 const ServerField = (props) => {

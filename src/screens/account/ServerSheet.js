@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { readServerAddress } from '../../api/serverAddress';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import Notice from '../../components/Notice';
-import useTask from '../../components/useTask';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import Notice from '../../components/display/Notice';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { selectServerUrl, selectUser } from '../../redux/sessionSlice';
 import { changeServer } from '../../redux/sessionThunks';

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import Column from '../../components/Column';
-import HatchBand from '../../components/HatchBand';
-import Header from '../../components/Header';
-import Screen from '../../components/Screen';
+import Column from '../../components/layout/Column';
+import HatchBand from '../../components/layout/HatchBand';
+import Header from '../../components/layout/Header';
+import Screen from '../../components/layout/Screen';
 import { space } from '../../themes/theme';
 
 /** Carries the Welcome screen's sky and hatch band over to the form. */

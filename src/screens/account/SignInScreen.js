@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { readServerAddress } from '../../api/serverAddress';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import TextField from '../../components/TextField';
-import { showToast } from '../../components/toast';
-import useTask from '../../components/useTask';
+import AppText from '../../components/display/AppText';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/display/Notice';
+import TextField from '../../components/fields/TextField';
+import { showToast } from '../../components/display/toast';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { useRecords } from '../../redux/hooks';
 import { selectServerUrl } from '../../redux/sessionSlice';

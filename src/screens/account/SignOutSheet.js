@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import Notice from '../../components/Notice';
-import useTask from '../../components/useTask';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import Notice from '../../components/display/Notice';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { signOut } from '../../redux/sessionThunks';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
+import AppText from '../../components/display/AppText';
+import Badge from '../../components/display/Badge';
 import useText from '../../i18n/useText';
 import { colors, space } from '../../themes/theme';
 

@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Column from '../../components/Column';
-import HatchBand from '../../components/HatchBand';
-import Screen from '../../components/Screen';
+import AppText from '../../components/display/AppText';
+import Button from '../../components/controls/Button';
+import Column from '../../components/layout/Column';
+import HatchBand from '../../components/layout/HatchBand';
+import Screen from '../../components/layout/Screen';
 import useText from '../../i18n/useText';
 import { welcomeLeft } from '../../redux/sessionSlice';
 import { colors, space } from '../../themes/theme';

@@ -1,4 +1,4 @@
-import Badge from '../../components/Badge';
+import Badge from '../../components/display/Badge';
 import useText from '../../i18n/useText';
 
 const AccuracyBadge = ({ location: { fix, status }, gate }) => {

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import Notice from '../../components/Notice';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
 import { pointsOf } from '../../plots/walk/sketch';
 import { pointOfDraft } from '../farmForm/draftPlace';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
+import Button from '../../components/controls/Button';
+import IconButton from '../../components/controls/IconButton';
 import useText from '../../i18n/useText';
 import { MIN_CORNERS } from '../../plots/walk/cornerEdits';
 import { space } from '../../themes/theme';

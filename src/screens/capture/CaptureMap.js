@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Column from '../../components/Column';
+import Column from '../../components/layout/Column';
 import MapView from '../../components/map/MapView';
 import { space } from '../../themes/theme';
 

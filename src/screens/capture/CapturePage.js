@@ -1,7 +1,7 @@
 import {
   ScrollView, StyleSheet, useWindowDimensions, View,
 } from 'react-native';
-import Page from '../../components/Page';
+import Page from '../../components/layout/Page';
 import { space } from '../../themes/theme';
 
 /** A map with its `tools` beneath it, or beside it on a wide screen, where height is scarce. */

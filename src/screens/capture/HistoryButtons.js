@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../../components/IconButton';
+import IconButton from '../../components/controls/IconButton';
 import useText from '../../i18n/useText';
 import { colors, sizes, space } from '../../themes/theme';
 

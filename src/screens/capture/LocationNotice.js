@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import Notice from '../../components/Notice';
+import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
 import { openSettings } from '../../services/location/receiver';
 

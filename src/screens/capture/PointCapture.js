@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import useText from '../../i18n/useText';
 import { placeText } from '../../plots/geometry/coordinates';
 import { NO_PLACE } from '../../redux/draftThunks';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import StatusMark from '../../components/StatusMark';
+import AppText from '../../components/display/AppText';
+import StatusMark from '../../components/display/StatusMark';
 import {
   colors, sizes, space, tints,
 } from '../../themes/theme';

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
+import AppText from '../../components/display/AppText';
+import Icon from '../../components/display/Icon';
 import { colors, sizes, space } from '../../themes/theme';
 
 /** One of a row of large buttons for a thumb. `on` marks the way of mapping that is in use. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import Button from '../../components/Button';
-import Page from '../../components/Page';
+import Button from '../../components/controls/Button';
+import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
-import { readTypedPoint } from '../../plots/formats/typed';
+import { readTypedPoint } from '../../plots/formats/values/typed';
 import { NO_PLACE } from '../../redux/draftThunks';
 import CoordinateFields from '../farmForm/CoordinateFields';
 import { NOTHING_TYPED } from '../farmForm/draftPlace';

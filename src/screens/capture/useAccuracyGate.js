@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import ConfirmSheet from '../../components/ConfirmSheet';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import useText from '../../i18n/useText';
 
 /**

@@ -2,7 +2,7 @@ import {
   useEffect, useEffectEvent, useMemo, useState,
 } from 'react';
 import useText from '../../i18n/useText';
-import { showToast } from '../../components/toast';
+import { showToast } from '../../components/display/toast';
 import { distanceM } from '../../plots/geometry/distance';
 import {
   addCorner, clearSketch, closeSketch, deleteCorner, MIN_CORNERS, moveCorner, reopenSketch, splitSide,

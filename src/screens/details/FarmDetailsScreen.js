@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import FarmBadge from '../../components/FarmBadge';
-import Page from '../../components/Page';
-import SiteLoading from '../../components/SiteLoading';
+import AppText from '../../components/display/AppText';
+import Button from '../../components/controls/Button';
+import EmptyState from '../../components/layout/EmptyState';
+import FarmBadge from '../../components/farm/FarmBadge';
+import Page from '../../components/layout/Page';
+import SiteLoading from '../../components/farm/SiteLoading';
 import useText from '../../i18n/useText';
 import useOpenSite from '../../redux/useOpenSite';
 import { space } from '../../themes/theme';

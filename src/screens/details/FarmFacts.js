@@ -1,7 +1,7 @@
-import Card from '../../components/Card';
-import { commodityName } from '../../components/choices';
-import Fact from '../../components/Fact';
-import useCountries from '../../components/useCountries';
+import Card from '../../components/layout/Card';
+import { commodityName } from '../../components/fields/choices';
+import Fact from '../../components/display/Fact';
+import useCountries from '../../components/fields/useCountries';
 import useText from '../../i18n/useText';
 
 const FarmFacts = ({ farm, site }) => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Notice from '../../components/Notice';
-import { showToast } from '../../components/toast';
-import useTask from '../../components/useTask';
+import Notice from '../../components/display/Notice';
+import { showToast } from '../../components/display/toast';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { validationOf } from '../../plots/checks/catalogue';
 import { useRecords } from '../../redux/hooks';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import Column from '../../components/Column';
-import MenuRow from '../../components/MenuRow';
+import Column from '../../components/layout/Column';
+import MenuRow from '../../components/controls/MenuRow';
 import useText from '../../i18n/useText';
 import { space } from '../../themes/theme';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Fact from '../../components/Fact';
-import Notice from '../../components/Notice';
+import AppText from '../../components/display/AppText';
+import Card from '../../components/layout/Card';
+import Fact from '../../components/display/Fact';
+import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
 import { colors, space } from '../../themes/theme';
 

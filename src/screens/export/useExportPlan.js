@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import useSteps from '../../components/useSteps';
-import { planExport } from '../../plots/formats/planExport';
+import useSteps from '../../components/hooks/useSteps';
+import { planExport } from '../../plots/formats/export/planExport';
 import { selectSummaries } from '../../redux/sitesSlice';
 import useScopeFarms from './useScopeFarms';
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import TextField from '../../components/TextField';
+import TextField from '../../components/fields/TextField';
 import useText from '../../i18n/useText';
-import { splitPastedPoint } from '../../plots/formats/typed';
+import { splitPastedPoint } from '../../plots/formats/values/typed';
 
 // The decimal keypads have no minus sign, and Android's numeric one would filter a pasted pair.
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', android: 'visible-password' });

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import useTask from '../../components/useTask';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { isEdited } from '../../plots/walk/sketch';
 import { discardDraft } from '../../redux/draftThunks';

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
-import Notice from '../../components/Notice';
-import Page from '../../components/Page';
+import Notice from '../../components/display/Notice';
+import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
 import { useDraft } from '../../redux/draftHooks';
 import { colors } from '../../themes/theme';

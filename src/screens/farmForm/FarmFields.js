@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import { commodityOptions } from '../../components/choices';
-import CountryField from '../../components/CountryField';
-import SelectField from '../../components/SelectField';
-import TextField from '../../components/TextField';
+import AppText from '../../components/display/AppText';
+import { commodityOptions } from '../../components/fields/choices';
+import CountryField from '../../components/fields/CountryField';
+import SelectField from '../../components/fields/SelectField';
+import TextField from '../../components/fields/TextField';
 import useText from '../../i18n/useText';
 import { MAX_TEXT_LENGTH } from '../../plots/limits';
 import { UNITS } from '../../plots/units';

@@ -2,9 +2,9 @@ import {
   useEffect, useEffectEvent, useRef, useState,
 } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import Page from '../../components/Page';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/display/Notice';
+import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
 import DiscardSheet from './DiscardSheet';
 import { DetailFields, MainFields } from './FarmFields';

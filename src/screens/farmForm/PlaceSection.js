@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import Notice from '../../components/Notice';
+import AppText from '../../components/display/AppText';
+import Button from '../../components/controls/Button';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
 import { space } from '../../themes/theme';
 import CoordinateFields from './CoordinateFields';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import Card from '../../components/Card';
-import Fact from '../../components/Fact';
-import Notice from '../../components/Notice';
+import Card from '../../components/layout/Card';
+import Fact from '../../components/display/Fact';
+import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
 import { levelOf } from '../../plots/checks/catalogue';
-import { readTypedNumber } from '../../plots/formats/typed';
+import { readTypedNumber } from '../../plots/formats/values/typed';
 import { placeText, positionOf } from '../../plots/geometry/coordinates';
 import { computedSizeIn, fromHectares } from '../../plots/units';
 import { checkDraft } from './formValues';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import Notice from '../../components/Notice';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
 
 const UnfinishedBoundary = ({ work: { draft, farm, change }, blocksSave, onContinue }) => {

@@ -1,6 +1,6 @@
 // Where a draft puts its farm: at its boundary, else at its point, else where the stored farm is.
 import { hasFinding } from '../../plots/checks/catalogue';
-import { readTypedPoint } from '../../plots/formats/typed';
+import { readTypedPoint } from '../../plots/formats/values/typed';
 import { isEdited, pointsOf } from '../../plots/walk/sketch';
 
 export const NOTHING_TYPED = { latitude: '', longitude: '' };

@@ -2,7 +2,7 @@
 import { isRefusal } from '../../plots/checks/catalogue';
 import { checkPlot } from '../../plots/checks/checkPlot';
 import { givenCommodity, reviseFarm } from '../../plots/checks/revise';
-import { readTypedNumber } from '../../plots/formats/typed';
+import { readTypedNumber } from '../../plots/formats/values/typed';
 import { placeOfDraft } from './draftPlace';
 
 const FIELD_OF_CODE = {

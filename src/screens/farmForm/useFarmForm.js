@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { showToast } from '../../components/toast';
-import useTask from '../../components/useTask';
+import { showToast } from '../../components/display/toast';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { newId } from '../../models/ids';
 import { discardDraft } from '../../redux/draftThunks';

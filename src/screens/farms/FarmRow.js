@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { commodityName } from '../../components/choices';
-import FarmBadge, { verdictOf } from '../../components/FarmBadge';
-import Icon from '../../components/Icon';
-import ListRow from '../../components/ListRow';
-import PlotOutline from '../../components/PlotOutline';
+import { commodityName } from '../../components/fields/choices';
+import FarmBadge, { verdictOf } from '../../components/farm/FarmBadge';
+import Icon from '../../components/display/Icon';
+import ListRow from '../../components/layout/ListRow';
+import PlotOutline from '../../components/farm/PlotOutline';
 import useText from '../../i18n/useText';
 import { hectaresOf } from '../../plots/units';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import Header from '../../components/Header';
-import IconButton from '../../components/IconButton';
-import MenuSheet from '../../components/MenuSheet';
-import SearchBar from '../../components/SearchBar';
-import SyncChip from '../../components/SyncChip';
+import Header from '../../components/layout/Header';
+import IconButton from '../../components/controls/IconButton';
+import MenuSheet from '../../components/sheets/MenuSheet';
+import SearchBar from '../../components/fields/SearchBar';
+import SyncChip from '../../components/backup/SyncChip';
 import useText from '../../i18n/useText';
 
 /** `selectedCount` is undefined outside multi-select. */

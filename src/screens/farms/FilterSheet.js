@@ -1,7 +1,7 @@
-import Button from '../../components/Button';
-import ChipGroup from '../../components/ChipGroup';
-import { commodityOptions } from '../../components/choices';
-import Sheet from '../../components/Sheet';
+import Button from '../../components/controls/Button';
+import ChipGroup from '../../components/controls/ChipGroup';
+import { commodityOptions } from '../../components/fields/choices';
+import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
 import { NO_FILTERS } from './filterFarms';
 import { VALIDATIONS } from './Readiness';

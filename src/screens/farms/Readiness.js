@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Card from '../../components/Card';
-import Chip from '../../components/Chip';
-import Figures from '../../components/Figures';
+import Card from '../../components/layout/Card';
+import Chip from '../../components/controls/Chip';
+import Figures from '../../components/display/Figures';
 import useText from '../../i18n/useText';
 import { space } from '../../themes/theme';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import AppText from '../../components/AppText';
-import Column from '../../components/Column';
-import Icon from '../../components/Icon';
-import { showToast } from '../../components/toast';
+import AppText from '../../components/display/AppText';
+import Column from '../../components/layout/Column';
+import Icon from '../../components/display/Icon';
+import { showToast } from '../../components/display/toast';
 import useText from '../../i18n/useText';
 import { colors, sizes, space } from '../../themes/theme';
 import { DeleteSheet, MoveSheet, SetCommoditySheet } from './bulkSheets';

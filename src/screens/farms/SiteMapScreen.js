@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Column from '../../components/Column';
+import Column from '../../components/layout/Column';
 import MapView from '../../components/map/MapView';
 import { regionAround, shapeOf } from '../../components/map/plotShapes';
-import Page from '../../components/Page';
-import SiteLoading from '../../components/SiteLoading';
-import useSteps from '../../components/useSteps';
+import Page from '../../components/layout/Page';
+import SiteLoading from '../../components/farm/SiteLoading';
+import useSteps from '../../components/hooks/useSteps';
 import useText from '../../i18n/useText';
 import { eachInSteps } from '../../plots/steps';
 import useOpenSite from '../../redux/useOpenSite';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../components/Button';
+import Button from '../../components/controls/Button';
 import useText from '../../i18n/useText';
 import { space } from '../../themes/theme';
 import Readiness from './Readiness';

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { commodityOptions, siteOptions } from '../../components/choices';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import ProgressBar from '../../components/ProgressBar';
-import SelectField from '../../components/SelectField';
-import TextField from '../../components/TextField';
-import { showToast } from '../../components/toast';
-import useTask from '../../components/useTask';
+import { commodityOptions, siteOptions } from '../../components/fields/choices';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import ProgressBar from '../../components/display/ProgressBar';
+import SelectField from '../../components/fields/SelectField';
+import TextField from '../../components/fields/TextField';
+import { showToast } from '../../components/display/toast';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { reviseFarm } from '../../plots/checks/revise';
 import { MAX_TEXT_LENGTH } from '../../plots/limits';
 import { eachInSteps } from '../../plots/steps';
 import { useRecords } from '../../redux/hooks';
 import { selectSummaries } from '../../redux/sitesSlice';
-import { runInSlices } from '../../services/runInSlices';
+import { runSteps } from '../../services/runSteps';
 
 const idsOf = (farms) => farms.map(({ id }) => id);
 
@@ -93,7 +93,7 @@ export const SetCommoditySheet = ({ siteId, ...props }) => {
   const other = commodity === 'other';
   const work = async ({ onProgress, signal }) => {
     const changes = { commodity, commodityOther: other ? word : null };
-    const revised = await runInSlices(reviseAll(props.farms, changes), { signal, onProgress });
+    const revised = await runSteps(reviseAll(props.farms, changes), { signal, onProgress });
     await records.saveFarms(siteId, revised, { signal, onProgress: (share) => onProgress(0.5 + share / 2) });
   };
   return (

@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import { siteOptions } from '../../components/choices';
-import Notice from '../../components/Notice';
-import Page from '../../components/Page';
-import SelectField from '../../components/SelectField';
+import AppText from '../../components/display/AppText';
+import Button from '../../components/controls/Button';
+import Card from '../../components/layout/Card';
+import { siteOptions } from '../../components/fields/choices';
+import Notice from '../../components/display/Notice';
+import Page from '../../components/layout/Page';
+import SelectField from '../../components/fields/SelectField';
 import useText from '../../i18n/useText';
 import { MAX_FILE_BYTES, MAX_ROWS } from '../../plots/limits';
 import { selectSummaries } from '../../redux/sitesSlice';

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Page from '../../components/Page';
-import SelectField from '../../components/SelectField';
-import SwitchRow from '../../components/SwitchRow';
+import AppText from '../../components/display/AppText';
+import Button from '../../components/controls/Button';
+import Page from '../../components/layout/Page';
+import SelectField from '../../components/fields/SelectField';
+import SwitchRow from '../../components/controls/SwitchRow';
 import useText from '../../i18n/useText';
-import { IMPORT_FIELDS, missingFields } from '../../plots/formats/matchColumns';
-import { sampleValues } from '../../plots/formats/openTable';
+import { IMPORT_FIELDS, missingFields } from '../../plots/formats/table/matchColumns';
+import { sampleValues } from '../../plots/formats/table/openTable';
 import { excerpt } from '../../plots/words';
 import useStepBack from './useStepBack';
 

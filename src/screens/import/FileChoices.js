@@ -1,5 +1,5 @@
-import { commodityOptions, unitOptions } from '../../components/choices';
-import SelectField from '../../components/SelectField';
+import { commodityOptions, unitOptions } from '../../components/fields/choices';
+import SelectField from '../../components/fields/SelectField';
 import useText from '../../i18n/useText';
 
 /** The commodity and unit for the rows that name none. */

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText from '../../components/display/AppText';
 import MapView from '../../components/map/MapView';
 import { regionAround, shapeOf } from '../../components/map/plotShapes';
-import SwitchRow from '../../components/SwitchRow';
+import SwitchRow from '../../components/controls/SwitchRow';
 import useText from '../../i18n/useText';
 import { hasFinding } from '../../plots/checks/catalogue';
 import { distanceM } from '../../plots/geometry/distance';

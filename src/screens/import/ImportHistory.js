@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import LongList from '../../components/LongList';
-import MenuRow from '../../components/MenuRow';
-import Notice from '../../components/Notice';
-import Sheet from '../../components/Sheet';
+import AppText from '../../components/display/AppText';
+import LongList from '../../components/layout/LongList';
+import MenuRow from '../../components/controls/MenuRow';
+import Notice from '../../components/display/Notice';
+import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
 import { useRecords } from '../../redux/hooks';
 import ReportRow from './ReportRow';

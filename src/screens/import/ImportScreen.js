@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import useTask from '../../components/useTask';
-import { matchColumns, missingFields } from '../../plots/formats/matchColumns';
-import { openTable } from '../../plots/formats/openTable';
+import useTask from '../../components/hooks/useTask';
+import { matchColumns, missingFields } from '../../plots/formats/table/matchColumns';
+import { openTable } from '../../plots/formats/table/openTable';
 import { useRecords } from '../../redux/hooks';
 import { pickTextFile } from '../../services/files';
-import { runInSlices } from '../../services/runInSlices';
+import { runSteps } from '../../services/runSteps';
 import ChooseFileStep from './ChooseFileStep';
 import ColumnsStep from './ColumnsStep';
 import PreviewStep from './PreviewStep';
@@ -26,7 +26,7 @@ const ImportScreen = ({ route }) => {
   const chooseFile = () => reading.run(async (control) => {
     const picked = await pickTextFile();
     if (!picked) return;
-    const table = await runInSlices(openTable(picked.text), control);
+    const table = await runSteps(openTable(picked.text), control);
     const { columns, contested } = matchColumns(table);
     const remembered = await recallColumns(records, table);
     const matching = remembered ?? { columns, numberPlots: false };

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Badge from '../../components/Badge';
-import { commodityName } from '../../components/choices';
-import Column from '../../components/Column';
+import Badge from '../../components/display/Badge';
+import { commodityName } from '../../components/fields/choices';
+import Column from '../../components/layout/Column';
 import useText from '../../i18n/useText';
 import { space } from '../../themes/theme';
 import ReportRow from './ReportRow';

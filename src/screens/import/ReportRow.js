@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText from '../../components/display/AppText';
 import useText from '../../i18n/useText';
 import { colors, space } from '../../themes/theme';
 

@@ -1,11 +1,11 @@
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import useTask from '../../components/useTask';
+import Button from '../../components/controls/Button';
+import Notice from '../../components/display/Notice';
+import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
-import { safeFileName } from '../../plots/formats/fileName';
-import { writeRefusedRows } from '../../plots/formats/refusedRows';
+import { safeFileName } from '../../plots/formats/export/fileName';
+import { writeRefusedRows } from '../../plots/formats/import/refusedRows';
 import { shareFiles } from '../../services/files';
-import { runInSlices } from '../../services/runInSlices';
+import { runSteps } from '../../services/runSteps';
 
 /** Hands over the invalid rows as a CSV, to correct and import again. */
 const SaveRefusedRows = ({ file, preview }) => {
@@ -14,7 +14,7 @@ const SaveRefusedRows = ({ file, preview }) => {
   if (preview.counts.invalid === 0) return null;
 
   const save = () => sharing.run(async () => {
-    const text = await runInSlices(writeRefusedRows(file.table, preview, message));
+    const text = await runSteps(writeRefusedRows(file.table, preview, message));
     const name = `${safeFileName(file.name.replace(/\.\w+$/, ''))}-refused.csv`;
     await shareFiles([{ name, mimeType: 'text/csv', text }]);
   });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import Fact from '../../components/Fact';
-import Notice from '../../components/Notice';
-import Page from '../../components/Page';
+import AppText from '../../components/display/AppText';
+import Button from '../../components/controls/Button';
+import Card from '../../components/layout/Card';
+import Fact from '../../components/display/Fact';
+import Notice from '../../components/display/Notice';
+import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
 import { ROW_GROUPS } from './rowGroups';
 import SaveRefusedRows from './SaveRefusedRows';

@@ -1,5 +1,5 @@
-import Button from '../../components/Button';
-import ProgressBar from '../../components/ProgressBar';
+import Button from '../../components/controls/Button';
+import ProgressBar from '../../components/display/ProgressBar';
 import useText from '../../i18n/useText';
 
 const TaskProgress = ({ label, progress, onCancel }) => {

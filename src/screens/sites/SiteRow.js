@@ -1,6 +1,6 @@
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import ListRow from '../../components/ListRow';
+import AppText from '../../components/display/AppText';
+import Icon from '../../components/display/Icon';
+import ListRow from '../../components/layout/ListRow';
 import useText from '../../i18n/useText';
 
 const SiteRow = ({ summary: { site, farmCount, editedAt }, onPress }) => {

@@ -1,5 +1,5 @@
-import { createSmallValues } from './smallValues';
-import { createValues } from './values';
+import { createSmallValues } from './engine/smallValues';
+import { createValues } from './engine/values';
 
 /** The storage for redux-persist, which by itself writes its defaults over whatever it fails to read. */
 export const createPersistStorage = (onProblem) => {

@@ -1,9 +1,9 @@
-import { accountRecords } from './accountRecords';
-import { Database } from './Database';
-import { farmRecords } from './farmRecords';
-import { noteRecords } from './noteRecords';
-import { siteRecords } from './siteRecords';
-import { syncRecords } from './syncRecords';
+import { accountRecords } from './records/accountRecords';
+import { Database } from './engine/Database';
+import { farmRecords } from './records/farmRecords';
+import { noteRecords } from './records/noteRecords';
+import { siteRecords } from './records/siteRecords';
+import { syncRecords } from './records/syncRecords';
 
 /**
  * Sites, farms and notes on this device; docs/storage.md explains how they are kept.

@@ -1,7 +1,7 @@
 import { ApiError } from '../../api/ApiError';
 import { createClient } from '../../api/client';
 import { startForegroundWork, stopForegroundWork } from '../notification';
-import { createLock } from '../storage/tabs';
+import { createLock } from '../storage/engine/tabs';
 import { download } from './download';
 import { failureKey } from './failureKey';
 import {

@@ -1,7 +1,7 @@
-import { matchColumns } from '../../../src/plots/formats/matchColumns';
-import { openTable } from '../../../src/plots/formats/openTable';
-import { planExport } from '../../../src/plots/formats/planExport';
-import { previewImport } from '../../../src/plots/formats/previewImport';
+import { matchColumns } from '../../../src/plots/formats/table/matchColumns';
+import { openTable } from '../../../src/plots/formats/table/openTable';
+import { planExport } from '../../../src/plots/formats/export/planExport';
+import { previewImport } from '../../../src/plots/formats/import/previewImport';
 import { finish } from '../../../src/plots/steps';
 
 export const SITE = { id: 'site', name: 'North Ridge', country: null };

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import useText from '../../i18n/useText';
+import { selectUser } from '../../redux/sessionSlice';
+import { selectWaitsForWifi } from '../../redux/syncSlice';
+import { backUpNow, refreshSyncLog } from '../../redux/syncThunks';
+import AppText from '../display/AppText';
+import Button from '../controls/Button';
+import Card from '../layout/Card';
+import Fact from '../display/Fact';
+import Notice from '../display/Notice';
+import ProgressBar from '../display/ProgressBar';
+import { showToast } from '../display/toast';
+
+/** The one thing, if any, that stands between the user and a backup. */
+const obstacleOf = (sync, { user, waitsForWifi }, { t, dateTime }) => {
+  if (!sync.online) return { tone: 'warning', title: t('sync.needsInternet'), message: t('sync.needsInternetHint') };
+  if (!user && sync.expired) return { tone: 'warning', message: t('sync.failures.unauthorized') };
+  if (!user) return { message: t('sync.needsAccount') };
+  if (sync.failure) {
+    const next = sync.retryAt ? t('sync.retryAt', { time: dateTime(sync.retryAt) }) : t('sync.retryByHand');
+    return { tone: 'error', message: `${t(sync.failure)}\n${next}` };
+  }
+  return waitsForWifi && sync.pending > 0 ? { message: t('sync.waitsForWifi') } : null;
+};
+
+/** How the backup stands, and the button that moves it on. */
+const BackupStatus = ({ onSignIn }) => {
+  const text = useText();
+  const { t } = text;
+  const dispatch = useDispatch();
+  const sync = useSelector((state) => state.sync);
+  const lastBackupAt = useSelector((state) => state.settings.lastBackupAt);
+  const user = useSelector(selectUser);
+  const waitsForWifi = useSelector(selectWaitsForWifi);
+  const obstacle = obstacleOf(sync, { user, waitsForWifi }, text);
+
+  useEffect(() => {
+    dispatch(refreshSyncLog());
+  }, [dispatch]);
+
+  const backUp = async () => {
+    if (await dispatch(backUpNow())) showToast(t('sync.backedUp'));
+  };
+
+  return (
+    <>
+      <Card>
+        {user && <AppText variant="small">{user.email}</AppText>}
+        <Fact label={t('sync.lastBackup')} value={lastBackupAt ? text.dateTime(lastBackupAt) : t('sync.never')} />
+        <Fact label={t('sync.pendingChanges')} value={text.number(sync.pending)} />
+      </Card>
+      {obstacle && <Notice {...obstacle} />}
+      {sync.running && (
+        <ProgressBar label={t(`sync.running.${sync.running.direction}`)} progress={sync.running.progress} />
+      )}
+      {!user && <Button label={t('account.signIn')} onPress={onSignIn} />}
+      <Button
+        icon="cloud-upload-outline"
+        label={t(user && sync.online && waitsForWifi ? 'sync.backUpOnMobileData' : 'sync.backUpNow')}
+        disabled={!user || !sync.online || Boolean(sync.running)}
+        onPress={backUp}
+      />
+    </>
+  );
+};
+
+export default BackupStatus;

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { FlatList, Pressable, StyleSheet } from 'react-native';
+import useText from '../../i18n/useText';
+import { fold } from '../../plots/words';
+import { colors, sizes, space } from '../../themes/theme';
+import AppText from '../display/AppText';
+import FieldFrame from './FieldFrame';
+import Icon from '../display/Icon';
+import MenuRow from '../controls/MenuRow';
+import SearchField from './SearchField';
+import Sheet from '../sheets/Sheet';
+import useCountries from './useCountries';
+
+/** Picks an ISO alpha-2 code, or null. */
+const CountryField = ({
+  label, value, onChange, placeholder, error, hint,
+}) => {
+  const { t } = useText();
+  const { countries, nameOf } = useCountries();
+  const [query, setQuery] = useState(null);
+  const none = placeholder ?? t('country.none');
+  const shown = value ? nameOf(value) : none;
+  const choose = (code) => {
+    setQuery(null);
+    onChange(code);
+  };
+  const wanted = fold(query ?? '');
+  const placeIn = ({ cca2, name }) => (fold(cca2) === wanted ? 0 : fold(name).indexOf(wanted));
+  const choices = wanted
+    ? countries.filter((country) => placeIn(country) >= 0).sort((a, b) => placeIn(a) - placeIn(b))
+    : [{ cca2: null, name: none }, ...countries];
+
+  return (
+    <FieldFrame label={label} error={error} hint={hint}>
+      <Pressable role="button" aria-label={`${label}: ${shown}`} onPress={() => setQuery('')} style={styles.control}>
+        <AppText tone={value ? 'text' : 'muted'} style={styles.fill}>{shown}</AppText>
+        <Icon name="chevron-down" tone="muted" />
+      </Pressable>
+      <Sheet visible={query !== null} title={label} onClose={() => setQuery(null)} scroll={false}>
+        <SearchField label={t('country.search')} value={query ?? ''} onChangeText={setQuery} style={styles.search} />
+        <FlatList
+          data={choices}
+          keyExtractor={({ cca2 }) => cca2 ?? 'none'}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item }) => (
+            <MenuRow label={item.name} value={item.cca2} onPress={() => choose(item.cca2)} />
+          )}
+        />
+      </Sheet>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  control: {
+    flex: 1,
+    minHeight: sizes.field - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+  },
+  fill: { flex: 1 },
+  search: { borderWidth: 1, borderColor: colors.outline },
+});
+
+export default CountryField;

@@ -1,0 +1,73 @@
+import { unitNamed } from '../../units.js';
+import { fold, foldList, wordsOf } from '../../words.js';
+import { FILLER_WORDS, HEADER_WORDS } from './headerWords.js';
+
+export const IMPORT_FIELDS = Object.keys(HEADER_WORDS);
+
+// The lower the rank, the surer the match.
+const RANKS = {
+  own: 0, usual: 1, grouped: 2, vague: 3, ending: 4, lastResort: 5,
+};
+const MAX_HEADER_LENGTH = 300;
+const MAX_UNIT_WORDS = 2;
+const NOTE = /[([]([^()[\]]*)[)\]]/g;
+
+const FILLERS = new Set(foldList(FILLER_WORDS));
+const keyOf = (words) => words.filter((word) => !FILLERS.has(word)).join('');
+
+const fieldsBy = (kind) => new Map(IMPORT_FIELDS.flatMap((field) => (
+  HEADER_WORDS[field][kind]?.split(',').map((name) => [keyOf(wordsOf(name)), field]) ?? []
+)));
+const FIELDS = {
+  own: new Map(IMPORT_FIELDS.map((field) => [fold(field), field])),
+  ...Object.fromEntries(['usual', 'vague', 'ending', 'lastResort'].map((kind) => [kind, fieldsBy(kind)])),
+};
+
+function matchWhole(words, kinds = ['own', 'usual', 'vague', 'lastResort']) {
+  const key = keyOf(words);
+  const kind = kinds.find((name) => FIELDS[name].has(key));
+  return kind && { field: FIELDS[kind].get(key), rank: RANKS[kind] };
+}
+
+/** The unit at the end of "size_acres" or "Area in square metres", and the words before it. */
+function splitUnit(words) {
+  for (let count = Math.min(MAX_UNIT_WORDS, words.length); count > 0; count -= 1) {
+    const word = words.slice(-count).join(' ');
+    if (unitNamed(word)) return { rest: words.slice(0, -count), unit: word };
+  }
+  return { rest: words, unit: null };
+}
+
+function matchWords(words, hasUnitNote) {
+  const { rest, unit } = splitUnit(words);
+  const match = matchWhole(words);
+  if (match && !(match.field === 'size' && hasUnitNote)) return match;
+  const isSize = match || (unit && (rest.length === 0 || matchWhole(rest)?.field === 'size'));
+  return isSize ? { field: 'size', rank: RANKS.usual } : undefined;
+}
+
+function matchInGroup(name, hasUnitNote) {
+  const parts = name.split(/[-/:.]/);
+  const match = parts.length > 1 && matchWords(wordsOf(parts.pop()), hasUnitNote);
+  // "household-size" and "meta-id" are no plot's size or id.
+  const isSure = match && match.rank <= RANKS.usual && !(match.rank === RANKS.own && ['size', 'id'].includes(match.field));
+  return isSure ? { field: match.field, rank: RANKS.grouped } : undefined;
+}
+
+const matchEnding = (words) => (
+  matchWhole(words.slice(-2), ['ending']) ?? matchWhole(words.slice(-1), ['ending'])
+);
+
+/**
+ * What a header says: the `field` that it names and how surely (`rank`), if any; the word of a
+ * `unit` that it gives; and its `notes` in brackets.
+ */
+export function readHeader(header) {
+  const text = header.slice(-MAX_HEADER_LENGTH).normalize('NFKC').replace(/([a-z])([A-Z][a-z])/g, '$1 $2');
+  const notes = Array.from(text.matchAll(NOTE), (match) => match[1].trim());
+  const name = text.replace(NOTE, ' ');
+  const words = wordsOf(name);
+  const notedUnit = notes.map((note) => splitUnit(wordsOf(note)).unit).find(Boolean);
+  const match = matchWords(words, notedUnit) ?? matchInGroup(name, notedUnit) ?? matchEnding(words);
+  return { ...match, unit: notedUnit ?? splitUnit(words).unit, notes };
+}

@@ -1,0 +1,32 @@
+import { AbortError } from '../api/AbortError';
+import { eachInSteps } from '../plots/steps';
+
+const PAUSE_EVERY_MS = 30;
+
+const giveWay = () => new Promise((resolve) => {
+  setTimeout(resolve, 0);
+});
+
+/** Runs a generator of progress to its result, pausing often enough for the screen to answer. */
+export const runSteps = async (steps, { onProgress, signal } = {}) => {
+  let deadline = Date.now() + PAUSE_EVERY_MS;
+  for (;;) {
+    if (signal?.aborted) throw new AbortError();
+    const { done, value } = steps.next();
+    if (done) return value;
+    if (Date.now() >= deadline) {
+      onProgress?.(value);
+      await giveWay();
+      deadline = Date.now() + PAUSE_EVERY_MS;
+    }
+  }
+};
+
+/** `items.forEach(visit)` that gives way to the screen. */
+export const runForEach = (items, visit, signal) => runSteps(eachInSteps(items, visit), { signal });
+
+export const runMap = async (items, change) => {
+  const results = [];
+  await runForEach(items, (item) => results.push(change(item)));
+  return results;
+};

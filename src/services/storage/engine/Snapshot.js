@@ -1,0 +1,103 @@
+import { currentAccount } from '../../../models/manifest';
+import { inGroups } from './inGroups';
+import { bucketKey, siteFolder, summaryKey } from './keys';
+import { StorageError } from '../StorageError';
+
+// Each read gives way to the screen, and parses about half a megabyte.
+const BUCKETS_PER_READ = 8;
+const SUMMARIES_PER_READ = 100;
+
+/** The current account's records as they are stored now. It is valid only while the lock is held. */
+export class Snapshot {
+  constructor({
+    values, manifest, index, report,
+  }) {
+    this.values = values;
+    this.manifest = manifest;
+    this.report = report;
+    this.account = currentAccount(manifest);
+    this.summarySuffixes = new Map(this.account.sites);
+    this.index = index;
+    this.summaries = new Map();
+    /** Farm id → `{ farm, bucketId }` and bucket id → farms, for what is about to be changed. */
+    this.found = new Map();
+    this.heldBuckets = new Map();
+    /** Site id or bucket id → why it could not be read. */
+    this.problems = new Map();
+  }
+
+  get siteIds() {
+    return [...this.summarySuffixes.keys()];
+  }
+
+  folder(siteId) {
+    return siteFolder(this.account.id, siteId);
+  }
+
+  /** Notes a value that could not be read, and tells the user. */
+  skip(id, problem, siteId) {
+    this.problems.set(id, problem);
+    this.report(problem, siteId);
+  }
+
+  /** Damage is for good, but what merely failed to be read may hold the very record that is wanted. */
+  requireCertainty() {
+    const doubt = [...this.problems.values()].find((problem) => problem !== 'damaged');
+    if (doubt) throw new StorageError(doubt);
+  }
+
+  /** Those of the summaries that can be read. */
+  async readSummaries(siteIds = this.siteIds) {
+    const unread = siteIds.filter((id) => this.summarySuffixes.has(id) && !this.summaries.has(id));
+    for (const group of inGroups(unread, SUMMARIES_PER_READ)) {
+      const keys = group.map((id) => summaryKey(this.folder(id), this.summarySuffixes.get(id)));
+      (await this.values.read(keys, 'site')).forEach(({ data, problem }, at) => {
+        if (problem) this.skip(group[at], problem, group[at]);
+        else this.summaries.set(group[at], data);
+      });
+    }
+    return siteIds.map((id) => this.summaries.get(id)).filter(Boolean);
+  }
+
+  async requireSummary(siteId) {
+    const [summary] = await this.readSummaries([siteId]);
+    if (!summary) throw new StorageError(this.problems.get(siteId) ?? 'site-missing');
+    return summary;
+  }
+
+  /** Calls `visit(farms, bucket)` for each of the buckets that can be read. */
+  async readBuckets(siteId, buckets, visit) {
+    for (const group of inGroups(buckets, BUCKETS_PER_READ)) {
+      const keys = group.map((bucket) => bucketKey(this.folder(siteId), bucket));
+      (await this.values.read(keys, 'farms')).forEach(({ data, problem }, at) => {
+        if (problem) {
+          this.skip(group[at].id, problem, siteId);
+        } else {
+          this.index.add(siteId, group[at], data);
+          visit(data, group[at]);
+        }
+      });
+    }
+  }
+
+  /** Finds the farms that pass `wanted`, deleted ones too, and holds their buckets for a commit. */
+  async holdFarms(summary, wanted, buckets = summary.buckets) {
+    const held = [];
+    await this.readBuckets(summary.site.id, buckets, (farms, bucket) => {
+      farms.filter(wanted).forEach((farm) => {
+        this.found.set(farm.id, { farm, bucketId: bucket.id });
+        this.heldBuckets.set(bucket.id, farms);
+        held.push(farm);
+      });
+    });
+    return held;
+  }
+
+  farm(id) {
+    return this.found.get(id)?.farm;
+  }
+
+  site(id) {
+    return this.summaries.get(id)?.site;
+  }
+}

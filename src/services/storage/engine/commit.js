@@ -1,0 +1,92 @@
+import { newKeySuffix } from '../../../models/ids';
+import { withCurrentAccount } from '../../../models/manifest';
+import { edited } from '../../../models/record';
+import { standInSite } from '../../../models/site';
+import { emptySummary, farmCountOf, pendingCountOf } from '../../../models/summary';
+import { Batch } from './Batch';
+import { editsBySite } from './editsBySite';
+import { jobKey, summaryKey } from './keys';
+import { rewriteBuckets } from './rewriteBuckets';
+import { manifestEntries } from './storedManifest';
+import { entriesFor } from './values';
+
+// More summaries than this do not fit one transaction: they take new keys, and the manifest switches to them.
+const MAX_SUMMARIES_IN_PLACE = 50;
+
+/** A site's summary after its edits, or null when nothing of it need be kept. */
+const nextSummary = async (snapshot, batch, siteId, edits, { job, uncountDamaged, onWritten }) => {
+  const before = snapshot.summarySuffixes.has(siteId)
+    ? await snapshot.requireSummary(siteId)
+    : emptySummary(edits.site ?? standInSite(edits.added[0]));
+  const site = edits.site ?? before.site;
+  const summary = {
+    ...before,
+    ...await rewriteBuckets(snapshot, batch, before, edits, onWritten),
+    site,
+    editedAt: [before.editedAt, site.updatedAt, edits.editedAt].sort().pop(),
+  };
+
+  if (uncountDamaged) {
+    summary.buckets = summary.buckets.map((bucket) => (
+      snapshot.problems.get(bucket.id) === 'damaged' ? { ...bucket, live: 0, pending: 0 } : bucket
+    ));
+  }
+  if (job?.siteId === siteId) {
+    const suffix = newKeySuffix();
+    await batch.add(jobKey(snapshot.folder(siteId), suffix), JSON.stringify(job));
+    summary.jobs = [suffix, ...summary.jobs];
+  }
+
+  if (!site.deleted) return summary;
+  // Another phone added a farm to it: the site comes back, so that the farm stays in view.
+  if (farmCountOf(summary) > 0) return { ...summary, site: edited(site, site, new Date().toISOString()) };
+  return pendingCountOf(summary) > 0 ? summary : null;
+};
+
+/**
+ * Stores `changes` whole or not at all. Buckets and jobs go to new keys; one last transaction writes
+ * the summaries or the manifest that point to them.
+ * @param {object} snapshot
+ * @param {object} changes `sites` and `farms` as they are to be stored, an import `job`, `uncountDamaged` to stop
+ *   counting the farms of damaged buckets, and `rewriteManifest` where the snapshot's is not the stored one
+ * @param {{onProgress?: (fraction: number) => void, signal?: AbortSignal}} [options]
+ */
+export const commit = async (snapshot, changes, { onProgress, signal } = {}) => {
+  const edits = await editsBySite(snapshot, changes, signal);
+  await snapshot.readSummaries([...edits.keys()]);
+
+  let written = 0;
+  const onWritten = (count) => {
+    written += count;
+    onProgress?.(Math.min(1, written / changes.farms.length));
+  };
+
+  const batch = new Batch(snapshot.values, signal);
+  const suffixes = new Map(snapshot.summarySuffixes);
+  const summaries = new Map();
+  const lastEntries = [];
+  let relisted = Boolean(changes.rewriteManifest);
+
+  for (const [siteId, siteEdits] of edits) {
+    const summary = await nextSummary(snapshot, batch, siteId, siteEdits, { ...changes, onWritten });
+    const keyNow = () => summaryKey(snapshot.folder(siteId), suffixes.get(siteId));
+    summaries.set(siteId, summary);
+
+    if (summary && suffixes.has(siteId) && edits.size <= MAX_SUMMARIES_IN_PLACE) {
+      lastEntries.push(...entriesFor(keyNow(), JSON.stringify(summary)));
+      continue;
+    }
+    relisted = true;
+    if (suffixes.has(siteId)) batch.supersede(keyNow());
+    if (summary) {
+      suffixes.set(siteId, newKeySuffix());
+      await batch.add(keyNow(), JSON.stringify(summary));
+    } else {
+      suffixes.delete(siteId);
+    }
+  }
+
+  const manifest = withCurrentAccount(snapshot.manifest, { sites: [...suffixes] });
+  await batch.finish(relisted ? [...lastEntries, ...manifestEntries(manifest)] : lastEntries);
+  return { manifest, summaries, edits };
+};

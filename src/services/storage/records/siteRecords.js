@@ -1,0 +1,42 @@
+import { deletedFarm, deletedSite, edited } from '../../../models/record';
+import { tidySite } from '../../../models/site';
+import { farmCountOf, pendingCountOf } from '../../../models/summary';
+import { runMap } from '../../runSteps';
+
+export const siteRecords = (database) => ({
+  summaries: () => [...database.summaries.values()]
+    .filter(({ site }) => !site.deleted)
+    .map((summary) => ({
+      site: summary.site,
+      farmCount: farmCountOf(summary),
+      pendingCount: pendingCountOf(summary),
+      editedAt: summary.editedAt,
+    })),
+
+  /** Counts deletions too. */
+  pendingCount: () => [...database.summaries.values()].reduce((sum, each) => sum + pendingCountOf(each), 0),
+
+  /** Without an `id` the site is new. */
+  saveSite: (fields) => database.run(async (snapshot) => {
+    const previous = fields.id ? (await snapshot.requireSummary(fields.id)).site : null;
+    const site = edited({
+      ...tidySite({ ...previous, ...fields }),
+      id: fields.id,
+      ownerId: snapshot.account.owner?.user.id ?? null,
+    }, previous, new Date().toISOString());
+    await database.save(snapshot, { sites: [site] });
+    return site;
+  }),
+
+  deleteSite: (siteId) => database.run(async (snapshot) => {
+    const summary = await snapshot.requireSummary(siteId);
+    const farms = await snapshot.holdFarms(summary, (farm) => !farm.deleted);
+    snapshot.requireCertainty();
+    const now = new Date().toISOString();
+    await database.save(snapshot, {
+      sites: [deletedSite(summary.site, now)],
+      farms: await runMap(farms, (farm) => deletedFarm(farm, now)),
+      uncountDamaged: true,
+    });
+  }),
+});

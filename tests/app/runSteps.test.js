@@ -1,0 +1,32 @@
+import { runSteps } from '../../src/services/runSteps';
+
+// Each step moves the clock on, so that pauses come without any real waiting.
+function* slowSteps(count, log) {
+  for (let step = 1; step <= count; step += 1) {
+    jest.setSystemTime(Date.now() + 20);
+    log.push(step);
+    yield step / count;
+  }
+  return 'result';
+}
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setTimeout'] }));
+afterEach(() => jest.useRealTimers());
+
+test('gives way between steps, reports progress and returns the result', async () => {
+  const log = [];
+  const progress = [];
+  const running = runSteps(slowSteps(4, log), { onProgress: (share) => progress.push(share) });
+  expect(log).toEqual([1, 2]);
+  await expect(running).resolves.toBe('result');
+  expect(progress).toEqual([0.5, 1]);
+});
+
+test('takes no further step once cancelled', async () => {
+  const log = [];
+  const controller = new AbortController();
+  const running = runSteps(slowSteps(100, log), { signal: controller.signal });
+  controller.abort();
+  await expect(running).rejects.toMatchObject({ name: 'AbortError' });
+  expect(log).toEqual([1, 2]);
+});
