@@ -1,3 +1,4 @@
+import { changedFields } from '../plots/farm/fields.js';
 import { newId } from './ids.js';
 
 export const isPending = (record) => record.syncState !== 'synced';
@@ -25,6 +26,25 @@ export const edited = (fields, previous, now) => ({
   deleted: false,
   syncState: 'pending',
 });
+
+/**
+ * The same for a farm, which `farm` replaces whole. `changedAt` holds the time at which each field, or
+ * 'siteId', last changed; under `rest` that of the others. A farm without it is all as old as its
+ * `updatedAt`.
+ */
+export const editedFarm = (farm, previous, now) => {
+  const { changedAt, ...fields } = farm;
+  const times = previous && { createdAt: previous.createdAt, updatedAt: previous.updatedAt };
+  const next = edited(fields, times, now);
+  if (!previous || previous.deleted) return next;
+  const names = changedFields(previous, next).map(({ name }) => name);
+  if (next.siteId !== previous.siteId) names.push('siteId');
+  next.changedAt = { rest: previous.updatedAt, ...previous.changedAt };
+  names.forEach((name) => {
+    next.changedAt[name] = next.updatedAt;
+  });
+  return next;
+};
 
 /** Nothing about the farmer stays in a deleted farm. */
 export const deletedFarm = (farm, now) => ({

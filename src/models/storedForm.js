@@ -1,8 +1,11 @@
 /**
  * Step n turns a value of version n + 1 into the next version: `(data, kind) => data`, where kind
- * is 'manifest', 'site', 'farms', 'job' or 'note'. Values are upgraded as they are read.
+ * is 'manifest', 'site', 'farms', 'job', 'attachment' or 'note'. Values are upgraded as they are read.
  */
-const MIGRATIONS = [];
+const MIGRATIONS = [
+  // Form 2 adds to form 1 and changes nothing in it. A farm's facts are filled in when it is checked again.
+  (data) => data,
+];
 
 const VERSION = MIGRATIONS.length + 1;
 

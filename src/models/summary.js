@@ -1,7 +1,7 @@
 import { isPending } from './record.js';
 
 /**
- * A summary is all that launch reads of a site: `{ site, editedAt, buckets, openBucket, jobs }`.
+ * A summary is all that launch reads of a site: `{ site, editedAt, buckets, openBucket, jobs, attachments }`.
  * Each of `buckets` is `{ id, revision, live, pending }`; `openBucket` is the id of the one with room.
  */
 export const emptySummary = (site) => ({

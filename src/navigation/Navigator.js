@@ -14,6 +14,8 @@ import FarmFormScreen from '../screens/farmForm/FarmFormScreen';
 import FarmsScreen from '../screens/farms/FarmsScreen';
 import SiteMapScreen from '../screens/farms/SiteMapScreen';
 import ImportScreen from '../screens/import/ImportScreen';
+import { SCREENS as LOT_SCREENS } from '../screens/lots/screens';
+import { SCREENS as MEND_SCREENS } from '../screens/mend/screens';
 import SiteFormScreen from '../screens/sites/SiteFormScreen';
 import SitesScreen from '../screens/sites/SitesScreen';
 import { colors } from '../themes/theme';
@@ -33,6 +35,8 @@ const SCREENS = {
   Export: ExportScreen,
   Backup: BackupScreen,
   Settings: SettingsScreen,
+  ...LOT_SCREENS,
+  ...MEND_SCREENS,
 };
 
 const Stack = createStackNavigator();

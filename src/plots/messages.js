@@ -1,3 +1,5 @@
+import { PARTS } from './parts/all.js';
+
 // Keyed by code, or by code_variant. The app takes its English from here.
 export const MESSAGES = {
   'name-missing': 'The name is missing. Enter the name of the farmer or the farm.',
@@ -37,7 +39,10 @@ export const MESSAGES = {
 
   'polygon-required': 'Polygon required over 4 ha',
   'area-too-small': 'The plot is under 0.0001 ha (1 m²), the least that the EU system takes. Check its size, unit or boundary.',
+  'area-too-large': 'The plot is over %{limit} ha, larger than any farm. Check its size, unit or boundary.',
+  'held-back': 'Held back from EU files: %{text}',
 
+  'side-not-walked': '%{length} m of the boundary were not recorded, and are a straight line. Walk that part again, or confirm it.',
   'size-mismatch': 'The boundary measures %{computed} ha, %{percent}% away from the declared %{declared} ha. Check the size and the boundary.',
   'tiny-plot': 'The boundary encloses only %{area} m². Check that the whole plot was mapped.',
   spike: 'The boundary has a %{length} m spike at %{place}, often a stray GPS fix. Check that corner.',
@@ -70,6 +75,7 @@ export const MESSAGES = {
   'json-broken_deep': 'The file is nested too deeply to be GeoJSON. Export it again as GeoJSON.',
   'not-geojson': 'The file is JSON, but not a GeoJSON FeatureCollection or Feature. Export it again as GeoJSON.',
   'crs-not-wgs84': 'The coordinates are in %{name}, not in WGS84. Export the file again with the CRS set to WGS84 (EPSG:4326).',
+  ...Object.assign({}, ...PARTS.map((part) => part.messages)),
 };
 
 export const messageKey = ({ code, variant }) => (variant ? `${code}_${variant}` : code);

@@ -11,8 +11,10 @@ export const toHectares = (size, unit) => (
 
 export const fromHectares = (hectares, unit) => hectares / HECTARES_IN[unit];
 
-/** The size that is shown and summed: a boundary's computed area, else the declared size. */
-export const hectaresOf = (farm) => farm.computedAreaHa ?? toHectares(farm.declaredSize, farm.sizeUnit);
+/** The size that is shown and summed: a boundary's computed area, else the declared size, else 0. */
+export const hectaresOf = (farm) => (
+  farm.computedAreaHa ?? (toHectares(farm.declaredSize, farm.sizeUnit) || 0)
+);
 
 /** A boundary's computed area as the size to declare in `unit`. */
 export const computedSizeIn = (farm, unit) => Number(fromHectares(farm.computedAreaHa, unit).toFixed(4));

@@ -1,10 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { ACCURACY_GATE_M } from '../plots/limits';
 
 const settingsSlice = createSlice({
   name: 'settings',
   initialState: {
     areaUnit: 'ha',
-    minAccuracyM: 30,
+    minAccuracyM: ACCURACY_GATE_M,
     wifiOnly: false,
     lastBackupAt: null,
     // Null follows the device's language, or the build's server.

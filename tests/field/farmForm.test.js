@@ -92,7 +92,12 @@ test('editing changes only what was touched', async () => {
   const before = await editImportedFarm();
   await type('Village', 'Kibo');
   await saveFarm();
-  expect(await storedFarms()).toEqual([{ ...before, village: 'Kibo', updatedAt: expect.any(String) }]);
+  expect(await storedFarms()).toEqual([{
+    ...before,
+    village: 'Kibo',
+    updatedAt: expect.any(String),
+    changedAt: { rest: before.updatedAt, village: expect.any(String) },
+  }]);
 });
 
 test('saving after a change was typed and taken back writes nothing', async () => {

@@ -69,12 +69,12 @@ describe('dates', () => {
   });
 
   test.each([
-    [['03/04/2026', '05/05/2026'], ['date-ambiguous', '2026-05-05']],
+    [['03/04/2026', '05/05/2026'], [null, '2026-05-05']],
     [['03/04/2026', '13/04/2026'], ['2026-04-03', '2026-04-13']],
     [['03/04/2026', '04/13/2026'], ['2026-03-04', '2026-04-13']],
-    [['03/04/2026', '13/04/2026', '04/13/2026'], ['date-ambiguous', '2026-04-13', '2026-04-13']],
+    [['03/04/2026', '13/04/2026', '04/13/2026'], [null, '2026-04-13', '2026-04-13']],
   ])('%j are %j', (cells, days) => {
-    expect(datesOf(cells).map((date) => date.split('T')[0])).toEqual(days);
+    expect(datesOf(cells).map((date) => date && date.split('T')[0])).toEqual(days);
   });
 
   test('one that cannot be read is reported, and its farm is kept', () => {

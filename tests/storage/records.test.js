@@ -61,7 +61,7 @@ test('a draft that is saved again after a restart makes one farm', async () => {
   expect((await again.loadFarms(site.id)).filter(({ id }) => id === draft.id)).toHaveLength(1);
 });
 
-test('a farm that is moved is in one site only, also when an older form then saves it', async () => {
+test('a farm that is moved stays in its new site, also when an older form then saves it', async () => {
   const { site, farms } = await siteWith(records, 3);
   const other = await records.saveSite({ name: 'South Ridge' });
   await records.moveFarms(site.id, [farms[0].id], other.id);
@@ -72,7 +72,7 @@ test('a farm that is moved is in one site only, also when an older form then sav
   ]);
   const again = await launch();
   await again.saveFarms(site.id, [farms[0]]);
-  expect(again.summaries().map(({ farmCount }) => farmCount)).toEqual([3, 0]);
+  expect(again.summaries().map(({ farmCount }) => farmCount)).toEqual([2, 1]);
 });
 
 test('deletions wait for a backup, with nothing of the farmer kept', async () => {

@@ -1,8 +1,10 @@
+import { RULES_VERSION } from '../../src/plots/checks/catalogue';
 import { createRecordStore } from '../../src/services/storage/recordStore';
 import { disk } from '../support/native/asyncStorage';
 
 /** A checked point farm, as the form or an import hands it to the store. */
 export const farmFields = (number, changes) => ({
+  plotId: null,
   farmerName: `Farmer ${number}`,
   memberId: `M-${number}`,
   village: 'Kibo',
@@ -20,6 +22,7 @@ export const farmFields = (number, changes) => ({
   accuracyM: null,
   capturedAt: '2026-03-01T08:00:00.000Z',
   source: 'imported',
+  rules: RULES_VERSION,
   findings: [],
   validation: 'ok',
   validationNotes: [],

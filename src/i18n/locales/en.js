@@ -1,4 +1,6 @@
-export default {
+import { withParts } from './parts';
+
+export default withParts('en', {
   formats: { date: 'D MMM YYYY', dateTime: 'D MMM YYYY, HH:mm' },
   common: {
     back: 'Back',
@@ -564,4 +566,4 @@ export default {
     wifiOnlyHint: 'Saves mobile data.',
     save: 'Save',
   },
-};
+});

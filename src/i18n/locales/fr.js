@@ -1,5 +1,7 @@
+import { withParts } from './parts';
+
 // A model-made translation.
-export default {
+export default withParts('fr', {
   formats: { date: 'D MMM YYYY', dateTime: 'D MMM YYYY [à] HH:mm' },
   common: {
     back: 'Retour',
@@ -638,4 +640,4 @@ export default {
     'not-geojson': 'Le fichier est du JSON, mais pas une FeatureCollection ni une Feature GeoJSON. Exportez-le de nouveau en GeoJSON.',
     'crs-not-wgs84': 'Les coordonnées sont en %{name}, pas en WGS84. Exportez de nouveau le fichier avec le SCR WGS84 (EPSG:4326).',
   },
-};
+});

@@ -1,3 +1,4 @@
+import { isMapped } from '../farm/fields.js';
 import { BoxTree } from '../geometry/BoxTree.js';
 import { footprintOf } from '../geometry/footprint.js';
 import {
@@ -6,9 +7,9 @@ import {
 
 const MAX_CLASHES = 3;
 
-/** A farm in a neighbourhood. `clashes` is null until it is worked out. */
+/** A farm in a neighbourhood. `clashes` is null until it is worked out, and `box` until it is mapped. */
 export const entryFor = (farm) => ({
-  farm, box: footprintOf(farm), clashes: null, isGone: false,
+  farm, box: isMapped(farm) ? footprintOf(farm) : null, clashes: null, isGone: false,
 });
 
 const isWithGone = (clash) => clash.other.isGone;
@@ -32,10 +33,11 @@ export class Neighbourhood {
 
   /** Indexes an entry before any clash has been asked for. */
   load(entry) {
-    (entry.box.ring ? this.boundaries : this.points).add(entry);
+    if (entry.box) (entry.box.ring ? this.boundaries : this.points).add(entry);
   }
 
   add(entry) {
+    if (!entry.box) return;
     const forget = (neighbour) => {
       if (knowsAll(neighbour)) Object.assign(neighbour, { clashes: null });
       return false;
@@ -46,7 +48,7 @@ export class Neighbourhood {
   }
 
   remove(entry) {
-    (entry.box.ring ? this.boundaries : this.points).remove(entry);
+    if (entry.box) (entry.box.ring ? this.boundaries : this.points).remove(entry);
     Object.assign(entry, { isGone: true, clashes: null });
   }
 
@@ -60,6 +62,7 @@ export class Neighbourhood {
 
   /** The same for any entry, indexed or not, leaving `self` aside. */
   findClashes(entry, self) {
+    if (!entry.box) return [];
     const isPoint = entry.box.ring === null;
     const clashes = [];
     if (!isPoint && !canOverlap(entry)) return clashes;

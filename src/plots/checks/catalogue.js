@@ -1,25 +1,46 @@
+import { PARTS } from '../parts/all.js';
+
+/** Raise it when a check changes: stored farms are then checked again as they load. */
+export const RULES_VERSION = 2;
+
 const CODES = {
   // The form cannot save it, and an import skips the row.
   refused: [
-    'name-missing', 'name-too-long', 'text-too-long', 'position-missing', 'position-unreadable',
-    'out-of-range', 'null-island', 'size-missing', 'size-invalid', 'unit-unknown', 'number-ambiguous',
-    'date-ambiguous', 'too-few-vertices', 'zero-area', 'too-many-vertices', 'self-intersection',
-    'multi-part', 'has-hole', 'geometry-type', 'row-unreadable', 'id-repeated', 'duplicate',
+    'name-missing', 'name-too-long', 'text-too-long', 'order-ambiguous', 'row-unreadable', 'id-repeated',
+    'id-conflict', 'duplicate',
+  ],
+  // The same, unless the user keeps such rows as plots that are still to be mapped or measured.
+  keepable: [
+    'position-missing', 'position-unreadable', 'out-of-range', 'null-island', 'size-missing', 'size-invalid',
+    'unit-unknown', 'number-ambiguous', 'too-few-vertices', 'zero-area', 'too-many-vertices',
+    'self-intersection', 'multi-part', 'has-hole', 'geometry-type',
   ],
   // Stored so that someone can mend it, and kept out of the EU file.
-  error: ['polygon-required', 'area-too-small'],
+  error: ['polygon-required', 'area-too-small', 'area-too-large', 'country-unknown', 'held-back'],
   warning: [
-    'size-mismatch', 'tiny-plot', 'spike', 'low-accuracy', 'low-precision', 'commodity-missing',
-    'overlap', 'same-place', 'far-from-site', 'date-unreadable', 'country-unknown',
+    'size-mismatch', 'tiny-plot', 'spike', 'low-accuracy', 'low-precision', 'side-not-walked', 'repaired',
+    'commodity-missing', 'commodity-not-covered', 'overlap', 'same-place', 'far-from-site', 'date-unreadable',
+    'date-ambiguous',
   ],
 };
 
-const LEVELS = new Map(Object.entries(CODES).flatMap(([level, codes]) => codes.map((code) => [code, level])));
+const KINDS = new Map([CODES, ...PARTS.map((part) => part.codes)].flatMap(Object.entries)
+  .flatMap(([kind, codes]) => codes.map((code) => [code, kind])));
 
-/** @returns {'refused'|'error'|'warning'} */
-export const levelOf = (code) => LEVELS.get(code) ?? 'warning';
+export const isKeepable = (finding) => KINDS.get(finding.code) === 'keepable';
+
+/** @returns {'refused'|'error'|'warning'} A stored farm's refusal counts as an error. */
+export function levelOf(code) {
+  const kind = KINDS.get(code) ?? 'warning';
+  return kind === 'keepable' ? 'refused' : kind;
+}
 
 export const isRefusal = (finding) => levelOf(finding.code) === 'refused';
+
+/** EU files are uploaded per commodity, so two of the warnings keep a plot out as an error does. */
+export const keepsOutOfEuFile = ({ code }) => (
+  levelOf(code) !== 'warning' || code === 'commodity-missing' || code === 'commodity-not-covered'
+);
 
 /** @returns {'ok'|'warning'|'error'} */
 export function validationOf(findings) {

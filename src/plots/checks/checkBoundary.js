@@ -3,7 +3,7 @@ import { findCrossing, isLine } from '../geometry/crossing.js';
 import { measureRing } from '../geometry/measureRing.js';
 import { snapRing } from '../geometry/snapRing.js';
 import { findSpike } from '../geometry/spike.js';
-import { MAX_VERTICES } from '../limits.js';
+import { MAX_PLOT_HA, MAX_VERTICES } from '../limits.js';
 import { rangeFinding } from './checkPosition.js';
 
 const MIN_AREA_HA = 0.0001;
@@ -11,7 +11,10 @@ const TINY_PLOT_HA = 0.01;
 const SPIKE_ANGLE = 10;
 const SPIKE_SIDE_M = 50;
 
-export const checkLeastArea = (hectares) => (hectares < MIN_AREA_HA ? [{ code: 'area-too-small' }] : []);
+export function checkArea(hectares) {
+  if (hectares > MAX_PLOT_HA) return [{ code: 'area-too-large', params: { limit: MAX_PLOT_HA } }];
+  return hectares < MIN_AREA_HA ? [{ code: 'area-too-small' }] : [];
+}
 
 const refused = (finding, ring = null, areaHa = null) => (
   {
@@ -27,7 +30,7 @@ function lineFinding(ring) {
 }
 
 function adviceOn(snapped, areaHa) {
-  const findings = checkLeastArea(areaHa);
+  const findings = checkArea(areaHa);
   if (areaHa < TINY_PLOT_HA) {
     findings.push({ code: 'tiny-plot', params: { area: Math.floor(areaHa * 1e6) / 100 } });
   }

@@ -1,13 +1,21 @@
 import { COMMODITIES, readCommodity } from '../commodities.js';
+import { TEXT_FIELDS } from '../farm/fields.js';
 import { toMicro } from '../geometry/coordinates.js';
-import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
+import { distanceM } from '../geometry/distance.js';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH, MAX_UNREAD_LENGTH } from '../limits.js';
 import { describe } from '../messages.js';
 import { roundHectares } from '../units.js';
 import { excerpt } from '../words.js';
-import { isRefusal, validationOf } from './catalogue.js';
+import { isAccepted } from './accepted.js';
+import { RULES_VERSION, isRefusal, validationOf } from './catalogue.js';
 import { checkBoundary } from './checkBoundary.js';
 import { checkPoint } from './checkPosition.js';
 import { checkBoundarySize, checkPointSize } from './checkSize.js';
+
+const NO_FINDINGS = [];
+const NOWHERE = {
+  ring: null, areaHa: null, position: null, findings: [{ code: 'position-missing' }],
+};
 
 function tidy(text) {
   const trimmed = text?.trim();
@@ -22,7 +30,7 @@ function checkName(name) {
   return length > MAX_NAME_LENGTH ? [{ code: 'name-too-long', params: { length, limit: MAX_NAME_LENGTH } }] : [];
 }
 
-const isTooLong = (text) => text !== null && text.length > MAX_TEXT_LENGTH;
+const tooLong = (text) => ({ code: 'text-too-long', params: { text: excerpt(text), limit: MAX_TEXT_LENGTH } });
 
 // "Other: cacao" is cocoa, and must not be left out of the EU file.
 function settleCommodity({ commodity, commodityOther }) {
@@ -31,22 +39,42 @@ function settleCommodity({ commodity, commodityOther }) {
   return commodity === 'other' && !named.commodity ? { commodity, commodityOther: null } : named;
 }
 
-function checkGeometry({ point, polygon }, size, unit, commodity) {
+function commodityFinding(commodity, word) {
+  if (!commodity) return { code: 'commodity-missing' };
+  return word ? { code: 'commodity-not-covered', variant: 'named', params: { text: excerpt(word) } } : { code: 'commodity-not-covered' };
+}
+
+function unusable(text, finding) {
+  const unread = { text: text.length > MAX_UNREAD_LENGTH ? excerpt(text) : text, finding };
+  return { ...NOWHERE, unread, findings: [finding] };
+}
+
+function checkGeometry({ point, polygon, unreadShape }) {
   if (polygon) {
     const {
       ring, areaHa, centroid, findings,
     } = checkBoundary(polygon);
-    const sizeFindings = checkBoundarySize(size, unit, centroid ? areaHa : null);
-    return {
-      ring, areaHa, position: centroid, findings: findings.concat(sizeFindings),
-    };
+    // A crossed ring stays a boundary, for the editor to open.
+    if (centroid || findings[0].code === 'self-intersection') {
+      return {
+        ring, areaHa: centroid && areaHa, position: centroid ?? ring[0], findings,
+      };
+    }
+    return unusable(JSON.stringify({ type: 'Polygon', coordinates: [polygon] }), findings[0]);
   }
-  const checked = point ? checkPoint(point) : { finding: { code: 'position-missing' } };
-  const findings = point || size !== null ? checkPointSize(size, unit, commodity) : [];
-  if (checked.finding) findings.unshift(checked.finding);
+  if (!point) return unreadShape ? unusable(unreadShape.text, unreadShape.finding) : NOWHERE;
+  const checked = checkPoint(point);
+  if (checked.finding) return unusable(JSON.stringify({ type: 'Point', coordinates: point }), checked.finding);
   return {
-    ring: null, areaHa: null, position: checked.point, findings,
+    ring: null, areaHa: null, position: checked.point, findings: NO_FINDINGS,
   };
+}
+
+function checkSize(plot, size, unit, commodity, { ring, areaHa, position }) {
+  if (size === null && plot.unreadSize) return [plot.unreadSize.finding];
+  if (ring) return checkBoundarySize(size, unit, areaHa);
+  // Until it has a place, nobody knows whether it will be a point.
+  return position ? checkPointSize(size, unit, commodity) : checkBoundarySize(size, unit, null);
 }
 
 const hasFourDecimals = (position) => toMicro(position[0]) % 100 === 0 && toMicro(position[1]) % 100 === 0;
@@ -56,53 +84,97 @@ function accuracyFinding(accuracyM) {
   return { code: 'low-accuracy', variant: 'metres', params: { accuracy: Math.ceil(accuracyM) } };
 }
 
+function unwalkedFinding(sides) {
+  const length = Math.round(sides.reduce((sum, [from, to]) => sum + distanceM(from, to), 0));
+  return { code: 'side-not-walked', params: { length }, at: sides[0][0] };
+}
+
+// Most farms have none of these, so they are stored only where they apply.
+const OBSERVED = ['lowAccuracy', 'unwalkedSides', 'repaired', 'accepted', 'ownColumns'];
+
+const isFilled = (value) => value && (typeof value !== 'object' || Object.keys(value).length > 0);
+
+/** What follows from how a farm was captured, and from what people have said of it. */
+function findingsFromFacts(farm) {
+  const findings = [];
+  if (farm.unreadCountry) findings.push(farm.unreadCountry.finding);
+  if (farm.heldBack) findings.push({ code: 'held-back', params: { text: farm.heldBack } });
+  if (farm.lowAccuracy) findings.push(accuracyFinding(farm.accuracyM));
+  if (farm.unwalkedSides) findings.push(unwalkedFinding(farm.unwalkedSides));
+  if (farm.repaired) findings.push({ code: 'repaired', variant: farm.repaired });
+  if (farm.source !== 'captured' && farm.geometryType
+    && (farm.polygon ?? [[farm.longitude, farm.latitude]]).every(hasFourDecimals)) {
+    findings.push({ code: 'low-precision' });
+  }
+  return findings;
+}
+
 /**
  * Every check that needs no other farm. Form, import and command all make their farms here.
- * `point` is [lon, lat] and gives way to `polygon`. `farm` is null when a finding refuses it.
- * @returns {{farm: ?object, findings: object[]}}
+ * @param {object} plot the inputs that farm/fields.js names; `point` is [lon, lat] and gives way to `polygon`
+ * @param {(finding: Finding) => boolean} [keeps] the refusals that make the farm an error instead
+ * @returns {{farm: ?Farm, findings: Finding[]}} `farm` is null when a finding refuses it
  */
-export function checkPlot(plot) {
-  const farmerName = tidy(plot.farmerName);
-  const memberId = tidy(plot.memberId);
-  const village = tidy(plot.village);
-  const district = tidy(plot.district);
+export function checkPlot(plot, keeps) {
   const { commodity, commodityOther } = settleCommodity(plot);
   const size = plot.declaredSize ?? null;
   const unit = plot.sizeUnit ?? 'ha';
-  const source = plot.source ?? 'manual';
-  const geometry = checkGeometry(plot, size, unit, commodity);
+  const geometry = checkGeometry(plot);
   const { ring, areaHa, position } = geometry;
-
-  const findings = checkName(farmerName).concat(geometry.findings);
-  const tooLong = [memberId, village, district, commodityOther].find(isTooLong);
-  if (tooLong) findings.push({ code: 'text-too-long', params: { text: excerpt(tooLong), limit: MAX_TEXT_LENGTH } });
-  if (findings.some(isRefusal)) return { farm: null, findings: findings.filter(isRefusal) };
-
-  if (plot.lowAccuracy) findings.push(accuracyFinding(plot.accuracyM));
-  if (source !== 'captured' && (ring ?? [position]).every(hasFourDecimals)) findings.push({ code: 'low-precision' });
-  if (!commodity) findings.push({ code: 'commodity-missing' });
-
   const farm = {
-    farmerName,
-    memberId,
-    village,
-    district,
+    plotId: null,
+    farmerName: null,
+    memberId: null,
+    village: null,
+    district: null,
     country: plot.country || null,
     commodity: commodity ?? 'other',
     commodityOther,
-    declaredSize: size ?? roundHectares(areaHa),
+    declaredSize: size ?? (areaHa && roundHectares(areaHa)),
     sizeUnit: size === null ? 'ha' : unit,
     computedAreaHa: areaHa,
-    geometryType: ring ? 'polygon' : 'point',
-    latitude: position[1],
-    longitude: position[0],
+    geometryType: position && (ring ? 'polygon' : 'point'),
+    latitude: position && position[1],
+    longitude: position && position[0],
     polygon: ring,
     accuracyM: plot.accuracyM ?? null,
     capturedAt: plot.capturedAt === undefined ? new Date().toISOString() : plot.capturedAt,
-    source,
-    validation: validationOf(findings),
-    validationNotes: findings.map(describe),
-    findings,
+    source: plot.source ?? 'manual',
+    rules: RULES_VERSION,
+    validation: 'ok',
+    validationNotes: NO_FINDINGS,
+    findings: NO_FINDINGS,
   };
+  let longText = commodityOther?.length > MAX_TEXT_LENGTH ? commodityOther : null;
+  for (let index = 0; index < TEXT_FIELDS.length; index += 1) {
+    const { name } = TEXT_FIELDS[index];
+    const text = plot[name] && tidy(plot[name]);
+    if (text) farm[name] = text;
+    if (text?.length > MAX_TEXT_LENGTH && name !== 'farmerName') longText = text;
+  }
+  for (let index = 0; index < OBSERVED.length; index += 1) {
+    if (isFilled(plot[OBSERVED[index]])) farm[OBSERVED[index]] = plot[OBSERVED[index]];
+  }
+  if (!commodity) farm.commodityMissing = true;
+  if (size === null && areaHa !== null) farm.sizeIsComputed = true;
+  if (size === null && plot.unreadSize) farm.unreadSize = plot.unreadSize;
+  if (!farm.country && plot.unreadCountry) farm.unreadCountry = plot.unreadCountry;
+  if (geometry.unread) farm.unreadShape = geometry.unread;
+
+  let findings = checkName(farm.farmerName).concat(
+    geometry.findings,
+    checkSize(plot, size, unit, commodity, geometry),
+    longText ? tooLong(longText) : NO_FINDINGS,
+    findingsFromFacts(farm),
+    farm.commodity === 'other' ? commodityFinding(commodity, commodityOther) : NO_FINDINGS,
+  );
+  if (findings.length === 0) return { farm, findings };
+
+  const refusals = findings.filter(isRefusal);
+  if (refusals.length > 0 && !(keeps && refusals.every(keeps))) return { farm: null, findings: refusals };
+  if (farm.accepted) findings = findings.filter((finding) => !isAccepted(farm, finding));
+  farm.validation = validationOf(findings);
+  farm.validationNotes = findings.map(describe);
+  farm.findings = findings;
   return { farm, findings };
 }

@@ -1,6 +1,6 @@
 import { UNITS, roundHectares, toHectares } from '../units.js';
 import { excerpt } from '../words.js';
-import { checkLeastArea } from './checkBoundary.js';
+import { checkArea } from './checkBoundary.js';
 
 // Article 2(28) of the regulation. It exempts cattle.
 const MAX_POINT_HA = 4;
@@ -16,7 +16,7 @@ export function checkPointSize(size, unit, commodity) {
   if (refusal) return [refusal];
   const hectares = toHectares(size, unit);
   if (hectares > MAX_POINT_HA && commodity !== 'cattle') return [{ code: 'polygon-required' }];
-  return checkLeastArea(hectares);
+  return checkArea(hectares);
 }
 
 /** `areaHa` is null when the boundary is refused. */

@@ -1,30 +1,86 @@
+import {
+  FIELDS, NO_GEOMETRY, givenCommodity, givenSize, isMapped,
+} from '../farm/fields.js';
 import { positionOf, swapPosition } from '../geometry/coordinates.js';
-import { hasFinding } from './catalogue.js';
+import { roundHectares } from '../units.js';
+import { RULES_VERSION, hasFinding } from './catalogue.js';
 import { checkPlot } from './checkPlot.js';
 
-/** The commodity as it was given: null when none was, though such a farm is stored as 'other'. */
-export const givenCommodity = (farm) => (
-  farm.commodity === 'other' && hasFinding(farm, 'commodity-missing') ? null : farm.commodity
-);
+const FIELD_KEYS = new Set([...FIELDS.flatMap((field) => field.keys), 'ownColumns']);
 
-/**
- * Checks a stored farm again with some of checkPlot's inputs changed, and keeps the rest of its record.
- * @returns {{farm: ?object, findings: object[]}}
- */
-export function reviseFarm(farm, changes) {
-  const checked = checkPlot({
-    ...farm,
-    commodity: givenCommodity(farm),
-    point: positionOf(farm),
-    polygon: changes.point ? null : farm.polygon,
-    lowAccuracy: hasFinding(farm, 'low-accuracy'),
-    ...changes,
+/** A farm as the inputs of checkPlot that give it again. */
+const plotOf = (farm) => ({
+  ...farm,
+  commodity: givenCommodity(farm),
+  declaredSize: givenSize(farm),
+  point: isMapped(farm) && !farm.polygon ? positionOf(farm) : null,
+  capturedAt: farm.capturedAt ?? null,
+});
+
+/** Checks `plot`, and keeps what else the record of `farm` holds: its id, site, times and so on. */
+function checkAs(farm, plot, keeps) {
+  const checked = checkPlot(plot, keeps);
+  if (!checked.farm) return checked;
+  Object.keys(farm).forEach((key) => {
+    if (!FIELD_KEYS.has(key) && checked.farm[key] === undefined) checked.farm[key] = farm[key];
   });
-  return { farm: checked.farm && { ...farm, ...checked.farm }, findings: checked.findings };
+  return checked;
 }
 
-export const swapAxes = (farm) => reviseFarm(
-  farm, (
-    farm.polygon ? { polygon: farm.polygon.map(swapPosition) } : { point: [farm.latitude, farm.longitude] }
-  ),
+/**
+ * Checks a stored farm again with some of checkPlot's inputs changed. A refusal that it already has does
+ * not stop it, so that a plot that is still to be mapped can be given its name.
+ * @returns {{farm: ?Farm, findings: Finding[]}}
+ */
+export function reviseFarm(farm, changes, keeps = ({ code }) => hasFinding(farm, code)) {
+  const plot = plotOf(farm);
+  // What was observed of one geometry says nothing of the next.
+  if (changes.point || changes.polygon) Object.assign(plot, NO_GEOMETRY, { source: farm.source });
+  if ('declaredSize' in changes) plot.unreadSize = null;
+  if ('country' in changes) plot.unreadCountry = null;
+  return checkAs(farm, Object.assign(plot, changes), keeps);
+}
+
+const keepsAll = () => true;
+
+/**
+ * A farm with some fields set, checked again. Nothing is refused: it becomes an error.
+ * @param {Farm} farm
+ * @param {Array} values `[field, value]` pairs, with values as `field.valueOf` gives them
+ * @returns {Farm}
+ */
+export function withValues(farm, values) {
+  const plot = plotOf(farm);
+  values.forEach(([field, value]) => Object.assign(plot, field.inputsOf(value, plot)));
+  return checkAs(farm, plot, keepsAll).farm;
+}
+
+/** A farm with `fields` as they are in `other`. */
+export const withFieldsOf = (farm, other, fields) => (
+  withValues(farm, fields.map((field) => [field, field.valueOf(other)]))
 );
+
+/** Release 0.1.0 kept these facts only as findings, or not at all. */
+function withFacts(farm) {
+  const had = (code) => Array.isArray(farm.findings) && farm.findings.some((finding) => finding?.code === code);
+  return {
+    ...farm,
+    lowAccuracy: farm.lowAccuracy || had('low-accuracy'),
+    commodityMissing: farm.commodity === 'other' && (farm.commodityMissing || had('commodity-missing')),
+    sizeIsComputed: farm.sizeIsComputed || (farm.sizeUnit === 'ha'
+      && farm.computedAreaHa > 0 && farm.declaredSize === roundHectares(farm.computedAreaHa)),
+  };
+}
+
+/** A farm of any release, with findings that are today's and not taken on trust. */
+export const recheckFarm = (farm) => withValues(farm.rules ? farm : withFacts(farm), []);
+
+export const withCurrentRules = (farm) => (
+  farm.rules === RULES_VERSION || farm.deleted ? farm : recheckFarm(farm)
+);
+
+export const swapAxes = (farm) => reviseFarm(farm, {
+  ...(farm.polygon ? { polygon: farm.polygon.map(swapPosition) } : { point: [farm.latitude, farm.longitude] }),
+  accuracyM: farm.accuracyM,
+  lowAccuracy: farm.lowAccuracy,
+});

@@ -1,9 +1,11 @@
 import { COMMODITIES } from '../commodities.js';
+import { isMapped } from '../farm/fields.js';
 import { sameRing } from '../geometry/coordinates.js';
 import { MedianPlace } from '../geometry/MedianPlace.js';
 import { eachInSteps } from '../steps.js';
 import { hectaresOf } from '../units.js';
 import { remembering } from '../words.js';
+import { isAccepted } from './accepted.js';
 import { checkBoundary } from './checkBoundary.js';
 import { clashFinding, farFinding } from './comparisons.js';
 import { Neighbourhood, entryFor } from './Neighbourhood.js';
@@ -12,9 +14,11 @@ const sameGround = (farm, other) => farm.longitude === other.longitude && farm.l
   && sameRing(farm.polygon, other.polygon);
 
 function comparisons(entry, clashes, site) {
-  const findings = clashes.map((clash) => clashFinding(entry, clash));
-  const far = farFinding(entry.farm, site);
-  if (far) findings.push(far);
+  const { farm } = entry;
+  const findings = clashes.map((clash) => clashFinding(entry, clash))
+    .filter((finding, index) => !isAccepted(farm, finding, clashes[index].other.farm));
+  const far = entry.box && farFinding(farm, site);
+  if (far && !isAccepted(farm, far)) findings.push(far);
   return findings;
 }
 
@@ -40,7 +44,11 @@ class Survey {
 
   comparisonsOf(id) {
     const entry = this.entries.get(id);
-    return entry ? comparisons(entry, this.neighbourhood.clashesOf(entry), this.medianOf(entry.farm)) : [];
+    return entry ? this.comparisonsOfEntry(entry) : [];
+  }
+
+  comparisonsOfEntry(entry) {
+    return comparisons(entry, this.neighbourhood.clashesOf(entry), this.medianOf(entry.farm));
   }
 
   /** A farm's own findings, then its comparisons. */
@@ -56,7 +64,7 @@ class Survey {
   }
 
   isFar(farm) {
-    return farFinding(farm, this.medianOf(farm)) !== null;
+    return isMapped(farm) && farFinding(farm, this.medianOf(farm)) !== null;
   }
 
   put(farm) {
@@ -69,7 +77,7 @@ class Survey {
     const entry = entryFor(farm);
     this.entries.set(farm.id, entry);
     this.neighbourhood.add(entry);
-    this.medianOf(farm).add(farm);
+    if (entry.box) this.medianOf(farm).add(farm);
   }
 
   remove(id) {
@@ -118,19 +126,20 @@ class Survey {
   validationOfEntry(entry) {
     const { farm } = entry;
     if (farm.validation !== 'ok') return farm.validation;
+    if (farm.accepted) return this.comparisonsOfEntry(entry).length > 0 ? 'warning' : 'ok';
     return this.neighbourhood.clashesOf(entry).length > 0 || this.isFar(farm) ? 'warning' : 'ok';
   }
 
   unindex(entry) {
     this.neighbourhood.remove(entry);
-    this.medianOf(entry.farm).remove(entry.farm);
+    if (entry.box) this.medianOf(entry.farm).remove(entry.farm);
   }
 }
 
 /** Makes the function from a farm to the median of its site. */
 function siteMedians(farms, siteOf) {
   const bySite = new Map();
-  farms.forEach((farm) => {
+  farms.filter(isMapped).forEach((farm) => {
     if (!bySite.has(siteOf(farm))) bySite.set(siteOf(farm), []);
     bySite.get(siteOf(farm)).push(farm);
   });

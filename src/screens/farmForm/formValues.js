@@ -1,7 +1,8 @@
 // Between the form's text and a farm. The rules themselves are checkPlot's.
 import { isRefusal } from '../../plots/checks/catalogue';
 import { checkPlot } from '../../plots/checks/checkPlot';
-import { givenCommodity, reviseFarm } from '../../plots/checks/revise';
+import { reviseFarm } from '../../plots/checks/revise';
+import { givenCommodity } from '../../plots/farm/fields';
 import { readTypedNumber } from '../../plots/formats/values/typed';
 import { placeOfDraft } from './draftPlace';
 

@@ -1,4 +1,4 @@
-import { givenCommodity } from '../../checks/revise.js';
+import { givenCommodity } from '../../farm/fields.js';
 import { guardFormula } from '../table/cells.js';
 import {
   BYTE_ORDER_MARK, LINE_END, csvCell, csvLine,

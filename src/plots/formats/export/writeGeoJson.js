@@ -1,5 +1,5 @@
 import { validationOf } from '../../checks/catalogue.js';
-import { givenCommodity } from '../../checks/revise.js';
+import { givenCommodity } from '../../farm/fields.js';
 import { describe } from '../../messages.js';
 import { featureText, geometryText } from './geometryText.js';
 

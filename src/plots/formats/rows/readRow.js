@@ -1,6 +1,7 @@
-import { givenCommodity } from '../../checks/revise.js';
 import { readCommodity } from '../../commodities.js';
 import { readCountry } from '../../countries.js';
+import { givenCommodity } from '../../farm/fields.js';
+import { ACCURACY_GATE_M } from '../../limits.js';
 import {
   excerpt, fold, meansNothing, remembering, wordsOf,
 } from '../../words.js';
@@ -10,9 +11,6 @@ import { dateReader } from './readDate.js';
 import { positionReader } from './readPosition.js';
 import { sizeReader } from './readSize.js';
 import { shiftedCellsTest } from '../csv/shiftedCells.js';
-
-// A file does not say what gate its collector had, so the app's default stands in.
-const ACCURACY_GATE_M = 30;
 
 /** A spreadsheet turns "00123" into 123, and a long number into 1.23457E+15. */
 function isRespeltNumber(text, stored) {

@@ -5,16 +5,34 @@ import { standInSite } from '../../../models/site';
 import { emptySummary, farmCountOf, pendingCountOf } from '../../../models/summary';
 import { Batch } from './Batch';
 import { editsBySite } from './editsBySite';
-import { jobKey, summaryKey } from './keys';
-import { rewriteBuckets } from './rewriteBuckets';
+import { attachmentKey, jobKey, summaryKey } from './keys';
+import { pack, rewriteBuckets } from './rewriteBuckets';
 import { manifestEntries } from './storedManifest';
 import { entriesFor } from './values';
 
 // More summaries than this do not fit one transaction: they take new keys, and the manifest switches to them.
 const MAX_SUMMARIES_IN_PLACE = 50;
 
+/** Writes each of `lists` in pieces, in place of the attachment of that name. An empty list removes it. */
+const nextAttachments = async (batch, folder, before, lists) => {
+  const attachments = { ...before };
+  for (const [name, items] of Object.entries(lists)) {
+    attachments[name]?.forEach((suffix) => batch.supersede(attachmentKey(folder, suffix)));
+    attachments[name] = [];
+    for (const { json } of pack(items)) {
+      const suffix = newKeySuffix();
+      await batch.add(attachmentKey(folder, suffix), json);
+      attachments[name].push(suffix);
+    }
+    if (items.length === 0) delete attachments[name];
+  }
+  return attachments;
+};
+
 /** A site's summary after its edits, or null when nothing of it need be kept. */
-const nextSummary = async (snapshot, batch, siteId, edits, { job, uncountDamaged, onWritten }) => {
+const nextSummary = async (snapshot, batch, siteId, edits, {
+  job, attach, uncountDamaged, onWritten,
+}) => {
   const before = snapshot.summarySuffixes.has(siteId)
     ? await snapshot.requireSummary(siteId)
     : emptySummary(edits.site ?? standInSite(edits.added[0]));
@@ -36,6 +54,10 @@ const nextSummary = async (snapshot, batch, siteId, edits, { job, uncountDamaged
     await batch.add(jobKey(snapshot.folder(siteId), suffix), JSON.stringify(job));
     summary.jobs = [suffix, ...summary.jobs];
   }
+  if (attach?.siteId === siteId) {
+    const folder = snapshot.folder(siteId);
+    summary.attachments = await nextAttachments(batch, folder, before.attachments, attach.lists);
+  }
 
   if (!site.deleted) return summary;
   // Another phone added a farm to it: the site comes back, so that the farm stays in view.
@@ -47,7 +69,8 @@ const nextSummary = async (snapshot, batch, siteId, edits, { job, uncountDamaged
  * Stores `changes` whole or not at all. Buckets and jobs go to new keys; one last transaction writes
  * the summaries or the manifest that point to them.
  * @param {object} snapshot
- * @param {object} changes `sites` and `farms` as they are to be stored, an import `job`, `uncountDamaged` to stop
+ * @param {object} changes `sites` and `farms` as they are to be stored, an import `job`, long lists to
+ *   `attach` to a site that is among `sites`, as `{ siteId, lists }`, `uncountDamaged` to stop
  *   counting the farms of damaged buckets, and `rewriteManifest` where the snapshot's is not the stored one
  * @param {{onProgress?: (fraction: number) => void, signal?: AbortSignal}} [options]
  */

@@ -12,4 +12,6 @@ export const bucketKey = (folder, { id, revision }) => `${folder}farms-${id}-${r
 
 export const jobKey = (folder, suffix) => `${folder}job-${suffix}`;
 
+export const attachmentKey = (folder, suffix) => `${folder}attachment-${suffix}`;
+
 export const noteKey = (accountId, name) => `notes/${accountId}/${encodeURIComponent(name)}`;

@@ -6,7 +6,7 @@ import { bucketKey } from './keys';
 const FULL = 60000;
 const SWOLLEN = 76000;
 
-function* pack(farms, limit) {
+export function* pack(farms, limit = FULL) {
   let start = 0;
   let texts = [];
   let length = 0;

@@ -1,15 +1,18 @@
 import {
-  accountFolder, bucketKey, folderOf, jobKey, summaryKey,
+  accountFolder, attachmentKey, bucketKey, folderOf, jobKey, summaryKey,
 } from './keys';
 import { valueKeyOf } from './values';
 
 /** Removes what nothing points to, such as the buckets of an import that was cut short. */
 export const sweep = async (snapshot) => {
   const inUse = new Set();
-  (await snapshot.readSummaries()).forEach(({ site, buckets, jobs }) => {
+  (await snapshot.readSummaries()).forEach(({
+    site, buckets, jobs, attachments = {},
+  }) => {
     const folder = snapshot.folder(site.id);
     inUse.add(summaryKey(folder, snapshot.summarySuffixes.get(site.id)));
     buckets.forEach((bucket) => inUse.add(bucketKey(folder, bucket)));
+    Object.values(attachments).flat().forEach((suffix) => inUse.add(attachmentKey(folder, suffix)));
     jobs.forEach((suffix) => inUse.add(jobKey(folder, suffix)));
   });
   // Without its summary there is no telling which of a site's values are in use.

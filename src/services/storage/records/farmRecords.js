@@ -1,22 +1,26 @@
+import { undoStepOf } from '../../../models/edits';
 import { newId } from '../../../models/ids';
-import { deletedFarm, edited } from '../../../models/record';
+import { deletedFarm, editedFarm } from '../../../models/record';
 import { farmCountOf } from '../../../models/summary';
-import { findEarlierVersions, findFarms } from '../engine/findFarms';
-import { runForEach } from '../../runSteps';
+import { withCurrentRules } from '../../../plots/checks/revise';
+import { runForEach, runMap } from '../../runSteps';
+import { findFarms } from '../engine/findFarms';
 import { jobKey } from '../engine/keys';
+import { liveFarm, settleEdits, settleUndo } from './storeEdits';
 
 /** Stores `change(farm, now)` for each of these farms that is still there. */
-const changeFarms = async (database, snapshot, { siteId, ids }, change) => {
+const changeFarms = async (database, snapshot, { siteId, ids, control }, change) => {
   await findFarms(snapshot, ids, siteId);
   const now = new Date().toISOString();
   const farms = [];
   await runForEach([...new Set(ids)], (id) => {
-    const farm = snapshot.farm(id);
-    if (farm && !farm.deleted) farms.push(change(farm, now));
-  });
-  await database.save(snapshot, { farms });
+    const farm = liveFarm(snapshot, id);
+    if (farm) farms.push(change(farm, now));
+  }, control?.signal);
+  await database.save(snapshot, { farms }, control);
 };
 
+/** Every write is all or nothing, and takes a `control` of `{ onProgress, signal }`. */
 export const farmRecords = (database) => ({
   /** The live farms that can be read. A 'problem' event tells of the rest. */
   loadFarms: (siteId, { onProgress } = {}) => database.run(async (snapshot) => {
@@ -27,45 +31,62 @@ export const farmRecords = (database) => ({
       live.push(...farms.filter((farm) => !farm.deleted));
       onProgress?.(Math.min(1, live.length / total));
     });
-    return live;
+    return runMap(live, withCurrentRules);
   }),
 
-  /** All or nothing. A farm without an `id` is new. Returns the farms as stored. */
-  saveFarms: (siteId, farms, { importJob, onProgress, signal } = {}) => database.run(async (snapshot) => {
+  /** Replaces each farm whole; one without an `id` is new. Returns the farms as stored. */
+  saveFarms: (siteId, farms, { importJob, ...control } = {}) => database.run(async (snapshot) => {
     const summary = await snapshot.requireSummary(siteId);
-    await findEarlierVersions(snapshot, summary, farms);
-
-    const now = new Date().toISOString();
-    const saved = new Map();
-    await runForEach(farms, (fields) => {
-      // A farm that was deleted and purged while its form was open has only itself to follow.
-      const farm = edited(fields, snapshot.farm(fields.id) ?? (fields.createdAt && fields), now);
-      farm.siteId = siteId;
-      farm.remoteId ??= null;
-      saved.set(farm.id, farm);
-    }, signal);
-
-    const changes = { farms: [...saved.values()] };
+    const edits = farms.map((after) => ({ before: null, after }));
+    const changes = { farms: (await settleEdits(snapshot, summary, edits, control.signal)).farms };
     if (importJob) {
       changes.sites = [summary.site];
       changes.job = {
-        ...importJob, id: newId(), siteId, createdAt: now,
+        ...importJob, id: newId(), siteId, createdAt: new Date().toISOString(),
       };
     }
-    await database.save(snapshot, changes, { onProgress, signal });
+    await database.save(snapshot, changes, control);
     return changes.farms;
   }),
 
-  moveFarms: (siteId, ids, toSiteId) => database.run(async (snapshot) => {
-    await snapshot.requireSummary(toSiteId);
-    await changeFarms(database, snapshot, { siteId, ids }, (farm, now) => (
-      edited({ id: farm.id, siteId: toSiteId }, farm, now)
-    ));
+  /**
+   * Makes edits (models/edits.js). Only the fields that an edit changes are written, over the farm as it is
+   * stored now and in whichever site it lies. Returns the steps that `undoEdits` takes back.
+   */
+  editFarms: (siteId, edits, control = {}) => database.run(async (snapshot) => {
+    const settled = await settleEdits(snapshot, await snapshot.requireSummary(siteId), edits, control.signal);
+    const steps = await runMap(settled.edits, undoStepOf);
+    await database.save(snapshot, { farms: settled.farms }, control);
+    return steps;
   }),
 
-  deleteFarms: (siteId, ids) => database.run((snapshot) => (
-    changeFarms(database, snapshot, { siteId, ids }, deletedFarm)
+  /** Returns the farms that it leaves, because they were edited since. */
+  undoEdits: (siteId, steps, control = {}) => database.run(async (snapshot) => {
+    const summary = await snapshot.requireSummary(siteId);
+    const { farms, left } = await settleUndo(snapshot, summary, steps, control.signal);
+    await database.save(snapshot, { farms }, control);
+    return left;
+  }),
+
+  /** `change(farm)` may alter each farm on its way. */
+  moveFarms: (siteId, ids, toSiteId, { change = (farm) => farm, ...control } = {}) => (
+    database.run(async (snapshot) => {
+      await snapshot.requireSummary(toSiteId);
+      await changeFarms(database, snapshot, { siteId, ids, control }, (farm, now) => (
+        editedFarm({ ...change(farm), siteId: toSiteId }, farm, now)
+      ));
+    })
+  ),
+
+  deleteFarms: (siteId, ids, control) => database.run((snapshot) => (
+    changeFarms(database, snapshot, { siteId, ids, control }, deletedFarm)
   )),
+
+  /** The live farms with these ids, in whichever site they lie. */
+  findFarms: (ids) => database.run(async (snapshot) => {
+    await findFarms(snapshot, ids, snapshot.siteIds[0]);
+    return (await runMap(ids, (id) => liveFarm(snapshot, id))).filter(Boolean);
+  }),
 
   /** Newest first. */
   listImportJobs: (siteId) => database.run(async (snapshot) => {
