@@ -7,7 +7,7 @@ export function* plotMessages(plots) {
     const first = sent === 0;
     const batch = [];
     for (let corners = 0; corners < CORNERS_PER_MESSAGE && sent < plots.length; sent += 1) {
-      batch.push(plots[sent]);
+      if (plots[sent].polygon ?? plots[sent].point) batch.push(plots[sent]);
       corners += 4 + (plots[sent].polygon?.length ?? 0);
     }
     yield {

@@ -1,10 +1,13 @@
+import { isMapped } from '../../plots/farm/fields';
 import { positionOf } from '../../plots/geometry/coordinates';
 import { longitudeNear } from './longitudes';
 
-/** A farm as the map takes it: its id and geometry, and none of the user's text. */
+/**
+ * A farm as the map takes it: its id and geometry, and none of the user's text. Unmapped, it is not drawn.
+ */
 export const shapeOf = (farm, tone) => (farm.polygon
   ? { id: farm.id, tone, polygon: farm.polygon }
-  : { id: farm.id, tone, point: positionOf(farm) });
+  : { id: farm.id, tone, point: isMapped(farm) ? positionOf(farm) : null });
 
 /** [west, south, east, north] around [lon, lat] points, or null. Across 180° one side runs past ±180. */
 export const regionOfPoints = (points) => {
@@ -23,6 +26,10 @@ export const regionOfPoints = (points) => {
 // Among this many farms one boundary is a speck, and reading every corner would stall a phone.
 const MANY_FARMS = 500;
 
-export const regionAround = (farms) => regionOfPoints(farms.length > MANY_FARMS
-  ? farms.map(positionOf)
-  : farms.flatMap((farm) => farm.polygon ?? [positionOf(farm)]));
+/** Null when none of the farms is mapped. */
+export const regionAround = (farms) => {
+  const mapped = farms.filter(isMapped);
+  return regionOfPoints(mapped.length > MANY_FARMS
+    ? mapped.map(positionOf)
+    : mapped.flatMap((farm) => farm.polygon ?? [positionOf(farm)]));
+};

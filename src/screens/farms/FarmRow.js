@@ -12,17 +12,18 @@ const FarmRow = ({
   farm, findings, selected, onPress, onLongPress,
 }) => {
   const { t, area } = useText();
-  const subtitle = `${commodityName(t, farm)} · ${area(hectaresOf(farm))}`;
+  const hectares = hectaresOf(farm);
+  const subtitle = `${commodityName(t, farm)} · ${hectares ? area(hectares) : t('farms.noSize')}`;
   const selecting = selected !== undefined;
   return (
     <ListRow
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selected}
-      aria-label={[farm.farmerName, subtitle, verdictOf(t, findings), t(`geometry.${farm.geometryType}`)].join(', ')}
+      aria-label={[farm.farmerName, subtitle, verdictOf(t, findings), t(`geometry.${farm.geometryType ?? 'unmapped'}`)].join(', ')}
       selected={selected}
       onPress={() => onPress(farm)}
       onLongPress={onLongPress && (() => onLongPress(farm))}
-      lead={selected ? <Icon name="check" tone="surface" /> : <PlotOutline polygon={farm.polygon} />}
+      lead={selected ? <Icon name="check" tone="surface" /> : <PlotOutline farm={farm} />}
       title={farm.farmerName}
       subtitle={subtitle}
       trailing={<FarmBadge findings={findings} />}

@@ -1,3 +1,9 @@
-export const en = {};
+export const en = {
+  geometry: { unmapped: 'Not mapped' },
+  farms: { noSize: 'No size' },
+};
 
-export const fr = {};
+export const fr = {
+  geometry: { unmapped: 'Non cartographiée' },
+  farms: { noSize: 'Sans superficie' },
+};
