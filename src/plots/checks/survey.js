@@ -58,6 +58,11 @@ class Survey {
     return compared.length === 0 ? own : own.concat(compared);
   }
 
+  /** The distinct codes of `findingsOf`. */
+  codesOf(id) {
+    return Array.from(new Set(this.findingsOf(id).map(({ code }) => code)));
+  }
+
   validationOf(id) {
     const entry = this.entries.get(id);
     return entry ? this.validationOfEntry(entry) : 'ok';
