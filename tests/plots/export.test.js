@@ -103,3 +103,12 @@ test('an export of several sites measures each plot from its own site', () => {
     ...farms[0], id: 'stray', siteId: 'east', latitude: 6.3,
   }]).warnedCount).toBe(1);
 });
+
+test('a selection has a name of its own, and is compared with the rest of its site', () => {
+  const register = [farmOf('a', {}), farmOf('b', {})];
+  const plans = [register, [register[0]], [register[1]]].map((farms) => exportOf('csv', farms, { register }));
+  const names = plans.map(({ files }) => files[0].name);
+  expect(names[1]).toMatch(/^site-north-ridge-selection-\w{4}-20260304\.csv$/);
+  expect(new Set(names).size).toBe(3);
+  expect(plans[1].warnedCount).toBe(1);
+});

@@ -9,3 +9,9 @@ export function safeFileName(text) {
   const name = plain.replace(UNSAFE, '-').replace(/^-/, '').slice(0, MAX_LENGTH).replace(/-$/, '');
   return name || 'unnamed';
 }
+
+/** The user's own calendar day, as yyyymmdd. */
+export function dayStamp(date) {
+  const day = new Date(date);
+  return String(day.getFullYear() * 10000 + (day.getMonth() + 1) * 100 + day.getDate());
+}

@@ -1,3 +1,6 @@
+import { eachInSteps } from '../../steps.js';
+import { hectaresOf } from '../../units.js';
+
 const NOT_ASCII = /[\u0080-\uffff]/g;
 
 export function bytesOf(text) {
@@ -6,14 +9,7 @@ export function bytesOf(text) {
   return (text.match(NOT_ASCII) ?? []).reduce((sum, letter) => sum + extraBytes(letter), text.length);
 }
 
-/**
- * Deals pieces, `{ text, bytes, producer }`, into as many parts as the limits call for, in order.
- * @param {object[]} pieces
- * @param {{head: string, between: string, foot: string}} frame
- * @param {{bytes: number, rows: number, producers: number}} limits
- * @returns {object[][]}
- */
-export function dealIntoParts(pieces, frame, limits) {
+function dealIntoParts(pieces, frame, limits) {
   const room = limits.bytes - bytesOf(frame.head + frame.foot);
   const parts = [];
   let part = null;
@@ -32,4 +28,27 @@ export function dealIntoParts(pieces, frame, limits) {
     used += bytes;
   });
   return parts;
+}
+
+/**
+ * Deals pieces, in order, into as many numbered files as the limits call for.
+ * @param {Array<{farm: Farm, text: string, bytes: number, producer: ?string}>} pieces
+ * @param {string} stem the name of the file, less its part number and extension
+ * @param {{head: string, between: string, foot: string, extension: string, mimeType: string}} frame
+ * @param {{bytes: number, rows: number, producers: number}} limits
+ */
+export function* filesOf(pieces, stem, frame, limits) {
+  const parts = dealIntoParts(pieces, frame, limits);
+  const files = [];
+  yield* eachInSteps(parts, (part, index) => files.push({
+    name: `${stem}${parts.length > 1 ? `-part${index + 1}` : ''}.${frame.extension}`,
+    mimeType: frame.mimeType,
+    text: frame.head + part.map((piece) => piece.text).join(frame.between) + frame.foot,
+    pieces: part,
+    farmCount: part.length,
+    hectares: part.reduce((sum, piece) => sum + hectaresOf(piece.farm), 0),
+    part: index + 1,
+    parts: parts.length,
+  }), 1, 1);
+  return files;
 }

@@ -1,36 +1,73 @@
-import { hasFinding, levelOf } from '../../checks/catalogue.js';
+import { keepsOutOfEuFile, levelOf } from '../../checks/catalogue.js';
 import { checkBoundary } from '../../checks/checkBoundary.js';
-import { partsAcross180 } from '../../geometry/antimeridian.js';
+import { COMMODITIES } from '../../commodities.js';
+import { waysToCutAt180 } from '../../geometry/antimeridian.js';
+import { EU_MAX_BYTES, EU_MAX_PRODUCERS } from '../../limits.js';
+import { eachInSteps, withinProgress } from '../../steps.js';
 import { hectaresOf, roundHectares } from '../../units.js';
-import { excerpt } from '../../words.js';
-import { featureText, geometryText, ringText } from './geometryText.js';
+import { producerNamer, productionPlaceOf } from './euNames.js';
+import { safeFileName } from './fileName.js';
+import {
+  GEOJSON_FILE, featureText, geometryText, ringText,
+} from './geometryText.js';
+import { bytesOf, filesOf } from './parts.js';
 
-const ID_START_LENGTH = 8;
+const EU_LIMITS = { bytes: EU_MAX_BYTES, rows: Infinity, producers: EU_MAX_PRODUCERS };
 
-/** The finding that keeps a farm out of the EU files, else null. */
+/** Why EU files come in parts, to be described like a finding. */
+export const EU_PARTS_ADVICE = { code: 'eu-parts', params: { producers: EU_MAX_PRODUCERS, megabytes: EU_MAX_BYTES / 1e6 } };
+
+/**
+ * Left in one piece, a boundary across 180° would be read as a band round the earth. Gives its sound parts,
+ * none when it cannot be cut whole, and null for any other plot.
+ */
+function partsAt180(farm) {
+  const ways = farm.polygon && waysToCutAt180(farm);
+  if (!ways) return null;
+  const checked = ways.map((rings) => rings.map(checkBoundary));
+  return checked.find((parts) => parts.every((part) => part.centroid)) ?? [];
+}
+
+/** The finding that keeps a farm out of the EU files, an error before a warning; else null. */
 export function reasonToLeaveOut(farm) {
-  const error = farm.findings.find((finding) => levelOf(finding.code) !== 'warning');
-  if (error || farm.commodity !== 'other') return error ?? null;
-  if (hasFinding(farm, 'commodity-missing')) return { code: 'commodity-missing' };
-  if (!farm.commodityOther) return { code: 'commodity-not-covered' };
-  return { code: 'commodity-not-covered', variant: 'named', params: { text: excerpt(farm.commodityOther) } };
+  const reasons = farm.findings.filter(keepsOutOfEuFile);
+  if (reasons.length > 0) return reasons.find(({ code }) => levelOf(code) !== 'warning') ?? reasons[0];
+  return partsAt180(farm)?.length === 0 ? { code: 'not-cut-at-180' } : null;
 }
 
-// Left in one piece, a boundary across 180° would be read as a band round the earth.
 function euGeometry(farm) {
-  const parts = farm.polygon && partsAcross180(farm);
-  if (!parts) return geometryText(farm);
-  const rings = parts.map(checkBoundary).filter((part) => part.centroid).map((part) => `[${ringText(part.ring)}]`);
-  return `{"type":"MultiPolygon","coordinates":[${rings.join(',')}]}`;
+  const rings = partsAt180(farm)?.map((part) => `[${ringText(part.ring)}]`);
+  return rings ? `{"type":"MultiPolygon","coordinates":[${rings.join(',')}]}` : geometryText(farm);
 }
 
-/** A farm as a Feature with the four properties that the EU Information System reads. */
-export function euFeature(farm, country, siteName) {
-  const properties = JSON.stringify({
-    ProducerName: farm.farmerName,
-    ProducerCountry: country,
-    ProductionPlace: `${farm.village ?? siteName} ${farm.id.slice(0, ID_START_LENGTH)}`,
-    Area: roundHectares(hectaresOf(farm)),
-  });
-  return featureText(properties, euGeometry(farm));
+/** The EU files of farms that have no `reasonToLeaveOut`: one for each commodity, in parts past a limit. */
+export function* euFiles({
+  farms, register, producerNames, siteNameOf, countryOf, stem, day,
+}) {
+  const producerNameOf = yield* withinProgress(producerNamer(register, siteNameOf, producerNames), 0, 0.1);
+  // A producer's plots stay together, so that no producer is counted in two parts.
+  const producersOf = new Map(COMMODITIES.map((commodity) => [commodity, new Map()]));
+  yield* eachInSteps(farms, (farm) => {
+    // The EU Information System reads these four, and nothing else may leave.
+    const properties = {
+      ProducerName: producerNameOf(farm),
+      ProducerCountry: countryOf(farm),
+      ProductionPlace: productionPlaceOf(farm, siteNameOf(farm)),
+      Area: roundHectares(hectaresOf(farm)),
+    };
+    const text = featureText(JSON.stringify(properties), euGeometry(farm));
+    const producer = properties.ProducerCountry + properties.ProducerName;
+    const producers = producersOf.get(farm.commodity);
+    if (!producers.has(producer)) producers.set(producer, []);
+    producers.get(producer).push({
+      farm, text, bytes: bytesOf(text), producer, properties,
+    });
+  }, 0.1, 1);
+  const files = [];
+  for (const [commodity, producers] of producersOf) {
+    const pieces = Array.from(producers.values()).flat();
+    const parts = yield* filesOf(pieces, `${stem}-${safeFileName(commodity)}-${day}`, GEOJSON_FILE, EU_LIMITS);
+    files.push(...parts.map((file) => ({ ...file, commodity })));
+  }
+  return files;
 }
