@@ -1,9 +1,11 @@
 import { FileProblem } from '../../FileProblem.js';
 import { MAX_ROWS } from '../../limits.js';
 import { unguardFormula } from '../table/cells.js';
-import { extraRowTest, isUnitsRow } from './csvExtras.js';
+import { extraLineTest, isUnitsRow } from './csvExtras.js';
 import { findHeader } from './csvHeader.js';
 import { CsvRecords } from './csvRecords.js';
+
+const MAX_SKIPPED_LENGTH = 200;
 
 const withUnits = (headers, units) => headers.map((header, column) => (
   units[column]?.trim() ? `${header} (${units[column].replace(/[()[\]]/g, '').trim()})` : header
@@ -20,25 +22,30 @@ export function* csvTable(text) {
   const header = findHeader(lines);
   const { delimiter } = header;
   let headers = header.cells.map((cell) => unguardFormula(cell.trim()));
-  const isExtra = extraRowTest(headers);
   const records = new CsvRecords(lines, { delimiter, start: header.nextLine, width: headers.length });
   const rows = [];
+  const skipped = [];
+  const whyExtra = extraLineTest(headers, rows);
   let { row } = header;
 
   const take = (record) => {
     row += 1;
-    if (isExtra(record.cells, rows)) return;
-    if (row === header.row + 1 && isUnitsRow(record.cells)) headers = withUnits(headers, record.cells);
-    else rows.push({ row, cells: record.cells, fault: faultOf(record, headers.length) });
+    const { cells } = record;
+    const reason = whyExtra(cells) ?? (row === header.row + 1 && isUnitsRow(cells, headers) ? 'units' : null);
+    if (reason === 'units') headers = withUnits(headers, cells);
+    if (!reason) rows.push({ row, cells, fault: faultOf(record, headers.length) });
+    else if (reason !== 'blank') skipped.push({ row, reason, text: cells.join(delimiter).slice(0, MAX_SKIPPED_LENGTH) });
   };
   while (!records.isDone) {
     records.nextBatch().forEach(take);
     row += records.skipEmpty();
-    if (rows.length > MAX_ROWS) throw new FileProblem('too-many-rows', { params: { limit: MAX_ROWS } });
+    if (Math.max(rows.length, skipped.length) > MAX_ROWS) {
+      throw new FileProblem('too-many-rows', { params: { limit: MAX_ROWS } });
+    }
     yield records.position / lines.length;
   }
   if (rows.length === 0) throw new FileProblem('file-empty', { variant: 'rows' });
   return {
-    format: 'csv', headers, rowCount: rows.length, rows, delimiter,
+    format: 'csv', headers, rowCount: rows.length, rows, skipped, delimiter,
   };
 }

@@ -89,6 +89,6 @@ export function* geoJsonTable(text) {
     rows.push({ row: index + 1, cells, fault: null });
   });
   return {
-    format: 'geojson', headers: columns.headers, rowCount: rows.length, rows, delimiter: null,
+    format: 'geojson', headers: columns.headers, rowCount: rows.length, rows, skipped: [], delimiter: null,
   };
 }

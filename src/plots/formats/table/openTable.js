@@ -3,6 +3,19 @@ import { cellText } from './cells.js';
 import { csvTable } from '../csv/csvTable.js';
 import { geoJsonTable } from './geoJsonTable.js';
 
+/**
+ * @typedef {object} Table A CSV or GeoJSON file. Every line under the header that is not blank is in `rows`
+ *   or in `skipped`, under the number that a spreadsheet shows; features are numbered from 1.
+ * @property {'csv'|'geojson'} format told by the content, never by the file's name
+ * @property {?string} delimiter of a CSV
+ * @property {string[]} headers a GeoJSON's first column is its geometry
+ * @property {Array<{row: number, cells: Array, fault: ?Finding}>} rows a CSV's cells are text and a GeoJSON's
+ *   any JSON; `fault` says why they cannot be trusted
+ * @property {number} rowCount the length of `rows`
+ * @property {Array<{row: number, reason: string, text: string}>} skipped `reason` is a variant of the message
+ *   'line-skipped'
+ */
+
 const START_LENGTH = 10000;
 const SAMPLE_COUNT = 3;
 const SAMPLE_LENGTH = 80;
@@ -11,8 +24,8 @@ const SAMPLE_LENGTH = 80;
 const isJson = (start) => /^(\{|\[\s*([[\]{]|$))/.test(start) || /^\{\s*"type": ?"Feature/m.test(start);
 
 /**
- * Opens the text of a CSV or GeoJSON file as one kind of table: `{ format, headers, rowCount }`, and
- * `rows` of `{ row, cells, fault }`. Throws a FileProblem when the file as a whole is unusable.
+ * Opens the text of a CSV or GeoJSON file. Throws a FileProblem when the file as a whole is unusable.
+ * @returns {Generator<number, Table>}
  */
 export function* openTable(fileText) {
   const text = fileText[0] === '\ufeff' ? fileText.slice(1) : fileText;

@@ -4,6 +4,7 @@ const GROUPED = {
 };
 const UNGROUPED = /^[-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?$/i;
 const MAX_NUMBER_LENGTH = 60;
+const BASE_LETTERS = 'xXoObB';
 
 /** Full-width digits, typographic signs and unusual spaces as their plain forms. */
 export const plainDigits = (text) => (
@@ -14,7 +15,8 @@ export const plainDigits = (text) => (
 export function readPlainNumber(text) {
   const number = Number(text);
   // Number() also takes blanks, "Infinity", and hexadecimal, octal or binary after "0x", "0o" or "0b".
-  return text !== '' && Number.isFinite(number) && !(text[1] > 'A') ? number : NaN;
+  const isOtherBase = text[0] === '0' && BASE_LETTERS.includes(text[1]);
+  return text !== '' && Number.isFinite(number) && !isOtherBase ? number : NaN;
 }
 
 /** A number without thousands separators, with a decimal point or comma, else NaN. */
