@@ -1,0 +1,165 @@
+import { hasFinding } from '../checks/catalogue.js';
+import { withFieldsOf } from '../checks/revise.js';
+import { changedFields, givenCommodity, isMapped } from '../farm/fields.js';
+import { BoxTree } from '../geometry/BoxTree.js';
+import { positionOf } from '../geometry/coordinates.js';
+import { distanceM } from '../geometry/distance.js';
+import { metresPerDegree } from '../geometry/ellipsoid.js';
+import { containsPoint, footprintOf } from '../geometry/footprint.js';
+import { ACCURACY_GATE_M } from '../limits.js';
+import { eachInSteps } from '../steps.js';
+import { hectaresOf } from '../units.js';
+import { fold, wordsOf } from '../words.js';
+
+// Two fixes of one spot may lie this far apart.
+const CLOSE_M = ACCURACY_GATE_M;
+const CENTRED_M = 1;
+// Where more of one member's plots meet, nothing says which belong together.
+const MAX_MATCHES = 6;
+
+const codeKey = (code) => (code && fold(code).replace(/^0+(?=.)/, '')) || null;
+
+const identities = new WeakMap();
+
+/** What tells one member's plot from another, without the differences of spelling. */
+function identityOf(farm) {
+  if (!identities.has(farm)) {
+    identities.set(farm, {
+      name: wordsOf(farm.farmerName ?? '').sort().join(' ') || null,
+      member: codeKey(farm.memberId),
+      plot: farm.plotId?.toLowerCase() ?? null,
+      commodity: givenCommodity(farm) && `${farm.commodity} ${fold(farm.commodityOther ?? '')}`,
+    });
+  }
+  return identities.get(farm);
+}
+
+const contradict = (a, b) => ['member', 'plot', 'commodity'].some((key) => a[key] && b[key] && a[key] !== b[key]);
+
+/** How far a point is from being the other plot, in metres; null when it is not that plot. */
+function gapBetween(point, other) {
+  const gap = distanceM(positionOf(point.farm), positionOf(other.farm));
+  if (other.box.ring) return gap <= CENTRED_M || containsPoint(other.box, point.box) ? 0 : null;
+  // Gardens lie closer together than two fixes do.
+  const widthM = Math.sqrt(1e4 * Math.min(hectaresOf(point.farm) || 1, hectaresOf(other.farm) || 1));
+  return gap <= Math.min(CLOSE_M, widthM) ? gap : null;
+}
+
+function boxAround({ longitude, latitude }) {
+  const { east, north } = metresPerDegree(latitude);
+  const [wide, tall] = [Math.min(1, CLOSE_M / east), CLOSE_M / north];
+  return {
+    west: longitude - wide, south: latitude - tall, east: longitude + wide, north: latitude + tall,
+  };
+}
+
+/** Groups of two or more that share a member ID, or a name. Each entry learns its `trees`. */
+function* indexByMember(farms) {
+  const groups = new Map();
+  const entries = [];
+  yield* eachInSteps(farms, (farm, order) => {
+    // A crossed ring has no inside until it is repaired.
+    if (!isMapped(farm) || (farm.polygon && !farm.computedAreaHa)) return;
+    const identity = identityOf(farm);
+    const entry = {
+      farm, order, identity, box: null, trees: [], matches: [],
+    };
+    entries.push(entry);
+    [identity.member && `#${identity.member}`, identity.name].filter(Boolean).forEach((key) => {
+      if (!groups.has(key)) {
+        groups.set(key, { tree: null, first: entry });
+        return;
+      }
+      const group = groups.get(key);
+      const joining = group.tree ? [entry] : [group.first, entry];
+      group.tree ??= new BoxTree();
+      joining.forEach((member) => {
+        Object.assign(member, { box: member.box ?? footprintOf(member.farm) }).trees.push(group.tree);
+        group.tree.add(member);
+      });
+    });
+  }, 0, 0.5);
+  return entries;
+}
+
+/** Notes on both entries each plot that a point could be, and adds the pair to `pairs`. */
+function matchPoint(point, pairs) {
+  const box = boxAround(point.farm);
+  const consider = (other) => {
+    if (other === point || point.matches.includes(other)) return false;
+    const gap = contradict(point.identity, other.identity) ? null : gapBetween(point, other);
+    if (gap === null) return false;
+    point.matches.push(other);
+    if (other.matches.length <= MAX_MATCHES) other.matches.push(point);
+    pairs.push({ point, other, gap });
+    return point.matches.length > MAX_MATCHES;
+  };
+  point.trees.some((tree) => point.matches.length > MAX_MATCHES || tree.some(box, consider));
+}
+
+/** Whether a plot could be either of two that are not each other. */
+const isInDoubt = ({ matches }) => matches.length > MAX_MATCHES || matches.some((a, index) => (
+  matches.slice(0, index).some((b) => contradict(a.identity, b.identity) || (a.box.ring && b.box.ring))
+));
+
+// The first record stays, since lots and files that were sent know the plot by it.
+function byAge(a, b) {
+  const [since, otherSince] = [a, b].map(({ farm }) => farm.createdAt ?? (farm.id ? 'stored' : 'unstored'));
+  if (since !== otherSince) return since < otherSince ? -1 : 1;
+  return a.order - b.order;
+}
+
+/**
+ * The plots that are declared twice: a member's point inside that member's boundary, or close to that
+ * member's other point. A farm is in one pair at most, so a third copy shows once two are merged.
+ * @param {Farm[]} farms with or without ids
+ * @param {(farm: Farm, other: Farm) => boolean} [isWanted] limits the pairs
+ * @returns {Array<{keep: Farm, drop: Farm}>} `keep` is the older record, and either may have the boundary
+ */
+export function* findDoubles(farms, isWanted = () => true) {
+  const entries = yield* indexByMember(farms);
+  const pairs = [];
+  const points = entries.filter(({ box }) => box && !box.ring);
+  yield* eachInSteps(points, (point) => matchPoint(point, pairs), 0.5, 0.9);
+
+  const paired = new Set();
+  const doubles = [];
+  yield* eachInSteps(pairs.sort((a, b) => a.gap - b.gap), ({ point, other }) => {
+    const both = [point, other];
+    if (both.some((entry) => paired.has(entry) || isInDoubt(entry))) return;
+    if (!isWanted(point.farm, other.farm)) return;
+    both.forEach((entry) => paired.add(entry));
+    const [keep, drop] = both.sort(byAge).map(({ farm }) => farm);
+    doubles.push({ keep, drop });
+  }, 0.9, 1);
+  return doubles;
+}
+
+const isWeak = (farm) => farm.lowAccuracy || hasFinding(farm, 'low-precision');
+
+const hasBetterPlace = (farm, other) => !other.polygon && (farm.polygon || (isWeak(other) && !isWeak(farm)));
+
+/** 0 for nothing, 1 for a cell that could not be read, 2 for a value. */
+function worthOf(field, farm) {
+  const value = field.valueOf(farm);
+  if (value === null) return 0;
+  return value.unreadSize || value.unreadCountry ? 1 : 2;
+}
+
+// These say something of one geometry, and go where it goes.
+const WITH_THE_PLACE = ['geometry', 'capturedAt', 'accepted'];
+
+/** One farm from two: the boundary and every filled field. Where both are filled, `keep` decides. */
+export function mergeFarms(keep, drop) {
+  const takesPlace = hasBetterPlace(drop, keep);
+  return withFieldsOf(keep, drop, changedFields(keep, drop).filter((field) => (
+    (takesPlace && WITH_THE_PLACE.includes(field.name) && field.valueOf(drop) !== null)
+    || worthOf(field, drop) > worthOf(field, keep)
+  )));
+}
+
+/** The fields that both farms fill differently, so that merging them loses the value of `drop`. */
+export const lostFields = (keep, drop) => changedFields(keep, drop).filter((field) => (
+  !WITH_THE_PLACE.includes(field.name)
+  && worthOf(field, drop) > 0 && worthOf(field, drop) <= worthOf(field, keep)
+));

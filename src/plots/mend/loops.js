@@ -1,0 +1,56 @@
+import { checkBoundary } from '../checks/checkBoundary.js';
+import { wrapLongitude } from '../geometry/coordinates.js';
+
+// A ring with more loops is a scribble, and each one costs a check of the whole ring.
+const MAX_SPLITS = 200;
+
+function gapToSide(from, to, spot) {
+  const [x, y] = [wrapLongitude(spot[0] - from[0]), spot[1] - from[1]];
+  const [dx, dy] = [wrapLongitude(to[0] - from[0]), to[1] - from[1]];
+  const along = Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy)));
+  return Math.hypot(x - along * dx, y - along * dy);
+}
+
+/** The two sides of a closed ring that meet at its crossing, each as the index of its first corner. */
+export function sidesAt(ring, crossing) {
+  const count = ring.length - 1;
+  const nearest = ring.slice(1)
+    .map((to, side) => ({ side, gap: gapToSide(ring[side], to, crossing) }))
+    .sort((a, b) => a.gap - b.gap)
+    .slice(0, 4);
+  const areApart = (a, b) => b.side - a.side > 1 && b.side - a.side < count - 1;
+  return nearest
+    .flatMap((a) => nearest.filter((b) => areApart(a, b)).map((b) => [a, b]))
+    .sort(([a, b], [c, d]) => a.gap + b.gap - c.gap - d.gap)[0]
+    .map(({ side }) => side);
+}
+
+export const crossingOf = ({ findings: [first] }) => (first?.code === 'self-intersection' ? first.at : null);
+
+/**
+ * Cuts a ring wherever it crosses or touches itself.
+ * @returns {?object[]} what checkBoundary says of each loop that has an area, the largest first; null when
+ *   there are too many
+ */
+export function loopsOf(corners) {
+  const loops = [];
+  const uncut = [corners];
+  let splits = 0;
+  while (uncut.length > 0) {
+    const checked = checkBoundary(uncut.pop());
+    const crossing = crossingOf(checked);
+    if (checked.centroid) loops.push(checked);
+    if (!crossing) continue;
+    splits += 1;
+    if (splits > MAX_SPLITS) return null;
+    const { ring } = checked;
+    const [first, second] = sidesAt(ring, crossing);
+    uncut.push(
+      [crossing, ...ring.slice(first + 1, second + 1)],
+      [...ring.slice(0, first + 1), crossing, ...ring.slice(second + 1)],
+    );
+  }
+  return loops.sort((a, b) => b.areaHa - a.areaHa);
+}
+
+export const totalHectares = (loops) => loops.reduce((sum, { areaHa }) => sum + areaHa, 0);

@@ -1,0 +1,84 @@
+import { FIELDS } from '../../src/plots/farm/fields';
+import { findDoubles, lostFields, mergeFarms } from '../../src/plots/mend/doubles';
+import { finish } from '../../src/plots/steps';
+import { farmOf, inMetres, rectangle } from './support/shapes';
+
+const AMA = { farmerName: 'Ama Mensah', memberId: 'M-7' };
+const pointAt = (id, x, y, fields) => farmOf(id, { ...AMA, point: inMetres([[x, y]])[0], ...fields });
+const boundary = (id, fields) => farmOf(id, { ...AMA, polygon: rectangle(0, 0, 100, 100), ...fields });
+const pairsOf = (farms, isWanted) => finish(findDoubles(farms, isWanted)).map(({ keep, drop }) => `${keep.id}+${drop.id}`);
+
+test.each([
+  ['the same member', {}, true],
+  ['the member ID spelt otherwise, under another name', { memberId: 'm7', farmerName: 'A. Mensah' }, true],
+  ['no member ID, and the name the other way round', { memberId: null, farmerName: 'MENSAH Ama' }, true],
+  ['no commodity', { commodity: null }, true],
+  ['no plot ID', { plotId: null }, true],
+  ['another member of that name', { memberId: 'M-8' }, false],
+  ['no member ID, and another name', { memberId: null, farmerName: 'Kofi Mensah' }, false],
+  ['another commodity', { commodity: 'coffee' }, false],
+  ['another plot ID', { plotId: 'P2' }, false],
+])('a point inside a boundary, with %s', (_, fields, isDouble) => {
+  const farms = [pointAt('point', 10, 90, fields), boundary('boundary', { plotId: 'P1' })];
+  expect(pairsOf(farms)).toEqual(isDouble ? ['point+boundary'] : []);
+});
+
+test('points are close within 30 m, or within the width of a garden', () => {
+  expect(pairsOf([pointAt('a', 0, 0), pointAt('b', 29, 0)])).toEqual(['a+b']);
+  expect(pairsOf([pointAt('a', 0, 0), pointAt('b', 31, 0)])).toEqual([]);
+  expect(pairsOf([pointAt('a', 0, 0, { declaredSize: 0.02 }), pointAt('b', 20, 0)])).toEqual([]);
+  expect(pairsOf([pointAt('outside', -5, 50), boundary('boundary')])).toEqual([]);
+});
+
+test('each point goes with its nearest, and with one at a time', () => {
+  const farms = [pointAt('a', 0, 0), pointAt('b', 25, 0), pointAt('b2', 27, 0), pointAt('a2', 3, 0)];
+  expect(pairsOf(farms)).toEqual(['b+b2', 'a+a2']);
+  expect(pairsOf(farms, (farm, other) => farm.id !== 'b2' && other.id !== 'b2')).toEqual(['a+a2']);
+});
+
+test('nothing is guessed where a plot could be either of two', () => {
+  expect(pairsOf([pointAt('point', 50, 50), boundary('one'), boundary('other')])).toEqual([]);
+  expect(pairsOf([pointAt('a', 9, 9, { plotId: 'P1' }), pointAt('b', 90, 90, { plotId: 'P2' }), boundary('both')])).toEqual([]);
+  expect(pairsOf(Array.from({ length: 3000 }, (_, index) => pointAt(`p${index}`, 0, 0)))).toEqual([]);
+});
+
+test('the older record is kept, and a stored one before a row of a file', () => {
+  const stored = { ...pointAt('stored', 50, 50), createdAt: '2026-03-01T00:00:00.000Z' };
+  expect(pairsOf([boundary(undefined), stored])).toEqual(['stored+undefined']);
+  expect(pairsOf([stored, { ...boundary('older'), createdAt: '2025-03-01T00:00:00.000Z' }])).toEqual(['older+stored']);
+});
+
+test('a merge keeps the boundary and every filled field, and names what it loses', () => {
+  const keep = pointAt('point', 50, 50, {
+    village: 'Kibo', commodity: null, accuracyM: 44, lowAccuracy: true, ownColumns: { Phone: '024', Cert: 'RA' },
+  });
+  const drop = boundary('boundary', {
+    plotId: 'P1',
+    village: 'Kibo Juu',
+    district: 'Moshi',
+    country: 'GH',
+    heldBack: 'Buyer asked',
+    capturedAt: '2026-05-01T00:00:00.000Z',
+    ownColumns: { Phone: '055', Agent: 'Yaw' },
+  });
+  const merged = mergeFarms(keep, drop);
+  expect(merged).toMatchObject({
+    id: 'point',
+    polygon: drop.polygon,
+    capturedAt: drop.capturedAt,
+    accuracyM: null,
+    commodity: 'cocoa',
+    village: 'Kibo',
+    ownColumns: { Phone: '024', Cert: 'RA', Agent: 'Yaw' },
+  });
+  expect(FIELDS.filter((field) => field.valueOf(merged) === null).map(({ name }) => name)).toEqual(['accepted']);
+  expect(lostFields(keep, drop).map(({ name }) => name)).toEqual(['village', 'own:Phone']);
+  expect(mergeFarms(drop, keep)).toMatchObject({ polygon: drop.polygon, declaredSize: 1, village: 'Kibo Juu' });
+});
+
+test('of two points the sound one stays', () => {
+  const rough = farmOf('rough', { point: [-2.4876, 6.2045] });
+  const exact = pointAt('exact', 1, 1);
+  expect(mergeFarms(rough, exact).latitude).toBe(exact.latitude);
+  expect(mergeFarms(exact, rough).latitude).toBe(exact.latitude);
+});
