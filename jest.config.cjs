@@ -20,9 +20,11 @@ module.exports = {
     {
       displayName: 'native',
       preset: '@react-native/jest-preset',
+      // The preset plays an iPhone, but our users are on Android. A test of what differs sets Platform.OS.
+      haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
       testRegex: `/tests/(?!${NODE_AREAS}/).*\\.test\\.js$`,
       setupFiles: ['<rootDir>/tests/support/mockNativeModules.js'],
-      setupFilesAfterEnv: ['<rootDir>/tests/support/quietConsole.js'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/eachTestFile.js'],
       moduleNameMapper: { '\\.ttf$': '<rootDir>/tests/support/fontFile.js' },
       transformIgnorePatterns,
     },

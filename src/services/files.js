@@ -69,7 +69,7 @@ const removeOldExports = async () => {
   await Promise.all(old.map(({ path }) => RNFS.unlink(path)));
 };
 
-/** Opens the share sheet with the files; resolves to false when the user closes it. */
+/** Opens the share sheet with the files. Android does not tell a share from Cancel, so there is no result. */
 export const shareFiles = async (files) => {
   const folder = `${EXPORTS_FOLDER}/${Date.now()}`;
   await RNFS.mkdir(folder);
@@ -84,6 +84,5 @@ export const shareFiles = async (files) => {
   const urls = files.map(({ name }) => `file://${folder}/${encodeURIComponent(name)}`);
   // More apps accept a single attachment than a list of one.
   const attachments = urls.length === 1 ? { url: urls[0] } : { urls };
-  const { success } = await Share.open({ ...attachments, type: files[0].mimeType, failOnCancel: false });
-  return success;
+  await Share.open({ ...attachments, type: files[0].mimeType, failOnCancel: false });
 };

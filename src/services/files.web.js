@@ -43,5 +43,4 @@ export const shareFiles = async ([first, ...others]) => {
     });
     await download(file);
   }
-  return true;
 };

@@ -9,15 +9,23 @@ const SERVICE_TYPES = {
   dataSync: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC,
 };
 
+// notifee answers a stop before Android has carried it out, and a start in that gap crashes the app
+// (invertase/notifee#1202). Nothing tells when the gap is over.
+const STOP_SETTLES_MS = 750;
+
 const running = new Map();
 let isShown = false;
-let endTask = () => {};
+let stoppedAt = -Infinity;
 let queue = Promise.resolve();
 
-// While this task is pending, Android also keeps the app's timers running.
+// While a task is pending, Android keeps the app's timers running. notifee takes the notification down when
+// any of them ends, so they end together, once no work is left.
+const tasks = [];
+const endTasksIfIdle = () => {
+  if (running.size === 0 && !isShown) tasks.splice(0).forEach((end) => end());
+};
 notifee.registerForegroundService(() => new Promise((resolve) => {
-  if (isShown) endTask = resolve;
-  else resolve();
+  tasks.push(resolve);
 }));
 // A press only opens the app, but notifee warns without a handler.
 notifee.onBackgroundEvent(async () => {});
@@ -44,16 +52,29 @@ const show = async (work) => {
 };
 
 const hide = async () => {
-  if (!isShown) return;
-  isShown = false;
-  endTask();
-  await notifee.stopForegroundService();
+  if (isShown) {
+    isShown = false;
+    await notifee.stopForegroundService();
+    stoppedAt = performance.now();
+  }
+  setTimeout(endTasksIfIdle, STOP_SETTLES_MS);
+};
+
+const stopToSettle = async () => {
+  const leftMs = Math.min(STOP_SETTLES_MS, stoppedAt + STOP_SETTLES_MS - performance.now());
+  if (leftMs <= 0) return;
+  await new Promise((resolve) => {
+    setTimeout(resolve, leftMs);
+  });
 };
 
 // One change at a time, each from the latest state: a stop can never be overtaken by a slow start.
 const update = () => {
   if (Platform.OS !== 'android') return Promise.resolve();
-  const change = queue.then(() => (running.size > 0 ? show([...running.values()]) : hide()));
+  const change = queue.then(async () => {
+    if (running.size > 0) await stopToSettle();
+    await (running.size > 0 ? show([...running.values()]) : hide());
+  });
   queue = change.catch(() => {});
   return change;
 };

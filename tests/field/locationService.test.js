@@ -74,6 +74,21 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(latest.status).toBe('located');
   });
 
+  test('a passing loss of signal is not called "off"', async () => {
+    await watch();
+    gps.fix(HERE, 5);
+    gps.loseSignal();
+    await jest.advanceTimersByTimeAsync(10000);
+    expect(latest.status).toBe('searching');
+  });
+
+  test('location that is off from the start is reported', async () => {
+    gps.switchOff();
+    await watch();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(latest.status).toBe('off');
+  });
+
   test('stopping while the permission dialog is up starts no watch', async () => {
     const starting = watch();
     service.stop();
@@ -83,7 +98,6 @@ describe.each(['android', 'ios'])('on %s', (os) => {
 });
 
 test('Android is asked once, though its dialog makes the screen watch again', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
   const ask = jest.spyOn(PermissionsAndroid, 'requestMultiple');
   gps.permit('denied');
   await watch();

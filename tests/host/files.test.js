@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { MAX_FILE_BYTES } from '../../src/plots/limits';
 import { pickTextFile, shareFiles } from '../../src/services/files';
 import { disk } from '../support/native/fs';
@@ -54,13 +55,14 @@ describe('picking a file', () => {
 describe('sharing files', () => {
   test('several files reach the other app whole, under their names', async () => {
     const files = [csv('site-Côte #1 100%.csv', `\ufeff${LONG_TEXT}`), csv('part-2.csv')];
-    expect(await shareFiles(files)).toBe(true);
+    await shareFiles(files);
     expect(shareSheet.opened).toEqual([files]);
   });
 
-  test('closing the sheet is no error', async () => {
+  test.each(['android', 'ios'])('closing the sheet is no error on %s', async (os) => {
+    jest.replaceProperty(Platform, 'OS', os);
     shareSheet.cancels = true;
-    expect(await shareFiles([csv('a.csv')])).toBe(false);
+    await expect(shareFiles([csv('a.csv')])).resolves.toBeUndefined();
   });
 
   test('a failed write says why, shares nothing and leaves nothing', async () => {

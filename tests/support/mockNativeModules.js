@@ -1,3 +1,4 @@
+import './native/system';
 import 'react-native-gesture-handler/jestSetup';
 import './native/asyncStorage';
 import './native/config';

@@ -2,14 +2,17 @@ import {
   fireEventAsync, render, screen, waitFor,
 } from '@testing-library/react-native';
 import App from '../../App';
+import { appState } from './native/system';
 import { disk as storage } from './native/asyncStorage';
 import { disk as fileSystem } from './native/fs';
+import { gps } from './native/geolocation';
 import { network } from './native/netinfo';
+import { foregroundService } from './native/notifee';
 import { picker } from './native/picker';
 import { shareSheet } from './native/share';
 
 /** Puts the phone back to a fresh install; call it before each test. */
-export const resetPhone = () => [storage, fileSystem, network, picker, shareSheet]
+export const resetPhone = () => [storage, fileSystem, network, picker, shareSheet, gps, foregroundService, appState]
   .forEach((part) => part.reset());
 
 /** Waits for an enabled control with this label, then presses it. */

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import useText from '../../i18n/useText';
 import {
@@ -21,6 +22,18 @@ const SelectField = ({
   const choose = (next) => {
     if (next !== (value ?? '')) onChange(next || null);
   };
+  const picker = useRef(null);
+  const wrapperProps = {
+    accessible: true,
+    accessibilityLabel: label,
+    accessibilityRole: 'combobox',
+    accessibilityValue: { text: items.find((item) => item.value === (value ?? ''))?.label },
+    // On Android the wrapper is a plain view over an invisible picker, so TalkBack has nothing to press.
+    ...(Platform.OS === 'android' && {
+      accessibilityActions: [{ name: 'activate' }],
+      onAccessibilityAction: () => picker.current.focus(),
+    }),
+  };
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <View style={styles.fill}>
@@ -33,8 +46,8 @@ const SelectField = ({
           Icon={Chevron}
           useNativeAndroidPickerStyle={false}
           fixAndroidTouchableBug
-          pickerProps={{ accessibilityLabel: label }}
-          touchableWrapperProps={{ accessibilityLabel: label, accessibilityRole: 'combobox' }}
+          pickerProps={{ accessibilityLabel: label, ref: picker }}
+          touchableWrapperProps={wrapperProps}
           style={pickerStyles}
         />
       </View>

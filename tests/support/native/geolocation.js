@@ -1,56 +1,64 @@
 // Scripted fixes behind react-native-geolocation-service's own JavaScript, with the system's permission
-// dialogs. It answers as the library's Android and iOS sources do.
-import { DeviceEventEmitter, PermissionsAndroid } from 'react-native';
+// dialogs. It answers as the library's iOS source does, and as its Android source does with our patch.
+import {
+  DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform,
+} from 'react-native';
 
-const FRESH = { permission: 'granted', switchedOn: true, watching: false };
-const mockPhone = { ...FRESH };
-const LOCATION_OFF = { code: 2, message: 'Location service is turned off' };
+const FRESH = { permission: 'granted', switchedOn: true, options: null };
+const phone = { ...FRESH };
 
-const mockNativeModule = {
+const isAndroid = () => Platform.OS === 'android';
+const emit = (event, body) => phone.options && DeviceEventEmitter.emit(event, body);
+const fail = (code, message) => emit('geolocationError', { code, message });
+const sayOff = () => fail(2, isAndroid() ? 'No location provider available.' : 'Location service is turned off');
+
+NativeModules.RNFusedLocation = {
   addListener: () => {},
   removeListeners: () => {},
   requestAuthorization: async () => {
-    if (!mockPhone.switchedOn) return 'disabled';
-    return mockPhone.permission === 'denied' ? 'denied' : 'granted';
+    if (!phone.switchedOn) return 'disabled';
+    return phone.permission === 'denied' ? 'denied' : 'granted';
   },
-  startObserving: () => {
-    mockPhone.watching = true;
-    if (!mockPhone.switchedOn) Promise.resolve().then(() => DeviceEventEmitter.emit('geolocationError', LOCATION_OFF));
+  startObserving: async (options) => {
+    phone.options = options;
+    await Promise.resolve();
+    if (phone.permission === 'denied') fail(1, 'Location permission not granted.');
+    else if (!phone.switchedOn) sayOff();
   },
   stopObserving: () => {
-    mockPhone.watching = false;
+    phone.options = null;
   },
 };
 
-jest.mock('react-native-geolocation-service', () => {
-  jest.requireActual('react-native').NativeModules.RNFusedLocation = mockNativeModule;
-  return jest.requireActual('react-native-geolocation-service');
-});
-
-const isAllowed = (name) => mockPhone.permission === 'granted'
-  || (mockPhone.permission === 'approximate' && name.endsWith('COARSE_LOCATION'));
+const isAllowed = (name) => phone.permission === 'granted'
+  || (phone.permission === 'approximate' && name.endsWith('COARSE_LOCATION'));
 
 PermissionsAndroid.check = async (name) => isAllowed(name);
 PermissionsAndroid.requestMultiple = async (names) => Object.fromEntries(
   names.map((name) => [name, isAllowed(name) ? 'granted' : 'denied']),
 );
 
-/** Call `fix` and `switchOff` inside act(). */
+// Out of reach of any network, only a watch on the receiver itself hears anything.
+const asksForGps = () => !isAndroid() || (phone.options?.forceLocationManager && phone.options.accuracy?.android === 'high');
+
+/** Call `fix`, `loseSignal` and `switchOff` inside act(). */
 export const gps = {
-  isWatching: () => mockPhone.watching,
+  isWatching: () => phone.options !== null,
   /** @param {'granted'|'approximate'|'denied'} permission */
   permit: (permission) => {
-    mockPhone.permission = permission;
+    phone.permission = permission;
   },
   fix: ([longitude, latitude], accuracy, timestamp = Date.now()) => {
-    if (mockPhone.watching) DeviceEventEmitter.emit('geolocationDidChange', { coords: { longitude, latitude, accuracy }, timestamp });
+    if (phone.switchedOn && asksForGps()) emit('geolocationDidChange', { coords: { longitude, latitude, accuracy }, timestamp });
   },
+  /** Android falls silent. iOS gives the same code as for location switched off. */
+  loseSignal: () => isAndroid() || fail(2, 'Unable to retrieve location due to a network failure'),
   switchOff: () => {
-    mockPhone.switchedOn = false;
-    if (mockPhone.watching) DeviceEventEmitter.emit('geolocationError', LOCATION_OFF);
+    phone.switchedOn = false;
+    sayOff();
   },
   switchOn: () => {
-    mockPhone.switchedOn = true;
+    phone.switchedOn = true;
   },
-  reset: () => Object.assign(mockPhone, FRESH),
+  reset: () => Object.assign(phone, FRESH),
 };

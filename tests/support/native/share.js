@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { disk } from './fs';
 
@@ -23,6 +23,8 @@ NativeModules.RNShare = {
   isBase64File: async (url) => url.startsWith('data:'),
   open: async ({ url, urls = [url], type }) => {
     shareSheet.opened.push(urls.map((each) => receive(each, type)));
-    return shareSheet.cancels ? { success: false, message: 'CANCELED' } : { success: true, message: 'OK' };
+    // On Android the library never hears which app was chosen, and most apps then look like Cancel.
+    if (Platform.OS === 'android') return { success: false, message: 'CANCELED' };
+    return { success: !shareSheet.cancels, message: '' };
   },
 };
