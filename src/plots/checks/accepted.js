@@ -5,11 +5,24 @@ import { keepsOutOfEuFile } from './catalogue.js';
 
 export const canAccept = (finding) => !keepsOutOfEuFile(finding);
 
-export const basisOf = (farm, other) => digest(`${groundText(farm)} ${sizeText(farm)} ${other ? groundText(other) : ''}`);
+export const basisOf = (farm, other) => (
+  digest(`${groundText(farm)} ${sizeText(farm)}`) + (other ? digest(groundText(other)) : '')
+);
 
 /** `other` is the farm that the finding compares it with, if any. */
 export function isAccepted(farm, finding, other) {
   if (!farm.accepted?.some(({ code }) => code === finding.code) || !canAccept(finding)) return false;
   const basis = basisOf(farm, other);
   return farm.accepted.some((entry) => entry.code === finding.code && entry.basis === basis);
+}
+
+/**
+ * The acceptances that no change to the farm has overtaken. Given its `neighbours`, nor a change to the one
+ * that it was compared with.
+ */
+export function standingAcceptances(farm, neighbours) {
+  if (!farm.accepted) return [];
+  const own = basisOf(farm);
+  return farm.accepted.filter(({ basis }) => basis === own || (basis.startsWith(own)
+    && (!neighbours || neighbours.some((other) => basis === basisOf(farm, other)))));
 }

@@ -1,0 +1,78 @@
+import { undoStepOf } from '../../../models/edits';
+import { newKeySuffix } from '../../../models/ids';
+import { runMap } from '../../runSteps';
+import { attachmentKey } from '../engine/keys';
+import { StorageError } from '../StorageError';
+import { settleEdits, settleUndo } from './storeEdits';
+
+const MAX_MENDS = 20;
+const HISTORY = 'mends';
+const STEPS = 'mend-';
+
+const readAttachment = async (snapshot, { site, attachments }, name) => {
+  const pieces = [];
+  for (const suffix of attachments?.[name] ?? []) {
+    const [{ data, problem }] = await snapshot.values.read([attachmentKey(snapshot.folder(site.id), suffix)], 'attachment');
+    if (problem) throw new StorageError(problem);
+    pieces.push(data);
+  }
+  return pieces.flat();
+};
+
+// A damaged history must not stop new mends.
+const readHistory = (snapshot, summary) => readAttachment(snapshot, summary, HISTORY).catch((error) => {
+  if (error.code !== 'damaged') throw error;
+  return [];
+});
+
+/** The changes that store `history`, with any `newLists`, and drop the steps of the mends that left it. */
+const withHistory = ({ site, attachments = {} }, history, newLists) => {
+  const dropped = Object.keys(attachments)
+    .filter((name) => name.startsWith(STEPS) && !history.some(({ id }) => name === STEPS + id));
+  const lists = { ...Object.fromEntries(dropped.map((name) => [name, []])), ...newLists, [HISTORY]: history };
+  return { sites: [site], attach: { siteId: site.id, lists } };
+};
+
+/** The parts that were split off a farm follow its step. They stay if it does, or their ground would be lost. */
+const withoutPartsOf = (left, steps) => {
+  const leftIds = new Set(left.map(({ id }) => id));
+  let stays = false;
+  return steps.filter((step) => {
+    if (step.values) stays = leftIds.has(step.id);
+    return step.values || step.deletedFarm || !stays;
+  });
+};
+
+/** A site's last mends are stored with what takes them back, so that they can be undone on another day too. */
+export const mendRecords = (database) => ({
+  /** As `editFarms`, and puts `label`, any plain object, at the head of the history. */
+  mendFarms: (siteId, edits, label, control = {}) => database.run(async (snapshot) => {
+    const summary = await snapshot.requireSummary(siteId);
+    const { farms, edits: made } = await settleEdits(snapshot, summary, edits, control.signal);
+    const id = newKeySuffix();
+    const history = [{ ...label, id }, ...await readHistory(snapshot, summary)].slice(0, MAX_MENDS);
+    const steps = { [STEPS + id]: await runMap(made, undoStepOf) };
+    await database.save(snapshot, { farms, ...withHistory(summary, history, steps) }, control);
+  }),
+
+  /** The labels, each with an `id`, the last first. */
+  listMends: (siteId) => database.run(async (snapshot) => (
+    readHistory(snapshot, await snapshot.requireSummary(siteId))
+  )),
+
+  /** Returns the farms that it leaves, because they were edited since. */
+  undoMend: (siteId, id, control = {}) => database.run(async (snapshot) => {
+    const summary = await snapshot.requireSummary(siteId);
+    const history = (await readHistory(snapshot, summary)).filter((mend) => mend.id !== id);
+    const settle = (steps) => settleUndo(snapshot, summary, steps, control.signal);
+    const steps = await readAttachment(snapshot, summary, STEPS + id);
+    const whole = await settle(steps);
+    const { farms, left } = whole.left.length > 0 ? await settle(withoutPartsOf(whole.left, steps)) : whole;
+    await database.save(snapshot, { farms, ...withHistory(summary, history) }, control);
+    return left;
+  }),
+
+  forgetMends: (siteId) => database.run(async (snapshot) => {
+    await database.save(snapshot, { farms: [], ...withHistory(await snapshot.requireSummary(siteId), []) });
+  }),
+});
