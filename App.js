@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import TapShield from './src/components/controls/TapShield';
 import Toasts from './src/components/display/Toasts';
 import Navigator from './src/navigation/Navigator';
 import { ServicesContext } from './src/redux/hooks';
@@ -20,6 +21,7 @@ const App = () => {
             <StatusBar barStyle="dark-content" />
             <Launch rehydrated={rehydrated}><Navigator /></Launch>
             <Toasts />
+            <TapShield />
           </ServicesContext>
         </Provider>
       </SafeAreaProvider>

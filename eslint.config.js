@@ -30,6 +30,11 @@ export default [
     rules: {
       'no-undef': 'error',
       'no-console': 'error',
+      'no-restricted-imports': ['error', {
+        name: 'react-native',
+        importNames: ['Pressable', 'TouchableOpacity'],
+        message: 'Use components/controls/Touchable, which takes a double tap as one.',
+      }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', { zones: oneWayZones }],
       // Node needs the extension; a module with a .web.js twin must go without.

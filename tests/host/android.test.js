@@ -23,7 +23,7 @@ test('asks for these permissions, and no background location', () => {
   expect(permissions(undefined).sort()).toEqual([
     'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE',
     'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_DATA_SYNC', 'FOREGROUND_SERVICE_LOCATION', 'INTERNET',
-    'POST_NOTIFICATIONS', 'WAKE_LOCK',
+    'POST_NOTIFICATIONS', 'VIBRATE', 'WAKE_LOCK',
   ]);
 });
 

@@ -12,12 +12,23 @@ import { picker } from './native/picker';
 import { shareSheet } from './native/share';
 
 /** Puts the phone back to a fresh install; call it before each test. */
-export const resetPhone = () => [storage, fileSystem, network, picker, shareSheet, gps, foregroundService, appState]
-  .forEach((part) => part.reset());
+export const resetPhone = () => [
+  storage, fileSystem, network, picker, shareSheet, gps, foregroundService, appState,
+].forEach((part) => part.reset());
 
 /** Waits for an enabled control with this label, then presses it. */
-export const press = async (name, role = 'button') => {
-  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+export const press = async (name, role = 'button', event = undefined) => {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false, busy: false }), event);
+};
+
+let fingerTime = 0;
+
+/** Taps twice in one place. `second` is the button that lies under the finger by then. */
+export const doubleTap = async (first, second = first) => {
+  for (const [name, afterMs] of [[first, 5000], [second, 150]]) {
+    fingerTime += afterMs;
+    await press(name, 'button', { nativeEvent: { pageX: 180, pageY: 600, timestamp: fingerTime } });
+  }
 };
 
 export const type = async (label, text) => {

@@ -1,7 +1,8 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, sizes, space } from '../../themes/theme';
 import AppText from '../display/AppText';
 import Icon from '../display/Icon';
+import Touchable from './Touchable';
 
 /** `kind` is 'primary' (filled), 'secondary' (outlined) or 'text'; `compact` makes it 48 px high. */
 const Button = ({
@@ -11,7 +12,7 @@ const Button = ({
   const enabledTone = filled ? 'onAction' : 'actionPressed';
   const tone = disabled ? 'muted' : enabledTone;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -30,7 +31,7 @@ const Button = ({
       {busy && <ActivityIndicator color={colors[tone]} aria-hidden />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
       <AppText variant="strong" tone={tone} center style={styles.label}>{label}</AppText>
-    </Pressable>
+    </Touchable>
   );
 };
 

@@ -1,13 +1,14 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../themes/theme';
 import AppText from '../display/AppText';
 import Icon from '../display/Icon';
+import Touchable from './Touchable';
 
 /** A choice that is on or off. */
 const Chip = ({
   label, detail, selected, onPress, style,
 }) => (
-  <Pressable
+  <Touchable
     role="checkbox"
     aria-label={detail ? `${label}: ${detail}` : label}
     aria-checked={selected}
@@ -19,7 +20,7 @@ const Chip = ({
       <AppText variant="small" tone={selected ? 'surface' : 'text'} center>{label}</AppText>
       {detail ? <AppText variant="label" tone={selected ? 'surface' : 'muted'} center>{detail}</AppText> : null}
     </View>
-  </Pressable>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({

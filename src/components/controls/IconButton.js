@@ -1,12 +1,13 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, sizes } from '../../themes/theme';
 import Icon from '../display/Icon';
+import Touchable from './Touchable';
 
 /** A square control; `boxed` gives it the white tile used beside a search field. */
 const IconButton = ({
   icon, label, onPress, tone = 'text', boxed = false, disabled = false, style, ...props
 }) => (
-  <Pressable
+  <Touchable
     role="button"
     aria-label={label}
     disabled={disabled}
@@ -17,7 +18,7 @@ const IconButton = ({
     {...props}
   >
     <Icon name={icon} tone={tone} />
-  </Pressable>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({

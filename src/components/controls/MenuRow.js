@@ -1,13 +1,14 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../themes/theme';
 import AppText from '../display/AppText';
 import Icon from '../display/Icon';
+import Touchable from './Touchable';
 
 /** A row of a menu or settings list, with a `hint` beneath its label and a `value` at the right. */
 const MenuRow = ({
   icon, label, hint, value, onPress, disabled = false, tone = 'text', ...props
 }) => (
-  <Pressable
+  <Touchable
     role="button"
     aria-label={[label, hint, value].filter(Boolean).join(', ')}
     disabled={disabled}
@@ -21,7 +22,7 @@ const MenuRow = ({
       {hint ? <AppText variant="small" tone="muted">{hint}</AppText> : null}
     </View>
     {value ? <AppText tone="muted" style={styles.value}>{value}</AppText> : null}
-  </Pressable>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({

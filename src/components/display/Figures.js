@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useText from '../../i18n/useText';
 import { colors, sizes, space } from '../../themes/theme';
 import AppText from './AppText';
 import StatusMark from './StatusMark';
+import Touchable from '../controls/Touchable';
 
 /** Counts (`{ key, tone, count, label }`) side by side; tapping one selects it, and again clears it. */
 const Figures = ({ figures, selected, onSelect }) => {
@@ -12,7 +13,7 @@ const Figures = ({ figures, selected, onSelect }) => {
       {figures.map(({
         key, tone, count, label,
       }) => (
-        <Pressable
+        <Touchable
           key={key}
           role="checkbox"
           aria-label={`${label}: ${number(count)}`}
@@ -25,7 +26,7 @@ const Figures = ({ figures, selected, onSelect }) => {
             <AppText variant="title">{number(count)}</AppText>
           </View>
           <AppText variant="label" tone="muted" center>{label}</AppText>
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );

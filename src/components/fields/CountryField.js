@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, Pressable, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import useText from '../../i18n/useText';
 import { fold } from '../../plots/words';
 import { colors, sizes, space } from '../../themes/theme';
@@ -10,6 +10,7 @@ import MenuRow from '../controls/MenuRow';
 import SearchField from './SearchField';
 import Sheet from '../sheets/Sheet';
 import useCountries from './useCountries';
+import Touchable from '../controls/Touchable';
 
 /** Picks an ISO alpha-2 code, or null. */
 const CountryField = ({
@@ -32,10 +33,10 @@ const CountryField = ({
 
   return (
     <FieldFrame label={label} error={error} hint={hint}>
-      <Pressable role="button" aria-label={`${label}: ${shown}`} onPress={() => setQuery('')} style={styles.control}>
+      <Touchable role="button" aria-label={`${label}: ${shown}`} onPress={() => setQuery('')} style={styles.control}>
         <AppText tone={value ? 'text' : 'muted'} style={styles.fill}>{shown}</AppText>
         <Icon name="chevron-down" tone="muted" />
-      </Pressable>
+      </Touchable>
       <Sheet visible={query !== null} title={label} onClose={() => setQuery(null)} scroll={false}>
         <SearchField label={t('country.search')} value={query ?? ''} onChangeText={setQuery} style={styles.search} />
         <FlatList

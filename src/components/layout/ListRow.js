@@ -1,14 +1,15 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../themes/theme';
 import AppText from '../display/AppText';
 import Column from './Column';
+import Touchable from '../controls/Touchable';
 
 /** A row of a list screen: a round `lead` picture, a title, a muted line and something at the right. */
 const ListRow = ({
   lead, title, subtitle, trailing, selected = false, ...props
 }) => (
   <Column>
-    <Pressable
+    <Touchable
       role="button"
       style={({ pressed }) => [styles.row, (pressed || selected) && styles.marked]}
       {...props}
@@ -19,7 +20,7 @@ const ListRow = ({
         {subtitle ? <AppText variant="small" tone="muted" numberOfLines={2}>{subtitle}</AppText> : null}
       </View>
       <View style={styles.trailing}>{trailing}</View>
-    </Pressable>
+    </Touchable>
   </Column>
 );
 

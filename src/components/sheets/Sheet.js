@@ -1,5 +1,5 @@
 import {
-  KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View,
+  KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useText from '../../i18n/useText';
@@ -7,6 +7,8 @@ import { colors, sizes, space } from '../../themes/theme';
 import AppText from '../display/AppText';
 import Column from '../layout/Column';
 import IconButton from '../controls/IconButton';
+import TapShield from '../controls/TapShield';
+import Touchable from '../controls/Touchable';
 
 /** Rises from the bottom over a scrim. With `scroll={false}` it is tall, for a list of its own. */
 const Sheet = ({
@@ -34,8 +36,9 @@ const Sheet = ({
             ? <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>{children}</ScrollView>
             : <View style={[styles.body, styles.fill]}>{children}</View>}
         </Column>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 };

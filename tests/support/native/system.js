@@ -1,8 +1,10 @@
 import { AppState, NativeModules } from 'react-native';
 
 // Android 15 with "Remove animations" on: the preset's native animations never reach their end values.
-const constants = { ...NativeModules.PlatformConstants.getConstants(), Version: 35, isDisableAnimations: true };
-NativeModules.PlatformConstants.getConstants = () => constants;
+const constants = NativeModules.PlatformConstants.getConstants();
+NativeModules.PlatformConstants.getConstants = () => ({
+  ...constants, Version: 35, isDisableAnimations: true,
+});
 
 const listeners = new Set();
 
