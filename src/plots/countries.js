@@ -1,25 +1,28 @@
-// The package's main entry would load all of its 78 languages.
-import countries from 'i18n-iso-countries/index.js';
-import english from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
-import spanish from 'i18n-iso-countries/langs/es.json' with { type: 'json' };
-import french from 'i18n-iso-countries/langs/fr.json' with { type: 'json' };
-import indonesian from 'i18n-iso-countries/langs/id.json' with { type: 'json' };
-import portuguese from 'i18n-iso-countries/langs/pt.json' with { type: 'json' };
+import countryData from './countryData.cjs';
 import { fold } from './words.js';
 
 const EVERYDAY_NAMES = {
-  CI: ['RCI'], CD: ['DRC', 'RDC', 'DR Congo', 'RD Congo'], LA: ['Laos'], VN: ['Viet Nam'],
+  CD: [
+    'DRC', 'RDC', 'DR Congo', 'RD Congo', 'Congo DR', 'Congo RDC', 'Congo DRC', 'Congo-Kinshasa',
+    'Democratic Republic of Congo', 'République démocratique du Congo',
+  ],
+  CG: ['Congo-Brazzaville', 'Republic of Congo', 'République du Congo'],
+  CI: ['RCI'],
+  GN: ['Guinée Conakry', 'Guinea Conakry'],
+  LA: ['Laos'],
+  TL: ['East Timor'],
+  VN: ['Viet Nam'],
 };
 
 function indexNames() {
   const codes = new Map();
-  [indonesian, portuguese, spanish, french, english, { countries: EVERYDAY_NAMES }].forEach((language) => {
+  [...countryData.languages(), { countries: EVERYDAY_NAMES }].forEach((language) => {
     Object.entries(language.countries).forEach(([code, names]) => {
       [names].flat().forEach((name) => codes.set(fold(name), code));
     });
   });
-  // Two countries go by this name.
-  codes.delete('congo');
+  // Two countries go by these names.
+  ['congo', 'kongo'].forEach((name) => codes.delete(name));
   return codes;
 }
 
@@ -28,8 +31,10 @@ let codesByName;
 /** The ISO alpha-2 code for a two- or three-letter code or a country's name, else null. */
 export function readCountry(text) {
   const name = fold(text);
+  if (name === '') return null;
   const code = name.toUpperCase();
-  if (/^[A-Z]{2,3}$/.test(code) && countries.isValid(code)) return countries.toAlpha2(code);
+  const byCode = code.length < 4 && countryData.codes().find((codes) => codes.slice(0, 2).includes(code));
+  if (byCode) return byCode[0];
   codesByName ??= indexNames();
   return codesByName.get(name) ?? null;
 }

@@ -14,10 +14,13 @@ export const foldList = (list) => list.split(',').map(fold);
 
 /** Turns `{ meaning: 'word, other word' }` into a function from any spelling to its meaning. */
 export function wordTable(table) {
-  const meanings = new Map(Object.entries(table).flatMap(([meaning, list]) => (
-    foldList(list).map((word) => [word, meaning])
-  )));
-  return (text) => meanings.get(fold(text));
+  let meanings;
+  return (text) => {
+    meanings ??= new Map(Object.entries(table).flatMap(([meaning, list]) => (
+      foldList(list).map((word) => [word, meaning])
+    )));
+    return meanings.get(fold(text));
+  };
 }
 
 const NO_VALUE = new Set([

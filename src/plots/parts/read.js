@@ -1,6 +1,17 @@
 export default {
   codes: {},
   messages: {
+    'order-ambiguous': '"%{text}" could have its latitude or its longitude first. Say which comes first in this file.',
+    'position-unreadable_letter': 'The O in "%{text}" could mean east or west. Say which it means in this file.',
+    'number-ambiguous': 'Size "%{text}" is ambiguous: it could mean %{small} or %{large}. Say which decimal mark this file has, or write it without a thousands separator.',
+    'date-ambiguous': 'Date "%{text}" is ambiguous, and is left out. Say whether the day or the month comes first in this file.',
+    'country-unknown': 'Country "%{text}" is not known, or could be two. Choose the country, or give its two-letter code, such as GH.',
+    'format-unknown_shapefile': 'The file is a shapefile. Open it in QGIS, export it as GeoJSON in WGS84 (EPSG:4326), and import that file.',
+    'format-unknown_zippedShapefile': 'The file is a zipped shapefile. Open it in QGIS, export it as GeoJSON in WGS84 (EPSG:4326), and import that file.',
+    'format-unknown_geopackage': 'The file is a GeoPackage or another database. Export its plots as GeoJSON in WGS84 (EPSG:4326), and import that file.',
+    'format-unknown_workbook': 'The file is a spreadsheet workbook. Open it, choose Save As, then "CSV UTF-8", and import that file.',
+    'format-unknown_kmz': 'The file is a KMZ, which is zipped KML. Convert it to GeoJSON or CSV first.',
+    'format-unknown_zip': 'The file is a zip archive. Unpack it, and import the CSV or GeoJSON file in it.',
     'line-skipped_comment': 'This line is a comment, so it is skipped.',
     'line-skipped_rule': 'This line holds only dashes or other marks, so it is skipped.',
     'line-skipped_header': 'This line repeats the header, so it is skipped.',

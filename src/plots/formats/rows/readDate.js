@@ -1,29 +1,42 @@
 import { excerpt, remembering } from '../../words.js';
 import { valueText } from '../table/cells.js';
 import { dateReadings } from '../values/dates.js';
+import { Questions } from './questions.js';
 
 const HALF_MINUTE = 30000;
 
 const isOurSpelling = (text) => text.length === 24 && new Date(text).toJSON() === text;
 
-/** 'dayFirst' or 'monthFirst' when a column's cells prove one and never the other, else null. */
-function provenOrder(table, column, readingsOf) {
-  const orders = new Set();
-  table.rows.forEach(({ cells }) => {
-    const { dayFirst, monthFirst } = readingsOf(valueText(cells[column]));
-    if (Number.isNaN(dayFirst) !== Number.isNaN(monthFirst)) orders.add(Number.isNaN(dayFirst) ? 'monthFirst' : 'dayFirst');
-  });
-  return orders.size === 1 ? Array.from(orders)[0] : null;
+/** 'day-first' or 'month-first' when a file's dates prove one and never the other, else null. */
+export function provenDateOrder(table, columns) {
+  const days = new Set(table.rows.map(({ cells }) => valueText(cells[columns.captured_at]).split(' ')[0]));
+  // Only a date that starts with its day or month can tell.
+  const orders = Array.from(days).filter((day) => /^\d\d?\D/.test(day)).map(dateReadings)
+    .filter(({ dayFirst, monthFirst }) => Number.isNaN(dayFirst) !== Number.isNaN(monthFirst))
+    .map(({ dayFirst }) => (Number.isNaN(dayFirst) ? 'month-first' : 'day-first'));
+  return new Set(orders).size === 1 ? orders[0] : null;
 }
 
 /**
  * Makes the reader of a row's `{ date }` as ISO text, its `{ finding }`, or `{}` when blank. The date of
  * the `known` farm stands where the cell is just a shorter spelling of it.
  */
-export function dateReader(table, { columns }) {
+export function dateReader(table, choices, questions = new Questions()) {
+  const { columns } = choices;
   if (columns.captured_at === undefined) return () => ({});
   const readingsOf = remembering(dateReadings);
-  const orderOf = remembering((column) => provenOrder(table, column, readingsOf));
+
+  function orderQuestion(text, { dayFirst, monthFirst }) {
+    const proven = choices.dateOrder ? null : provenDateOrder(table, columns);
+    return {
+      choice: 'dateOrder',
+      header: table.headers[columns.captured_at],
+      example: excerpt(text),
+      readings: { 'day-first': dayFirst, 'month-first': monthFirst },
+      answer: choices.dateOrder ?? proven,
+      isSettled: Boolean(proven),
+    };
+  }
 
   return (cells, known) => {
     const text = valueText(cells[columns.captured_at]);
@@ -40,7 +53,9 @@ export function dateReader(table, { columns }) {
     const spellsStored = (time) => stored - time < precision
       && time - stored <= Math.min(precision / 2, HALF_MINUTE);
     if (times.some(spellsStored)) return { date: known.capturedAt };
-    const time = times[0] === times[times.length - 1] ? times[0] : readings[orderOf(columns.captured_at)];
-    return time === undefined ? { finding: { code: 'date-ambiguous', params } } : { date: new Date(time).toISOString() };
+    const isSure = times.length === 1 || times[0] === times[1];
+    const order = isSure || questions.answerTo('dateOrder', () => orderQuestion(text, readings));
+    if (!order) return { finding: { code: 'date-ambiguous', params } };
+    return { date: new Date(times[order === 'month-first' ? 1 : 0]).toISOString() };
   };
 }

@@ -1,80 +1,162 @@
-import { footprintOf } from '../../geometry/footprint.js';
-import { fold } from '../../words.js';
-import { valueText } from '../table/cells.js';
-import { hemisphereSign, readDegrees } from '../values/degrees.js';
+import { isMapped } from '../../farm/fields.js';
+import { positionOf, swapPosition } from '../../geometry/coordinates.js';
+import { excerpt } from '../../words.js';
+import {
+  cellText, sampleOf, sampleRows, valueText,
+} from '../table/cells.js';
 import { readHeader } from '../table/readHeader.js';
+import { hemisphereSign, readDegrees } from '../values/degrees.js';
+import { readDecimal } from '../values/numbers.js';
 import { readShape } from '../values/readShape.js';
-import { swapShape } from '../values/shapes.js';
+import { firstPosition, swapShape } from '../values/shapes.js';
 import { axisFinding } from '../values/typed.js';
+import { letterOSpeller } from './letterO.js';
+import {
+  orderInHeader, orderOfColumn, wayByOwnPoint, wayByRange,
+} from './pairOrder.js';
+import { Questions } from './questions.js';
 
-// About a kilometre.
-const NEAR_DEGREES = 0.01;
-const CLEARLY_FARTHER = 10;
+const ODK_HEADER = /geo.?(point|shape|trace)/i;
 
-/** Reads one axis as a number, null when blank or NaN. A header such as "Longitude (W)" gives the sign. */
-function axisReader(table, columns, axis) {
-  const column = columns[axis];
+const letterFinding = (text) => ({ code: 'position-unreadable', variant: 'letter', params: { text: excerpt(text) } });
+
+/**
+ * Reads one axis as a number, as null when blank, or as a finding. A header such as "Longitude (W)" gives
+ * the sign.
+ */
+function axisReader(table, choices, questions, axis) {
+  const column = choices.columns[axis];
   if (column === undefined) return () => null;
-  const isNegative = readHeader(table.headers[column]).notes
-    .some((note) => hemisphereSign(note.replace('°', '').trim(), axis) < 0);
+  const spell = axis === 'longitude' ? letterOSpeller(table, column, choices, questions) : (text) => text;
+  const header = table.headers[column];
+  const side = readHeader(header).notes.map((note) => note.replace('°', '').trim())
+    .find((note) => hemisphereSign(note, axis) < 0);
+
+  function readText(text) {
+    if (text === '') return null;
+    const decimal = readDecimal(text);
+    if (!Number.isNaN(decimal)) return decimal;
+    const spelt = spell(text);
+    if (spelt === null) return letterFinding(text);
+    const degrees = readDegrees(spelt, axis);
+    return Number.isNaN(degrees) ? axisFinding(text, axis) : degrees;
+  }
+
   return (cells) => {
     const cell = cells[column];
-    let degrees = cell;
-    if (typeof cell !== 'number') {
-      const text = valueText(cell);
-      if (text === '') return null;
-      degrees = readDegrees(text, axis);
-    }
-    return isNegative ? -Math.abs(degrees) : degrees;
+    const degrees = typeof cell === 'number' ? cell : readText(valueText(cell));
+    if (!side || typeof degrees !== 'number') return degrees;
+    const spelt = spell(side);
+    if (spelt === null) return letterFinding(header);
+    return hemisphereSign(spelt, axis) < 0 ? -Math.abs(degrees) : degrees;
   };
 }
 
-/** Reads a column of shapes. A header such as "GPS (lon, lat)" gives the order of bare pairs. */
-function shapeReader(table, column) {
-  if (column === undefined) return () => null;
-  const isLongitudeFirst = /(lon|long|lng|longitude?)lat/.test(fold(table.headers[column]));
-  return (cells) => readShape(cells[column], isLongitudeFirst);
+/** Reads the latitude and longitude columns as a shape. */
+function axesReader(table, choices, questions) {
+  const { columns } = choices;
+  const readLatitude = axisReader(table, choices, questions, 'latitude');
+  const readLongitude = axisReader(table, choices, questions, 'longitude');
+  return (cells) => {
+    const lat = readLatitude(cells);
+    const lon = readLongitude(cells);
+    if (typeof lat === 'number' && typeof lon === 'number') return { point: [lon, lat] };
+    if (lat === null && lon === null) return null;
+    return {
+      finding: [lat, lon].find((axis) => axis?.code) ?? axisFinding('', lat === null ? 'latitude' : 'longitude'),
+      text: [columns.latitude, columns.longitude].map((column) => valueText(cells[column]) || '?').join(' / '),
+    };
+  };
 }
 
-/** Whether a row's own [lon, lat] prove that its geometry is written latitude first. */
-function isWrittenSwapped({ corners, point }, lon, lat) {
-  const first = point ?? corners[0];
-  if (corners && Math.abs(first[0] - lon) + Math.abs(first[1] - lat) < NEAR_DEGREES) return false;
-  const box = footprintOf({ polygon: corners, longitude: first[0], latitude: first[1] });
-  const gapTo = (x, y) => Math.max(0, box.west - x, x - box.east, box.south - y, y - box.north);
-  return gapTo(lat, lon) < NEAR_DEGREES && gapTo(lon, lat) > CLEARLY_FARTHER * gapTo(lat, lon);
+/** Reads a column of shapes, each in the order that the column is known to have. */
+function shapeReader(table, choices, questions, { field, knownPlaces }) {
+  const column = choices.columns[field];
+  if (column === undefined) return () => null;
+  const header = table.headers[column];
+  const headerOrder = orderInHeader(header);
+  const spell = letterOSpeller(table, column, choices, questions);
+  const choice = field === 'point' && choices.columns.polygon !== undefined ? 'pointOrder' : 'pairOrder';
+  const asStored = (position) => (choices.swapAxes ? swapPosition(position) : position);
+
+  function orderQuestion(shape, text) {
+    const shapes = sampleRows(table, column).map(({ cells }) => readShape(cells[column]))
+      .filter((other) => other?.isOrderOpen).concat(shape);
+    const positions = shapes.map((other) => asStored(firstPosition(other)));
+    const { order, isSettled } = orderOfColumn(positions, knownPlaces());
+    // ODK writes latitude first, and so do people and map apps where a cell holds a single pair.
+    const usual = ODK_HEADER.test(header) || shapes.every((other) => other.point) ? 'lat-lon' : null;
+    const place = positions[positions.length - 1];
+    return {
+      choice,
+      header,
+      example: excerpt(text),
+      readings: { 'lat-lon': place, 'lon-lat': swapPosition(place) },
+      answer: choices[choice] ?? order ?? usual,
+      isSettled: isSettled && !choices[choice],
+    };
+  }
+
+  function inColumnOrder(shape, text, ownPoint) {
+    if (ownPoint && (shape.isBarePair || wayByOwnPoint(shape, ownPoint))) return shape;
+    const order = headerOrder ?? questions.answerTo(choice, () => orderQuestion(shape, text));
+    if (order) return order === 'lon-lat' ? swapShape(shape) : shape;
+    const way = wayByRange(asStored(firstPosition(shape)));
+    if (way) return way === 'turned' ? swapShape(shape) : shape;
+    return { finding: { code: 'order-ambiguous', params: { text: excerpt(text) } }, text };
+  }
+
+  return (cells, ownPoint) => {
+    const cell = cells[column];
+    const shape = readShape(cell);
+    if (!shape) return null;
+    if (shape.finding && !shape.geometry) return { finding: shape.finding, text: valueText(cell) };
+    if (shape.isOrderOpen) return inColumnOrder(shape, valueText(cell), ownPoint);
+    if (shape.order && headerOrder) return shape.order === headerOrder ? shape : swapShape(shape);
+    if (!shape.hasLetters) return shape;
+    const text = valueText(cell);
+    const spelt = spell(text);
+    if (spelt === null) return { finding: letterFinding(text), text };
+    return spelt === text ? shape : readShape(spelt);
+  };
 }
 
 /**
  * Makes the reader of a row's shape, from its boundary, its latitude and longitude, or its point cell,
- * in that order. A boundary that cannot be read refuses the row: it never falls back to a point.
+ * in that order. A boundary that cannot be used never falls back to a point: it is `{ finding, text }`,
+ * where `text` is GeoJSON if it can be, and else the cell.
  */
-export function positionReader(table, { columns, swapAxes }) {
-  const readLatitude = axisReader(table, columns, 'latitude');
-  const readLongitude = axisReader(table, columns, 'longitude');
-  const readBoundary = shapeReader(table, columns.polygon);
-  const readPoint = shapeReader(table, columns.point);
+export function positionReader(table, choices, questions = new Questions(), siteFarms = []) {
+  const readAxes = axesReader(table, choices, questions);
+  const asStored = choices.swapAxes ? swapShape : (shape) => shape;
 
-  function axisFault(cells, lat, lon) {
-    if (lat === null && lon === null) return null;
-    const axis = Number.isNaN(lat) || (lat === null && !Number.isNaN(lon)) ? 'latitude' : 'longitude';
-    return { finding: axisFinding(valueText(cells[columns[axis]]), axis) };
+  /** Where the site's farms lie, and the file's points that have a column for each axis. */
+  function knownPlaces() {
+    const readUncounted = axesReader(table, choices, new Questions());
+    const inFile = sampleOf(table.rows).map(({ cells }) => asStored(readUncounted(cells))?.point);
+    return sampleOf(siteFarms.filter(isMapped)).map(positionOf).concat(inFile.filter(Boolean));
   }
+
+  const readBoundary = shapeReader(table, choices, questions, { field: 'polygon', knownPlaces });
+  const readPoint = shapeReader(table, choices, questions, { field: 'point', knownPlaces });
 
   function readAsWritten(cells) {
-    const lat = readLatitude(cells);
-    const lon = readLongitude(cells);
-    const hasAxes = Number.isFinite(lat) && Number.isFinite(lon);
-    let shape = readBoundary(cells);
-    if (!shape || shape.isBarePair) {
-      const other = readPoint(cells);
-      if (other && !(other.finding && (shape || hasAxes))) shape = other;
+    const axes = readAxes(cells);
+    const ownPoint = axes?.point;
+    const inPointCell = readPoint(cells, ownPoint);
+    const surePoint = ownPoint ?? (inPointCell?.isOrderOpen ? undefined : inPointCell?.point);
+    let shape = readBoundary(cells, surePoint);
+    if (inPointCell && (!shape || shape.isBarePair) && !(inPointCell.finding && (shape || ownPoint))) {
+      shape = inPointCell;
     }
-    if (!shape) return hasAxes ? { point: [lon, lat] } : axisFault(cells, lat, lon);
-    if (!hasAxes || shape.finding) return shape;
-    if (shape.isBarePair) return { point: [lon, lat], accuracyM: shape.accuracyM };
-    return isWrittenSwapped(shape, lon, lat) ? swapShape(shape) : shape;
+    if (!shape) return axes;
+    if (ownPoint && shape.isBarePair) return { point: ownPoint, accuracyM: shape.accuracyM };
+    const witness = ownPoint ?? (shape.isOrderOpen && surePoint);
+    return witness && wayByOwnPoint(shape, witness) === 'turned' ? swapShape(shape) : shape;
   }
 
-  return swapAxes ? (cells) => swapShape(readAsWritten(cells)) : readAsWritten;
+  return (cells) => {
+    const shape = asStored(readAsWritten(cells));
+    return shape?.finding ? { finding: shape.finding, text: cellText(shape.geometry) || shape.text } : shape;
+  };
 }

@@ -1,8 +1,9 @@
 import { unitNamed } from '../../units.js';
 import { excerpt, remembering } from '../../words.js';
-import { valueText } from '../table/cells.js';
-import { plainDigits, readPlainNumber, readingsOf } from '../values/numbers.js';
+import { sampleRows, valueText } from '../table/cells.js';
 import { readHeader } from '../table/readHeader.js';
+import { plainDigits, readPlainNumber, readingsOf } from '../values/numbers.js';
+import { Questions } from './questions.js';
 
 // A spreadsheet saves about ten digits of a number.
 const RESPELT_WITHIN = 1e-8;
@@ -13,67 +14,99 @@ function splitSize(text) {
   return { ...readingsOf(number), word };
 }
 
-/** The decimal mark that a column's cells prove, as 'point' or 'comma'; 'both' or null when they do not. */
-function provenMark(table, column) {
+/** The decimal marks that the sizes of a file prove, of 'point' and 'comma'. */
+export function provenMarks(table, columns) {
   const marks = new Set();
-  table.rows.forEach(({ cells, fault }) => {
-    if (fault || typeof cells[column] !== 'string') return;
-    const { point, comma } = splitSize(cells[column]);
+  new Set(table.rows.map(({ cells, fault }) => !fault && cells[columns.size])).forEach((text) => {
+    if (typeof text !== 'string') return;
+    // Splitting is slow, and a cell with only a mark that is proven already has little to add.
+    const isNews = (text.includes('.') && !marks.has('point')) || (text.includes(',') && !marks.has('comma'));
+    if (!isNews) return;
+    const { point, comma } = splitSize(text);
     if (Number.isNaN(point) !== Number.isNaN(comma)) marks.add(Number.isNaN(comma) ? 'point' : 'comma');
   });
-  return marks.size > 1 ? 'both' : Array.from(marks)[0] ?? null;
+  return Array.from(marks);
 }
 
-/** The one unit that a cell, its unit column and its header name between them. */
-function readUnit(...given) {
-  const words = given.filter(Boolean);
-  const unknown = words.find((word) => (unitNamed(word) ?? 'foreign') === 'foreign');
-  if (unknown) return { finding: { code: 'unit-unknown', params: { text: excerpt(unknown) } } };
-  const [first = null, second] = new Set(words.map(unitNamed));
-  if (second) return { finding: { code: 'unit-unknown', variant: 'conflict', params: { first, second } } };
-  return { unit: first };
+/** Whether a file's coordinates have decimal commas. Our own semicolon export has, even without any. */
+function hasDecimalCommas(table, columns) {
+  if (table.delimiter === ';' && columns.export_key !== undefined) return true;
+  const column = columns.latitude ?? columns.point ?? columns.polygon;
+  return sampleRows(table, column).some(({ cells }) => (
+    typeof cells[column] === 'string' && !cells[column].includes('.') && /\d,\d/.test(cells[column]) && cells[column] !== '0,0'
+  ));
 }
 
 /**
- * Makes the reader of a row's `{ size, unit }`, either of them null when not given, or its `{ finding }`.
- * `known` is the farm that the row would update.
+ * Makes the reader of a row's `{ size, unit }`, either of them null when not given, or its
+ * `{ finding, text }`. `known` is the farm that the row would update.
  */
-export function sizeReader(table, { columns, unit: fileUnit }) {
-  const headerWord = columns.size === undefined ? null : readHeader(table.headers[columns.size]).unit;
-  const unitOf = remembering((inCell) => remembering((beside) => readUnit(inCell, beside, headerWord)));
-  const markOf = remembering((column) => (column === undefined ? null : provenMark(table, column)));
+export function sizeReader(table, choices, questions = new Questions()) {
+  const { columns } = choices;
+  const header = table.headers[columns.size];
+  const headerWord = columns.size === undefined ? null : readHeader(header).unit;
+  const readingsIn = remembering(splitSize);
+  const unitOfWord = remembering(unitNamed);
+  const evidence = remembering(() => (
+    { marks: provenMarks(table, columns), commasBeside: hasDecimalCommas(table, columns) }
+  ));
 
-  // The point is the decimal mark of our own files, so "1.234" is doubted only where "1,234" is at home.
-  const trustsPoint = (unit) => !['comma', 'both'].includes(markOf(columns.latitude))
-    && (table.delimiter === ',' || unit !== 'm2');
+  /** The one unit that a cell, its unit column and its header name between them. */
+  function readUnit(words) {
+    let unit = null;
+    for (let index = 0; index < words.length; index += 1) {
+      const word = words[index];
+      const named = word ? unitOfWord(word) ?? questions.meaningOf(word, 'unitWords', choices) : unit;
+      if (word && (!named || named === 'foreign')) return { finding: { code: 'unit-unknown', params: { text: excerpt(word) } } };
+      if (unit && named !== unit) return { finding: { code: 'unit-unknown', variant: 'conflict', params: { first: unit, second: named } } };
+      unit = named;
+    }
+    return { unit };
+  }
 
-  function chooseReading({ point, comma }, unit, known) {
+  /** The mark that the file vouches for in "1.234" or "1,234". */
+  function markByFile(text, unit) {
+    const { marks, commasBeside } = evidence();
+    if (marks.length > 0) return marks.length === 1 ? marks[0] : null;
+    if (text.includes(',')) return commasBeside ? 'comma' : null;
+    // The point is the decimal mark of our own files, so "1.234" is doubted only where "1,234" is at home.
+    return !commasBeside && (table.delimiter === ',' || unit !== 'm2') ? 'point' : null;
+  }
+
+  function chooseReading({ point, comma }, text, unit) {
     if (Number.isNaN(point) || point === comma) return comma;
     if (Number.isNaN(comma)) return point;
-    if (point === known?.declaredSize || comma === known?.declaredSize) return known.declaredSize;
-    const mark = markOf(columns.size);
-    if (mark === 'comma') return comma;
-    return mark === 'point' || (mark === null && Math.abs(point) < Math.abs(comma) && trustsPoint(unit)) ? point : null;
+    const readings = { point, comma };
+    const vouched = markByFile(text, unit);
+    if (!choices.decimalMark && readings[vouched] === Math.min(point, comma)) return readings[vouched];
+    return readings[questions.answerTo('decimalMark', () => ({
+      choice: 'decimalMark', header, example: excerpt(text), readings, answer: choices.decimalMark ?? vouched,
+    }))] ?? null;
   }
 
   return (cells, known) => {
-    if (known && columns.size === undefined) return { size: known.declaredSize, unit: null };
     const cell = cells[columns.size];
     const text = valueText(cell);
     if (text === '') return { size: null, unit: null };
+    // An export gives back what could not be read, among other numbers that say nothing about it.
+    const isAnswered = choices.decimalMark || choices.unitWords;
+    if (text === known?.unreadSize?.text && !isAnswered) return known.unreadSize;
     const mayBeThousands = typeof cell !== 'number' && text[text.length - 4] === '.';
     const plain = mayBeThousands ? NaN : readPlainNumber(text);
-    const readings = Number.isNaN(plain) ? splitSize(text) : { point: plain, comma: plain, word: '' };
-    const invalid = () => ({ finding: { code: 'size-invalid', variant: 'text', params: { text: excerpt(text) } } });
-    if (!(readings.point > 0 || readings.comma > 0)) return invalid();
-
+    const readings = Number.isNaN(plain) ? readingsIn(text) : { point: plain, comma: plain, word: '' };
     const beside = columns.size_unit === undefined ? '' : valueText(cells[columns.size_unit]);
-    const { unit, finding } = unitOf(readings.word)(beside);
-    if (finding) return { finding };
-    const size = chooseReading(readings, unit ?? fileUnit, known);
+    // With its unit, which is not kept otherwise.
+    const unusable = (finding) => ({ finding, text: `${text} ${beside || (!readings.word && headerWord) || ''}`.trim() });
+    if (!(readings.point > 0 || readings.comma > 0)) {
+      return { finding: { code: 'size-invalid', variant: 'text', params: { text: excerpt(text) } }, text };
+    }
+
+    const { unit, finding } = readUnit([readings.word, beside, headerWord]);
+    if (finding) return unusable(finding);
+    const size = chooseReading(readings, text, unit ?? choices.unit ?? choices.defaultUnit);
     if (size === null) {
       const [small, large] = [readings.point, readings.comma].sort((a, b) => a - b);
-      return { finding: { code: 'number-ambiguous', params: { text: excerpt(text), small, large } } };
+      return unusable({ code: 'number-ambiguous', params: { text: excerpt(text), small, large } });
     }
     const isRespelt = known && Math.abs(size / known.declaredSize - 1) < RESPELT_WITHIN;
     return { size: isRespelt ? known.declaredSize : size, unit };

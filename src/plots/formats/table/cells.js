@@ -29,9 +29,22 @@ export function cellText(cell) {
 
 /** The same for a number, keyword or position, where "N/A" and "null" are blanks too. */
 export function valueText(cell) {
-  const text = cellText(cell);
+  const text = unguardFormula(cellText(cell));
   return meansNothing(text) ? '' : text;
 }
 
 /** Whether a cell has the look of a coordinate, which no header or title has. */
 export const looksLikeCoordinate = (cell) => /(^|[^\d.,])\d{1,3}[.,]\d{3}/.test(cell);
+
+const SAMPLE_SIZE = 200;
+
+/** Items spread over a list: enough to tell what it is like, and few enough to look at in one step. */
+export function sampleOf(items) {
+  const stride = Math.ceil(items.length / SAMPLE_SIZE);
+  return items.filter((_, index) => index % stride === 0);
+}
+
+/** A sample of the rows that have something in a column. */
+export const sampleRows = (table, column) => sampleOf(table.rows.filter(({ cells, fault }) => (
+  !fault && (cells[column] ?? '') !== ''
+)));

@@ -1,13 +1,13 @@
 import { plainDigits, readDecimal } from './numbers.js';
 
-// O is ouest or oeste, L is leste; LU, LS, BT and BB are Indonesian.
+const signs = (positive, negative) => new Map([
+  ...positive.split(' ').map((word) => [word, 1]), ...negative.split(' ').map((word) => [word, -1]),
+]);
+
+// O is ouest or oeste, unless rows/letterO.js finds otherwise. L is leste; LU, LS, BT and BB are Indonesian.
 const HEMISPHERES = {
-  latitude: new Map(Object.entries({
-    N: 1, NORTH: 1, NORD: 1, LU: 1, S: -1, SOUTH: -1, SUD: -1, LS: -1,
-  })),
-  longitude: new Map(Object.entries({
-    E: 1, EAST: 1, EST: 1, L: 1, BT: 1, W: -1, WEST: -1, OUEST: -1, O: -1, BB: -1,
-  })),
+  latitude: signs('N NORTH NORD NORTE LU', 'S SOUTH SUD SUR SUL LS'),
+  longitude: signs('E EAST EST ESTE LESTE L OST BT', 'W WEST OUEST OESTE O BB'),
 };
 const PART = '(\\d+(?:[.,]\\d+)?)';
 const ANGLE = new RegExp(
