@@ -1,65 +1,56 @@
-import { randomUUID } from 'node:crypto';
-import { mkdirSync, statSync, writeFileSync } from 'node:fs';
-import { join, parse } from 'node:path';
-import { planExport } from '../src/plots/formats/export/planExport.js';
+import { IMPORT_PARTS_ADVICE, planExport } from '../src/plots/formats/export/planExport.js';
+import { EU_PARTS_ADVICE } from '../src/plots/formats/export/writeEu.js';
+import { ownHeadersOf } from '../src/plots/formats/import/ownColumns.js';
 import { describe } from '../src/plots/messages.js';
 import { finish } from '../src/plots/steps.js';
 import { previewFile } from './previewFile.js';
-import { readingLines, rowLines, summaryLine } from './report.js';
+import { mergedFarms, readRegister, siteOfFile } from './register.js';
+import { closingLines, rowLines, updateLines } from './report.js';
 import { counted, printLines } from './terminal.js';
+import { writeFiles } from './writeFiles.js';
 
-const PARTS_ADVICE = {
-  eu: 'A statement takes at most 1,000 producers for a commodity and 25 MB, so upload each part in a statement of its own.',
-  plain: 'An import takes at most 10 MB and 20,000 rows, so import the parts one after the other.',
-};
-
-/** The site that a file stands for: its own name, less what an earlier export put round it. */
-const siteNameOf = (file) => parse(file).name.replace(/^site-(.+)-\d{8}$/, '$1');
-
-function isSameFile(path, other) {
-  const [a, b] = [path, other].map((name) => statSync(name, { throwIfNoEntry: false, bigint: true }));
-  return Boolean(a && b) && a.dev === b.dev && a.ino === b.ino;
-}
-
-function writeFiles(files, folder, input) {
-  if (statSync(folder, { throwIfNoEntry: false })?.isDirectory() === false) {
-    throw new Error(`${folder} is not a folder. Give --out a folder.`);
-  }
-  if (files.some((file) => isSameFile(join(folder, file.name), input))) {
-    throw new Error(`The result would replace ${input} itself. Give --out another folder.`);
-  }
-  mkdirSync(folder, { recursive: true });
-  return files.map((file) => {
-    const path = join(folder, file.name);
-    const verb = statSync(path, { throwIfNoEntry: false }) ? 'Replaced' : 'Wrote';
-    writeFileSync(path, file.text);
-    return `${verb} ${path}: ${counted(file.farmCount, 'plot')}, ${file.hectares.toFixed(2)} ha`;
-  });
+/** The file's rows that are not written, in their order, then the register's own farms that are not. */
+function leftOutLines({ table, preview }, rowOf, leftOut) {
+  const reasons = new Map(leftOut.map(({ farm, reason }) => [rowOf.get(farm), [reason]]));
+  const stored = new Set(rowOf.values());
+  return [
+    ...preview.rows.flatMap((row) => {
+      const findings = stored.has(row) ? reasons.get(row) : row.findings;
+      return findings ? rowLines(table, row, findings, 'left out') : [];
+    }),
+    ...leftOut.filter(({ farm }) => !rowOf.has(farm)).flatMap(({ farm, reason }) => [
+      `Register, ${[farm.plotId, farm.farmerName].filter(Boolean).join(', ')}`,
+      `  left out: ${describe(reason)} [${reason.code}]`,
+    ]),
+  ];
 }
 
 export function convert(file, options) {
-  const read = previewFile(file, options);
-  const { table, preview } = read;
-  const farmOf = new Map(preview.rows.filter((row) => row.status === 'valid')
-    .map((row) => [row, { ...row.farm, id: randomUUID() }]));
-  const farms = Array.from(farmOf.values());
-  const plan = finish(planExport({ format: options.to, farms, name: siteNameOf(file) }));
+  const register = options.into && readRegister(options.into);
+  const site = register?.site ?? siteOfFile(file);
+  const read = previewFile(file, options, register);
+  const { farms, rowOf } = mergedFarms(site, register?.farms ?? [], read.preview.rows);
+  const plan = finish(planExport({
+    format: options.to,
+    farms,
+    name: site.name,
+    country: read.choices.country,
+    producerNames: options.producerNames,
+    delimiter: options.semicolons ? ';' : ',',
+    ownHeaders: ownHeadersOf(farms),
+  }));
   if (plan.withoutCountry > 0) {
     throw new Error(`The EU file needs a country, and there is none for ${counted(plan.withoutCountry, 'plot')}. Add --country XX.`);
   }
 
-  const reasons = new Map(plan.leftOut.map(({ farm, reason }) => [farm, [reason]]));
-  const leftOut = preview.rows.flatMap((row) => {
-    const findings = farmOf.has(row) ? reasons.get(farmOf.get(row)) : row.findings;
-    return findings ? rowLines(table, row, findings, () => 'left out') : [];
-  });
-  const written = plan.files.length > 0 ? writeFiles(plan.files, options.out, file) : [];
+  const written = plan.files.length > 0 ? writeFiles(plan.files, options.out, [file, ...options.into ?? []]) : [];
+  const advice = options.to === 'eu' ? EU_PARTS_ADVICE : IMPORT_PARTS_ADVICE;
   printLines([
-    ...leftOut,
-    ...readingLines(read, options),
-    summaryLine(preview),
+    ...leftOutLines(read, rowOf, plan.leftOut),
+    ...updateLines(read, { all: true }),
+    ...closingLines(read),
     ...written,
-    ...(plan.files.some(({ parts }) => parts > 1) ? [PARTS_ADVICE[options.to] ?? PARTS_ADVICE.plain] : []),
+    ...(plan.files.some(({ parts }) => parts > 1) ? [describe(advice)] : []),
   ]);
   if (written.length > 0) return;
   // Refused rows have set the exit code already; a file of other crops alone has not.

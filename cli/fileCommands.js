@@ -1,49 +1,32 @@
-import { InvalidArgumentError, Option } from 'commander';
-import { readCountry } from '../src/plots/countries.js';
-import { IMPORT_FIELDS } from '../src/plots/formats/table/matchColumns.js';
-import { UNITS, unitNamed } from '../src/plots/units.js';
-import { check } from './check.js';
+import { Option } from 'commander';
+import { withReadingOptions } from './readingOptions.js';
 
-function parseColumn(text, earlier = {}) {
-  const [, name, header] = /^([^=]*)=(.*)$/s.exec(text) ?? [];
-  const field = name?.trim().toLowerCase();
-  if (!IMPORT_FIELDS.includes(field)) {
-    throw new InvalidArgumentError(`Write FIELD=HEADER, where FIELD is one of: ${IMPORT_FIELDS.join(', ')}.`);
-  }
-  return { ...earlier, [field]: header.trim() };
-}
+// The plot rules load only when one of these commands runs, so that `--help` starts fast.
+const run = (name) => async (file, options) => (await import(`./${name}.js`))[name](file, options);
 
-function parseUnit(word) {
-  const unit = unitNamed(word);
-  if (!UNITS.includes(unit)) throw new InvalidArgumentError(`Use one of: ${UNITS.join(', ')}.`);
-  return unit;
-}
-
-function parseCountry(word) {
-  const country = readCountry(word);
-  if (!country) throw new InvalidArgumentError('Use a two-letter ISO code, such as GH.');
-  return country;
-}
-
-const withFileOptions = (command) => command
-  .argument('<file>', 'a CSV or GeoJSON file in UTF-8')
-  .option('--column <field=header>', 'the column that holds a field, or FIELD= for none (repeats)', parseColumn)
-  .option('--number-plots', 'name nameless plots "Plot 1", "Plot 2"…')
-  .option('--commodity <name>', 'the commodity of rows without one', (word) => word.trim())
-  .option('--unit <unit>', 'the unit of sizes without one: ha (default), acre or m2', parseUnit)
-  .option('--country <code>', 'the country of rows without one', parseCountry)
-  .option('--swap-axes', 'swap latitude and longitude in the whole file');
+const withFileOptions = (command) => withReadingOptions(command.argument('<file>', 'a CSV or GeoJSON file in UTF-8'))
+  .option('--keep-columns', 'keep the columns that match no field, as your own')
+  .option('--keep-refused', 'keep rows refused only for position, boundary or size, as farms with that error')
+  .option('--rows-are-corners', 'join the rows that share a plot ID into one boundary')
+  .option('--repair', 'apply the safe repairs to broken boundaries')
+  .option('--merge-doubles', 'merge a member\'s point with that member\'s boundary or point at the same place')
+  .option('--into <register>', 'an exported file that stands for the site (repeats, for one in parts)', (path, earlier = []) => [...earlier, path])
+  .option('--points-replace-boundaries', 'with --into: let a row\'s point replace a boundary')
+  .option('--prefer-file', 'with --into: take the file\'s value where both changed since its export')
+  .option('--restore-deleted', 'with --into: add the farms that were deleted since its export');
 
 export function addFileCommands(program) {
   withFileOptions(program.command('check'))
     .description('report what in a file breaks the EU geolocation rules')
+    .option('--all', 'list every row, not a few for each finding')
     .option('--json', 'print the report as JSON')
-    .action(check);
+    .action(run('check'));
 
   withFileOptions(program.command('convert'))
     .description('write the usable rows of a file as CSV, GeoJSON or EU GeoJSON')
     .addOption(new Option('--to <format>', 'the format to write').choices(['csv', 'geojson', 'eu']).makeOptionMandatory())
     .requiredOption('--out <dir>', 'the folder to write to')
-    // Loaded on demand, so that `check` starts sooner.
-    .action(async (file, options) => (await import('./convert.js')).convert(file, options));
+    .option('--semicolons', 'write a CSV with semicolons and decimal commas')
+    .addOption(new Option('--producer-names <kind>', 'what names a producer in the EU file').choices(['name', 'member-id']))
+    .action(run('convert'));
 }

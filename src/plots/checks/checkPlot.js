@@ -90,7 +90,7 @@ function unwalkedFinding(sides) {
 }
 
 // Most farms have none of these, so they are stored only where they apply.
-const OBSERVED = ['lowAccuracy', 'unwalkedSides', 'repaired', 'accepted', 'ownColumns'];
+const OBSERVED = ['lowAccuracy', 'weakCorners', 'unwalkedSides', 'repaired', 'accepted'];
 
 const isFilled = (value) => value && (typeof value !== 'object' || Object.keys(value).length > 0);
 
@@ -155,6 +155,8 @@ export function checkPlot(plot, keeps) {
   for (let index = 0; index < OBSERVED.length; index += 1) {
     if (isFilled(plot[OBSERVED[index]])) farm[OBSERVED[index]] = plot[OBSERVED[index]];
   }
+  const ownCells = plot.ownColumns && Object.entries(plot.ownColumns).filter((cell) => cell[1]);
+  if (ownCells?.length > 0) farm.ownColumns = Object.fromEntries(ownCells);
   if (!commodity) farm.commodityMissing = true;
   if (size === null && areaHa !== null) farm.sizeIsComputed = true;
   if (size === null && plot.unreadSize) farm.unreadSize = plot.unreadSize;

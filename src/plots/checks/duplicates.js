@@ -1,7 +1,9 @@
+import { groundText, sizeText } from '../farm/digest.js';
+import { givenCommodity, isMapped } from '../farm/fields.js';
 import { BoxTree } from '../geometry/BoxTree.js';
 import { atSamePlace, samePlaceBox } from './comparisons.js';
 
-function nameKey(name) {
+export function nameKey(name) {
   const key = name.normalize('NFKC').toLowerCase();
   // Names seldom hold tabs or line breaks, and a regular expression is slow on Hermes.
   return key.split(key.includes('\t') || key.includes('\n') ? /\s/ : ' ').join('');
@@ -22,27 +24,46 @@ function entryFor(farm, row) {
   };
 }
 
-/** Finds the farm that has the same name as another and lies within 1 m of it. */
+const cropOf = (farm) => farm.commodityOther ?? givenCommodity(farm);
+
+/** A boundary that is centred on a point says more than that point does, so it is no duplicate of it. */
+const mayRepeat = (farm, other) => !(farm.plotId && other.plotId) && !(farm.polygon && !other.polygon)
+  && (cropOf(farm) === cropOf(other) || !cropOf(farm) || !cropOf(other));
+
+const unmappedKey = (farm) => (
+  [nameKey(farm.farmerName), farm.memberId, cropOf(farm), sizeText(farm), groundText(farm)].join('\n')
+);
+
+/** Finds the farm of the same name within 1 m, unless their plot IDs or commodities tell them apart. */
 export class DuplicateIndex {
   // A tree for each name, since one producer may have thousands of plots.
   byName = new Map();
 
+  // The site's alone: a member may well have two unmapped plots of one size, so each matches one row.
+  unmapped = new Map();
+
   /** `row` is null for a farm of the site. */
   add(farm, row, key = nameKey(farm.farmerName)) {
-    if (!this.byName.has(key)) this.byName.set(key, new BoxTree());
-    this.byName.get(key).add(entryFor(farm, row));
+    if (isMapped(farm)) {
+      if (!this.byName.has(key)) this.byName.set(key, new BoxTree());
+      this.byName.get(key).add(entryFor(farm, row));
+    } else if (row === null && !farm.plotId) {
+      const alike = unmappedKey(farm);
+      if (!this.unmapped.has(alike)) this.unmapped.set(alike, []);
+      this.unmapped.get(alike).push({ farm, row });
+    }
   }
 
-  /** Adds a row's farm and returns null, or returns the finding that names what it duplicates. */
+  /** Adds a row's farm and returns null, or returns the `{ farm, row }` that it repeats. */
   admit(farm, row) {
+    if (!isMapped(farm)) return this.unmapped.get(unmappedKey(farm))?.shift() ?? null;
     const key = nameKey(farm.farmerName);
     let twin = null;
     this.byName.get(key)?.some(samePlaceBox(farm), (entry) => {
-      twin = atSamePlace(farm, entry.farm) ? entry : null;
+      twin = mayRepeat(farm, entry.farm) && atSamePlace(farm, entry.farm) ? entry : null;
       return twin !== null;
     });
-    if (twin) return duplicateFinding(twin.row);
-    this.add(farm, row, key);
-    return null;
+    if (!twin) this.add(farm, row, key);
+    return twin;
   }
 }

@@ -39,6 +39,7 @@ import { sameRing } from '../geometry/coordinates.js';
  * @property {Unread} [unreadShape] a position or boundary that could not be used
  * @property {?number} accuracyM the worst fix
  * @property {true} [lowAccuracy] it was taken past the accuracy gate
+ * @property {{corners: object[], othersM: ?number}} [weakCorners] those corners, and the worst fix of the rest
  * @property {Array<Array<number[]>>} [unwalkedSides] each [from, to] that a recording missed, and nobody
  *   confirmed
  * @property {string} [repaired] the kind of repair that gave the geometry
@@ -47,6 +48,8 @@ import { sameRing } from '../geometry/coordinates.js';
  * @property {string} [heldBack] why it is kept out of EU files
  * @property {Array<{code: string, note: string, basis: string}>} [accepted] see checks/accepted.js
  * @property {{[header: string]: string}} [ownColumns] the user's own columns, without the empty cells
+ * @property {object[]} [origin] the exported farms that it was copied from, see formats/exportKey.js
+ * @property {string} [importedAt] the `updatedAt` that the last import gave it
  * @property {Finding[]} findings its own open findings. Like the next two, a cache of what `rules` found
  * @property {'ok'|'warning'|'error'} validation the worst of them
  * @property {string[]} validationNotes their English
@@ -107,6 +110,7 @@ export const NO_GEOMETRY = {
   unreadShape: null,
   accuracyM: null,
   lowAccuracy: null,
+  weakCorners: null,
   unwalkedSides: null,
   repaired: null,
   source: null,
@@ -120,6 +124,7 @@ function geometryOf(farm) {
     unreadShape: farm.unreadShape ?? null,
     accuracyM: farm.accuracyM ?? null,
     lowAccuracy: farm.lowAccuracy ?? null,
+    weakCorners: farm.weakCorners ?? null,
     unwalkedSides: farm.unwalkedSides ?? null,
     repaired: farm.repaired ?? null,
     source: farm.source ?? null,
@@ -161,10 +166,7 @@ export function ownField(header) {
       isOwn: true,
       keys: [],
       valueOf: ({ ownColumns }) => (Object.hasOwn(ownColumns ?? {}, header) ? ownColumns[header] : null),
-      inputsOf: (value, plot) => {
-        const cells = Object.entries({ ...plot.ownColumns, [header]: value });
-        return { ownColumns: Object.fromEntries(cells.filter(([, cell]) => cell)) };
-      },
+      inputsOf: (value, plot) => ({ ownColumns: { ...plot.ownColumns, [header]: value } }),
     });
   }
   return ownFields.get(header);

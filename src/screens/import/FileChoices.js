@@ -7,20 +7,20 @@ const FileChoices = ({ preview, choices, onChoose }) => {
   const { t } = useText();
   return (
     <>
-      {preview.rowsWithoutCommodity > 0 && (
+      {preview.concerns.commodity > 0 && (
         <SelectField
           label={t('import.fileCommodity')}
-          hint={t('import.withoutCommodity', { count: preview.rowsWithoutCommodity })}
+          hint={t('import.withoutCommodity', { count: preview.concerns.commodity })}
           placeholder={t('common.choose')}
           options={commodityOptions(t).filter(({ value }) => value !== 'other')}
           value={choices.commodity}
           onChange={(commodity) => onChoose({ commodity })}
         />
       )}
-      {preview.rowsWithoutUnit > 0 && (
+      {preview.concerns.unit > 0 && (
         <SelectField
           label={t('import.fileUnit')}
-          hint={t('import.withoutUnit', { count: preview.rowsWithoutUnit })}
+          hint={t('import.withoutUnit', { count: preview.concerns.unit })}
           options={unitOptions(t)}
           value={choices.unit}
           onChange={(unit) => onChoose({ unit })}

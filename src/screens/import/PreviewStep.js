@@ -42,7 +42,7 @@ const PreviewStep = ({
   const siteReady = contents !== null && loading.progress === null;
   const siteCountry = site?.country;
   const checking = useSteps(useMemo(() => siteReady && (() => (
-    previewImport(file.table, { ...file.matching, ...choices, siteCountry }, contents.survey.farms())
+    previewImport(file.table, { ...file.matching, ...choices, }, contents.survey.farms(), { siteId, sites: [{ id: siteId, country: siteCountry }] })
   )), [siteReady, contents, file, choices, siteCountry]));
   const preview = checking.result;
   const rows = useMemo(

@@ -8,6 +8,7 @@ export const ROW_GROUPS = {
   warned: { tone: 'warning', has: validWith('warning') },
   invalid: { tone: 'error', has: withStatus('invalid') },
   duplicate: { tone: 'info', has: withStatus('duplicate') },
+  unchanged: { tone: 'info', has: withStatus('unchanged') },
   update: { tone: 'info', has: withStatus('update') },
 };
 

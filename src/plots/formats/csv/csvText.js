@@ -7,7 +7,8 @@ export const LINE_END = '\r\n';
 
 export const csvLine = (cells, delimiter = ',') => Papa.unparse([cells], { delimiter }) + LINE_END;
 
-const needsQuotes = (text) => text.includes(',') || text.includes('"') || text.includes('\n');
-
-/** One cell of a comma file. Few need quoting, and Papa Parse is slow on Hermes. */
-export const csvCell = (text) => (needsQuotes(text) ? Papa.unparse([[text]]) : text);
+/** One cell. Few need quoting, and Papa Parse is slow on Hermes. */
+export function csvCell(text, delimiter = ',') {
+  const needsQuotes = text.includes(delimiter) || text.includes('"') || text.includes('\n');
+  return needsQuotes ? `"${text.split('"').join('""')}"` : text;
+}

@@ -3,11 +3,9 @@ import { digest } from '../../farm/digest.js';
 import { MAX_FILE_BYTES, MAX_ROWS } from '../../limits.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
 import { dayStamp, safeFileName } from './fileName.js';
-import { GEOJSON_FILE } from './geometryText.js';
 import { bytesOf, filesOf } from './parts.js';
-import { CSV_FILE, csvRow } from './writeCsv.js';
+import { plainFile } from './plainFile.js';
 import { euFiles, reasonToLeaveOut } from './writeEu.js';
-import { geoJsonFeature } from './writeGeoJson.js';
 
 const IMPORT_LIMITS = { bytes: MAX_FILE_BYTES, rows: MAX_ROWS, producers: Infinity };
 
@@ -15,16 +13,15 @@ const IMPORT_LIMITS = { bytes: MAX_FILE_BYTES, rows: MAX_ROWS, producers: Infini
 export const IMPORT_PARTS_ADVICE = { code: 'import-parts', params: { rows: MAX_ROWS, megabytes: MAX_FILE_BYTES / 2 ** 20 } };
 
 function* plainFiles({
-  format, farms, survey, countryOf, stem, day,
+  farms, survey, countryOf, stem, day, ...options
 }) {
+  const { frame, textOf } = plainFile(options);
   const pieces = [];
   yield* eachInSteps(farms, (farm) => {
-    const text = format === 'csv'
-      ? csvRow(farm, countryOf(farm))
-      : geoJsonFeature(farm, countryOf(farm), survey.findingsOf(farm.id));
+    const text = textOf(farm, countryOf(farm), survey.findingsOf(farm.id));
     pieces.push({ farm, text, bytes: bytesOf(text) });
   });
-  return yield* filesOf(pieces, `${stem}-${day}`, format === 'csv' ? CSV_FILE : GEOJSON_FILE, IMPORT_LIMITS);
+  return yield* filesOf(pieces, `${stem}-${day}`, frame, IMPORT_LIMITS);
 }
 
 /** So that a selection's file replaces neither its site's nor another selection's. */

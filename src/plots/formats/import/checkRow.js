@@ -1,42 +1,124 @@
-import { isRefusal } from '../../checks/catalogue.js';
+import { isKeepable, isRefusal } from '../../checks/catalogue.js';
 import { checkPlot } from '../../checks/checkPlot.js';
-import { reviseFarm } from '../../checks/revise.js';
-import { sameRing } from '../../geometry/coordinates.js';
-
-const COMPARED_FIELDS = [
-  'farmerName', 'memberId', 'village', 'district', 'country', 'commodity', 'commodityOther', 'declaredSize',
-  'sizeUnit', 'latitude', 'longitude', 'capturedAt', 'validation',
-];
-
-export const sameValues = (farm, other) => sameRing(farm.polygon, other.polygon)
-  && COMPARED_FIELDS.every((field) => (farm[field] ?? null) === (other[field] ?? null));
-
-/** How a farm was captured stays true for as long as its geometry stays. */
-function checkUpdate(known, plot, keepsBoundary) {
-  const {
-    accuracyM, lowAccuracy, source, point, polygon, ...values
-  } = plot;
-  if (keepsBoundary && known.polygon && !polygon) return reviseFarm(known, values);
-  const moved = reviseFarm(known, { ...plot, accuracyM: null, lowAccuracy: false });
-  const isUnmoved = moved.farm && sameRing(moved.farm.polygon, known.polygon)
-    && moved.farm.latitude === known.latitude && moved.farm.longitude === known.longitude;
-  return isUnmoved ? reviseFarm(known, values) : moved;
-}
-
-// A cell that could not be read has said so, and is not missing as well.
-const SAID_BY_READER = ['position-missing', 'size-missing'];
+import { duplicateFinding } from '../../checks/duplicates.js';
+import { plotOf } from '../../checks/revise.js';
+import { NO_GEOMETRY, fieldNamed } from '../../farm/fields.js';
+import { safeRepairs } from '../../mend/safeRepairs.js';
+import { digestInFarm, digestInVersion, versionOf } from '../exportKey.js';
+import { updateFarm } from './updateFarm.js';
 
 /**
- * Checks what was read from a row, as a new farm or as an update of the `known` one. `keepsBoundary`
- * is true when the file has no column for boundaries.
- * @returns {{farm: ?object, findings: object[]}}
+ * @typedef {object} PreviewRow What importing a row would do.
+ * @property {number} row as a spreadsheet numbers it; the parts of one plot share it
+ * @property {'valid'|'update'|'unchanged'|'duplicate'|'invalid'|'elsewhere'|'deleted'} status the first two are stored
+ * @property {string} name to know it by
+ * @property {Finding[]} findings its farm's, its comparisons' and the reader's; or why it is not stored
+ * @property {?string} validation the worst of those, if it is stored
+ * @property {?Farm} farm as it would be
+ * @property {Entry} entry as it was read
+ * @property {Farm} [before] the farm that it updates; updateFarm says what else such a row has
+ * @property {boolean} [couldKeep] `keepRefused` decides whether it is stored
+ * @property {object} [repairOf] the plot as it was read, where a safe repair fits
  */
-export function checkRow({ plot, findings: read }, known, keepsBoundary) {
-  if (!plot) return { farm: null, findings: read };
-  const checked = known ? checkUpdate(known, plot, keepsBoundary) : checkPlot(plot);
-  if (read.length === 0) return checked;
-  const refusals = read.filter(isRefusal);
-  if (refusals.length === 0) return { farm: checked.farm, findings: [...checked.findings, ...read] };
-  const others = checked.findings.filter(isRefusal).filter(({ code }) => !SAID_BY_READER.includes(code));
-  return { farm: null, findings: [...refusals, ...others] };
+
+// A farm remembers where it was copied from, and where that was copied from.
+const ORIGINS_KEPT = 2;
+const GEOMETRY = fieldNamed('geometry');
+
+const keepsAll = () => true;
+
+function newFarm({ plot, fallbackName }, choices) {
+  const needsSize = plot.declaredSize === null && !plot.unreadSize && !plot.polygon;
+  const checked = checkPlot({
+    ...plot,
+    farmerName: fallbackName,
+    commodity: plot.commodity ?? choices.commodity,
+    country: plot.country ?? (plot.unreadCountry ? null : choices.country),
+    declaredSize: needsSize ? choices.size : plot.declaredSize,
+    sizeUnit: (needsSize ? null : plot.sizeUnit) ?? choices.unit ?? choices.defaultUnit,
+  }, choices.keepRefused ? isKeepable : undefined);
+  if (checked.findings.length === 0) return checked;
+  const refusals = checked.findings.filter(isRefusal);
+  return { ...checked, couldKeep: refusals.length > 0 && refusals.every(isKeepable) };
+}
+
+/** An export's notes on how a geometry was captured hold only for the geometry that it wrote. */
+function withCaptureNotes(entry) {
+  const { plot, captureNotes, versions } = entry;
+  const { farm } = checkPlot(plot, keepsAll);
+  const isUnedited = digestInFarm(GEOMETRY, farm) === digestInVersion(GEOMETRY, versions[0]);
+  return { ...entry, plot: { ...plot, ...(isUnedited ? captureNotes : { accuracyM: null, lowAccuracy: false }) } };
+}
+
+function originOf({ id, versions }, farm) {
+  return (versions.length > 0 ? versions : [{ ...versionOf(farm), id }]).slice(0, ORIGINS_KEPT);
+}
+
+function rowOf(entry, status, findings, more) {
+  const name = entry.plot.farmerName || entry.known?.farmerName || entry.fallbackName;
+  const row = {
+    row: entry.sources[0].row, status, name, findings, validation: null, farm: null, entry,
+  };
+  return more ? Object.assign(row, more) : row;
+}
+
+function checkedRow(entry, choices, context) {
+  const { known } = entry;
+  const siteCountry = entry.isElsewhere ? context.countryOfSite(known.siteId) : context.siteCountry;
+  const { findings, ...checked } = known
+    ? updateFarm(entry, choices, { ...context, siteCountry })
+    : newFarm(entry, choices);
+  if (!checked.farm) return rowOf(entry, 'invalid', findings, checked);
+  if (entry.id && (!known || (entry.isCopy && checked.changes.length > 0))) {
+    checked.farm.origin = originOf(entry, checked.farm);
+  }
+  const all = entry.findings.length > 0 ? findings.concat(entry.findings) : findings;
+  if (!known) return rowOf(entry, 'valid', all, checked);
+  return rowOf(entry, checked.changes.length > 0 ? 'update' : 'unchanged', all, { ...checked, before: known });
+}
+
+/** The entries of a repair's plots. A part is matched by its own ID, or else is a new farm like the whole. */
+function repairedEntries(entry, plots, finder) {
+  if (plots.length === 1) {
+    const geometry = Object.keys(NO_GEOMETRY).map((key) => [key, plots[0][key]]);
+    return [{ ...entry, plot: { ...entry.plot, ...Object.fromEntries(geometry) } }];
+  }
+  return plots.map((plot, index) => {
+    const known = finder.withPlotId(plot.plotId) ?? (index === 0 ? entry.known : undefined);
+    return {
+      sources: entry.sources, plot, findings: entry.findings, fallbackName: plot.farmerName || entry.fallbackName, id: '', versions: [], known,
+    };
+  });
+}
+
+/** The row's plot, with what its known farm adds, for a repair that shares the size among parts. */
+function plotToRepair({ plot, known }) {
+  if (!known) return plot;
+  const said = Object.entries(plot).filter(([, value]) => value);
+  return { ...plotOf(known), ...NO_GEOMETRY, ...Object.fromEntries(said) };
+}
+
+/**
+ * Checks an entry as a new farm or as an update.
+ * @returns {PreviewRow[]} one, or one for each part of a repaired plot
+ */
+export function checkRow(read, choices, context) {
+  const refusals = read.findings.length > 0 && read.findings.filter(isRefusal);
+  if (refusals?.length > 0) return [rowOf(read, 'invalid', refusals)];
+  if (read.repeats) return [rowOf(read, 'duplicate', [duplicateFinding(read.repeats)])];
+  if (read.isDeleted && !choices.restoreDeleted) return [rowOf(read, 'deleted', [{ code: 'farm-deleted' }])];
+  if (read.isElsewhere && choices.otherSites !== 'update') {
+    return [rowOf(read, 'elsewhere', [{ code: 'other-site' }], { before: read.known })];
+  }
+
+  const entry = read.captureNotes ? withCaptureNotes(read) : read;
+  const row = checkedRow(entry, choices, context);
+  const isBroken = (choices.repair || context.offersMends) && row.findings.some(isKeepable)
+    && (entry.plot.polygon || entry.plot.unreadShape);
+  const repaired = isBroken && safeRepairs(plotToRepair(entry));
+  if (!repaired) return [row];
+  const rows = choices.repair
+    ? repairedEntries(entry, repaired, context.finder).map((part) => checkedRow(part, choices, context))
+    : [row];
+  return rows.map((each) => Object.assign(each, { repairOf: entry.plot }));
 }

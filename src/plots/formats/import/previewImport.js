@@ -1,101 +1,119 @@
 import { validationOf } from '../../checks/catalogue.js';
-import { DuplicateIndex, duplicateFinding } from '../../checks/duplicates.js';
 import { surveyFarms } from '../../checks/survey.js';
+import { givenCommodity, isMapped } from '../../farm/fields.js';
 import { MedianPlace } from '../../geometry/MedianPlace.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
-import { cellText } from '../table/cells.js';
-import { checkRow, sameValues } from './checkRow.js';
-import { rowReader } from '../rows/readRow.js';
+import { checkRow } from './checkRow.js';
+import { FarmFinder } from './FarmFinder.js';
+import { isKeylessExport, matchRows } from './matchRows.js';
+import { settleRepeatedIds } from './repeatedIds.js';
+import { settleDoubles, settleDuplicates } from './twins.js';
 
-/** The status of a row that has a known farm's id. `earlier` is the first row with that id. */
-function settleKnown(row, known, earlier) {
-  if (!earlier) {
-    return sameValues(row.farm, known) ? { status: 'duplicate', findings: [duplicateFinding(null)] } : { status: 'update' };
-  }
-  if (sameValues(row.farm, earlier.farm)) return { status: 'duplicate', findings: [duplicateFinding(earlier.row)] };
-  return { status: 'invalid', farm: null, findings: [{ code: 'id-repeated', params: { row: String(earlier.row) } }] };
-}
+export const isStored = ({ status }) => status === 'valid' || status === 'update';
 
-function* checkRows(table, choices, siteFarms) {
-  const { columns } = choices;
-  const readRow = rowReader(table, choices);
-  const farmsById = new Map(columns.id === undefined ? [] : siteFarms.map((farm) => [farm.id, farm]));
-  const rowsById = new Map();
-  const result = { rows: [], rowsWithoutCommodity: 0, rowsWithoutUnit: 0 };
-
-  yield* eachInSteps(table.rows, (source, index) => {
-    const id = farmsById.size > 0 ? cellText(source.cells[columns.id]) : '';
-    const known = farmsById.get(id) ?? farmsById.get(id.toLowerCase());
-    const read = readRow(source, index + 1, known);
-    const { farm, findings } = checkRow(read, known, columns.polygon === undefined);
-    const row = {
-      row: source.row, status: farm ? 'valid' : 'invalid', name: read.name, findings, validation: null, farm,
-    };
-    if (farm && known) {
-      Object.assign(row, settleKnown(row, known, rowsById.get(known.id)));
-      if (!rowsById.has(known.id)) rowsById.set(known.id, row);
-    }
-    result.rows.push(row);
-    if (farm && !known && read.lacksCommodity) result.rowsWithoutCommodity += 1;
-    if (!known && read.lacksUnit) result.rowsWithoutUnit += 1;
-  });
-  return result;
-}
-
-function* markDuplicates(rows, siteFarms) {
-  const index = new DuplicateIndex();
-  yield* eachInSteps(siteFarms, (farm) => index.add(farm, null), 0, 0.5);
-  yield* eachInSteps(rows, (row) => {
-    const finding = row.status === 'valid' && index.admit(row.farm, row.row);
-    if (finding) Object.assign(row, { status: 'duplicate', findings: [finding] });
-  }, 0.5, 1);
-}
-
-/** Adds the comparisons to the rows that would be stored. */
+/** Adds the comparisons to the rows that would be stored in the site. */
 function* compareRows(rows, otherFarms) {
+  if (rows.length === 0) return;
   const farms = rows.map((row) => row.farm).concat(otherFarms);
   const survey = yield* withinProgress(surveyFarms(farms, { idOf: (farm, index) => index }), 0, 0.9);
   yield* eachInSteps(rows, (entry, index) => {
     const row = entry;
     const compared = survey.comparisonsOf(index);
     if (compared.length > 0) row.findings = row.findings.concat(compared);
-    row.validation = validationOf(row.findings);
   }, 0.9, 1);
 }
 
-function countRows(rows) {
+/** `counts` of what happens, and of the rows that each choice `concerns`, whichever way it is made. */
+function* countRows(rows) {
   const counts = {
-    valid: 0, needFixing: 0, warned: 0, invalid: 0, duplicate: 0, update: 0,
+    valid: 0, needFixing: 0, warned: 0, invalid: 0, duplicate: 0, update: 0, newErrors: 0, unchanged: 0, stays: 0, elsewhere: 0, deleted: 0,
   };
-  rows.forEach(({ status, validation }) => {
+  const concerns = {
+    commodity: 0, unit: 0, unitOfUpdates: 0, keepRefused: 0, repair: 0, pointsReplaceBoundaries: 0, preferFile: 0, otherSites: 0, restoreDeleted: 0,
+  };
+  yield* eachInSteps(rows, (row, index) => {
+    const { status, entry: { plot, known } } = row;
+    const validation = isStored(row) ? validationOf(row.findings) : null;
+    Object.assign(row, { validation });
     counts[status] += 1;
     if (status === 'valid' && validation === 'error') counts.needFixing += 1;
     if (status === 'valid' && validation === 'warning') counts.warned += 1;
-  });
-  return counts;
+    if (status === 'update' && row.farm.validation === 'error' && row.before.validation !== 'error') counts.newErrors += 1;
+    if (row.stays?.length > 0) counts.stays += 1;
+
+    if (row.farm && !plot.commodity && !(known && givenCommodity(known))) concerns.commodity += 1;
+    if (plot.declaredSize > 0 && !plot.sizeUnit && plot.declaredSize !== known?.declaredSize) {
+      concerns[known ? 'unitOfUpdates' : 'unit'] += 1;
+    }
+    if (row.couldKeep) concerns.keepRefused += 1;
+    if (row.repairOf && row.row !== rows[index - 1]?.row) concerns.repair += 1;
+    if (row.overBoundary) concerns.pointsReplaceBoundaries += 1;
+    if (row.isContested) concerns.preferFile += 1;
+    if (row.entry.isFromOtherSite) concerns.otherSites += 1;
+    if (row.entry.isDeleted) concerns.restoreDeleted += 1;
+  }, 1, 1);
+  return { counts, concerns };
+}
+
+/** The site's farms that no row speaks of, where the file speaks of any. */
+function absentFarms(rows, siteFarms) {
+  const named = new Set(rows.map((row) => (row.before ?? row.entry.known)?.id));
+  const absent = siteFarms.filter(({ id }) => !named.has(id));
+  return absent.length < siteFarms.length ? absent : [];
 }
 
 /**
  * What importing a table into a site would do, row by row. Nothing is changed.
- * @param {object} table from openTable
- * @param {object} choices `columns`, and optionally `numberPlots`, `swapAxes`, the `commodity`, `unit` and
- *   `country` of rows without one, the `siteCountry`, and `now` for rows without a date
- * @param {object[]} siteFarms
+ * @param {Table} table from openTable
+ * @param {object} chosen the `columns`, the answers to the readers' questions, and optionally:
+ *   - for rows without one, a `commodity`, `country`, `size` and `unit`; `defaultUnit` gives way to a known farm's
+ *   - `keepColumns` and `droppedColumns`; `otherSites`, 'update' or 'copy'
+ *   - the switches `keepRefused`, `repair`, `rowsAreCorners`, `mergeDoubles`, `pointsReplaceBoundaries`,
+ *     `preferFile`, `restoreDeleted` and `keepDuplicates`
+ * @param {Farm[]} siteFarms
+ * @param {object} [world] the `siteId`, all `sites` of the device, the `otherFarms` that rows may speak of,
+ *   whether it `offersMends` that were not chosen, and whether it `compares` the farms
  */
-export function* previewImport(table, choices, siteFarms = []) {
-  const matched = Object.entries(choices.columns).filter(([, column]) => Number.isInteger(column));
-  const settled = { now: new Date().toISOString(), ...choices, columns: Object.fromEntries(matched) };
-  const { rows, ...lacking } = yield* withinProgress(checkRows(table, settled, siteFarms), 0, 0.6);
+export function* previewImport(table, chosen, siteFarms = [], {
+  siteId, sites = [], otherFarms = [], offersMends = false, compares = true,
+} = {}) {
+  const matched = Object.entries(chosen.columns).filter(([, column]) => Number.isInteger(column));
+  const choices = { ...chosen, columns: Object.fromEntries(matched) };
+  const finder = new FarmFinder({ siteId, siteIds: sites.map(({ id }) => id) });
+  yield* withinProgress(finder.index(siteFarms, otherFarms), 0, 0.05);
+  const countryOfSite = (id) => sites.find((site) => site.id === id)?.country ?? null;
+  const context = {
+    finder, offersMends, countryOfSite, siteCountry: countryOfSite(siteId), isKeyless: isKeylessExport(table),
+  };
 
-  const updates = rows.filter((row) => row.status === 'update').map((row) => row.farm);
-  const updatedIds = new Set(updates.map((farm) => farm.id));
-  const untouched = siteFarms.filter((farm) => !updatedIds.has(farm.id));
-  yield* withinProgress(markDuplicates(rows, untouched.concat(updates)), 0.6, 0.7);
+  const read = yield* withinProgress(matchRows(table, choices, siteFarms, finder), 0.05, 0.3);
+  const { entries, skipped, joinable } = yield* withinProgress(settleRepeatedIds(read.entries, choices), 0.3, 0.32);
+  const rows = [];
+  yield* eachInSteps(entries, (entry) => rows.push(...checkRow(entry, choices, context)), 0.32, 0.6);
 
-  const stored = rows.filter((row) => row.status === 'valid' || row.status === 'update');
-  yield* withinProgress(compareRows(stored, untouched), 0.7, 1);
-  const centre = new MedianPlace(stored.map((row) => row.farm)).place;
+  const untouchedFarms = () => {
+    const updated = new Set(rows.filter(({ status }) => status === 'update').map(({ before }) => before.id));
+    return siteFarms.filter(({ id }) => !updated.has(id));
+  };
+  const hasNewFarms = rows.some(({ status }) => status === 'valid');
+  const update = (entry) => checkRow(entry, choices, context)[0];
+  if (hasNewFarms && !choices.keepDuplicates) {
+    yield* withinProgress(settleDuplicates(rows, siteFarms, update), 0.6, 0.65);
+  }
+  const doubles = (offersMends || choices.mergeDoubles) && hasNewFarms
+    ? yield* withinProgress(settleDoubles(rows, untouchedFarms(), choices.mergeDoubles), 0.65, 0.7)
+    : 0;
+
+  const stored = rows.filter((row) => isStored(row) && !row.entry.isElsewhere);
+  if (compares) yield* withinProgress(compareRows(stored, untouchedFarms()), 0.7, 1);
+  const { counts, concerns } = yield* countRows(rows);
   return {
-    counts: countRows(rows), rows, ...lacking, centre,
+    rows,
+    counts,
+    concerns: { ...concerns, rowsAreCorners: joinable, mergeDoubles: doubles },
+    skipped: [...table.skipped ?? [], ...skipped].sort((one, other) => one.row - other.row),
+    absent: absentFarms(rows, siteFarms),
+    ownColumns: read.ownColumns,
+    centre: new MedianPlace(stored.map((row) => row.farm).filter(isMapped)).place,
   };
 }

@@ -81,6 +81,10 @@ export const HEADER_WORDS = {
       código de productor, id productor, código de socio, número de socio, id socio, código do produtor,
       id produtor, número de membro, matrícula, id petani, kode petani, id anggota, no anggota, nomor anggota`,
   },
+  plot_id: {
+    usual: `plot id, plot code, plot no, plot number, parcel id, parcel code, field id, code parcelle, id parcelle,
+      numéro de parcelle, código de parcela, id parcela, código do talhão, id talhão, id lahan, kode lahan`,
+  },
   village: {
     usual: `village, farm village, village name, community, localité, nom du village, aldea, comunidad, vereda,
       pueblo, caserío, localidad, aldeia, comunidade, povoado, vila, localidade, desa, nama desa, kampung`,
@@ -107,6 +111,11 @@ export const HEADER_WORDS = {
     usual: 'accuracy, accuracy m, gps accuracy, précision gps, precisión, precisão, akurasi',
     ending: 'accuracy, precision',
   },
+  // Only our own exports have these.
+  held_back: {},
+  accepted_warnings: {},
+  capture_notes: {},
+  export_key: {},
 };
 
 export const FILLER_WORDS = 'of, the, in, du, de, d, des, la, l, le, en, del, el, do, da, em, dalam';

@@ -66,16 +66,18 @@ export function matchColumns(table) {
 }
 
 /** Which of 'farmer_name', 'position' and 'size' the matched columns do not give. */
-export function missingFields(table, columns, { numberPlots } = {}) {
+export function missingFields(table, columns, { numberPlots, keepRefused, hasFarms } = {}) {
   const has = (field) => Number.isInteger(columns[field]);
+  // An update needs only an ID and what changes.
+  if (hasFarms && (has('plot_id') || has('id'))) return [];
   const hasBoundaries = () => table.rows.some(({ cells }) => ['polygon', 'point'].some((field) => {
     const shape = has(field) && readShape(cells[columns[field]]);
     return shape?.corners || (field === 'polygon' && shape?.finding);
   }));
   const given = {
     farmer_name: has('farmer_name') || has('name_rest') || numberPlots,
-    position: has('polygon') || has('point') || (has('latitude') && has('longitude')),
-    size: has('size') || hasBoundaries(),
+    position: keepRefused || has('polygon') || has('point') || (has('latitude') && has('longitude')),
+    size: keepRefused || has('size') || hasBoundaries(),
   };
   return Object.keys(given).filter((field) => !given[field]);
 }

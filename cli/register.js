@@ -1,0 +1,87 @@
+// The command has no store, so a file stands for a site.
+import { createHash } from 'node:crypto';
+import { parse } from 'node:path';
+import { digest, groundText, sizeText } from '../src/plots/farm/digest.js';
+import { plotIdKey } from '../src/plots/farm/plotIds.js';
+import { previewImport } from '../src/plots/formats/import/previewImport.js';
+import { describe } from '../src/plots/messages.js';
+import { finish } from '../src/plots/steps.js';
+import { readingChoices } from './readingChoices.js';
+import { readTable } from './readTable.js';
+import { counted } from './terminal.js';
+
+/** The site that a file stands for: its own name, less what an earlier export put round it. */
+export function siteOfFile(path) {
+  const name = parse(path).name.replace(/^site-(.+)-\d{8}(-part\d+)?$/, '$1');
+  return { id: `f${digest(name, 7)}`, name };
+}
+
+/** Made from the plot, so that the same file gives the same ids on every run. */
+function idFor(farm, taken) {
+  const seed = farm.plotId ? plotIdKey(farm.plotId) : [farm.farmerName, farm.commodity, groundText(farm)].join('\n');
+  for (let text = seed; ; text = `${text} ${sizeText(farm)} ${taken.size}`) {
+    const id = createHash('sha256').update(text).digest('hex')
+      .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+    if (!taken.has(id)) return id;
+  }
+}
+
+/**
+ * The farm of a new row. One from an export keeps its id, and the version that the app last saw, so that
+ * the app can take the result back.
+ */
+function farmOfRow({ farm, entry: { id, versions } }, site, taken) {
+  const keepsId = id && !taken.has(id);
+  const earlier = versions.slice(1);
+  const origin = earlier.some((version) => version.id === id) ? earlier : farm.origin;
+  const placed = {
+    ...farm, id: keepsId ? id : idFor(farm, taken), siteId: site.id, origin,
+  };
+  taken.add(placed.id);
+  return placed;
+}
+
+/** The site's farms once a preview is stored, and the farm of each stored row. */
+export function mergedFarms(site, siteFarms, rows) {
+  const byId = new Map(siteFarms.map((farm) => [farm.id, farm]));
+  const taken = new Set(byId.keys());
+  const rowOf = new Map();
+  rows.forEach((row) => {
+    if (!['valid', 'update', 'unchanged'].includes(row.status)) return;
+    const farm = row.status === 'valid' ? farmOfRow(row, site, taken) : row.farm;
+    byId.set(farm.id, farm);
+    rowOf.set(farm, row);
+  });
+  return { farms: Array.from(byId.values()), rowOf };
+}
+
+/** Every row of a register, with its own columns and unmapped plots. One that cannot be read stops the run. */
+function wholeRows(path) {
+  const table = readTable(path);
+  const choices = readingChoices(table, { keepColumns: true, keepRefused: true, keepDuplicates: true });
+  const { rows, ownColumns } = finish(previewImport(table, choices, [], { compares: false }));
+  const refused = rows.filter(({ status }) => status === 'invalid');
+  if (refused.length > 0) {
+    const [{ row, findings }] = refused;
+    throw new Error(`${counted(refused.length, 'row')} cannot be read, first row ${row}: ${describe(findings[0])}`);
+  }
+  const lost = ownColumns.find(({ problem }) => problem);
+  if (lost) throw new Error(`Column "${lost.header}": ${describe(lost.problem)}`);
+  return rows;
+}
+
+/** `{ site, farms, sites }` of the files given to --into. `sites` also names those that its farms came from. */
+export function readRegister(paths) {
+  const rows = paths.flatMap((path) => {
+    try {
+      return wholeRows(path);
+    } catch (error) {
+      throw new Error(`The register ${path} cannot be used. ${error.message}`);
+    }
+  });
+  const site = siteOfFile(paths[0]);
+  const marks = new Set(rows.flatMap(({ entry: { id, versions } }) => (
+    versions.filter((version) => version.id === id).map((version) => version.site)
+  )));
+  return { site, farms: mergedFarms(site, [], rows).farms, sites: Array.from(marks, (id) => ({ id })) };
+}

@@ -1,0 +1,126 @@
+import { ownField } from '../../farm/fields.js';
+import { eachInSteps, withinProgress } from '../../steps.js';
+import { FIRST_HEADERS } from '../export/plainFile.js';
+import { isComputedSize, readExportKey } from '../exportKey.js';
+import { readAccepted, readCaptureNotes } from '../jsonCells.js';
+import { isRespeltNumber, rowReader, textReader } from '../rows/readRow.js';
+import { cellText } from '../table/cells.js';
+import { findOwnColumns } from './ownColumns.js';
+import { plotIdReader } from './plotNumbers.js';
+import { takenFinding } from './updateFarm.js';
+
+/**
+ * @typedef {object} Entry A row as it was read, and the farm that it speaks of.
+ * @property {object[]} sources the table's row; several where rows are corners
+ * @property {object} plot what it says, as inputs of checkPlot
+ * @property {Finding[]} findings what reading it found
+ * @property {string} fallbackName for a new farm
+ * @property {string} id its `id` cell, in one of our exports
+ * @property {object[]} versions from its export key
+ * @property {Farm} [known] the farm that it updates
+ * @property {object[]} [bases] present when that was found by id: see FarmFinder
+ * @property {boolean} [isCopy] `known` was copied from the row's farm
+ * @property {boolean} [isElsewhere] `known` lies in another site
+ * @property {boolean} [isFromOtherSite] so does the row's farm, though it may be added here as a copy
+ * @property {boolean} [isDeleted] its farm was here, and is gone
+ */
+
+const NONE = [];
+
+/** Release 0.1.0 wrote no export key. */
+export const isKeylessExport = ({ headers }) => !headers.includes('plot_id')
+  && FIRST_HEADERS.every((header) => header === 'polygon' || headers.includes(header));
+
+/** The ids in an export that are not the site's: other sites may have those farms. */
+export function idsFromElsewhere(table, columns, siteFarms) {
+  if (!Number.isInteger(columns.id)) return [];
+  const known = new Set(siteFarms.map(({ id }) => id));
+  return table.rows.flatMap(({ cells }) => {
+    const id = cellText(cells[columns.id]);
+    if (!/^[\w-]{20,64}$/.test(id) || known.has(id)) return NONE;
+    return [id, ...readExportKey(cellText(cells[columns.export_key]), id).slice(1).map((version) => version.id)];
+  });
+}
+
+/** Adds what only our own exports say. */
+function readExportCells(entry, cells, columns) {
+  const { plot, versions } = entry;
+  const accepted = cellText(cells[columns.accepted_warnings]);
+  if (columns.accepted_warnings !== undefined) plot.accepted = accepted && readAccepted(accepted);
+  if (plot.accepted === null) entry.findings.push({ code: 'accepted-unreadable' });
+  if (versions.length === 0) return;
+  if (isComputedSize(plot, versions[0])) plot.declaredSize = null;
+  Object.assign(entry, { captureNotes: readCaptureNotes(cellText(cells[columns.capture_notes]) || 'null') });
+}
+
+/**
+ * Reads every row and finds its farm.
+ * @returns {{entries: Entry[], ownColumns: object[]}}
+ */
+export function* matchRows(table, choices, siteFarms, finder) {
+  const idAt = ({ cells }) => cellText(cells[choices.columns.id]);
+  const isKeyless = isKeylessExport(table);
+  const hasKnownIds = choices.columns.id !== undefined && table.rows.some((row) => finder.exported(idAt(row), NONE));
+  const isExport = isKeyless || choices.columns.export_key !== undefined;
+  // Any other `id` column is one of the user's own.
+  const columns = isExport || hasKnownIds ? choices.columns : { ...choices.columns, id: undefined };
+  const ownColumns = yield* withinProgress(
+    findOwnColumns(table, { ...choices, columns }, siteFarms, isExport),
+    0,
+    0.05,
+  );
+  const kept = ownColumns.filter(({ isKept }) => isKept);
+  const readRow = rowReader(table, choices, siteFarms);
+  const readPlotId = columns.plot_id !== undefined
+    && plotIdReader(table, columns, siteFarms, (plotId) => finder.withPlotId(plotId));
+  const textAt = textReader(table);
+
+  const readOwnCells = (cells, known) => Object.fromEntries(kept.map(({ column, header }) => {
+    const text = textAt(cells[column]);
+    const stored = known && ownField(header).valueOf(known);
+    return [header, isRespeltNumber(text, stored) ? stored : text];
+  }));
+
+  function findFarm(id, versions, plotId) {
+    const exported = id && finder.exported(id, versions);
+    if (exported) return exported;
+    const known = finder.withPlotId(plotId);
+    if (known) return { known, bases: versions.length > 0 ? versions : undefined };
+    const wasHere = versions.length > 0 ? finder.wasHere(versions) : id && isKeyless && hasKnownIds;
+    return wasHere ? { isDeleted: true } : null;
+  }
+
+  const entries = [];
+  yield* eachInSteps(table.rows, (source, index) => {
+    const { cells } = source;
+    const id = columns.id === undefined ? '' : idAt(source);
+    const versions = id ? readExportKey(cellText(cells[columns.export_key]), id) : NONE;
+    // An export's plot IDs are whole already.
+    const identity = readPlotId && (versions.length > 0 ? { plotId: textAt(cells[columns.plot_id]) } : readPlotId(source));
+    let match = findFarm(id, versions, identity?.plotId);
+    if (match?.isElsewhere) {
+      match = { ...(choices.otherSites !== 'copy' && match), isFromOtherSite: true };
+    }
+    const { plot, findings, fallbackName } = readRow(source, index + 1, match?.known);
+    const entry = {
+      sources: [source], plot, findings, fallbackName, id, versions,
+    };
+    if (match) Object.assign(entry, match);
+    if (identity) {
+      const isSame = entry.known?.plotId && finder.withPlotId(identity.plotId) === entry.known;
+      // In its own export, a change of case in the ID is meant.
+      plot.plotId = isSame && !entry.bases ? entry.known.plotId : identity.plotId;
+      if (entry.bases && isRespeltNumber(plot.plotId, entry.known.plotId)) plot.plotId = entry.known.plotId;
+      if (identity.finding && !entry.known) findings.push(identity.finding);
+      const rival = entry.isFromOtherSite && !entry.known && finder.withPlotId(plot.plotId);
+      if (rival) findings.push(takenFinding(plot.plotId, rival));
+      if (!entry.bases && finder.allWithPlotId(plot.plotId).length > 1) {
+        findings.push({ code: 'id-conflict', variant: 'twice', params: { text: plot.plotId } });
+      }
+    }
+    if (kept.length > 0) plot.ownColumns = readOwnCells(cells, entry.known);
+    if (isExport) readExportCells(entry, cells, columns);
+    entries.push(entry);
+  }, 0.05, 1);
+  return { entries, ownColumns };
+}
