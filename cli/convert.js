@@ -47,7 +47,7 @@ export function convert(file, options) {
   const advice = options.to === 'eu' ? EU_PARTS_ADVICE : IMPORT_PARTS_ADVICE;
   printLines([
     ...leftOutLines(read, rowOf, plan.leftOut),
-    ...updateLines(read, { all: true }),
+    ...updateLines(read, options),
     ...closingLines(read),
     ...written,
     ...(plan.files.some(({ parts }) => parts > 1) ? [describe(advice)] : []),

@@ -5,6 +5,7 @@ import { withReadingOptions } from './readingOptions.js';
 const run = (name) => async (file, options) => (await import(`./${name}.js`))[name](file, options);
 
 const withFileOptions = (command) => withReadingOptions(command.argument('<file>', 'a CSV or GeoJSON file in UTF-8'))
+  .option('--all', 'list every row in the report, not a few of each kind')
   .option('--keep-columns', 'keep the columns that match no field, as your own')
   .option('--keep-refused', 'keep rows refused only for position, boundary or size, as farms with that error')
   .option('--rows-are-corners', 'join the rows that share a plot ID into one boundary')
@@ -18,7 +19,6 @@ const withFileOptions = (command) => withReadingOptions(command.argument('<file>
 export function addFileCommands(program) {
   withFileOptions(program.command('check'))
     .description('report what in a file breaks the EU geolocation rules')
-    .option('--all', 'list every row, not a few for each finding')
     .option('--json', 'print the report as JSON')
     .action(run('check'));
 

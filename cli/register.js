@@ -33,7 +33,8 @@ function idFor(farm, taken) {
 function farmOfRow({ farm, entry: { id, versions } }, site, taken) {
   const keepsId = id && !taken.has(id);
   const earlier = versions.slice(1);
-  const origin = earlier.some((version) => version.id === id) ? earlier : farm.origin;
+  const isOurs = versions[0]?.site === site.id || earlier.some((version) => version.id === id);
+  const origin = isOurs ? earlier : farm.origin;
   const placed = {
     ...farm, id: keepsId ? id : idFor(farm, taken), siteId: site.id, origin,
   };
