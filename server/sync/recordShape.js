@@ -11,7 +11,7 @@ const isPair = (value) => Array.isArray(value) && value.length === 2 && value.ev
 export const isIsoTime = (value) => isText(value) && ISO_TIME.test(value) && !Number.isNaN(Date.parse(value));
 
 const TEXT = ['text', isText];
-const NUMBER = ['a number', Number.isFinite];
+const DEGREES = ['a number, or null for a farm that is not mapped', (value) => value === null || Number.isFinite(value)];
 const ID = ['1 to 64 letters, digits or dashes', (value) => isText(value) && /^[\w-]{1,64}$/.test(value)];
 const TIME = ['an ISO 8601 time with its zone', isIsoTime];
 const FLAG = ['true or false', (value) => value === undefined || typeof value === 'boolean'];
@@ -24,7 +24,7 @@ const SHAPES = {
   farms: {
     deleted: FARM_DELETION,
     live: {
-      ...FARM_DELETION, farmerName: TEXT, latitude: NUMBER, longitude: NUMBER, polygon: RING,
+      ...FARM_DELETION, farmerName: ['text or null', (value) => value === null || isText(value)], latitude: DEGREES, longitude: DEGREES, polygon: RING,
     },
   },
 };

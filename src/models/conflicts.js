@@ -1,4 +1,6 @@
-import { isLater, isPending, withSyncState } from './record.js';
+import { isPending, withSyncState } from './record.js';
+
+const isLater = (record, other) => Date.parse(record.updatedAt) > Date.parse(other.updatedAt);
 
 /** Marked as synced but not on the server, as after its database was put back from an older copy. */
 export const isLacking = (local, remote) => !isPending(local) && (!remote || isLater(local, remote));

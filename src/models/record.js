@@ -1,55 +1,80 @@
-import { changedFields } from '../plots/farm/fields.js';
-import { newId } from './ids.js';
+// Besides its fields, a stored site, farm or lot has `id`, `createdAt`, `updatedAt`, `deleted` and
+// `syncState`. Once edited it has `changedAt`, the time at which each field last changed, and `editIds`
+// (seen.js). It may have `kept` values (merge.js), and on the device `unsent` (clock.js).
+import { digest } from '../plots/farm/digest.js';
+import { newId, newKeySuffix } from './ids.js';
+import { differingFields } from './kinds.js';
+import { traceOfEdit } from './seen.js';
 
 export const isPending = (record) => record.syncState !== 'synced';
 
-export const isLater = (record, other) => Date.parse(record.updatedAt) > Date.parse(other.updatedAt);
+/** A deleted record that still holds an edit to take back is more than this. */
+export const isBareDeletion = (record) => Boolean(record.deleted) && !record.kept;
 
 /** A deletion that the server knows of need not be kept. */
-export const isSyncedDeletion = (record) => record.deleted && !isPending(record);
+export const isSyncedDeletion = (record) => isBareDeletion(record) && !isPending(record);
 
-export const withSyncState = (record, syncState) => ({ ...record, syncState });
+/** A record as the server holds it. */
+export const withoutDeviceState = ({ syncState, unsent, ...record }) => record;
 
-/** The later version wins a conflict, so an edit must follow what it changed even if the clock went back. */
-const timeAfter = (previous, now) => {
-  if (!previous || Date.parse(now) > Date.parse(previous.updatedAt)) return now;
-  return new Date(Date.parse(previous.updatedAt) + 1).toISOString();
-};
-
-/** The site or farm that results from saving `fields` over `previous`, if there is one. */
-export const edited = (fields, previous, now) => ({
-  ...previous,
-  ...fields,
-  id: fields.id ?? newId(),
-  createdAt: previous?.createdAt ?? now,
-  updatedAt: timeAfter(previous, now),
-  deleted: false,
-  syncState: 'pending',
-});
-
-/**
- * The same for a farm, which `farm` replaces whole. `changedAt` holds the time at which each field, or
- * 'siteId', last changed; under `rest` that of the others. A farm without it is all as old as its
- * `updatedAt`.
- */
-export const editedFarm = (farm, previous, now) => {
-  const { changedAt, ...fields } = farm;
-  const times = previous && { createdAt: previous.createdAt, updatedAt: previous.updatedAt };
-  const next = edited(fields, times, now);
-  if (!previous || previous.deleted) return next;
-  const names = changedFields(previous, next).map(({ name }) => name);
-  if (next.siteId !== previous.siteId) names.push('siteId');
-  next.changedAt = { rest: previous.updatedAt, ...previous.changedAt };
-  names.forEach((name) => {
-    next.changedAt[name] = next.updatedAt;
-  });
+export const withSyncState = (record, syncState) => {
+  const next = withoutDeviceState(record);
+  next.syncState = syncState;
+  if (syncState !== 'synced') next.unsent = {};
   return next;
 };
 
-/** Nothing about the farmer stays in a deleted farm. */
-export const deletedFarm = (farm, now) => ({
-  id: farm.id, siteId: farm.siteId, updatedAt: timeAfter(farm, now), deleted: true, syncState: 'pending',
-});
+/** An edit is dated after what it changed, even if the clock went back. */
+export const timeAfter = (time, now) => (
+  Date.parse(now) > Date.parse(time) ? now : new Date(Date.parse(time) + 1).toISOString()
+);
 
-/** A deleted site keeps its fields, since a farm from another phone may bring it back. */
-export const deletedSite = (site, now) => ({ ...edited(site, site, now), deleted: true });
+const unsentSince = (previous) => {
+  if (!isPending(previous) || (previous.unsent && !previous.unsent.savedAt)) return previous.updatedAt;
+  return previous.unsent?.since ?? null;
+};
+
+const stampOfEdit = (previous, names, now, editId = newKeySuffix()) => {
+  const updatedAt = timeAfter(previous.updatedAt, now);
+  return {
+    ...traceOfEdit(previous, names, editId, updatedAt),
+    updatedAt,
+    syncState: 'pending',
+    unsent: { since: unsentSince(previous), savedAt: now },
+  };
+};
+
+/** The record that results from saving `record`, whole, over `previous` if there is one. */
+export const edited = (kind, record, previous, now, kept = previous?.kept) => {
+  const {
+    changedAt, editIds, kept: stale, unsent, ...next
+  } = record;
+  next.id ??= newId();
+  next.createdAt = previous ? previous.createdAt ?? record.createdAt ?? now : now;
+  next.deleted = false;
+  if (!previous) return Object.assign(next, { updatedAt: now, syncState: 'pending' });
+
+  const names = differingFields(kind, previous, next).map(({ name }) => name);
+  if (previous.deleted) names.push('deleted');
+  if (kept !== previous.kept) names.push('kept');
+  const stillKept = kept?.filter(({ field }) => !previous.deleted || field !== 'deleted');
+  if (stillKept?.length > 0) next.kept = stillKept;
+  return Object.assign(next, stampOfEdit(previous, names, now));
+};
+
+export const editedFarm = (farm, previous, now) => edited('farms', farm, previous, now);
+
+/**
+ * Nothing about the farmer stays in a deleted farm or lot. A site keeps its fields, since a farm from
+ * another device may bring it back.
+ */
+export const deleted = (kind, record, now) => {
+  const { kept, ...site } = record;
+  const { id, siteId } = record;
+  const remains = { sites: site, farms: { id, siteId }, lots: { id } }[kind];
+  // The id follows from what is deleted, so that an undo can name a deletion that has been purged.
+  const stamp = stampOfEdit(record, ['deleted'], now, digest(JSON.stringify(record.editIds ?? {})));
+  return { ...remains, ...stamp, deleted: true };
+};
+
+export const deletedFarm = (farm, now) => deleted('farms', farm, now);

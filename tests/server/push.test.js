@@ -82,7 +82,12 @@ describe.each(DATABASES)('push on %s', (_, newDatabase) => {
   });
 
   test('bad records are rejected with the cause, and the rest go in, plot rules aside', async () => {
-    const good = [aFarm({ latitude: 95, farmerName: '' }), aFarm({ updatedAt: hoursAhead(23) })];
+    const good = [
+      aFarm({ latitude: 95, farmerName: '' }),
+      aFarm({ updatedAt: hoursAhead(23) }),
+      aFarm({ latitude: null, longitude: null, declaredSize: null }),
+      aFarm({ polygon: [[0, 0], [1, 1], [1, 0], [0, 1], [0, 0]], computedAreaHa: null }),
+    ];
     const bad = [
       [null, 'id must be'],
       [aFarm({ id: 'a\u0000' }), 'id must be'],

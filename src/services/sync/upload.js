@@ -8,7 +8,7 @@ const NO_ANSWER = { accepted: new Set(), restamps: new Map(), newer: { sites: []
 
 const countOf = ({ sites, farms }) => sites.length + farms.length;
 
-const withoutSyncState = (records) => records.map(({ syncState, ...record }) => record);
+const withoutSyncState = (records) => records.map(({ syncState, unsent, ...record }) => record);
 
 const outgoing = ({ sites, farms }) => ({ sites: withoutSyncState(sites), farms: withoutSyncState(farms) });
 

@@ -44,4 +44,4 @@ export const onServer = async (account) => {
   return device.contents();
 };
 
-export const synced = (record) => ({ ...record, syncState: 'synced' });
+export const synced = ({ unsent, ...record }) => ({ ...record, syncState: 'synced' });

@@ -1,3 +1,4 @@
+import { isSyncedDeletion } from '../../../models/record';
 import { commit } from './commit';
 import { FarmIndex } from './FarmIndex';
 import { Snapshot } from './Snapshot';
@@ -16,9 +17,10 @@ export class Database {
     this.tabs = joinTabs((siteIds) => this.catchUp(siteIds));
     this.listeners = new Set();
     this.index = new FarmIndex();
-    // What the screens show between tasks. No write relies on these two.
+    // What the screens show between tasks. No write relies on these three.
     this.manifest = null;
     this.summaries = new Map();
+    this.lots = new Map();
   }
 
   emit(event) {
@@ -50,9 +52,13 @@ export class Database {
   /** Shows all that `snapshot` holds, in place of what was shown. */
   async show(snapshot) {
     await snapshot.readSummaries();
+    await snapshot.readLots();
+    const lotsChanged = JSON.stringify([...snapshot.lots]) !== JSON.stringify([...this.lots]);
     this.manifest = snapshot.manifest;
     this.summaries = new Map(snapshot.summaries);
+    this.lots = new Map(snapshot.lots);
     this.emit({ type: 'summaries' });
+    if (lotsChanged) this.emit({ type: 'lots' });
   }
 
   /** Tells of problems after the 'stale' events, at which listeners forget the old ones. */
@@ -106,6 +112,8 @@ export class Database {
       if (summary) this.summaries.set(siteId, summary);
       else this.summaries.delete(siteId);
     });
+    const { lots = [] } = changes;
+    lots.forEach((lot) => (isSyncedDeletion(lot) ? this.lots.delete(lot.id) : this.lots.set(lot.id, lot)));
 
     const noticed = (id) => changes.noticed?.has(id) ?? true;
     const events = [...edits]
@@ -116,6 +124,11 @@ export class Database {
     this.tabs.tell(events.map(({ siteId }) => siteId));
     this.emit({ type: 'summaries', byUser: !changes.noticed });
     events.forEach((event) => this.emit(event));
+    if (lots.length > 0) {
+      this.emit({ type: 'lots' });
+      // For the pieces that no lot needs any more.
+      await this.tidy();
+    }
   }
 
   /** Commits a change so wide that every reader must start again. */

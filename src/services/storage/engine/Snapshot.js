@@ -1,6 +1,8 @@
 import { currentAccount } from '../../../models/manifest';
 import { inGroups } from './inGroups';
-import { bucketKey, siteFolder, summaryKey } from './keys';
+import {
+  bucketKey, lotKey, siteFolder, summaryKey,
+} from './keys';
 import { StorageError } from '../StorageError';
 
 // Each read gives way to the screen, and parses about half a megabyte.
@@ -17,12 +19,14 @@ export class Snapshot {
     this.report = report;
     this.account = currentAccount(manifest);
     this.summarySuffixes = new Map(this.account.sites);
+    this.lotSuffixes = new Map(this.account.lots);
     this.index = index;
+    this.lots = new Map();
     this.summaries = new Map();
     /** Farm id → `{ farm, bucketId }` and bucket id → farms, for what is about to be changed. */
     this.found = new Map();
     this.heldBuckets = new Map();
-    /** Site id or bucket id → why it could not be read. */
+    /** The id of a site, bucket or lot → why it could not be read. */
     this.problems = new Map();
   }
 
@@ -57,6 +61,19 @@ export class Snapshot {
       });
     }
     return siteIds.map((id) => this.summaries.get(id)).filter(Boolean);
+  }
+
+  /** Those of the lots that can be read, deleted ones too. */
+  async readLots(ids = [...this.lotSuffixes.keys()]) {
+    const unread = ids.filter((id) => this.lotSuffixes.has(id) && !this.lots.has(id));
+    for (const group of inGroups(unread, SUMMARIES_PER_READ)) {
+      const keys = group.map((id) => lotKey(this.account.id, this.lotSuffixes.get(id)));
+      (await this.values.read(keys, 'lot')).forEach(({ data, problem }, at) => {
+        if (problem) this.skip(group[at], problem, group[at]);
+        else this.lots.set(group[at], data);
+      });
+    }
+    return ids.map((id) => this.lots.get(id)).filter(Boolean);
   }
 
   async requireSummary(siteId) {

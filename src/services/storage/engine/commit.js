@@ -1,11 +1,13 @@
 import { newKeySuffix } from '../../../models/ids';
 import { withCurrentAccount } from '../../../models/manifest';
-import { edited } from '../../../models/record';
+import { edited, isSyncedDeletion } from '../../../models/record';
 import { standInSite } from '../../../models/site';
 import { emptySummary, farmCountOf, pendingCountOf } from '../../../models/summary';
 import { Batch } from './Batch';
 import { editsBySite } from './editsBySite';
-import { attachmentKey, jobKey, summaryKey } from './keys';
+import {
+  attachmentKey, jobKey, lotKey, pieceKey, summaryKey,
+} from './keys';
 import { pack, rewriteBuckets } from './rewriteBuckets';
 import { manifestEntries } from './storedManifest';
 import { entriesFor } from './values';
@@ -61,17 +63,37 @@ const nextSummary = async (snapshot, batch, siteId, edits, {
 
   if (!site.deleted) return summary;
   // Another phone added a farm to it: the site comes back, so that the farm stays in view.
-  if (farmCountOf(summary) > 0) return { ...summary, site: edited(site, site, new Date().toISOString()) };
+  if (farmCountOf(summary) > 0) return { ...summary, site: edited('sites', site, site, new Date().toISOString()) };
   return pendingCountOf(summary) > 0 ? summary : null;
+};
+
+/** Writes lots and their new pieces under new keys, and returns the manifest's list of lots. */
+const nextLots = async (snapshot, batch, { lots = [], pieces = [] }, onProgress) => {
+  const { id: accountId } = snapshot.account;
+  for (const [at, { id, text }] of pieces.entries()) {
+    await batch.add(pieceKey(accountId, id), JSON.stringify(text));
+    onProgress?.((at + 1) / pieces.length);
+  }
+  const suffixes = new Map(snapshot.lotSuffixes);
+  for (const lot of lots) {
+    if (suffixes.has(lot.id)) batch.supersede(lotKey(accountId, suffixes.get(lot.id)));
+    suffixes.delete(lot.id);
+    if (!isSyncedDeletion(lot)) {
+      suffixes.set(lot.id, newKeySuffix());
+      await batch.add(lotKey(accountId, suffixes.get(lot.id)), JSON.stringify(lot));
+    }
+  }
+  return [...suffixes];
 };
 
 /**
  * Stores `changes` whole or not at all. Buckets and jobs go to new keys; one last transaction writes
  * the summaries or the manifest that point to them.
  * @param {object} snapshot
- * @param {object} changes `sites` and `farms` as they are to be stored, an import `job`, long lists to
- *   `attach` to a site that is among `sites`, as `{ siteId, lists }`, `uncountDamaged` to stop
- *   counting the farms of damaged buckets, and `rewriteManifest` where the snapshot's is not the stored one
+ * @param {object} changes `sites`, `farms` and `lots` as they are to be stored, the lots' new `pieces`, an
+ *   import `job`, long lists to `attach` to a site that is among `sites`, as `{ siteId, lists }`,
+ *   `uncountDamaged` to stop counting the farms of damaged buckets, and `rewriteManifest` where the
+ *   snapshot's is not the stored one
  * @param {{onProgress?: (fraction: number) => void, signal?: AbortSignal}} [options]
  */
 export const commit = async (snapshot, changes, { onProgress, signal } = {}) => {
@@ -88,7 +110,7 @@ export const commit = async (snapshot, changes, { onProgress, signal } = {}) => 
   const suffixes = new Map(snapshot.summarySuffixes);
   const summaries = new Map();
   const lastEntries = [];
-  let relisted = Boolean(changes.rewriteManifest);
+  let relisted = Boolean(changes.rewriteManifest) || changes.lots?.length > 0;
 
   for (const [siteId, siteEdits] of edits) {
     const summary = await nextSummary(snapshot, batch, siteId, siteEdits, { ...changes, onWritten });
@@ -109,7 +131,8 @@ export const commit = async (snapshot, changes, { onProgress, signal } = {}) => 
     }
   }
 
-  const manifest = withCurrentAccount(snapshot.manifest, { sites: [...suffixes] });
+  const lots = await nextLots(snapshot, batch, changes, onProgress);
+  const manifest = withCurrentAccount(snapshot.manifest, { sites: [...suffixes], lots });
   await batch.finish(relisted ? [...lastEntries, ...manifestEntries(manifest)] : lastEntries);
   return { manifest, summaries, edits };
 };

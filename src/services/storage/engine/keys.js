@@ -14,4 +14,11 @@ export const jobKey = (folder, suffix) => `${folder}job-${suffix}`;
 
 export const attachmentKey = (folder, suffix) => `${folder}attachment-${suffix}`;
 
+// No site's folder has this name, since its id is encoded.
+export const lotFolder = (accountId) => `${accountFolder(accountId)}@lots/`;
+
+export const lotKey = (accountId, suffix) => `${lotFolder(accountId)}lot-${suffix}`;
+
+export const pieceKey = (accountId, pieceId) => `${lotFolder(accountId)}piece-${pieceId}`;
+
 export const noteKey = (accountId, name) => `notes/${accountId}/${encodeURIComponent(name)}`;

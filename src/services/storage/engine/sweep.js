@@ -1,5 +1,6 @@
+import { pieceIdsOf } from '../../../models/lot';
 import {
-  accountFolder, attachmentKey, bucketKey, folderOf, jobKey, summaryKey,
+  accountFolder, attachmentKey, bucketKey, folderOf, jobKey, lotFolder, lotKey, pieceKey, summaryKey,
 } from './keys';
 import { valueKeyOf } from './values';
 
@@ -19,7 +20,13 @@ export const sweep = async (snapshot) => {
   const unread = snapshot.siteIds.filter((id) => !snapshot.site(id));
   const spared = new Set(unread.map((id) => snapshot.folder(id)));
 
-  const account = accountFolder(snapshot.account.id);
+  const { id: accountId } = snapshot.account;
+  const lots = await snapshot.readLots();
+  snapshot.lotSuffixes.forEach((suffix) => inUse.add(lotKey(accountId, suffix)));
+  lots.flatMap(pieceIdsOf).forEach((id) => inUse.add(pieceKey(accountId, id)));
+  if (lots.length < snapshot.lotSuffixes.size) spared.add(lotFolder(accountId));
+
+  const account = accountFolder(accountId);
   const keys = await snapshot.values.keys();
   await snapshot.values.remove(keys.filter((key) => (
     key.startsWith(account) && !inUse.has(valueKeyOf(key)) && !spared.has(folderOf(key))

@@ -1,4 +1,6 @@
-import { deletedFarm, deletedSite, edited } from '../../../models/record';
+import {
+  deleted, deletedFarm, edited, isPending,
+} from '../../../models/record';
 import { tidySite } from '../../../models/site';
 import { farmCountOf, pendingCountOf } from '../../../models/summary';
 import { runMap } from '../../runSteps';
@@ -13,13 +15,15 @@ export const siteRecords = (database) => ({
       editedAt: summary.editedAt,
     })),
 
-  /** Counts deletions too. */
-  pendingCount: () => [...database.summaries.values()].reduce((sum, each) => sum + pendingCountOf(each), 0),
+  /** Counts deletions and lots too. */
+  pendingCount: () => [...database.summaries.values()].reduce((sum, each) => sum + pendingCountOf(each), 0)
+    + [...database.lots.values()].filter(isPending).length,
 
   /** Without an `id` the site is new. */
   saveSite: (fields) => database.run(async (snapshot) => {
     const previous = fields.id ? (await snapshot.requireSummary(fields.id)).site : null;
-    const site = edited({
+    const site = edited('sites', {
+      ...previous,
       ...tidySite({ ...previous, ...fields }),
       id: fields.id,
       ownerId: snapshot.account.owner?.user.id ?? null,
@@ -34,7 +38,7 @@ export const siteRecords = (database) => ({
     snapshot.requireCertainty();
     const now = new Date().toISOString();
     await database.save(snapshot, {
-      sites: [deletedSite(summary.site, now)],
+      sites: [deleted('sites', summary.site, now)],
       farms: await runMap(farms, (farm) => deletedFarm(farm, now)),
       uncountDamaged: true,
     });

@@ -54,7 +54,7 @@ export const syncRecords = (database) => {
     /** `mode` is 'merge', or 'replace' to merge into an empty account that then takes this one's place. */
     restore: (session, remote, mode, options) => runAs(session, async (stored) => {
       const snapshot = mode === 'replace'
-        ? database.snapshotOf(withCurrentAccount(stored.manifest, { sites: [] }))
+        ? database.snapshotOf(withCurrentAccount(stored.manifest, { sites: [], lots: [] }))
         : stored;
       const changes = await mergeChanges(snapshot, remote);
       await database.saveAndReload(snapshot, { ...changes, rewriteManifest: true }, options);
