@@ -27,7 +27,7 @@ function logMethod(args, write) {
 }
 
 export const createApp = ({
-  db, https, behindProxy, appDir, tilesFile,
+  db, https, behindProxy, isPublic, appDir, tilesFile,
 }) => {
   const app = fastify({
     https,
@@ -51,7 +51,7 @@ export const createApp = ({
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
   app.get('/health', (request, reply) => reply.code(204).send());
-  app.register(authRoutes, { db });
+  app.register(authRoutes, { db, isPublic });
   app.register(syncRoutes, { db });
   if (tilesFile) app.register(tileRoutes, { tilesFile });
   if (appDir) app.register(browserAppRoutes, { appDir });

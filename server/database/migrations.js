@@ -1,3 +1,5 @@
+import { tokenUse } from './tokenUse.js';
+
 // A released migration is never edited: add the next one.
 // SQLite runs them outside a transaction, so each step must be safe to repeat after a kill.
 export const migrations = {
@@ -41,4 +43,5 @@ export const migrations = {
         .execute();
     },
   },
+  '002-token-use': tokenUse,
 };

@@ -9,12 +9,14 @@ const PULL_LIMIT = 250;
 
 const failureOf = (error) => {
   if (axios.isCancel(error)) return new AbortError();
-  const { status, data } = error.response ?? {};
+  const { status, data, headers } = error.response ?? {};
   // A reply that breaks off has a status too.
   if (!(status >= 400)) return new ApiError('unreachable', error.message);
   if (status >= 500) return new ApiError('server-failed', error.message);
   if (status === 401 && data?.code !== 'wrong-credentials') return new ApiError('unauthorized');
-  return new ApiError(data?.code ?? 'bad-reply', data?.message);
+  return Object.assign(new ApiError(data?.code ?? 'bad-reply', data?.message), {
+    retryAfterS: Number(headers['retry-after']),
+  });
 };
 
 const hasRecords = (reply) => Array.isArray(reply?.sites) && Array.isArray(reply.farms);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import useText from '../../i18n/useText';
@@ -9,6 +9,7 @@ import BackupStatus from './BackupStatus';
 import Button from '../controls/Button';
 import Icon from '../display/Icon';
 import Sheet from '../sheets/Sheet';
+import Touchable from '../controls/Touchable';
 
 const lookOf = (sync) => {
   if (!sync.online) return { label: 'sync.offline', icon: 'cloud-off-outline', tone: 'muted' };
@@ -34,14 +35,14 @@ const SyncChip = () => {
 
   return (
     <>
-      <Pressable role="button" aria-label={words} onPress={() => setOpen(true)} style={styles.target}>
+      <Touchable role="button" aria-label={words} onPress={() => setOpen(true)} style={styles.target}>
         {({ pressed }) => (
           <View style={[styles.chip, pressed && styles.pressed]}>
             <Icon name={icon} size={18} tone={tone} />
             <AppText variant="label" tone={tone}>{words}</AppText>
           </View>
         )}
-      </Pressable>
+      </Touchable>
       <Sheet visible={open} title={t('sync.title')} onClose={() => setOpen(false)}>
         <BackupStatus onSignIn={() => goTo('SignIn')} />
         <Button kind="secondary" label={t('backup.title')} onPress={() => goTo('Backup')} />

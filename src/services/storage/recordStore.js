@@ -2,6 +2,7 @@ import { accountRecords } from './records/accountRecords';
 import { Database } from './engine/Database';
 import { farmRecords } from './records/farmRecords';
 import { lotRecords } from './records/lotRecords';
+import { mendRecords } from './records/mendRecords';
 import { noteRecords } from './records/noteRecords';
 import { siteRecords } from './records/siteRecords';
 import { syncRecords } from './records/syncRecords';
@@ -27,6 +28,7 @@ export const createRecordStore = (databaseName = 'records') => {
     },
     ...siteRecords(database),
     ...farmRecords(database),
+    ...mendRecords(database),
     ...lotRecords(database),
     ...noteRecords(database),
     ...accountRecords(database),

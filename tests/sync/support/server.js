@@ -14,7 +14,8 @@ const forward = async (origin, request, body) => {
     headers: Object.entries(request.headers).filter(([name]) => PASSED_ON.includes(name)),
     body: body.length > 0 ? body : undefined,
   });
-  return { status: reply.status, text: await reply.text(), date: reply.headers.get('date') };
+  const retryAfter = reply.headers.get('retry-after');
+  return { status: reply.status, text: await reply.text(), headers: retryAfter && { 'retry-after': retryAfter } };
 };
 
 /**
@@ -63,8 +64,8 @@ export const startTestServer = async () => {
       const call = { path: request.url.split('?')[0], body, authorization: request.headers.authorization };
       server.calls.push(call);
       const pass = () => forward(origin, request, body);
-      const { status, text, date } = await (server.intercept ? server.intercept(pass, call) : pass());
-      response.writeHead(status, { 'content-type': 'application/json', ...(date && { date }) }).end(text);
+      const { status, text, headers } = await (server.intercept ? server.intercept(pass, call) : pass());
+      response.writeHead(status, { 'content-type': 'application/json', ...headers }).end(text);
     } catch {
       response.destroy();
     }
