@@ -1,6 +1,4 @@
-import {
-  useImperativeHandle, useMemo, useRef, useState,
-} from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { colors } from '../../themes/theme';
@@ -9,28 +7,25 @@ import { colors } from '../../themes/theme';
 const EVERY_ORIGIN = ['*'];
 const isOwnPage = ({ url }) => url === 'about:blank';
 
+/** A phone short of memory ends the WebView's process. After `onGone` this frame cannot be used again. */
 const MapFrame = ({
-  ref, html, label, onMessage,
+  ref, html, label, onMessage, onGone,
 }) => {
   const webView = useRef(null);
   const source = useMemo(() => ({ html }), [html]);
-  // A phone short of memory ends the WebView's process, and that WebView cannot be used again.
-  const [life, setLife] = useState(0);
-  const restart = () => setLife((count) => count + 1);
 
   useImperativeHandle(ref, () => ({ post: (text) => webView.current?.postMessage(text) }), []);
 
   return (
     <WebView
-      key={life}
       ref={webView}
       source={source}
       accessibilityLabel={label}
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={isOwnPage}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
-      onRenderProcessGone={restart}
-      onContentProcessDidTerminate={restart}
+      onRenderProcessGone={onGone}
+      onContentProcessDidTerminate={onGone}
       setBuiltInZoomControls={false}
       textZoom={100}
       overScrollMode="never"

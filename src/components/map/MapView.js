@@ -1,29 +1,31 @@
 import {
   useCallback, useEffect, useEffectEvent, useMemo, useRef, useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useText from '../../i18n/useText';
 import { selectServerUrl } from '../../redux/sessionSlice';
-import { colors } from '../../themes/theme';
+import { colors, space } from '../../themes/theme';
+import Notice from '../display/Notice';
 import MapFrame from './MapFrame';
 import { mapHtml } from './mapHtml';
 import { plotMessages } from './plotMessages';
 
 const NONE = [];
+const START_MS = 8000;
 
 /**
- * The app's one map. Places are [lon, lat]; keep `plots`, `markers` and `polygon` memoised.
+ * The app's one map. Places are [lon, lat]; keep the lists memoised.
  * - `region`: [west, south, east, north], fitted whenever its numbers change
- * - `plots`: `{ id, tone, point | polygon }`, see plotShapes.js
+ * - `plots`: `{ id, tone, point | polygon }`, see plotShapes.js; `highlighted`: the ids of some of them
  * - `markers`: `{ id, point, kind }`; the kinds are in page/markerLayer.js
  * - `polygon`: the boundary in hand, open or closed; `overlaps`: neighbours' rings, marked inside it
  * - `position`: the phone's `{ point, accuracyM }`; `follow` keeps it in view
  * - `coveredTop`, `coveredBottom`: how many pixels of the map lie under something else
  */
 const MapView = ({
-  region, plots = NONE, markers = NONE, polygon, overlaps = NONE, position, follow = false,
-  coveredTop = 0, coveredBottom = 0, interactive = true, label, style,
+  region, plots = NONE, highlighted = NONE, markers = NONE, polygon, overlaps = NONE, position,
+  follow = false, coveredTop = 0, coveredBottom = 0, interactive = true, label, style,
   onPress, onPlotPress, onMarkerPress, onMarkerMove,
 }) => {
   const { t } = useText();
@@ -34,11 +36,23 @@ const MapView = ({
   const unsentPlots = useRef(null);
   const name = label ?? t('map.label');
 
-  // The page starts empty each time it loads, so everything is sent again when this count rises.
-  const [loads, setLoads] = useState(0);
+  // The page starts empty each time it loads, so everything is sent again to each new `page`.
+  const [page, setPage] = useState(null);
   const send = useCallback((message) => {
-    if (loads > 0 && message) frame.current?.post(JSON.stringify(message));
-  }, [loads]);
+    if (page && message) frame.current?.post(JSON.stringify(message));
+  }, [page]);
+
+  const [attempt, setAttempt] = useState(0);
+  const [overdueAttempt, setOverdueAttempt] = useState(null);
+  const restart = () => {
+    setPage(null);
+    setAttempt(attempt + 1);
+  };
+  useEffect(() => {
+    if (page) return undefined;
+    const timer = setTimeout(() => setOverdueAttempt(attempt), START_MS);
+    return () => clearTimeout(timer);
+  }, [page, attempt]);
 
   const setup = useEffectEvent(() => ({
     type: 'setup',
@@ -57,14 +71,16 @@ const MapView = ({
     type: 'shape', polygon: polygon ?? NONE, overlaps, markers,
   }), [send, polygon, overlaps, markers]);
   useEffect(() => send({ type: 'position', position, follow }), [send, position, follow]);
+  useEffect(() => send({ type: 'highlight', ids: highlighted }), [send, highlighted]);
   useEffect(() => {
-    unsentPlots.current = plotMessages(plots);
+    if (!page) return;
+    unsentPlots.current = plotMessages(plots, page.sentRings);
     send(unsentPlots.current.next().value);
-  }, [send, plots]);
+  }, [page, send, plots]);
 
   const receive = (text) => {
     const message = JSON.parse(text);
-    if (message.type === 'ready') setLoads((count) => count + 1);
+    if (message.type === 'ready') setPage({ sentRings: new Map() });
     else if (message.type === 'more') send(unsentPlots.current.next().value);
     else if (message.type === 'move') onMarkerMove?.(message.id, message.point);
     else if (message.markerId && onMarkerPress) onMarkerPress(message.markerId);
@@ -73,14 +89,35 @@ const MapView = ({
   };
 
   return (
-    <View style={[styles.map, !interactive && styles.still, style]}>
-      <MapFrame ref={frame} html={html} label={name} interactive={interactive} onMessage={receive} />
+    <View style={[styles.map, style]}>
+      <View style={[styles.frame, !interactive && styles.still]}>
+        <MapFrame
+          key={attempt}
+          ref={frame}
+          html={html}
+          label={name}
+          interactive={interactive}
+          onMessage={receive}
+          onGone={restart}
+        />
+      </View>
+      {!page && overdueAttempt === attempt && (
+        <Notice
+          tone="warning"
+          title={t('map.notStarted')}
+          message={t(Platform.OS === 'android' ? 'map.updateWebView' : 'map.worksWithout')}
+          actions={[{ label: t('common.retry'), onPress: restart }]}
+          style={[styles.notice, { marginBottom: coveredBottom + space.sm }]}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  map: { overflow: 'hidden', backgroundColor: colors.pressed },
+  map: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.pressed },
+  frame: { position: 'absolute', inset: 0 },
+  notice: { margin: space.sm },
   still: { pointerEvents: 'none' },
 });
 

@@ -23,6 +23,15 @@ export const createCamera = (map) => {
     map.fire('fitted');
   };
 
+  // Under another screen the page measures nothing, and no event tells when it is back. Frames resume then.
+  let retry = null;
+  const measure = () => {
+    cancelAnimationFrame(retry);
+    if (map.getContainer().clientHeight > 0) map.invalidateSize();
+    else retry = requestAnimationFrame(measure);
+  };
+  window.addEventListener('resize', measure);
+
   ['mousedown', 'touchstart', 'wheel', 'keydown'].forEach((name) => {
     document.addEventListener(name, () => {
       hasMovedOn = true;
@@ -35,7 +44,7 @@ export const createCamera = (map) => {
     show: (next) => {
       region = next;
       hasMovedOn = false;
-      map.invalidateSize();
+      measure();
       fit();
     },
     cover: ({ top, bottom }) => Object.assign(covered, { top, bottom }),

@@ -27,6 +27,7 @@ const map = L.map('map', {
   attributionControl: false,
   doubleClickZoom: false,
   fadeAnimation: false,
+  trackResize: false,
 });
 L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
 addGrid(map);
@@ -66,6 +67,7 @@ const HANDLERS = {
     plots.receive(message);
     if (!message.last) tellApp({ type: 'more' });
   },
+  highlight: ({ ids }) => plots.highlight(ids),
   shape: (shape) => {
     showShape(shape);
     markers.show(shape.markers);

@@ -24,6 +24,9 @@ const encloses = ({ path }, x, y) => {
 export const addPlotLayer = (map) => {
   let search = indexPlots([]);
   let arriving = [];
+  const boundaries = new Map();
+  let highlighted = new Set();
+  const tiles = new Map();
   const unpainted = new Map();
   let frame = null;
 
@@ -44,31 +47,46 @@ export const addPlotLayer = (map) => {
     const [left, top, margin] = [x * TILE, y * TILE, DOT_RADIUS + 2];
     const box = [left - margin, top - margin, left + TILE + margin, top + TILE + margin];
     const found = search(...box.map((pixels) => pixels / scale));
+    // Resizing a canvas wipes it.
+    canvas.removeAttribute('width');
     if (found.length === 0) return;
     yield CANVAS_COST + found.length * SEARCH_COST;
     const density = Math.min(window.devicePixelRatio, 2);
     const pen = Object.assign(canvas, { width: TILE * density, height: TILE * density }).getContext('2d');
     pen.scale(density, density);
-    yield* paintPlots(pen, found, { scale, left, top });
+    yield* paintPlots(pen, found, { scale, left, top }, highlighted);
   }
 
+  const paint = (coords, canvas) => {
+    tiles.set(canvas, coords);
+    unpainted.set(canvas, paintTile(canvas, coords));
+    frame ??= requestAnimationFrame(paintSome);
+    return canvas;
+  };
+
   const layer = Object.assign(L.gridLayer({ zIndex: 3, updateWhenZooming: false, updateWhenIdle: false }), {
-    createTile: (coords) => {
-      const canvas = document.createElement('canvas');
-      unpainted.set(canvas, paintTile(canvas, coords));
-      frame ??= requestAnimationFrame(paintSome);
-      return canvas;
-    },
+    createTile: (coords) => paint(coords, document.createElement('canvas')),
   });
-  layer.on('tileunload', ({ tile }) => unpainted.delete(tile)).addTo(map);
+  layer.on('tileunload', ({ tile }) => [tiles, unpainted].forEach((known) => known.delete(tile))).addTo(map);
+
+  const project = (shape) => {
+    if (shape.polygon) boundaries.set(shape.id, projectPlot(shape));
+    return shape.point ? projectPlot(shape) : { ...boundaries.get(shape.id), tone: shape.tone };
+  };
 
   return {
     receive: ({ plots, first, last }) => {
       if (first) arriving = [];
-      plots.forEach((plot) => arriving.push(projectPlot(plot)));
+      plots.forEach((plot) => arriving.push(project(plot)));
       if (!last) return;
       search = indexPlots(arriving);
-      layer.redraw();
+      // Leaflet's `redraw` loses tiles at a zoom that is not whole.
+      tiles.forEach(paint);
+    },
+
+    highlight: (ids) => {
+      highlighted = new Set(ids);
+      tiles.forEach(paint);
     },
 
     /** The plot under a finger: a dot just there, else the boundary around it, else the nearest. */

@@ -7,6 +7,9 @@ const CORNER_COST = 0.05;
 
 // In painting order. Line patterns and dot shapes differ too, so that no state is told by colour alone.
 const TONES = {
+  faint: {
+    color: colors.outline, fill: 0.06, width: 1, dotAlpha: 0.25,
+  },
   neighbour: { color: colors.muted, fill: 0.12, width: 1.5 },
   ok: { color: colors.ok, fill: 0.2, width: 2 },
   warning: {
@@ -30,11 +33,11 @@ const traceDot = (pen, x, y, sides) => {
   pen.closePath();
 };
 
-const paintDot = (pen, x, y, { color, sides }) => {
+const paintDot = (pen, x, y, { color, sides, dotAlpha = 1 }) => {
   pen.beginPath();
   traceDot(pen, x, y, sides);
   Object.assign(pen, {
-    globalAlpha: 1, fillStyle: color, strokeStyle: colors.surface, lineWidth: 1,
+    globalAlpha: dotAlpha, fillStyle: color, strokeStyle: colors.surface, lineWidth: 1,
   });
   pen.setLineDash([]);
   pen.fill();
@@ -68,11 +71,11 @@ const paintOutline = (pen, path, { scale, left, top }, tone) => {
  * and `left` and `top` the tile's corner. A plot too small to make out is a dot, and plots that would
  * hide each other are painted once.
  */
-export function* paintPlots(pen, found, { scale, left, top }) {
+export function* paintPlots(pen, found, { scale, left, top }, highlighted) {
   for (const [name, tone] of Object.entries(TONES)) {
     const painted = new Set();
     for (const { plot, shift } of found) {
-      if (plot.tone !== name) continue;
+      if ((highlighted.has(plot.id) ? 'focus' : plot.tone) !== name) continue;
       const x = ((plot.left + plot.right) / 2 + shift) * scale;
       const y = ((plot.top + plot.bottom) / 2) * scale;
       const span = Math.max(plot.right - plot.left, plot.bottom - plot.top) * scale;
