@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText';
 import Button from '../../components/controls/Button';
 import ChipGroup from '../../components/controls/ChipGroup';
@@ -15,30 +15,31 @@ import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { shareFiles } from '../../services/files';
 import { space } from '../../themes/theme';
+import FormatChoices from './FormatChoices';
+import { HAND_OVER, delimiterFor } from './handOver';
 import LeftOutRow from './LeftOutRow';
 import PlanSummary from './PlanSummary';
 import useExportPlan from './useExportPlan';
 
 const FORMATS = ['eu', 'csv', 'geojson'];
-const HAND_OVER = Platform.OS === 'web'
-  ? { icon: 'download', label: 'export.download' }
-  : { icon: 'share-variant', label: 'export.share' };
 
 const ExportScreen = ({ route: { params } }) => {
-  const { t, failure } = useText();
+  const text = useText();
+  const { t, failure } = text;
   const scopes = [params.farmIds && 'selected', params.siteId && 'site', 'all'].filter(Boolean);
   const [scope, setScope] = useState(scopes[0]);
-  const [format, setFormat] = useState(params.format ?? FORMATS[0]);
-  const [country, setCountry] = useState(null);
+  const [choices, setChoices] = useState({
+    format: params.format ?? FORMATS[0], country: null, delimiter: delimiterFor(text), ownHeaders: [],
+  });
+  const choose = (changes) => setChoices((last) => ({ ...last, ...changes }));
+  const { format, country } = choices;
   const sharing = useTask();
 
   const siteId = scope === 'all' ? undefined : params.siteId;
   const eu = format === 'eu';
   const {
-    plan, busy, progress, error,
-  } = useExportPlan({
-    siteId, farmIds: scope === 'selected' ? params.farmIds : undefined, format, country,
-  });
+    plan, ownHeaders, busy, progress, error,
+  } = useExportPlan(siteId, scope === 'selected' ? params.farmIds : undefined, choices);
   const files = plan?.files ?? [];
   const leftOut = plan?.leftOut ?? [];
   const needsCountry = eu && plan?.withoutCountry > 0;
@@ -46,7 +47,7 @@ const ExportScreen = ({ route: { params } }) => {
   // A country given for one scope need not be that of another's farms.
   const changeScope = (next) => {
     setScope(next);
-    setCountry(null);
+    choose({ country: null });
   };
 
   const header = (
@@ -63,7 +64,7 @@ const ExportScreen = ({ route: { params } }) => {
           label={t('export.format')}
           options={FORMATS.map((value) => ({ value, label: t(`export.formats.${value}`) }))}
           value={format}
-          onChange={setFormat}
+          onChange={(next) => choose({ format: next })}
         />
         <AppText variant="small" tone="muted">{t(`export.formatHints.${format}`)}</AppText>
         {(needsCountry || (eu && country !== null)) && (
@@ -73,9 +74,10 @@ const ExportScreen = ({ route: { params } }) => {
             error={needsCountry && t('export.withoutCountry', { count: plan.withoutCountry })}
             hint={t('export.countryHint')}
             value={country}
-            onChange={setCountry}
+            onChange={(next) => choose({ country: next })}
           />
         )}
+        <FormatChoices choices={choices} ownHeaders={ownHeaders} onChange={choose} />
         {files.length > 0 && <PlanSummary plan={plan} format={format} />}
         {!busy && !error && !needsCountry && files.length === 0 && <Notice tone="warning" title={t('messages.nothing-to-export')} />}
       </View>

@@ -13,7 +13,7 @@ const LeftOutRow = ({ farm, reason }) => {
     <Column style={styles.inset}>
       <MenuRow
         icon="alert-octagon-outline"
-        label={farm.farmerName}
+        label={[farm.farmerName, farm.plotId].filter(Boolean).join(' · ')}
         hint={message(reason)}
         onPress={() => navigate('FarmDetails', { siteId: farm.siteId, farmId: farm.id })}
       />

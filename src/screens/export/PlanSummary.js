@@ -4,11 +4,13 @@ import Card from '../../components/layout/Card';
 import Fact from '../../components/display/Fact';
 import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
+import { IMPORT_PARTS_ADVICE } from '../../plots/formats/export/planExport';
+import { EU_PARTS_ADVICE } from '../../plots/formats/export/writeEu';
 import { colors, space } from '../../themes/theme';
 
 /** The files that an export will write, and what the reader should know about them. */
 const PlanSummary = ({ plan: { files, warnedCount }, format }) => {
-  const { t, area } = useText();
+  const { t, area, message } = useText();
   const eu = format === 'eu';
   return (
     <>
@@ -26,7 +28,7 @@ const PlanSummary = ({ plan: { files, warnedCount }, format }) => {
           <AppText variant="small" tone="warning">{t('export.warned', { count: warnedCount })}</AppText>
         )}
       </Card>
-      {files.some(({ parts }) => parts > 1) && <Notice message={t(eu ? 'export.euParts' : 'export.parts')} />}
+      {files.some(({ parts }) => parts > 1) && <Notice message={message(eu ? EU_PARTS_ADVICE : IMPORT_PARTS_ADVICE)} />}
     </>
   );
 };

@@ -1,0 +1,103 @@
+import { productionPlaceOf } from '../formats/export/euNames.js';
+import { eachInSteps } from '../steps.js';
+
+/**
+ * @typedef {object} Holder The member or the plot that has a code in one site.
+ * @property {string} key the same for as long as site and code stay
+ * @property {'member'|'plot'} kind which of the two
+ * @property {string} siteId its site
+ * @property {string[]} codes its spellings in the register; nearly always one
+ * @property {Farm[]} farms its plots, of every commodity
+ */
+
+const BLANKS = /[\s\u200b-\u200f]+/g;
+const NUMBER = /^\d+(\.\d+)?$/;
+
+/** A code without its case and spaces. */
+export const plainCode = (code) => code.replace(BLANKS, '').toLowerCase();
+
+export const isNumeric = (code) => NUMBER.test(plainCode(code));
+
+/** Also without the zeros that a spreadsheet drops from what it takes for a number: 007, 1.10. */
+function looseCode(code) {
+  const plain = plainCode(code);
+  if (!NUMBER.test(plain)) return plain;
+  const [whole, decimals = ''] = plain.split('.');
+  return `${whole.replace(/^0+/, '')}.${decimals.replace(/0+$/, '')}`;
+}
+
+const preferring = (holders, test) => (holders.some(test) ? holders.filter(test) : holders);
+
+/** Within a site the closest spelling wins. Between sites nothing does: that is for the user to say. */
+function closestInEachSite(holders, code) {
+  const siteIds = Array.from(new Set(holders.map((holder) => holder.siteId)));
+  return siteIds.flatMap((siteId) => {
+    const ofSite = holders.filter((holder) => holder.siteId === siteId);
+    const alike = preferring(ofSite, ({ codes }) => codes.map(plainCode).includes(plainCode(code)));
+    return preferring(alike, ({ codes }) => codes.includes(code));
+  });
+}
+
+// A member's only plot often carries the member's own ID.
+const isOwnPlot = (plot, holders) => plot.kind === 'plot'
+  && holders.some((member) => member.kind === 'member' && member.farms.includes(plot.farms[0]));
+
+/** Finds the members and plots of a register by their codes. */
+class CodeIndex {
+  constructor(siteNameOf) {
+    this.siteNameOf = siteNameOf;
+    this.byCode = new Map();
+    this.farmsById = new Map();
+  }
+
+  add(farm) {
+    this.farmsById.set(farm.id, farm);
+    if (farm.memberId) this.addHolder('member', farm.memberId, farm);
+    this.addHolder('plot', productionPlaceOf(farm, this.siteNameOf(farm)), farm);
+  }
+
+  addHolder(kind, code, farm) {
+    const loose = looseCode(code);
+    const holders = this.byCode.get(loose) ?? [];
+    // One farmer's plots under "007" and "7" are one member's.
+    const known = holders.find((holder) => holder.kind === kind && holder.siteId === farm.siteId
+      && (holder.codes.includes(code) || (kind === 'member' && holder.farms[0].farmerName === farm.farmerName)));
+    if (!known) {
+      holders.push({
+        key: `${kind} ${farm.siteId} ${code}`, kind, siteId: farm.siteId, codes: [code], farms: [farm],
+      });
+      this.byCode.set(loose, holders);
+      return;
+    }
+    known.farms.push(farm);
+    if (!known.codes.includes(code)) known.codes.push(code);
+  }
+
+  /**
+   * @param {Entry} entry
+   * @returns {Holder[]} all that it could mean
+   */
+  holdersOf({ code, kind, farmId }) {
+    if (farmId) {
+      const farm = this.farmsById.get(farmId);
+      const holders = farm && this.byCode.get(looseCode(productionPlaceOf(farm, this.siteNameOf(farm))));
+      return holders?.filter((holder) => holder.kind === 'plot' && holder.farms.includes(farm)) ?? [];
+    }
+    const all = this.byCode.get(looseCode(code)) ?? [];
+    const isOfKind = (holder) => holder.kind === kind;
+    // Member 12 is not plot 12, but a header need not be believed about "M0012-1".
+    const holders = kind && isNumeric(code) ? all.filter(isOfKind) : preferring(all, isOfKind);
+    if (holders.length < 2) return holders;
+    return closestInEachSite(holders.filter((holder) => !isOwnPlot(holder, holders)), code);
+  }
+
+  has(code) {
+    return this.byCode.has(looseCode(code));
+  }
+}
+
+export function* indexCodes(farms, siteNameOf) {
+  const index = new CodeIndex(siteNameOf);
+  yield* eachInSteps(farms, (farm) => index.add(farm));
+  return index;
+}

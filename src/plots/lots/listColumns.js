@@ -1,0 +1,79 @@
+import { readHeader } from '../formats/table/readHeader.js';
+import { wordTable, wordsOf } from '../words.js';
+import { isNumeric, plainCode } from './codeIndex.js';
+
+/** In place of a column: the list is a run of codes, several to a line. */
+export const EVERY_CELL = 'all';
+
+const ROWS_SEEN = 200;
+const MAX_TITLE_ROWS = 40;
+const MAX_LIST_COLUMNS = 100;
+const KINDS = { member_id: 'member', plot_id: 'plot' };
+
+const isHeadingWord = wordTable({
+  heading: `id, ids, code, codes, código, códigos, kode, no, nr, number, numéro, número, nomor, member, members,
+    membre, membres, socio, socios, membro, anggota, farmer, farmers, producteur, producteurs, petani, plot, plots,
+    parcelle, parcelles, parcela, list, liste, lista`,
+});
+
+const kindOf = (header) => KINDS[readHeader(header).field];
+
+/** The place of the header among the rows, or -1. It comes before any row that lists a known code. */
+function headerPlace(rows, index) {
+  const top = rows.slice(0, MAX_TITLE_ROWS).map(({ cells }) => cells.slice(0, MAX_LIST_COLUMNS).filter(Boolean));
+  // A title may hold a number that is also a member's.
+  const firstCode = top.findIndex((cells) => cells.some((cell) => index.has(cell) && !isNumeric(cell)));
+  const above = firstCode === -1 ? top : top.slice(0, firstCode);
+  const named = above.findIndex((cells) => cells.some(kindOf));
+  if (named !== -1) return named;
+  const width = Math.max(...top.map((cells) => cells.length));
+  // Alone on its line, a name may be a member who has no ID.
+  const isHeading = (cells) => cells.some((cell) => wordsOf(cell).some(isHeadingWord))
+    || (width > 1 && cells.length === width);
+  const firstData = above.findIndex((cells) => cells.some(isNumeric));
+  return above.slice(0, firstData === -1 ? above.length : firstData)
+    .findLastIndex((cells) => isHeading(cells) && !/\d/.test(cells.join()));
+}
+
+const shapeOf = (code) => plainCode(code).replace(/\d+/g, '9');
+
+function likeliestColumn(columns, { hasHeader, rowCount }) {
+  const named = columns.filter((column) => column.kind);
+  // Where every row names its plot, that says more than the member.
+  const score = ({ known, kind }) => known.length + (kind === 'plot' && known.length > 0 ? 0.5 : 0);
+  if (named.length > 0) return named.sort((a, b) => score(b) - score(a))[0].value;
+  if (columns.length === 1) return columns[0].value;
+
+  const shapes = new Set(columns.flatMap(({ known }) => known.filter((code) => !isNumeric(code)).map(shapeOf)));
+  const lettered = columns.filter(({ cells }) => cells.some((cell) => shapes.has(shapeOf(cell))));
+  if (!hasHeader && (rowCount === 1 || lettered.length > 1)) return EVERY_CELL;
+  // Weights and row numbers can pass for numbered members, so only a clear lead counts.
+  const share = ({ known, cells }) => known.length / cells.length;
+  const [best, next] = (lettered.length > 0 ? lettered : columns).sort((a, b) => share(b) - share(a));
+  return share(best) > 2 * (next ? share(next) : 0) ? best.value : null;
+}
+
+/**
+ * Finds a list's header, if it has one, and the column of its codes: null when that would be a guess.
+ * @returns {{headerRow: number, columns: object[], column: ?(number|string)}} `headerRow` is 0 for none
+ */
+export function findListColumns(rows, index) {
+  const place = headerPlace(rows, index);
+  const headers = rows[place]?.cells ?? [];
+  const seen = rows.slice(place + 1, place + 1 + ROWS_SEEN);
+  const width = Math.min(MAX_LIST_COLUMNS, Math.max(...seen.map(({ cells }) => cells.length), headers.length));
+  const columns = Array.from({ length: width }, (_, value) => {
+    const header = headers[value] ?? '';
+    const cells = seen.map((row) => row.cells[value]).filter(Boolean);
+    const kind = kindOf(header);
+    const known = cells.filter((code) => index.holdersOf({ code, kind }).length > 0);
+    return {
+      value, header, kind, cells, known,
+    };
+  }).filter(({ cells, kind }) => cells.length > 0 || kind);
+  return {
+    headerRow: rows[place]?.row ?? 0,
+    columns,
+    column: columns.length === 0 ? 0 : likeliestColumn([...columns], { hasHeader: place !== -1, rowCount: seen.length }),
+  };
+}

@@ -1,0 +1,67 @@
+import { FileProblem } from '../FileProblem.js';
+import { productionPlaceOf } from '../formats/export/euNames.js';
+import { MAX_ROWS, MAX_TEXT_LENGTH } from '../limits.js';
+import { eachInSteps, withinProgress } from '../steps.js';
+import { excerpt, meansNothing } from '../words.js';
+import { EVERY_CELL, findListColumns } from './listColumns.js';
+import { listRows } from './listRows.js';
+
+const TOTAL = /^((grand|sub|sous)[ -]?)?tota(l|ls|ux)\b/i;
+
+/** The same for two entries when one repeats the other. */
+export const entryKey = ({
+  farmId, code, row, text,
+}) => farmId ?? (code || `${row} ${text}`);
+
+/** Some entries, and those of `more` that they lack. Throws a FileProblem past the limit of a lot. */
+export function withEntries(entries, more) {
+  const byKey = new Map();
+  entries.concat(more).forEach((entry) => byKey.has(entryKey(entry)) || byKey.set(entryKey(entry), entry));
+  if (byKey.size > MAX_ROWS) throw new FileProblem('list-too-long', { params: { limit: MAX_ROWS } });
+  return Array.from(byKey.values());
+}
+
+export const entryOfFarm = (farm, siteName) => ({ code: productionPlaceOf(farm, siteName), farmId: farm.id });
+
+/**
+ * Reads a delivery list: pasted codes, or a CSV with other columns and with or without a header. Every row
+ * gives entries or is `skipped`; a delivery without a code is an entry too, since its origin is unknown.
+ * @param {string} text
+ * @param {CodeIndex} index the register, which tells codes from headers and weights
+ * @param {number|string} [chosen] the `value` of one of the `columns`, or EVERY_CELL
+ * @returns {{entries: Entry[], skipped: object[], columns: object[], column: ?(number|string)}} while
+ *   `column` is null the user has to choose one, and there are no entries
+ */
+export function* readList(text, index, chosen) {
+  const rows = yield* withinProgress(listRows(text, index), 0, 0.5);
+  const { headerRow, columns, column: likeliest } = findListColumns(rows, index);
+  const column = chosen ?? likeliest;
+  const list = {
+    entries: [], skipped: [], columns, column,
+  };
+  if (column === null) return list;
+
+  const main = columns.find(({ value }) => value === column);
+  // A row that leaves its plot ID empty may still give its member ID.
+  const sources = main ? [main, ...columns.filter((other) => main.kind && other.kind && other !== main)] : [];
+  const entriesOf = ({ cells }) => (column === EVERY_CELL
+    ? cells.map((code) => ({ code }))
+    : sources.map(({ value, kind }) => ({ code: cells[value] ?? '', kind })))
+    .filter(({ code }) => index.has(code) || !meansNothing(code))
+    .slice(0, column === EVERY_CELL ? undefined : 1);
+
+  const entries = [];
+  yield* eachInSteps(rows, (record) => {
+    const { row, cells } = record;
+    if (row === headerRow) return;
+    const found = entriesOf(record);
+    const code = found[0]?.code ?? cells.find(Boolean);
+    const isExtra = (row < headerRow || code === main?.header || TOTAL.test(code)) && !index.has(code);
+    const said = () => excerpt(cells.filter(Boolean).join(', '));
+    if (isExtra) list.skipped.push({ row, text: said() });
+    else if (found.length === 0) entries.push({ code: '', row, text: said() });
+    else found.forEach((entry) => entries.push({ ...entry, code: entry.code.slice(0, MAX_TEXT_LENGTH) }));
+  }, 0.5, 1);
+  if (!entries.some(({ code }) => code)) throw new FileProblem('list-empty');
+  return { ...list, entries: withEntries([], entries) };
+}
