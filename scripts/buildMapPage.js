@@ -1,7 +1,9 @@
 // Bundles Leaflet and the map's own script into build/mapPage.js, as text. The phones need it as text
 // because the map runs in a WebView, and Hermes keeps no source of its functions.
 import { createHash } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import {
+  mkdir, readFile, rename, writeFile,
+} from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { build } from 'vite';
 
@@ -13,8 +15,9 @@ const [{ output }] = await build({
   logLevel: 'warn',
   build: {
     write: false,
-    // A cheap phone may never have updated its WebView.
-    target: 'chrome61',
+    // Android 7.0 came with Chrome 51, and a cheap phone may never have updated its WebView.
+    target: 'chrome51',
+    rolldownOptions: { output: { intro: await readFile(inProject('web/oldWebView.js'), 'utf8') } },
     lib: {
       entry: inProject('src/components/map/page/main.js'), formats: ['iife'], name: 'mapPage', cssFileName: 'map',
     },

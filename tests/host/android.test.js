@@ -1,3 +1,4 @@
+import { X509Certificate } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 
 import { DOMParser } from '@xmldom/xmldom';
@@ -56,6 +57,17 @@ test('plain HTTP reaches loopback only', () => {
   const config = xml(`res/${application.networkSecurityConfig.slice(1)}.xml`);
   expect(all(config, 'base-config').map(attributesOf)).toEqual([{ cleartextTrafficPermitted: 'false' }]);
   expect(all(config, 'domain').map(({ textContent }) => textContent)).toEqual(['localhost', '127.0.0.1']);
+});
+
+test('Android 7.0 is given the roots of Let\'s Encrypt beside its own', () => {
+  const config = xml(`res/${application.networkSecurityConfig.slice(1)}.xml`);
+  const [system, ...added] = all(config, 'certificates').map((source) => source.getAttribute('src'));
+  const roots = added.map((name) => new X509Certificate(readFileSync(`${MAIN}/res/${name.slice(1)}.pem`)));
+  expect(system).toBe('system');
+  expect(roots.map(({ fingerprint256 }) => fingerprint256.replaceAll(':', ''))).toEqual([
+    '96BCEC06264976F37460779ACF28C5A7CFE8A3C0AAE11A8FFCEE05C0BDDF08C6',
+    '69729B8E15A86EFC177A57AFB7171DFC64ADD28C2FCA8CF1507E34453CCB1470',
+  ]);
 });
 
 test('the look is light, in the theme\'s colours', () => {

@@ -52,6 +52,20 @@ test('the privacy manifest declares positions and no tracking', () => {
   );
 });
 
+test('a scene makes the window, as Xcode 27 demands', () => {
+  const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const [appDelegate, sceneDelegate] = read('AppDelegate.swift').split(/^class SceneDelegate: .*UIWindowSceneDelegate/m);
+  expect(scene.UISceneDelegateClassName).toBe('$(PRODUCT_MODULE_NAME).SceneDelegate');
+  expect(sceneDelegate).toMatch(/UIWindow\(windowScene:[^]*startReactNative/);
+  expect(appDelegate).not.toContain('startReactNative');
+});
+
+test('the pods\' resource bundles are raised to an iOS that Xcode 27 takes', () => {
+  expect(readFileSync('ios/Podfile', 'utf8')).toMatch(
+    /resource_bundle_targets.*\n.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+  );
+});
+
 test('both configurations have our id and version', () => {
   const settings = entriesOf('XCBuildConfiguration').map(({ buildSettings }) => buildSettings)
     .filter(({ PRODUCT_NAME }) => PRODUCT_NAME)

@@ -21,6 +21,21 @@ test('no library brings a permission that our manifest neither asks for nor remo
   expect(decided).toEqual(expect.arrayContaining(brought));
 });
 
+describe('the installed geolocation library', () => {
+  const source = readFileSync('node_modules/react-native-geolocation-service/android/src/main/java/com/agontuk/RNFusedLocation/LocationManagerProvider.java', 'utf8');
+  const between = (start, end) => source.slice(source.indexOf(start), source.indexOf(end));
+
+  test('asks for the GPS by name, and for no other provider when that is off', () => {
+    expect(between('private String getBestProvider', 'Criteria criteria =')).toMatch(
+      /LocationAccuracy\.high[^]*return isOn \? LocationManager\.GPS_PROVIDER : null;/,
+    );
+  });
+
+  test('does not report a loss of signal as location switched off', () => {
+    expect(between('void onStatusChanged', 'void onProviderEnabled')).toMatch(/^[^;]+$/);
+  });
+});
+
 test('the lock file names no registry', () => {
   const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
   expect(Object.keys(packages).filter((path) => packages[path].resolved)).toEqual([]);

@@ -9,7 +9,7 @@ const WATCH_OPTIONS = {
   // The library's defaults are one fix per 10 s and 100 m.
   interval: 1000,
   distanceFilter: 0,
-  // Works on phones without Google services.
+  // With our patch this is the GPS receiver itself, with or without Google services.
   forceLocationManager: true,
   showsBackgroundLocationIndicator: true,
 };
