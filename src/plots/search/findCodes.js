@@ -1,4 +1,5 @@
 // Finds the plots that a list or a buyer's message names, by plot ID, member ID or the EU file's own code.
+import { plotIdKey } from '../farm/plotIds.js';
 import { eachInSteps } from '../steps.js';
 import { fold, foldList } from '../words.js';
 
@@ -17,12 +18,13 @@ const tokensOf = (text) => text.normalize('NFC').replace(INVISIBLE, '').replace(
   .map((token) => token.replace(EDGE_MARKS, ''))
   .filter(Boolean);
 
-const keyOf = (tokens) => tokens.join(' ').toLowerCase();
+// Spaces do not matter, except that "M1-1 2" is not M1-12.
+const keyOf = (tokens) => plotIdKey(tokens.join(' ').replace(/(\d) (?=\d)/g, '$1,'));
 
-/** "m0-00" for M1-10, and for every code of its length. */
+/** "M0-00" for M1-10, and for every code of its length. */
 const patternOf = (key) => key.replace(/\d/g, '0');
 
-/** "m0-0" for M1-10, and for every code of its series. */
+/** "M0-0" for M1-10, and for every code of its series. */
 const seriesOf = (key) => key.replace(/\d+/g, '0');
 
 /** Whether it could be nothing but a code, unlike "12" or "North". */
@@ -52,7 +54,7 @@ function* codeBookOf(farms) {
     if (farm.plotId) enterCode(book.plots, farm.plotId, farm);
     if (farm.memberId) enterCode(book.members, farm.memberId, farm);
     // A file that was sent before the plot had its ID still calls it by the start of this one.
-    [farm.id.slice(0, 8), farm.id].forEach((code) => enter(book.plots, code.toLowerCase(), farm));
+    [farm.id.slice(0, 8), farm.id].forEach((code) => enter(book.plots, code.toUpperCase(), farm));
   });
   books.set(farms, book);
   return book;
@@ -67,11 +69,11 @@ const couldBeCode = (book, key) => knows(book, key) || book.series.has(seriesOf(
  * stays whole unless all of it is codes and words, so that M1-1A is never taken for M1-1.
  */
 function unglue(book, token) {
-  if (couldBeCode(book, token.toLowerCase())) return [token];
+  if (couldBeCode(book, plotIdKey(token))) return [token];
   const pieces = [];
   let rest = token;
   const startsWithCode = (length) => {
-    const key = rest.slice(0, length).toLowerCase();
+    const key = plotIdKey(rest.slice(0, length));
     const endsHere = !/^(\d\d|[a-z][a-z])/.test(rest.slice(length - 1, length + 1));
     return endsHere && isDistinct(key) && couldBeCode(book, key);
   };

@@ -61,6 +61,8 @@ html, body, #map { height: 100%; margin: 0; }
   background: var(--text);
   box-shadow: 0 0 0 3px var(--text);
 }
+.known::before { width: 24px; height: 24px; border: 7px double var(--text); background: var(--surface); }
+.weak::before { width: 18px; height: 18px; border: 4px dotted var(--warning); background: var(--surface); }
 .between::before {
   content: '+';
   width: 18px;
