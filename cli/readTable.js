@@ -2,6 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { FileProblem } from '../src/plots/FileProblem.js';
 import { refuseOversized } from '../src/plots/formats/table/fileSize.js';
 import { openTable } from '../src/plots/formats/table/openTable.js';
+import { refuseOtherFormats } from '../src/plots/formats/table/otherFormats.js';
 import { finish } from '../src/plots/steps.js';
 
 export function readText(path) {
@@ -10,6 +11,7 @@ export function readText(path) {
   if (!stats.isFile()) throw new Error(`${path} is ${stats.isDirectory() ? 'a folder, ' : ''}not a file.`);
   refuseOversized(stats.size);
   const bytes = readFileSync(path);
+  refuseOtherFormats(bytes);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {

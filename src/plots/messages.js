@@ -33,7 +33,6 @@ export const MESSAGES = {
   'geometry-type': 'A %{type} is not a plot. Give a point or a polygon.',
   'row-unreadable_cells': 'The row has more cells than the header, so its values have shifted. Put quotes around any value that holds a separator, such as a decimal comma.',
   'row-unreadable_quote': 'The row has a quotation mark that is never closed. Close it or remove it.',
-  'id-repeated': 'Row %{row} has the same id with other values. Keep one row, or empty the id of a new farm.',
   duplicate_file: 'Same farm as row %{row}, so it is skipped.',
   duplicate_site: 'This farm is already in the site, so it is skipped.',
 

@@ -1,26 +1,41 @@
-import { describe } from '../plots/messages';
-import { eachInSteps } from '../plots/steps';
-import { runSteps } from './runSteps';
+import { idsFromElsewhere } from '../plots/formats/import/matchRows';
+import { isStored } from '../plots/formats/import/previewImport';
+import { writeRefusedRows } from '../plots/formats/import/refusedRows';
+import { runForEach, runSteps } from './runSteps';
 
-function* sortRows(rows) {
-  const farms = [];
-  const errors = [];
-  yield* eachInSteps(rows, ({
-    row, status, farm, findings,
-  }) => {
-    if (status === 'valid' || status === 'update') farms.push(farm);
-    if (status === 'invalid') errors.push({ row, message: findings.map((finding) => describe(finding)).join(' ') });
-  });
-  return { farms, errors };
-}
+/** All farms of the other sites that hold a farm which the file speaks of. */
+export const loadOtherFarms = async (records, { table, columns, siteFarms }) => {
+  const ids = await runSteps(idsFromElsewhere(table, columns, siteFarms));
+  const found = ids.length > 0 ? await records.findFarms(ids) : [];
+  const own = new Set(siteFarms.map(({ siteId }) => siteId));
+  const siteIds = [...new Set(found.map(({ siteId }) => siteId))].filter((siteId) => !own.has(siteId));
+  return (await Promise.all(siteIds.map((siteId) => records.loadFarms(siteId)))).flat();
+};
 
-/** Stores a preview's valid rows and updates with their ImportJob, all or nothing. */
+/** Stores a preview's valid rows and updates, all or nothing, and returns their import job. */
 export const storeImport = async (records, {
-  siteId, fileName, format, rows,
+  siteId, fileName, table, preview, choices, describe,
 }, control) => {
-  const { farms, errors } = await runSteps(sortRows(rows), { signal: control.signal });
-  const importJob = {
-    fileName, format, totalRows: rows.length, imported: farms.length, rejected: errors.length, errors,
+  const { rows, counts } = preview;
+  const edits = [];
+  const errors = [];
+  await runForEach(rows, (row) => {
+    if (isStored(row)) edits.push({ before: row.status === 'update' ? row.before : null, after: row.farm });
+    else if (row.status !== 'unchanged') errors.push({ row: row.row, name: row.name, findings: row.findings });
+  }, control.signal);
+  const refusedFile = counts.invalid > 0
+    ? await runSteps(writeRefusedRows(table, preview, describe, choices), { signal: control.signal })
+    : '';
+  const job = {
+    fileName,
+    format: table.format,
+    totalRows: rows.length,
+    imported: edits.length,
+    rejected: counts.invalid,
+    updated: counts.update,
+    duplicates: counts.duplicate,
   };
-  await records.saveFarms(siteId, farms, { ...control, importJob });
+  return records.saveImport(siteId, {
+    edits, job, errors, refusedFile,
+  }, control);
 };

@@ -5,7 +5,7 @@ import Page from '../../components/layout/Page';
 import SelectField from '../../components/fields/SelectField';
 import SwitchRow from '../../components/controls/SwitchRow';
 import useText from '../../i18n/useText';
-import { IMPORT_FIELDS, missingFields } from '../../plots/formats/table/matchColumns';
+import { IMPORT_FIELDS } from '../../plots/formats/table/matchColumns';
 import { sampleValues } from '../../plots/formats/table/openTable';
 import { excerpt } from '../../plots/words';
 import useStepBack from './useStepBack';
@@ -14,23 +14,29 @@ const NEED_OF_FIELD = {
   farmer_name: 'farmer_name', latitude: 'position', longitude: 'position', point: 'position', polygon: 'position', size: 'size',
 };
 
+// These come only from our own exports, under their own headers.
+const ASKED_FIELDS = IMPORT_FIELDS.filter((field) => !['accepted_warnings', 'capture_notes', 'export_key'].includes(field));
+
 /** Lets the user say which column holds what. The fields in doubt come first. */
-const ColumnsStep = ({ file: { table, contested, matching }, onDone, onBack }) => {
+const ColumnsStep = ({
+  file: { table, contested }, choices: matching, missingFrom, onDone, onBack,
+}) => {
   const { t } = useText();
   const [columns, setColumns] = useState(matching.columns);
-  const [numberPlots, setNumberPlots] = useState(matching.numberPlots);
+  const [numberPlots, setNumberPlots] = useState(Boolean(matching.numberPlots));
+  const [keepRefused, setKeepRefused] = useState(Boolean(matching.keepRefused));
   useStepBack(onBack);
 
   const samples = useMemo(
     () => table.headers.map((_, index) => sampleValues(table, index).map(excerpt)),
     [table],
   );
+  const [lacking] = useState(() => missingFrom(table, matching));
   const fields = useMemo(() => {
-    const lacking = missingFields(table, matching.columns, matching);
     const inDoubt = (field) => field in contested || lacking.includes(NEED_OF_FIELD[field]);
-    return [...IMPORT_FIELDS.filter(inDoubt), ...IMPORT_FIELDS.filter((field) => !inDoubt(field))];
-  }, [table, contested, matching]);
-  const missing = missingFields(table, columns, { numberPlots });
+    return [...ASKED_FIELDS.filter(inDoubt), ...ASKED_FIELDS.filter((field) => !inDoubt(field))];
+  }, [contested, lacking]);
+  const missing = missingFrom(table, { columns, numberPlots, keepRefused });
   const headerOf = (index) => table.headers[index] || t('import.columns.unnamed', { number: index + 1 });
   const options = table.headers.map((_, index) => ({ value: String(index), label: headerOf(index) }));
 
@@ -51,7 +57,7 @@ const ColumnsStep = ({ file: { table, contested, matching }, onDone, onBack }) =
       footer={(
         <>
           {missing.length > 0 && <AppText aria-live="polite" variant="small" tone="error">{t(`import.columns.missing.${missing[0]}`)}</AppText>}
-          <Button label={t('import.columns.next')} disabled={missing.length > 0} onPress={() => onDone({ columns, numberPlots })} />
+          <Button label={t('import.columns.next')} disabled={missing.length > 0} onPress={() => onDone({ columns, numberPlots, keepRefused })} />
         </>
       )}
     >
@@ -62,6 +68,9 @@ const ColumnsStep = ({ file: { table, contested, matching }, onDone, onBack }) =
         value={numberPlots}
         onChange={setNumberPlots}
       />
+      {(missing.includes('position') || keepRefused) && (
+        <SwitchRow label={t('import.switches.keepRefused')} value={keepRefused} onChange={setKeepRefused} />
+      )}
       {fields.map((field) => (
         <SelectField
           key={field}

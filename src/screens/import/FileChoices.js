@@ -1,28 +1,56 @@
+import ChipGroup from '../../components/controls/ChipGroup';
+import SwitchRow from '../../components/controls/SwitchRow';
 import { commodityOptions, unitOptions } from '../../components/fields/choices';
 import SelectField from '../../components/fields/SelectField';
 import useText from '../../i18n/useText';
 
-/** The commodity and unit for the rows that name none. */
-const FileChoices = ({ preview, choices, onChoose }) => {
+// All are off until the user says otherwise.
+const SWITCHES = [
+  'rowsAreCorners', 'repair', 'keepRefused', 'mergeDoubles', 'restoreDeleted', 'preferFile', 'pointsReplaceBoundaries',
+];
+const OTHER_SITES = ['skip', 'update', 'copy'];
+
+/** What to do with the rows that leave something open. A choice shows while it concerns a row, or is made. */
+const FileChoices = ({ preview: { concerns }, choices, onChoose }) => {
   const { t } = useText();
   return (
     <>
-      {preview.concerns.commodity > 0 && (
+      {concerns.otherSites > 0 && (
+        <ChipGroup
+          label={t('import.otherSites.title', { count: concerns.otherSites })}
+          options={OTHER_SITES.map((value) => ({ value, label: t(`import.otherSites.${value}`) }))}
+          value={choices.otherSites ?? 'skip'}
+          onChange={(otherSites) => onChoose({ otherSites })}
+        />
+      )}
+      {SWITCHES.filter((name) => concerns[name] > 0 || choices[name]).map((name) => (
+        <SwitchRow
+          key={name}
+          label={t(`import.switches.${name}`)}
+          hint={t(`import.switchHints.${name}`, { count: concerns[name] })}
+          value={Boolean(choices[name])}
+          onChange={(value) => onChoose({ [name]: value })}
+        />
+      ))}
+      {concerns.commodity > 0 && (
         <SelectField
           label={t('import.fileCommodity')}
-          hint={t('import.withoutCommodity', { count: preview.concerns.commodity })}
+          hint={t('import.withoutCommodity', { count: concerns.commodity })}
           placeholder={t('common.choose')}
           options={commodityOptions(t).filter(({ value }) => value !== 'other')}
           value={choices.commodity}
           onChange={(commodity) => onChoose({ commodity })}
         />
       )}
-      {preview.concerns.unit > 0 && (
+      {concerns.unit + concerns.unitOfUpdates > 0 && (
         <SelectField
           label={t('import.fileUnit')}
-          hint={t('import.withoutUnit', { count: preview.concerns.unit })}
+          hint={t('import.withoutUnit', { count: concerns.unit + concerns.unitOfUpdates })}
+          placeholder={concerns.unitOfUpdates > 0 && t(concerns.unit > 0 ? 'import.unitOfFarmElse' : 'import.unitOfFarm', {
+            unit: t(`unitSymbols.${choices.defaultUnit}`),
+          })}
           options={unitOptions(t)}
-          value={choices.unit}
+          value={choices.unit ?? (concerns.unitOfUpdates > 0 ? null : choices.defaultUnit)}
           onChange={(unit) => onChoose({ unit })}
         />
       )}

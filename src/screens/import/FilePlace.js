@@ -6,11 +6,13 @@ import { regionAround, shapeOf } from '../../components/map/plotShapes';
 import SwitchRow from '../../components/controls/SwitchRow';
 import useText from '../../i18n/useText';
 import { hasFinding } from '../../plots/checks/catalogue';
+import { isMapped } from '../../plots/farm/fields';
+import { isStored } from '../../plots/formats/import/previewImport';
 import { distanceM } from '../../plots/geometry/distance';
 import { sizes, space } from '../../themes/theme';
 
 const drawRows = (rows) => {
-  const placed = rows.filter(({ farm }) => farm);
+  const placed = rows.filter((row) => isStored(row) && isMapped(row.farm));
   return {
     // One stray plot would shrink all the others to a speck; its row tells of it.
     region: regionAround(placed.filter((row) => !hasFinding(row, 'far-from-site')).map(({ farm }) => farm))
@@ -35,9 +37,9 @@ const FilePlace = ({ preview: { rows, centre }, choices, onChoose }) => {
   const placed = Boolean(centre && region);
   return (
     <View style={styles.frame}>
-      <AppText variant="small">{placed ? inWords() : t('import.place.none')}</AppText>
+      {placed && <AppText variant="small">{inWords()}</AppText>}
       {placed && <MapView region={region} plots={plots} interactive={false} label={t('import.place.map')} style={styles.map} />}
-      <SwitchRow label={t('common.swapAxes')} value={choices.swapAxes} onChange={(swapAxes) => onChoose({ swapAxes })} />
+      <SwitchRow label={t('common.swapAxes')} value={Boolean(choices.swapAxes)} onChange={(swapAxes) => onChoose({ swapAxes })} />
     </View>
   );
 };

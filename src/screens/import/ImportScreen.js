@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import useTask from '../../components/hooks/useTask';
 import { matchColumns, missingFields } from '../../plots/formats/table/matchColumns';
 import { openTable } from '../../plots/formats/table/openTable';
 import { useRecords } from '../../redux/hooks';
+import { selectSummary } from '../../redux/sitesSlice';
 import { pickTextFile } from '../../services/files';
 import { runSteps } from '../../services/runSteps';
 import ChooseFileStep from './ChooseFileStep';
@@ -11,49 +13,60 @@ import PreviewStep from './PreviewStep';
 import { recallColumns, rememberColumns } from './rememberedColumns';
 import SummaryStep from './SummaryStep';
 
-const NO_CHOICES = { commodity: null, unit: 'ha', swapAxes: false };
-
 /** Leads through the steps: choose a file, match its columns if need be, preview, summary. */
 const ImportScreen = ({ route }) => {
   const records = useRecords();
   const [siteId, setSiteId] = useState(route.params.siteId);
+  const defaultUnit = useSelector(({ settings }) => settings.areaUnit);
+  const hasFarms = useSelector((state) => selectSummary(state, siteId)?.farmCount > 0);
   const [file, setFile] = useState(null);
-  const [choices, setChoices] = useState(NO_CHOICES);
+  const [chosen, setChosen] = useState({});
   const [rematching, setRematching] = useState(false);
   const [imported, setImported] = useState(null);
   const reading = useTask();
+  const choices = useMemo(() => ({ defaultUnit, keepColumns: true, ...chosen }), [defaultUnit, chosen]);
+  const choose = (changes) => setChosen((last) => ({ ...last, ...changes }));
+  const missingFrom = (table, matching) => (
+    missingFields(table, matching.columns, { ...matching, hasFarms, asksSize: true })
+  );
 
   const chooseFile = () => reading.run(async (control) => {
     const picked = await pickTextFile();
     if (!picked) return;
     const table = await runSteps(openTable(picked.text), control);
     const { columns, contested } = matchColumns(table);
-    const remembered = await recallColumns(records, table);
-    const matching = remembered ?? { columns, numberPlots: false };
-    const settled = missingFields(table, matching.columns, matching).length === 0
-      && (remembered !== null || Object.keys(contested).length === 0);
-    setChoices(NO_CHOICES);
+    // A file of refused rows says how they were read.
+    const earlier = table.choices ? { ...table.choices, columns } : await recallColumns(records, table, columns);
+    const matching = earlier ?? { columns };
+    const settled = missingFrom(table, matching).length === 0
+      && (earlier !== null || Object.keys(contested).length === 0);
+    setChosen(matching);
     setFile({
-      name: picked.name, table, contested, matching, settled,
+      name: picked.name, table, contested, settled,
     });
   });
 
   const settleColumns = (matching) => {
     rememberColumns(records, file.table, matching);
-    setFile({
-      ...file, contested: {}, matching, settled: true,
-    });
+    choose(matching);
+    setFile({ ...file, contested: {}, settled: true });
     setRematching(false);
+  };
+  const startAgain = () => {
+    setImported(null);
+    setFile(null);
   };
 
   if (!file) {
     return <ChooseFileStep siteId={siteId} onSite={setSiteId} reading={reading} onChoose={chooseFile} />;
   }
-  if (imported) return <SummaryStep siteId={siteId} file={file} preview={imported} />;
+  if (imported) return <SummaryStep {...imported} onUndone={startAgain} />;
   if (!file.settled || rematching) {
     return (
       <ColumnsStep
         file={file}
+        choices={choices}
+        missingFrom={missingFrom}
         onDone={settleColumns}
         onBack={() => (rematching ? setRematching(false) : setFile(null))}
       />
@@ -64,7 +77,7 @@ const ImportScreen = ({ route }) => {
       siteId={siteId}
       file={file}
       choices={choices}
-      onChoose={(changes) => setChoices({ ...choices, ...changes })}
+      onChoose={choose}
       onMatchColumns={() => setRematching(true)}
       onImported={setImported}
       onBack={() => setFile(null)}

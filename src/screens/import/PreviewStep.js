@@ -1,73 +1,59 @@
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/display/AppText';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
-import Card from '../../components/layout/Card';
-import Column from '../../components/layout/Column';
-import Figures from '../../components/display/Figures';
+import Notice from '../../components/display/Notice';
+import useIsDesk from '../../components/farm/useIsDesk';
+import useTask from '../../components/hooks/useTask';
 import ListHeading from '../../components/layout/ListHeading';
 import LongList from '../../components/layout/LongList';
-import Notice from '../../components/display/Notice';
 import Page from '../../components/layout/Page';
-import StorageProblems from '../../components/backup/StorageProblems';
-import useSteps from '../../components/hooks/useSteps';
-import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
-import { previewImport } from '../../plots/formats/import/previewImport';
 import { useRecords } from '../../redux/hooks';
-import useOpenSite from '../../redux/useOpenSite';
 import { storeImport } from '../../services/storeImport';
-import { space } from '../../themes/theme';
-import FileChoices from './FileChoices';
-import FilePlace from './FilePlace';
+import { colors, space } from '../../themes/theme';
+import PreviewOverview from './PreviewOverview';
 import PreviewRow from './PreviewRow';
 import { ROW_GROUPS } from './rowGroups';
-import SaveRefusedRows from './SaveRefusedRows';
 import TaskProgress from './TaskProgress';
+import usePreview from './usePreview';
 import useStepBack from './useStepBack';
 
 const PreviewStep = ({
   siteId, file, choices, onChoose, onMatchColumns, onImported, onBack,
 }) => {
-  const { t, failure } = useText();
+  const { t, failure, message } = useText();
   const records = useRecords();
-  const { site, contents, ...loading } = useOpenSite(siteId);
-  const [group, setGroup] = useState(null);
+  const isDesk = useIsDesk();
+  const [chosenGroup, setGroup] = useState(null);
   const list = useRef(null);
   const tableTop = useRef(0);
   const saving = useTask();
   const back = saving.busy ? saving.cancel : onBack;
   useStepBack(back);
 
-  const siteReady = contents !== null && loading.progress === null;
-  const siteCountry = site?.country;
-  const checking = useSteps(useMemo(() => siteReady && (() => (
-    previewImport(file.table, { ...file.matching, ...choices, }, contents.survey.farms(), { siteId, sites: [{ id: siteId, country: siteCountry }] })
-  )), [siteReady, contents, file, choices, siteCountry]));
-  const preview = checking.result;
-  const rows = useMemo(
-    () => (group ? preview?.rows.filter(ROW_GROUPS[group].has) : preview?.rows) ?? [],
-    [preview, group],
-  );
+  const { site, preview, ...checking } = usePreview(siteId, file.table, choices, saving.busy);
+  // A choice may empty the group on show.
+  const group = preview?.counts[chosenGroup] > 0 ? chosenGroup : null;
+  const rows = useMemo(() => (group ? ROW_GROUPS[group].rowsOf(preview) : preview?.rows ?? []), [preview, group]);
 
   const showGroup = (next) => {
     setGroup(next);
-    if (next) list.current.scrollToOffset({ offset: tableTop.current });
+    if (next) list.current.scrollToOffset({ offset: isDesk ? 0 : tableTop.current });
   };
-  const confirm = async () => {
-    const request = {
-      siteId, fileName: file.name, format: file.table.format, rows: preview.rows,
-    };
-    if (await saving.run((control) => storeImport(records, request, control))) onImported(preview);
-  };
+  const confirm = () => saving.run(async (control) => {
+    const job = await storeImport(records, {
+      siteId, fileName: file.name, table: file.table, preview, choices, describe: message,
+    }, control);
+    onImported({ job, counts: preview.counts });
+  });
 
-  const error = loading.error ?? checking.error ?? saving.error;
+  const error = checking.error ?? saving.error;
   const renderFooter = () => {
     if (saving.busy) return <TaskProgress label={t('common.saving')} progress={saving.progress} onCancel={saving.cancel} />;
-    if (!loading.error && (!siteReady || checking.busy)) {
+    if (!checking.isCurrent && !checking.error) {
       return <TaskProgress label={t('import.checking')} progress={checking.progress} onCancel={onBack} />;
     }
-    const count = preview && siteReady ? preview.counts.valid + preview.counts.update : 0;
+    const count = checking.isCurrent ? preview.counts.valid + preview.counts.update : 0;
     return (
       <>
         {error && <Notice tone="error" message={failure(error)} />}
@@ -76,37 +62,33 @@ const PreviewStep = ({
     );
   };
 
+  const overview = preview && (
+    <View
+      style={styles.overview}
+      onLayout={({ nativeEvent }) => {
+        tableTop.current = nativeEvent.layout.height;
+      }}
+    >
+      <PreviewOverview
+        site={site}
+        file={file}
+        preview={preview}
+        group={group}
+        onGroup={showGroup}
+        choices={choices}
+        onChoose={onChoose}
+      />
+    </View>
+  );
+  const counted = t(group === 'absent' ? 'farms.count' : 'import.rows', { count: rows.length });
   const header = preview && (
-    <Column>
-      <View
-        style={styles.overview}
-        onLayout={({ nativeEvent }) => {
-          tableTop.current = nativeEvent.layout.height;
-        }}
-      >
-        <StorageProblems siteId={siteId} />
-        <Card style={styles.counts}>
-          <AppText variant="small" center>{t('import.fileIntoSite', { file: file.name, site: site?.name })}</AppText>
-          <Figures
-            figures={Object.entries(ROW_GROUPS).map(([key, { tone }]) => ({
-              key, tone, count: preview.counts[key], label: t(`import.groups.${key}`),
-            }))}
-            selected={group}
-            onSelect={showGroup}
-          />
-          {preview.counts.needFixing + preview.counts.warned > 0 && (
-            <AppText variant="label" tone="muted" center>{t('import.validNote')}</AppText>
-          )}
-        </Card>
-        <FileChoices preview={preview} choices={choices} onChoose={onChoose} />
-        <FilePlace preview={preview} choices={choices} onChoose={onChoose} />
-        <SaveRefusedRows file={file} preview={preview} />
-      </View>
+    <>
+      {!isDesk && overview}
       <ListHeading
-        title={group ? `${t(`import.groups.${group}`)} · ${t('import.rows', { count: rows.length })}` : t('import.rows', { count: rows.length })}
+        title={group ? `${t(`import.groups.${group}`)} · ${counted}` : counted}
         actions={group ? [{ label: t('import.allRows'), onPress: () => setGroup(null) }] : []}
       />
-    </Column>
+    </>
   );
 
   return (
@@ -117,21 +99,29 @@ const PreviewStep = ({
       scroll={false}
       footer={renderFooter()}
     >
-      <LongList
-        ref={list}
-        data={rows}
-        keyExtractor={({ row }) => String(row)}
-        renderItem={({ item }) => <PreviewRow entry={item} />}
-        ListHeaderComponent={header}
-        style={saving.busy && styles.locked}
-      />
+      <View style={[styles.panes, saving.busy && styles.locked]}>
+        {isDesk && <ScrollView style={styles.side}>{overview}</ScrollView>}
+        <LongList
+          ref={list}
+          data={rows}
+          extraData={isDesk}
+          keyExtractor={(_, index) => String(index)}
+          renderItem={({ item }) => <PreviewRow row={item} isWide={isDesk} />}
+          ListHeaderComponent={header}
+          style={styles.rows}
+        />
+      </View>
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  side: {
+    width: 440, flexGrow: 0, flexShrink: 0, borderRightWidth: 1, borderColor: colors.divider,
+  },
+  rows: { flex: 1 },
   overview: { padding: space.lg, paddingTop: 0, gap: space.md },
-  counts: { padding: space.sm },
   locked: { pointerEvents: 'none', opacity: 0.5 },
 });
 

@@ -1,31 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import AppText from '../../components/display/AppText';
 import Button from '../../components/controls/Button';
-import Card from '../../components/layout/Card';
+import AppText from '../../components/display/AppText';
 import Fact from '../../components/display/Fact';
 import Notice from '../../components/display/Notice';
+import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
+import { useRecords } from '../../redux/hooks';
 import { ROW_GROUPS } from './rowGroups';
 import SaveRefusedRows from './SaveRefusedRows';
+import UndoImport from './UndoImport';
 
-const SummaryStep = ({ siteId, file, preview }) => {
+// Each "of those" follows its whole.
+const FIRST = ['valid', 'needFixing', 'warned', 'update', 'newErrors'];
+
+const SummaryStep = ({ job, counts, onUndone }) => {
   const { t, number } = useText();
   const navigation = useNavigation();
-  const { counts } = preview;
+  const records = useRecords();
+  const groups = [...new Set([...FIRST, ...Object.keys(ROW_GROUPS)])].filter((group) => counts[group] > 0);
   return (
     <Page
       title={t('import.summary.title')}
-      footer={<Button label={t('import.summary.showFarms')} onPress={() => navigation.popTo('Farms', { siteId })} />}
+      footer={<Button label={t('import.summary.showFarms')} onPress={() => navigation.popTo('Farms', { siteId: job.siteId, importId: job.id })} />}
     >
-      <Notice tone="ok" title={t('import.summary.stored', { count: counts.valid + counts.update })} message={file.name} />
+      <Notice tone="ok" title={t('import.summary.stored', { count: job.imported })} message={job.fileName} />
       <Card>
-        {Object.keys(ROW_GROUPS).map((group) => (
-          <Fact key={group} label={t(`import.summary.counts.${group}`)} value={number(counts[group])} />
-        ))}
+        {groups.map((group) => <Fact key={group} label={t(`import.summary.counts.${group}`)} value={number(counts[group])} />)}
       </Card>
-      {counts.invalid > 0 && <AppText variant="small" tone="muted">{t('import.summary.refusedHint')}</AppText>}
-      <SaveRefusedRows file={file} preview={preview} />
+      {counts.invalid > 0 && (
+        <>
+          <AppText variant="small" tone="muted">{t('import.summary.refusedHint')}</AppText>
+          <SaveRefusedRows fileName={job.fileName} makeText={() => records.readRefusedFile(job)} />
+        </>
+      )}
+      <UndoImport job={job} onDone={onUndone} />
     </Page>
   );
 };

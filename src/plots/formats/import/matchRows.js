@@ -26,20 +26,23 @@ import { takenFinding } from './updateFarm.js';
  */
 
 const NONE = [];
+const UUID_LENGTH = 36;
 
 /** Release 0.1.0 wrote no export key. */
 export const isKeylessExport = ({ headers }) => !headers.includes('plot_id')
   && FIRST_HEADERS.every((header) => header === 'polygon' || headers.includes(header));
 
 /** The ids in an export that are not the site's: other sites may have those farms. */
-export function idsFromElsewhere(table, columns, siteFarms) {
+export function* idsFromElsewhere(table, columns, siteFarms) {
   if (!Number.isInteger(columns.id)) return [];
   const known = new Set(siteFarms.map(({ id }) => id));
-  return table.rows.flatMap(({ cells }) => {
+  const ids = [];
+  yield* eachInSteps(table.rows, ({ cells }) => {
     const id = cellText(cells[columns.id]);
-    if (!/^[\w-]{20,64}$/.test(id) || known.has(id)) return NONE;
-    return [id, ...readExportKey(cellText(cells[columns.export_key]), id).slice(1).map((version) => version.id)];
+    if (known.has(id) || id.length < UUID_LENGTH) return;
+    ids.push(id, ...readExportKey(cellText(cells[columns.export_key]), id).slice(1).map((version) => version.id));
   });
+  return ids;
 }
 
 /** Adds what only our own exports say. */
@@ -122,5 +125,5 @@ export function* matchRows(table, choices, siteFarms, finder) {
     if (isExport) readExportCells(entry, cells, columns);
     entries.push(entry);
   }, 0.05, 1);
-  return { entries, ownColumns };
+  return { entries, ownColumns, questions: readRow.questions?.() };
 }

@@ -26,25 +26,28 @@ function* compareRows(rows, otherFarms) {
 /** `counts` of what happens, and of the rows that each choice `concerns`, whichever way it is made. */
 function* countRows(rows) {
   const counts = {
-    valid: 0, needFixing: 0, warned: 0, invalid: 0, duplicate: 0, update: 0, newErrors: 0, unchanged: 0, stays: 0, elsewhere: 0, deleted: 0,
+    valid: 0, needFixing: 0, warned: 0, repaired: 0, invalid: 0, duplicate: 0, update: 0, newErrors: 0, unchanged: 0, stays: 0, elsewhere: 0, deleted: 0,
   };
   const concerns = {
-    commodity: 0, unit: 0, unitOfUpdates: 0, keepRefused: 0, repair: 0, pointsReplaceBoundaries: 0, preferFile: 0, otherSites: 0, restoreDeleted: 0,
+    commodity: 0, size: 0, unit: 0, unitOfUpdates: 0, keepRefused: 0, repair: 0, pointsReplaceBoundaries: 0, preferFile: 0, otherSites: 0, restoreDeleted: 0,
   };
   yield* eachInSteps(rows, (row, index) => {
     const { status, entry: { plot, known } } = row;
     const validation = isStored(row) ? validationOf(row.findings) : null;
-    Object.assign(row, { validation });
+    const createsError = status === 'update' && validation === 'error' && row.before.validation !== 'error';
+    Object.assign(row, { validation, createsError });
     counts[status] += 1;
     if (status === 'valid' && validation === 'error') counts.needFixing += 1;
     if (status === 'valid' && validation === 'warning') counts.warned += 1;
-    if (status === 'update' && row.farm.validation === 'error' && row.before.validation !== 'error') counts.newErrors += 1;
+    if (createsError) counts.newErrors += 1;
+    if (row.repairOf && row.farm?.repaired) counts.repaired += 1;
     if (row.stays?.length > 0) counts.stays += 1;
 
     if (row.farm && !plot.commodity && !(known && givenCommodity(known))) concerns.commodity += 1;
     if (plot.declaredSize > 0 && !plot.sizeUnit && plot.declaredSize !== known?.declaredSize) {
       concerns[known ? 'unitOfUpdates' : 'unit'] += 1;
     }
+    if (plot.point && plot.declaredSize === null && !plot.unreadSize && !known?.declaredSize) concerns.size += 1;
     if (row.couldKeep) concerns.keepRefused += 1;
     if (row.repairOf && row.row !== rows[index - 1]?.row) concerns.repair += 1;
     if (row.overBoundary) concerns.pointsReplaceBoundaries += 1;
@@ -107,12 +110,15 @@ export function* previewImport(table, chosen, siteFarms = [], {
   const stored = rows.filter((row) => isStored(row) && !row.entry.isElsewhere);
   if (compares) yield* withinProgress(compareRows(stored, untouchedFarms()), 0.7, 1);
   const { counts, concerns } = yield* countRows(rows);
+  const skippedLines = [...table.skipped, ...skipped].sort((one, other) => one.row - other.row);
+  const absent = absentFarms(rows, siteFarms);
   return {
     rows,
-    counts,
+    counts: { ...counts, skipped: skippedLines.length, absent: absent.length },
     concerns: { ...concerns, rowsAreCorners: joinable, mergeDoubles: doubles },
-    skipped: [...table.skipped ?? [], ...skipped].sort((one, other) => one.row - other.row),
-    absent: absentFarms(rows, siteFarms),
+    skipped: skippedLines,
+    absent,
+    questions: read.questions,
     ownColumns: read.ownColumns,
     centre: new MedianPlace(stored.map((row) => row.farm).filter(isMapped)).place,
   };

@@ -5,7 +5,7 @@ import { farmCountOf } from '../../../models/summary';
 import { withCurrentRules } from '../../../plots/checks/revise';
 import { runForEach, runMap } from '../../runSteps';
 import { findFarms } from '../engine/findFarms';
-import { jobKey } from '../engine/keys';
+import { importRecords } from './importRecords';
 import { liveFarm, settleEdits, settleUndo } from './storeEdits';
 
 /** Stores `change(farm, now)` for each of these farms that is still there. */
@@ -88,14 +88,5 @@ export const farmRecords = (database) => ({
     return (await runMap(ids, (id) => liveFarm(snapshot, id))).filter(Boolean);
   }),
 
-  /** Newest first. */
-  listImportJobs: (siteId) => database.run(async (snapshot) => {
-    const jobs = [];
-    for (const suffix of (await snapshot.requireSummary(siteId)).jobs) {
-      const [{ data, problem }] = await snapshot.values.read([jobKey(snapshot.folder(siteId), suffix)], 'job');
-      if (problem) snapshot.report('history-unreadable', siteId);
-      else jobs.push(data);
-    }
-    return jobs;
-  }),
+  ...importRecords(database),
 });

@@ -1,0 +1,100 @@
+import { undoStepOf } from '../../../models/edits';
+import { newId } from '../../../models/ids';
+import { cutText } from '../../cutText';
+import { runMap } from '../../runSteps';
+import { attachmentKey, jobKey } from '../engine/keys';
+import { StorageError } from '../StorageError';
+import { settleEdits, settleUndo } from './storeEdits';
+
+// A job's long lists are attachments of its site, named `<kind> <job id>`, so that listing jobs reads none.
+const nameOf = (kind, jobId) => `${kind} ${jobId}`;
+// How many of the latest imports keep each kind. The rest are kept for good.
+const KEPT = { undo: 1, refused: 10 };
+const PIECE_LENGTH = 20000;
+
+/** Empty lists, which remove the attachments that a new import puts out of date. */
+const outdated = ({ attachments = {} }) => Object.fromEntries(Object.entries(KEPT).flatMap(([kind, count]) => (
+  Object.keys(attachments).filter((name) => name.startsWith(`${kind} `)).reverse().slice(count - 1)
+    .map((name) => [name, []])
+)));
+
+const readList = async (snapshot, { site, attachments }, name) => {
+  const items = [];
+  for (const suffix of attachments?.[name] ?? []) {
+    const key = attachmentKey(snapshot.folder(site.id), suffix);
+    const [{ data, problem }] = await snapshot.values.read([key], 'attachment');
+    if (problem) throw new StorageError('history-unreadable');
+    items.push(...data);
+  }
+  return items;
+};
+
+export const importRecords = (database) => {
+  const withSite = (siteId, task) => database.run(async (snapshot) => (
+    task(snapshot, await snapshot.requireSummary(siteId))
+  ));
+  const read = (siteId, name) => withSite(siteId, (snapshot, summary) => readList(snapshot, summary, name));
+
+  return {
+    /**
+     * Stores an import's `edits` with its `job`, all or nothing, and returns the job. `errors` are the rows
+     * that it left out, and `refusedFile` the text of the invalid ones.
+     */
+    saveImport: (siteId, {
+      edits, job: facts, errors = [], refusedFile = '',
+    }, control = {}) => withSite(siteId, async (snapshot, summary) => {
+      const settled = await settleEdits(snapshot, summary, edits, control.signal);
+      const undo = await runMap(settled.edits, (edit) => {
+        if (edit.before) Object.assign(edit.after, { importedAt: edit.after.updatedAt });
+        return undoStepOf(edit);
+      });
+      const job = {
+        ...facts, id: newId(), siteId, createdAt: new Date().toISOString(),
+      };
+      const lists = {
+        ...outdated(summary),
+        [nameOf('undo', job.id)]: undo,
+        [nameOf('errors', job.id)]: errors,
+        [nameOf('refused', job.id)]: cutText(refusedFile, PIECE_LENGTH),
+      };
+      await database.save(snapshot, {
+        farms: settled.farms, sites: [summary.site], job, attach: { siteId, lists },
+      }, control);
+      return job;
+    }),
+
+    /** Takes the last import back. Returns the names of the farms that it leaves, as edited since. */
+    undoImport: (siteId, jobId, control = {}) => withSite(siteId, async (snapshot, summary) => {
+      const steps = await readList(snapshot, summary, nameOf('undo', jobId));
+      if (steps.length === 0) throw new StorageError('undo-gone');
+      const settled = await settleUndo(snapshot, summary, steps, control.signal);
+      const left = settled.left.map(({ id, plotId, farmerName }) => ({ id, plotId, farmerName }));
+      const lists = { [nameOf('undo', jobId)]: [], [nameOf('undone', jobId)]: [{ leftCount: left.length }] };
+      await database.save(snapshot, {
+        farms: settled.farms, sites: [summary.site], attach: { siteId, lists },
+      }, control);
+      return left;
+    }),
+
+    /** Newest first, each with `canUndo`, `isUndone` and `hasRefusedFile`. */
+    listImportJobs: (siteId) => withSite(siteId, async (snapshot, { jobs: suffixes, attachments = {} }) => {
+      const jobs = [];
+      for (const suffix of suffixes) {
+        const [{ data: job, problem }] = await snapshot.values.read([jobKey(snapshot.folder(siteId), suffix)], 'job');
+        const has = (kind) => nameOf(kind, job.id) in attachments;
+        if (problem) snapshot.report('history-unreadable', siteId);
+        else {
+          jobs.push({
+            ...job, canUndo: has('undo'), isUndone: has('undone'), hasRefusedFile: has('refused'),
+          });
+        }
+      }
+      return jobs;
+    }),
+
+    /** `{ row, name, findings }` each. A job of release 0.1.0 holds its own, as `{ row, message }`. */
+    readImportErrors: async (job) => job.errors ?? read(job.siteId, nameOf('errors', job.id)),
+
+    readRefusedFile: async (job) => (await read(job.siteId, nameOf('refused', job.id))).join(''),
+  };
+};
