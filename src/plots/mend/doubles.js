@@ -1,3 +1,4 @@
+import { isAccepted } from '../checks/accepted.js';
 import { hasFinding } from '../checks/catalogue.js';
 import { withFieldsOf } from '../checks/revise.js';
 import { changedFields, givenCommodity, isMapped } from '../farm/fields.js';
@@ -36,6 +37,12 @@ function identityOf(farm) {
 
 const contradict = (a, b) => ['member', 'plot', 'commodity'].some((key) => a[key] && b[key] && a[key] !== b[key]);
 
+/** The finding whose acceptance says that two farms are different plots. */
+export const SAME_PLACE = { code: 'same-place' };
+
+const areToldApart = (a, b) => contradict(a.identity, b.identity)
+  || isAccepted(a.farm, SAME_PLACE, b.farm) || isAccepted(b.farm, SAME_PLACE, a.farm);
+
 /** How far a point is from being the other plot, in metres; null when it is not that plot. */
 function gapBetween(point, other) {
   const gap = distanceM(positionOf(point.farm), positionOf(other.farm));
@@ -45,12 +52,19 @@ function gapBetween(point, other) {
   return gap <= Math.min(CLOSE_M, widthM) ? gap : null;
 }
 
-function boxAround({ longitude, latitude }) {
-  const { east, north } = metresPerDegree(latitude);
+function widened(box) {
+  const { east, north } = metresPerDegree(box.south);
   const [wide, tall] = [Math.min(1, CLOSE_M / east), CLOSE_M / north];
   return {
-    west: longitude - wide, south: latitude - tall, east: longitude + wide, north: latitude + tall,
+    west: box.west - wide, south: box.south - tall, east: box.east + wide, north: box.north + tall,
   };
+}
+
+/** A farm of a survey, and those that touch it or are close to it. */
+export function farmsAround(survey, farm) {
+  if (!isMapped(farm)) return [];
+  const box = widened(footprintOf(farm));
+  return survey.within([box.west, box.south, box.east, box.north]);
 }
 
 /** Groups of two or more that share a member ID, or a name. Each entry learns its `trees`. */
@@ -84,10 +98,10 @@ function* indexByMember(farms) {
 
 /** Notes on both entries each plot that a point could be, and adds the pair to `pairs`. */
 function matchPoint(point, pairs) {
-  const box = boxAround(point.farm);
+  const box = widened(point.box);
   const consider = (other) => {
     if (other === point || point.matches.includes(other)) return false;
-    const gap = contradict(point.identity, other.identity) ? null : gapBetween(point, other);
+    const gap = areToldApart(point, other) ? null : gapBetween(point, other);
     if (gap === null) return false;
     point.matches.push(other);
     if (other.matches.length <= MAX_MATCHES) other.matches.push(point);
@@ -99,7 +113,7 @@ function matchPoint(point, pairs) {
 
 /** Whether a plot could be either of two that are not each other. */
 const isInDoubt = ({ matches }) => matches.length > MAX_MATCHES || matches.some((a, index) => (
-  matches.slice(0, index).some((b) => contradict(a.identity, b.identity) || (a.box.ring && b.box.ring))
+  matches.slice(0, index).some((b) => areToldApart(a, b) || (a.box.ring && b.box.ring))
 ));
 
 // The first record stays, since lots and files that were sent know the plot by it.

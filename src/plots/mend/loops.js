@@ -1,12 +1,14 @@
 import { checkBoundary } from '../checks/checkBoundary.js';
 import { wrapLongitude } from '../geometry/coordinates.js';
 
-// A ring with more loops is a scribble, and each one costs a check of the whole ring.
-const MAX_SPLITS = 200;
+// A ring with more is a scribble, and each one costs a check of the whole ring.
+export const MAX_CROSSINGS = 200;
 
 function gapToSide(from, to, spot) {
-  const [x, y] = [wrapLongitude(spot[0] - from[0]), spot[1] - from[1]];
-  const [dx, dy] = [wrapLongitude(to[0] - from[0]), to[1] - from[1]];
+  const x = wrapLongitude(spot[0] - from[0]);
+  const y = spot[1] - from[1];
+  const dx = wrapLongitude(to[0] - from[0]);
+  const dy = to[1] - from[1];
   const along = Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy)));
   return Math.hypot(x - along * dx, y - along * dy);
 }
@@ -14,10 +16,14 @@ function gapToSide(from, to, spot) {
 /** The two sides of a closed ring that meet at its crossing, each as the index of its first corner. */
 export function sidesAt(ring, crossing) {
   const count = ring.length - 1;
-  const nearest = ring.slice(1)
-    .map((to, side) => ({ side, gap: gapToSide(ring[side], to, crossing) }))
-    .sort((a, b) => a.gap - b.gap)
-    .slice(0, 4);
+  // Where the ring passes twice through one corner, four sides meet.
+  let nearest = [];
+  for (let side = 0; side < count; side += 1) {
+    const gap = gapToSide(ring[side], ring[side + 1], crossing);
+    if (nearest.length < 4 || gap < nearest[3].gap) {
+      nearest = [...nearest, { side, gap }].sort((a, b) => a.gap - b.gap).slice(0, 4);
+    }
+  }
   const areApart = (a, b) => b.side - a.side > 1 && b.side - a.side < count - 1;
   return nearest
     .flatMap((a) => nearest.filter((b) => areApart(a, b)).map((b) => [a, b]))
@@ -42,7 +48,7 @@ export function loopsOf(corners) {
     if (checked.centroid) loops.push(checked);
     if (!crossing) continue;
     splits += 1;
-    if (splits > MAX_SPLITS) return null;
+    if (splits > MAX_CROSSINGS) return null;
     const { ring } = checked;
     const [first, second] = sidesAt(ring, crossing);
     uncut.push(

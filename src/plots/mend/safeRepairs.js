@@ -12,11 +12,12 @@ const MAX_PARTS = 100;
 /** Whether what checkBoundary gave may go into the EU file. */
 export const isSound = (checked) => validationOf(checked.findings) !== 'error';
 
-/** A ring less its loops, where those are small; else null. */
-function mainLoop(corners) {
-  const [main, ...loops] = loopsOf(corners) ?? [];
-  return main && isSound(main) && totalHectares(loops) <= MAX_LOOP_SHARE * main.areaHa ? main : null;
-}
+/** The first and largest of some loops, where the others are small; else null. */
+export const withoutScraps = ([main, ...scraps]) => (
+  main && isSound(main) && totalHectares(scraps) <= MAX_LOOP_SHARE * main.areaHa ? main : null
+);
+
+export const mainLoop = (corners) => withoutScraps(loopsOf(corners) ?? []);
 
 const isClosed = (line) => [0, 1].every((axis) => toMicro(line[0][axis]) === toMicro(line.at(-1)[axis]));
 

@@ -3,38 +3,63 @@ import { commodityName } from '../../components/fields/choices';
 import Fact from '../../components/display/Fact';
 import useCountries from '../../components/fields/useCountries';
 import useText from '../../i18n/useText';
+import { givenCommodity, givenSize, isMapped } from '../../plots/farm/fields';
+import { toHectares } from '../../plots/units';
+
+const UNREAD_SHOWN = 200;
 
 const FarmFacts = ({ farm, site }) => {
   const {
-    t, number, degrees, size, area, dateTime,
+    t, number, degrees, area, dateTime,
   } = useText();
   const { nameOf } = useCountries();
+  const unread = (cell) => cell?.text && t('details.unread', {
+    text: cell.text.length > UNREAD_SHOWN ? `${cell.text.slice(0, UNREAD_SHOWN)}…` : cell.text,
+  });
   const country = farm.country ?? site?.country;
+  const declaredHa = givenSize(farm) && toHectares(farm.declaredSize, farm.sizeUnit);
+  // A crossed ring has no centre.
+  const hasPosition = isMapped(farm) && (!farm.polygon || farm.computedAreaHa > 0);
   const cards = {
     plot: {
-      declaredSize: size(farm.declaredSize, farm.sizeUnit),
+      plotId: farm.plotId,
+      declaredSize: unread(farm.unreadSize) || (declaredHa ? area(declaredHa) : givenSize(farm)),
       computedArea: farm.computedAreaHa && area(farm.computedAreaHa),
-      geometry: farm.polygon ? t('details.corners', { count: farm.polygon.length - 1 }) : t('geometry.point'),
-      latitude: degrees(farm.latitude),
-      longitude: degrees(farm.longitude),
+      geometry: farm.polygon
+        ? t('details.corners', { count: farm.polygon.length - 1 })
+        : t(`geometry.${farm.geometryType ?? 'unmapped'}`),
+      unreadShape: unread(farm.unreadShape),
+      latitude: hasPosition && degrees(farm.latitude),
+      longitude: hasPosition && degrees(farm.longitude),
       accuracy: farm.accuracyM && `${number(farm.accuracyM, 1)} m`,
-      source: t(`details.sources.${farm.source}`),
+      source: isMapped(farm) && t(`details.sources.${farm.source}`),
       capturedAt: farm.capturedAt && dateTime(farm.capturedAt),
     },
     farm: {
-      commodity: commodityName(t, farm),
+      commodity: givenCommodity(farm) ? commodityName(t, farm) : t('details.notGiven'),
       memberId: farm.memberId,
       village: farm.village,
       district: farm.district,
-      country: country && nameOf(country),
+      country: unread(farm.unreadCountry) || (country && nameOf(country)),
       site: site?.name,
     },
   };
-  return Object.entries(cards).map(([card, facts]) => (
-    <Card key={card} title={t(`details.cards.${card}`)}>
-      {Object.entries(facts).map(([name, value]) => <Fact key={name} label={t(`details.facts.${name}`)} value={value || null} />)}
-    </Card>
-  ));
+  return (
+    <>
+      {Object.entries(cards).map(([card, facts]) => (
+        <Card key={card} title={t(`details.cards.${card}`)}>
+          {Object.entries(facts).map(([name, value]) => <Fact key={name} label={t(`details.facts.${name}`)} value={value || null} />)}
+        </Card>
+      ))}
+      {farm.ownColumns && (
+        <Card title={t('details.cards.own')}>
+          {Object.entries(farm.ownColumns).map(([header, cell]) => (
+            <Fact key={header} label={header} value={cell} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
 };
 
 export default FarmFacts;

@@ -1,45 +1,104 @@
+import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import Notice from '../../components/display/Notice';
 import { showToast } from '../../components/display/toast';
-import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
-import { validationOf } from '../../plots/checks/catalogue';
-import { useRecords } from '../../redux/hooks';
-import { mendsFor, REVISIONS } from './mends';
+import { standingAcceptances } from '../../plots/checks/accepted';
+import { keepsOutOfEuFile, validationOf } from '../../plots/checks/catalogue';
+import { reviseFarm } from '../../plots/checks/revise';
+import { releasing, takingBack } from '../../plots/mend/decisions';
+import { farmsAround } from '../../plots/mend/doubles';
+import {
+  hasSafeRepair, safeRepairOf, takenPlotIds, withAxesMended,
+} from '../../plots/mend/mends';
+import { proposalsFor } from '../../plots/mend/proposals';
+import { computedSizeIn } from '../../plots/units';
+import useOpenSite from '../../redux/useOpenSite';
+import { AcceptOneSheet } from '../mend/decisionSheets';
+import ProposalSheet from '../mend/ProposalSheet';
+import UndoLine from '../mend/UndoLine';
+import useLastMend from '../mend/useLastMend';
+import useMend, { changeOf } from '../mend/useMend';
+import DoubleNotice from './DoubleNotice';
+import { axisMendOf, mendsFor } from './mends';
 
-/** Each finding of a farm in plain words, with the actions that mend it. */
-const Findings = ({ farm, findings }) => {
+/**
+ * Each finding of a farm in plain words, with what it means for the EU file and the actions that mend it.
+ * `onOpenFarm(id)` shows another farm, and `onMerged(id)` the one that this farm has become part of.
+ */
+const Findings = ({
+  farm, findings, onOpenFarm, onMerged = onOpenFarm,
+}) => {
   const { t, message, failure } = useText();
-  const navigation = useNavigation();
-  const records = useRecords();
-  const saving = useTask();
+  const { navigate } = useNavigation();
   const { siteId, id: farmId } = farm;
+  const { survey, contents } = useOpenSite(siteId);
+  const mending = useMend(siteId);
+  const lastMend = useLastMend(siteId);
+  const [asked, setAsked] = useState(null);
+  const close = () => setAsked(null);
+  if (!survey) return null;
 
-  const revise = async (name) => {
-    const revised = REVISIONS[name](farm);
-    if (!revised.farm) showToast(message(revised.findings[0]), 'error');
-    else if (await saving.run(() => records.saveFarms(siteId, [revised.farm]))) showToast(t('common.saved'));
+  const change = (action, after) => mending.apply(action, [changeOf(farm, after)]);
+  const openForm = (start) => () => navigate('FarmForm', { siteId, farmId, start });
+  const propose = (finding) => {
+    const isSafe = keepsOutOfEuFile(finding) && hasSafeRepair(farm);
+    const proposals = [
+      ...(isSafe ? [safeRepairOf(farm, takenPlotIds(survey))] : []),
+      ...proposalsFor(farm, finding, survey.get(finding.otherId)),
+    ].map((mend) => ({ mend, label: t(`mend.choices.${mend.beside === farm ? 'keepStrip' : mend.kind}`) }));
+    if (proposals.length > 0) setAsked({ proposals });
+    else showToast(t('mend.noProposal'), 'info');
   };
-  const mend = (name, { otherId }) => {
-    if (name in REVISIONS) revise(name);
-    else if (name === 'openOther') navigation.push('FarmDetails', { siteId, farmId: otherId });
-    else navigation.navigate('FarmForm', { siteId, farmId, start: name === 'editFarm' ? undefined : 'boundary' });
+  const actions = {
+    editFarm: openForm(),
+    mapBoundary: openForm('boundary'),
+    editBoundary: openForm('boundary'),
+    capturePoint: openForm('point'),
+    openOther: ({ otherId }) => onOpenFarm(otherId),
+    repair: propose,
+    removeSpike: propose,
+    giveStrip: propose,
+    axes: (finding) => change('axes', withAxesMended(farm, axisMendOf(finding))),
+    useComputedSize: () => change('size', reviseFarm(farm, { declaredSize: computedSizeIn(farm, farm.sizeUnit) }).farm),
+    release: () => change('release', releasing(farm)),
+    accept: (finding) => setAsked({ finding }),
   };
+  const labelOf = (name, finding) => t(`details.mends.${name === 'axes' ? axisMendOf(finding) : name}`);
+  const accepted = farm.accepted ? standingAcceptances(farm, farmsAround(survey, farm)) : [];
 
-  if (findings.length === 0) return <Notice tone="ok" message={t('details.ready')} />;
   return (
     <>
-      {saving.error && <Notice tone="error" message={failure(saving.error)} />}
+      {mending.error && <Notice tone="error" message={failure(mending.error)} />}
+      {lastMend?.farmIds?.includes(farmId) && <UndoLine siteId={siteId} mend={lastMend} />}
+      <DoubleNotice farm={farm} contents={contents} onOpenFarm={onOpenFarm} onMerged={onMerged} />
+      {findings.length === 0 && <Notice tone="ok" message={t(accepted.length > 0 ? 'details.readyAsAccepted' : 'details.ready')} />}
       {findings.map((finding) => (
         <Notice
           key={`${finding.code} ${finding.otherId}`}
           tone={validationOf([finding])}
+          title={t(keepsOutOfEuFile(finding) ? 'details.keepsOut' : 'details.letsIn')}
           message={message(finding)}
-          actions={mendsFor(finding).map((name) => ({
-            label: t(`details.mends.${name}`), onPress: () => mend(name, finding),
+          actions={mendsFor(farm, finding).map((name) => ({
+            label: labelOf(name, finding), onPress: () => actions[name](finding),
           }))}
         />
       ))}
+      {accepted.map((entry) => (
+        <Notice
+          key={`${entry.code} ${entry.basis}`}
+          title={t('details.accepted', { warning: t(`findingTitles.${entry.code}`, { defaultValue: entry.code }) })}
+          message={entry.note}
+          actions={[{
+            label: t('details.mends.takeBack'),
+            onPress: () => change('takeBack', takingBack(farm, (other) => other === entry)),
+          }]}
+        />
+      ))}
+      {asked?.proposals && <ProposalSheet siteId={siteId} action="repair" proposals={asked.proposals} onDone={close} onClose={close} />}
+      {asked?.finding && (
+        <AcceptOneSheet action="accept" farm={farm} finding={asked.finding} survey={survey} message={message(asked.finding)} onDone={close} onClose={close} />
+      )}
     </>
   );
 };

@@ -1,24 +1,45 @@
-import { reviseFarm, swapAxes } from '../../plots/checks/revise';
-import { computedSizeIn } from '../../plots/units';
+import { canAccept } from '../../plots/checks/accepted';
+import { hasSafeRepair } from '../../plots/mend/mends';
+
+const UNUSABLE_SHAPE = ['mapBoundary', 'editFarm'];
+const UNMAPPED = ['mapBoundary', 'capturePoint'];
 
 const MENDS_BY_CODE = {
+  'position-missing': UNMAPPED,
+  'position-unreadable': UNMAPPED,
+  'null-island': UNMAPPED,
+  'too-few-vertices': UNUSABLE_SHAPE,
+  'too-many-vertices': UNUSABLE_SHAPE,
+  'zero-area': UNUSABLE_SHAPE,
+  'multi-part': UNUSABLE_SHAPE,
+  'has-hole': UNUSABLE_SHAPE,
+  'geometry-type': UNUSABLE_SHAPE,
   'polygon-required': ['mapBoundary', 'editFarm'],
   'size-mismatch': ['useComputedSize', 'editFarm'],
   'tiny-plot': ['editBoundary'],
-  'self-intersection': ['editBoundary'],
-  spike: ['editBoundary'],
-  overlap: ['openOther', 'editBoundary'],
+  'side-not-walked': ['editBoundary'],
+  'not-cut-at-180': ['editBoundary'],
+  'self-intersection': ['repair', 'editBoundary'],
+  spike: ['removeSpike', 'editBoundary'],
+  overlap: ['giveStrip', 'openOther', 'editBoundary'],
   'same-place': ['openOther', 'editFarm'],
+  'held-back': ['release'],
+  'not-compared': [],
+  repaired: [],
 };
+
+/** The name in AXIS_MENDS of what would put a finding right, if any. */
+export const axisMendOf = ({ mend, swapMends }) => mend ?? (swapMends ? 'swap' : null);
+
+function ownMends(farm, { code }) {
+  if (code === 'low-accuracy') return [farm.polygon ? 'editBoundary' : 'capturePoint'];
+  const mends = MENDS_BY_CODE[code] ?? ['editFarm'];
+  return code === farm.unreadShape?.finding.code && hasSafeRepair(farm) ? ['repair', ...mends] : mends;
+}
 
 /** The names of the actions that can mend a finding, the likeliest first. */
-export const mendsFor = ({ code, swapMends }) => [
-  ...(swapMends ? ['swapAxes'] : []),
-  ...(MENDS_BY_CODE[code] ?? ['editFarm']),
+export const mendsFor = (farm, finding) => [
+  ...(axisMendOf(finding) ? ['axes'] : []),
+  ...ownMends(farm, finding),
+  ...(canAccept(finding) ? ['accept'] : []),
 ];
-
-/** The mends that need no form; each gives what `reviseFarm` gives. */
-export const REVISIONS = {
-  swapAxes,
-  useComputedSize: (farm) => reviseFarm(farm, { declaredSize: computedSizeIn(farm, farm.sizeUnit) }),
-};

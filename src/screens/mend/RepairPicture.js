@@ -57,10 +57,11 @@ const Piece = ({ piece: { point, line, rings }, place, tone }) => {
 };
 
 const Panel = ({
-  label, outline, place, tone, marks = [], height,
+  label, outline, beside, place, tone, marks = [], height,
 }) => (
   <View style={styles.panel}>
     <Svg width="100%" height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} aria-hidden>
+      {beside && <Piece piece={{ rings: [beside.polygon] }} place={place} tone="outline" />}
       {/* eslint-disable-next-line react/no-array-index-key -- pieces have no names, and never move */}
       {outline.pieces.map((piece, index) => <Piece key={index} piece={piece} place={place} tone={tone} />)}
       {marks.map(place).map(([cx, cy]) => (
@@ -73,10 +74,10 @@ const Panel = ({
 
 /**
  * Plots before and after a mend, at one scale, with the change in area. `before` and `after` are lists of
- * farms, or of checkPlot's inputs. `marks` are the [lon, lat] to look at.
+ * farms, or of checkPlot's inputs. `marks` are the [lon, lat] to look at; `beside` is a neighbour.
  */
 const RepairPicture = ({
-  before, after, marks, height = 100,
+  before, after, beside, marks, height = 100,
 }) => {
   const { t, area, number } = useText();
   const [old, mended] = useMemo(() => [outlineOf(before), outlineOf(after)], [before, after]);
@@ -87,9 +88,9 @@ const RepairPicture = ({
   return (
     <View style={styles.frame}>
       <View style={styles.panels}>
-        <Panel label={labelOf('before', old)} outline={old} place={place} tone="error" marks={marks} height={height} />
+        <Panel label={labelOf('before', old)} outline={old} beside={beside} place={place} tone="error" marks={marks} height={height} />
         <Icon name="arrow-right" size={20} tone="muted" />
-        <Panel label={labelOf('after', mended)} outline={mended} place={place} tone="ok" height={height} />
+        <Panel label={labelOf('after', mended)} outline={mended} beside={beside} place={place} tone="ok" height={height} />
       </View>
       {old.hectares > 0 && (
         <AppText variant="small" tone="muted" center>

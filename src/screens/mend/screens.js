@@ -1,1 +1,4 @@
-export const SCREENS = {};
+import DoublesScreen from './DoublesScreen';
+import RepairsScreen from './RepairsScreen';
+
+export const SCREENS = { Doubles: DoublesScreen, Repairs: RepairsScreen };

@@ -33,7 +33,10 @@ const withHistory = ({ site, attachments = {} }, history, newLists) => {
   return { sites: [site], attach: { siteId: site.id, lists } };
 };
 
-/** The parts that were split off a farm follow its step. They stay if it does, or their ground would be lost. */
+/**
+ * The parts that were split off a farm follow its step. They stay if it does, or their ground would be
+ * lost.
+ */
 const withoutPartsOf = (left, steps) => {
   const leftIds = new Set(left.map(({ id }) => id));
   let stays = false;
@@ -43,7 +46,9 @@ const withoutPartsOf = (left, steps) => {
   });
 };
 
-/** A site's last mends are stored with what takes them back, so that they can be undone on another day too. */
+/**
+ * A site's last mends are stored with what takes them back, so that they can be undone on another day too.
+ */
 export const mendRecords = (database) => ({
   /** As `editFarms`, and puts `label`, any plain object, at the head of the history. */
   mendFarms: (siteId, edits, label, control = {}) => database.run(async (snapshot) => {

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/display/AppText';
+import { commodityName } from '../../components/fields/choices';
+import useCountries from '../../components/fields/useCountries';
+import useText from '../../i18n/useText';
+import { hasFinding } from '../../plots/checks/catalogue';
+import { toHectares } from '../../plots/units';
+import { space } from '../../themes/theme';
+import RepairPicture from './RepairPicture';
+
+const NEW_FINDINGS_SHOWN = 3;
+
+/** A mend in a picture and in words: what it does, the values that it drops, the findings that it brings. */
+const MendPreview = ({ mend, height }) => {
+  const { t, area, message } = useText();
+  const { nameOf } = useCountries();
+  const {
+    kind, before, after, beside, marks, losses = [],
+  } = mend;
+
+  const valueText = (field, farm) => {
+    const value = field.valueOf(farm);
+    if (field.name === 'commodity') return commodityName(t, farm);
+    if (value.declaredSize) return area(toHectares(value.declaredSize, value.sizeUnit));
+    return value.country ? nameOf(value.country) : (value.unreadSize ?? value.unreadCountry)?.text ?? value;
+  };
+  const lossText = ({ field, kept, lost }) => t('mend.loss', {
+    field: field.isOwn ? field.column : t(`fields.${field.name}`), kept: valueText(field, kept), lost: valueText(field, lost),
+  });
+  const newFindings = after.flatMap((farm) => farm.findings)
+    .filter(({ code }) => code !== 'repaired' && !hasFinding(before[0], code))
+    .slice(0, NEW_FINDINGS_SHOWN);
+  const cautions = new Set([...losses.map(lossText), ...newFindings.map(message)]);
+  const plotIds = after.length > 1 && after[0].plotId && after.map(({ plotId }) => plotId).join(', ');
+
+  return (
+    <View style={styles.frame}>
+      <RepairPicture before={before} after={after} beside={beside} marks={marks} height={height} />
+      <AppText variant="small">
+        {t(`mend.kinds.${kind === 'merge' && after[0].polygon ? 'mergeWithBoundary' : kind}`, {
+          count: after.length, name: before[0].farmerName, other: beside?.farmerName,
+        })}
+        {plotIds ? ` ${t('mend.newPlotIds', { plotIds })}` : null}
+      </AppText>
+      {[...cautions].map((caution) => <AppText key={caution} variant="small" tone="warning">{caution}</AppText>)}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { gap: space.xs },
+});
+
+export default MendPreview;

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import ChipGroup from '../../components/controls/ChipGroup';
+import useText from '../../i18n/useText';
+import MendPreview from './MendPreview';
+import MendSheet from './MendSheet';
+import useMend from './useMend';
+
+const PICTURE_HEIGHT = 150;
+
+/** One of a few `proposals` (`{ label, mend }`) is chosen, looked at and made. */
+const ProposalSheet = ({
+  siteId, action, proposals, onDone, onClose,
+}) => {
+  const { t } = useText();
+  const mending = useMend(siteId);
+  const [chosen, setChosen] = useState(0);
+  const { mend } = proposals[chosen];
+  return (
+    <MendSheet
+      mending={mending}
+      title={t(`mend.${action}.proposal`)}
+      confirmLabel={t(`mend.${action}.apply`)}
+      onConfirm={async () => await mending.apply(action, [mend]) && onDone(mend)}
+      onClose={onClose}
+    >
+      {proposals.length > 1 && (
+        <ChipGroup
+          label={t(`mend.${action}.choose`)}
+          options={proposals.map(({ label }, value) => ({ label, value }))}
+          value={chosen}
+          onChange={setChosen}
+        />
+      )}
+      <MendPreview mend={mend} height={PICTURE_HEIGHT} />
+    </MendSheet>
+  );
+};
+
+export default ProposalSheet;

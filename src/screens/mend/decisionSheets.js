@@ -1,0 +1,131 @@
+// Each sheet takes `{ siteId, farms, onDone, onClose }`.
+import { useMemo, useState } from 'react';
+import ChipGroup from '../../components/controls/ChipGroup';
+import AppText from '../../components/display/AppText';
+import ProgressBar from '../../components/display/ProgressBar';
+import TextField from '../../components/fields/TextField';
+import useSteps from '../../components/hooks/useSteps';
+import useText from '../../i18n/useText';
+import { canAccept, standingAcceptances } from '../../plots/checks/accepted';
+import {
+  accepting, holdingBack, releasing, takingBack,
+} from '../../plots/mend/decisions';
+import { eachInSteps } from '../../plots/steps';
+import useOpenSite from '../../redux/useOpenSite';
+import MendSheet from './MendSheet';
+import useMend, { changeOf } from './useMend';
+
+const MAX_NOTE_LENGTH = 200;
+
+/** Stores `decide(farm, note)` for `farms`, with the texts under `mend.<action>`. */
+const DecisionSheet = ({
+  siteId, action, farms, decide, asksNote = false, onDone, onClose, children,
+}) => {
+  const { t } = useText();
+  const mending = useMend(siteId);
+  const [note, setNote] = useState('');
+  const [isTried, setIsTried] = useState(false);
+  const lacksNote = asksNote && !note.trim();
+  const say = (key) => t(`mend.${action}.${key}`, { count: Math.max(1, farms.length) });
+  const confirm = async () => {
+    setIsTried(true);
+    if (lacksNote) return;
+    if (await mending.apply(action, farms, (farm) => changeOf(farm, decide(farm, note.trim())))) onDone();
+  };
+  return (
+    <MendSheet
+      mending={mending}
+      title={say('title')}
+      confirmLabel={say('confirm')}
+      disabled={farms.length === 0}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {children}
+      <AppText variant="small" tone="muted">{say(farms.length > 0 ? 'effect' : 'none')}</AppText>
+      {asksNote && farms.length > 0 && (
+        <TextField
+          label={say('note')}
+          value={note}
+          onChangeText={setNote}
+          onSubmitEditing={confirm}
+          maxLength={MAX_NOTE_LENGTH}
+          error={isTried && lacksNote && say('noteMissing')}
+        />
+      )}
+    </MendSheet>
+  );
+};
+
+function* farmsByCode(farms, findingsOf) {
+  const groups = new Map();
+  yield* eachInSteps(farms, (farm) => new Set(findingsOf(farm).map(({ code }) => code)).forEach((code) => {
+    if (!groups.has(code)) groups.set(code, []);
+    groups.get(code).push(farm);
+  }));
+  return [...groups].sort(([, some], [, others]) => others.length - some.length);
+}
+
+/** The same for one kind of warning among the farms: `code` at first. `findingsOf` is memoised. */
+const KindSheet = ({
+  farms, code, findingsOf, decide, ...props
+}) => {
+  const { t, number } = useText();
+  const [chosen, setChosen] = useState(code);
+  const kinds = useSteps(useMemo(() => () => farmsByCode(farms, findingsOf), [farms, findingsOf]));
+  const groups = kinds.result ?? [];
+  const [kind, ofKind = []] = groups.find(([name]) => name === chosen) ?? groups[0] ?? [];
+  return (
+    <DecisionSheet {...props} farms={ofKind} decide={(farm, note) => decide(farm, kind, note)}>
+      {!kinds.result && <ProgressBar label={t('mend.looking')} progress={kinds.progress} />}
+      {kind && (
+        <ChipGroup
+          label={t('mend.kindOfWarning')}
+          options={groups.map(([value, { length }]) => ({ value, label: `${t(`findingTitles.${value}`)} (${number(length)})` }))}
+          value={kind}
+          onChange={setChosen}
+        />
+      )}
+    </DecisionSheet>
+  );
+};
+
+export const AcceptSheet = (props) => {
+  const { siteId } = props;
+  const { survey } = useOpenSite(siteId);
+  const findingsOf = useMemo(() => (farm) => survey.findingsOf(farm.id).filter(canAccept), [survey]);
+  const decide = (farm, kind, note) => (
+    accepting(farm, findingsOf(farm).filter(({ code }) => code === kind), note, survey)
+  );
+  return <KindSheet {...props} action="accept" asksNote findingsOf={findingsOf} decide={decide} />;
+};
+
+/** Accepts one `finding` of one farm, which `message` words. `action` is 'accept' or 'keepBoth'. */
+export const AcceptOneSheet = ({
+  farm, finding, survey, message, ...props
+}) => (
+  <DecisionSheet
+    {...props}
+    siteId={farm.siteId}
+    farms={[farm]}
+    asksNote
+    decide={(_, note) => accepting(farm, [finding], note, survey)}
+  >
+    {message ? <AppText>{message}</AppText> : null}
+  </DecisionSheet>
+);
+
+const takeBackKind = (farm, kind) => takingBack(farm, ({ code }) => code === kind);
+
+export const TakeBackSheet = (props) => (
+  <KindSheet {...props} action="takeBack" findingsOf={standingAcceptances} decide={takeBackKind} />
+);
+
+export const HoldSheet = ({ farms, ...props }) => {
+  const free = useMemo(() => farms.filter((farm) => !farm.heldBack), [farms]);
+  return <DecisionSheet {...props} action="hold" farms={free} asksNote decide={holdingBack} />;
+};
+
+export const ReleaseSheet = ({ farms, ...props }) => (
+  <DecisionSheet {...props} action="release" farms={farms.filter((farm) => farm.heldBack)} decide={releasing} />
+);
