@@ -1,3 +1,4 @@
+import { readCountry } from '../src/plots/countries.js';
 import { IMPORT_PARTS_ADVICE, planExport } from '../src/plots/formats/export/planExport.js';
 import { EU_PARTS_ADVICE } from '../src/plots/formats/export/writeEu.js';
 import { ownHeadersOf } from '../src/plots/formats/import/ownColumns.js';
@@ -25,7 +26,17 @@ function leftOutLines({ table, preview }, rowOf, leftOut) {
   ];
 }
 
-export function convert(file, options) {
+async function convertToLot(file, options) {
+  if (options.into) throw new Error('A lot is made from one register. Merge with --into first, then use --only on the result.');
+  const { convertLot } = await import('./lot.js');
+  const { site, farms } = readRegister([file], options);
+  const country = options.country && readCountry(options.country);
+  convertLot({
+    farms, siteName: site.name, options: { ...options, country }, input: file,
+  });
+}
+
+function convertWhole(file, options) {
   const register = options.into && readRegister(options.into);
   const site = register?.site ?? siteOfFile(file);
   const read = previewFile(file, options, register);
@@ -58,3 +69,5 @@ export function convert(file, options) {
   if (!process.exitCode) throw new Error(nothing);
   console.error(`farmtrace: ${nothing}`);
 }
+
+export const convert = (file, options) => (options.only === undefined ? convertWhole : convertToLot)(file, options);

@@ -1,4 +1,5 @@
 import { Option } from 'commander';
+import { addLotOptions } from './lotOptions.js';
 import { withReadingOptions } from './readingOptions.js';
 
 // The plot rules load only when one of these commands runs, so that `--help` starts fast.
@@ -22,7 +23,7 @@ export function addFileCommands(program) {
     .option('--json', 'print the report as JSON')
     .action(run('check'));
 
-  withFileOptions(program.command('convert'))
+  addLotOptions(withFileOptions(program.command('convert')))
     .description('write the usable rows of a file as CSV, GeoJSON or EU GeoJSON')
     .addOption(new Option('--to <format>', 'the format to write').choices(['csv', 'geojson', 'eu']).makeOptionMandatory())
     .requiredOption('--out <dir>', 'the folder to write to')

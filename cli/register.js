@@ -56,10 +56,10 @@ export function mergedFarms(site, siteFarms, rows) {
   return { farms: Array.from(byId.values()), rowOf };
 }
 
-/** Every row of a register, with its own columns and unmapped plots. One that cannot be read stops the run. */
-function wholeRows(path) {
+/** Every row of a register, with its unmapped plots. One that cannot be read stops the run. */
+function wholeRows(path, options) {
   const table = readTable(path);
-  const choices = readingChoices(table, { keepColumns: true, keepRefused: true, keepDuplicates: true });
+  const choices = readingChoices(table, { ...options, keepRefused: true, keepDuplicates: true });
   const { rows, ownColumns } = finish(previewImport(table, choices, [], { compares: false }));
   const refused = rows.filter(({ status }) => status === 'invalid');
   if (refused.length > 0) {
@@ -71,11 +71,11 @@ function wholeRows(path) {
   return rows;
 }
 
-/** `{ site, farms, sites }` of the files given to --into. `sites` also names those that its farms came from. */
-export function readRegister(paths) {
+/** `{ site, farms, sites }` of a register in one file or several. `sites` also names those that its farms came from. */
+export function readRegister(paths, options = { keepColumns: true }) {
   const rows = paths.flatMap((path) => {
     try {
-      return wholeRows(path);
+      return wholeRows(path, options);
     } catch (error) {
       throw new Error(`The register ${path} cannot be used. ${error.message}`);
     }

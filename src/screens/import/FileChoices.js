@@ -6,7 +6,7 @@ import useText from '../../i18n/useText';
 
 // All are off until the user says otherwise.
 const SWITCHES = [
-  'rowsAreCorners', 'repair', 'keepRefused', 'mergeDoubles', 'restoreDeleted', 'preferFile', 'pointsReplaceBoundaries',
+  'repair', 'keepRefused', 'mergeDoubles', 'restoreDeleted', 'preferFile', 'pointsReplaceBoundaries',
 ];
 const OTHER_SITES = ['skip', 'update', 'copy'];
 

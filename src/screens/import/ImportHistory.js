@@ -1,4 +1,6 @@
-import { Fragment, useCallback, useEffect, useState } from 'react';
+import {
+  Fragment, useCallback, useEffect, useState,
+} from 'react';
 import { View } from 'react-native';
 import MenuRow from '../../components/controls/MenuRow';
 import AppText from '../../components/display/AppText';

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import StorageProblems from '../../components/backup/StorageProblems';
 import AppText from '../../components/display/AppText';
 import Figures from '../../components/display/Figures';
@@ -9,6 +10,7 @@ import { space } from '../../themes/theme';
 import FileChoices from './FileChoices';
 import FilePlace from './FilePlace';
 import OwnColumns from './OwnColumns';
+import Questions from './questions/Questions';
 import { ROW_GROUPS, shownGroups } from './rowGroups';
 import SaveRefusedRows from './SaveRefusedRows';
 
@@ -22,7 +24,7 @@ const PreviewOverview = ({
   return (
     <>
       <StorageProblems siteId={site?.id} />
-      <Card style={{ padding: space.sm }}>
+      <Card style={styles.counts}>
         <AppText variant="small" center>{t('import.fileIntoSite', { file: file.name, site: site?.name })}</AppText>
         <Figures
           figures={shownGroups(counts).map((key) => ({
@@ -36,6 +38,7 @@ const PreviewOverview = ({
         )}
         {counts.absent > 0 && <AppText variant="label" tone="muted" center>{t('import.absentNote')}</AppText>}
       </Card>
+      <Questions {...choosing} />
       <FileChoices {...choosing} />
       <OwnColumns {...choosing} />
       <FilePlace {...choosing} />
@@ -48,5 +51,9 @@ const PreviewOverview = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  counts: { padding: space.sm },
+});
 
 export default PreviewOverview;

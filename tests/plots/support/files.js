@@ -8,10 +8,10 @@ export const SITE = { id: 'site', name: 'North Ridge', country: null };
 
 export const tableOf = (text) => finish(openTable(text));
 
-export function previewOf(text, choices = {}, siteFarms = []) {
+export function previewOf(text, choices = {}, siteFarms = [], world = { siteId: SITE.id }) {
   const table = tableOf(text);
   const { columns } = matchColumns(table);
-  return finish(previewImport(table, { columns, now: null, ...choices }, siteFarms));
+  return finish(previewImport(table, { columns, ...choices }, siteFarms, world));
 }
 
 export const farmsOf = (text, choices) => previewOf(text, choices).rows.map((row) => row.farm);

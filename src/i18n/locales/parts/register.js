@@ -34,7 +34,6 @@ export const en = {
       copy: 'Add here as copies',
     },
     switches: {
-      rowsAreCorners: 'Join rows as corners',
       repair: 'Repair boundaries',
       keepRefused: 'Keep plots still to be mapped',
       mergeDoubles: 'Merge doubles',
@@ -43,10 +42,6 @@ export const en = {
       pointsReplaceBoundaries: 'Let points replace boundaries',
     },
     switchHints: {
-      rowsAreCorners: {
-        one: '%{count} plot ID is on several rows. Their points become one boundary, in the file’s order.',
-        other: '%{count} plot IDs are on several rows. The points of each become one boundary, in the file’s order.',
-      },
       repair: {
         one: '%{count} row has a safe repair, such as a small loop or a hole. It is drawn in its row.',
         other: '%{count} rows have a safe repair, such as a small loop or a hole. Each is drawn in its row.',
@@ -158,7 +153,6 @@ export const fr = {
       copy: 'Ajouter ici en copie',
     },
     switches: {
-      rowsAreCorners: 'Joindre les lignes en sommets',
       repair: 'Réparer les contours',
       keepRefused: 'Garder les parcelles à cartographier',
       mergeDoubles: 'Fusionner les doubles',
@@ -167,10 +161,6 @@ export const fr = {
       pointsReplaceBoundaries: 'Remplacer les contours par les points',
     },
     switchHints: {
-      rowsAreCorners: {
-        one: '%{count} code parcelle figure sur plusieurs lignes. Leurs points forment un contour, dans l’ordre du fichier.',
-        other: '%{count} codes parcelle figurent sur plusieurs lignes. Les points de chacun forment un contour, dans l’ordre du fichier.',
-      },
       repair: {
         one: '%{count} ligne se répare sans risque (petite boucle, trou…). La réparation est dessinée dans sa ligne.',
         other: '%{count} lignes se réparent sans risque (petite boucle, trou…). Chaque réparation est dessinée dans sa ligne.',

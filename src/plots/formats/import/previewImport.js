@@ -9,6 +9,15 @@ import { isKeylessExport, matchRows } from './matchRows.js';
 import { settleRepeatedIds } from './repeatedIds.js';
 import { settleDoubles, settleDuplicates } from './twins.js';
 
+const COUNTS = [
+  'valid', 'needFixing', 'warned', 'repaired', 'invalid', 'duplicate', 'update', 'newErrors', 'unchanged', 'stays',
+  'elsewhere', 'deleted',
+];
+const CONCERNS = [
+  'commodity', 'size', 'unit', 'unitOfUpdates', 'keepRefused', 'repair', 'pointsReplaceBoundaries', 'preferFile',
+  'otherSites', 'restoreDeleted',
+];
+
 export const isStored = ({ status }) => status === 'valid' || status === 'update';
 
 /** Adds the comparisons to the rows that would be stored in the site. */
@@ -25,12 +34,7 @@ function* compareRows(rows, otherFarms) {
 
 /** `counts` of what happens, and of the rows that each choice `concerns`, whichever way it is made. */
 function* countRows(rows) {
-  const counts = {
-    valid: 0, needFixing: 0, warned: 0, repaired: 0, invalid: 0, duplicate: 0, update: 0, newErrors: 0, unchanged: 0, stays: 0, elsewhere: 0, deleted: 0,
-  };
-  const concerns = {
-    commodity: 0, size: 0, unit: 0, unitOfUpdates: 0, keepRefused: 0, repair: 0, pointsReplaceBoundaries: 0, preferFile: 0, otherSites: 0, restoreDeleted: 0,
-  };
+  const [counts, concerns] = [COUNTS, CONCERNS].map((names) => Object.fromEntries(names.map((name) => [name, 0])));
   yield* eachInSteps(rows, (row, index) => {
     const { status, entry: { plot, known } } = row;
     const validation = isStored(row) ? validationOf(row.findings) : null;
@@ -77,9 +81,10 @@ function absentFarms(rows, siteFarms) {
  * @param {object} [world] the `siteId`, all `sites` of the device, the `otherFarms` that rows may speak of,
  *   whether it `offersMends` that were not chosen, and whether it `compares` the farms
  */
-export function* previewImport(table, chosen, siteFarms = [], {
-  siteId, sites = [], otherFarms = [], offersMends = false, compares = true,
-} = {}) {
+export function* previewImport(table, chosen, siteFarms = [], world = {}) {
+  const {
+    siteId, sites = [], otherFarms = [], offersMends = false, compares = true,
+  } = world;
   const matched = Object.entries(chosen.columns).filter(([, column]) => Number.isInteger(column));
   const choices = { ...chosen, columns: Object.fromEntries(matched) };
   const finder = new FarmFinder({ siteId, siteIds: sites.map(({ id }) => id) });
