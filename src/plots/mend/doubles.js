@@ -120,7 +120,7 @@ const isInDoubt = ({ matches }) => matches.length > MAX_MATCHES || matches.some(
 function byAge(a, b) {
   const [since, otherSince] = [a, b].map(({ farm }) => farm.createdAt ?? (farm.id ? 'stored' : 'unstored'));
   if (since !== otherSince) return since < otherSince ? -1 : 1;
-  return a.order - b.order;
+  return Boolean(a.box.ring) - Boolean(b.box.ring) || a.order - b.order;
 }
 
 /**

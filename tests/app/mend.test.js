@@ -1,0 +1,132 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fieldsOf } from '../../src/plots/farm/fields';
+import { editsOf, safeRepairOf } from '../../src/plots/mend/mends';
+import { createRecordStore } from '../../src/services/storage/recordStore';
+import { keptFarm, oddFarms } from '../plots/support/messyFarms';
+import {
+  launchApp, openSite, press, resetPhone, type,
+} from '../support/renderApp';
+
+let records;
+let siteId;
+
+const stored = async (name) => (await records.loadFarms(siteId)).filter(({ farmerName }) => farmerName === name);
+const valuesOf = (farms) => farms.map((farm) => fieldsOf(farm).map((field) => field.valueOf(farm)));
+const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeVisible();
+
+const storeSite = async (farms) => {
+  resetPhone();
+  records = createRecordStore();
+  await records.open();
+  siteId = (await records.saveSite({ name: 'North Ridge', country: 'GH' })).id;
+  await records.saveFarms(siteId, farms);
+};
+
+/** Opens the first of these odd farms, in a site that has nothing else. */
+const openFarm = async (...names) => {
+  await storeSite(oddFarms().filter(({ farmerName }) => names.includes(farmerName)));
+  launchApp();
+  await press('Continue offline');
+  await openSite('North Ridge');
+  await press(new RegExp(`^${names[0]},.*${names[0] === 'Twice' ? 'Boundary' : ''}`));
+};
+
+test('a chosen repair is shown first, stored with its finding, and can be undone', async () => {
+  await openFarm('Bow Tie');
+  const before = await stored('Bow Tie');
+  await see('Keeps it out of the EU file');
+  await press('Propose a repair');
+  await see(/^After · 1 ha/);
+  await press('Keep the largest loop', 'checkbox');
+  await see(/^After · 0.25 ha/);
+  await press('Cancel');
+  expect(await stored('Bow Tie')).toEqual(before);
+
+  await press('Propose a repair');
+  await press('Apply the repair');
+  await see(/^Repaired: .* another order/);
+  await press('Undo: Plot repaired');
+  await see(/^Boundary crosses itself/);
+  expect(valuesOf(await stored('Bow Tie'))).toEqual(valuesOf(before));
+});
+
+test('keeping a strip trims the neighbour', async () => {
+  await openFarm('Strip West', 'Strip East');
+  await press('Give the strip to one');
+  await press('Keep it in this plot', 'checkbox');
+  await see(/^Strip East gives the shared ground to Strip West/);
+  await press('Apply the repair');
+  await see('This plot passes every check.');
+  expect(await stored('Strip East')).toMatchObject([{ repaired: 'strip', computedAreaHa: expect.closeTo(1.1) }]);
+});
+
+test('a warning is accepted only with a note, and can be taken back', async () => {
+  await openFarm('Wrong Size');
+  await see('024 555 0101');
+  await press('Accept');
+  await press('Accept warning');
+  await see('Say why it is right as it is.');
+  await type('Note', 'Half of it is fallow');
+  await press('Accept warning');
+  await see('Accepted: Size differs');
+  expect(await stored('Wrong Size')).toMatchObject([{ validation: 'ok', accepted: [{ note: 'Half of it is fallow' }] }]);
+  await press('Take back');
+  await see(/^The boundary measures/);
+});
+
+test('a plot is held back with a reason that cannot be accepted, and released', async () => {
+  await openFarm('Sound');
+  await press('Hold back from EU files');
+  await type('Reason', 'Flagged by the buyer');
+  await press('Hold back');
+  await see('Held back from EU files: Flagged by the buyer');
+  expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+  await press('Release');
+  await see('This plot passes every check.');
+});
+
+test('a double is merged from either farm, with the value that was chosen', async () => {
+  await openFarm('Twice');
+  await press('Merge the two');
+  await see('Village: "Kibo" stays, "Kibo Juu" is dropped.');
+  await press('Keep the newer', 'checkbox');
+  await press('Merge');
+  await screen.findByRole('button', { name: 'Undo: Double merged' });
+  expect(await stored('Twice')).toMatchObject([{
+    geometryType: 'polygon', village: 'Kibo Juu', plotId: 'P9', declaredSize: 1,
+  }]);
+  await press('Undo: Double merged');
+  await waitFor(async () => expect(await stored('Twice')).toHaveLength(2));
+});
+
+test('an unmapped farm shows what its file said, and invents nothing', async () => {
+  await openFarm('Unmapped');
+  await see('Not read: "behind the school"');
+  await see('Not read: "2 poles"');
+  ['Captured', 'Latitude', 'Source', 'Other'].forEach((text) => expect(screen.queryByText(text)).toBeNull());
+});
+
+test('undoing leaves the parts of a plot alone once the first was edited, so that no ground is lost', async () => {
+  await storeSite(oddFarms());
+  const [whole] = await stored('Two Parts');
+  await records.mendFarms(siteId, editsOf(safeRepairOf(whole, () => false)), {});
+  const [part] = await records.findFarms([whole.id]);
+  await records.saveFarms(siteId, [{ ...part, village: 'Kibo' }]);
+  const [mend] = await records.listMends(siteId);
+  expect(await records.undoMend(siteId, mend.id)).toMatchObject([{ id: whole.id }]);
+  expect((await stored('Two Parts')).map(({ plotId }) => plotId)).toEqual(['P7-A', 'P7-B']);
+  expect(await records.listMends(siteId)).toEqual([]);
+});
+
+test('the last twenty mends outlast a restart, and each is undone once', async () => {
+  await storeSite([]);
+  for (let count = 1; count <= 21; count += 1) {
+    await records.mendFarms(siteId, [{ before: null, after: keptFarm('New') }], { count });
+  }
+  records = createRecordStore();
+  await records.open();
+  const mends = await records.listMends(siteId);
+  expect([mends.length, mends[0].count]).toEqual([20, 21]);
+  await Promise.all([1, 2].map(() => records.undoMend(siteId, mends[0].id)));
+  expect(await stored('New')).toHaveLength(20);
+});
