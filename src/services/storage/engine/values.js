@@ -7,6 +7,7 @@ import { StorageError } from '../StorageError';
 // A character takes at most three bytes, so a part stays under 256 KB.
 const PART_LENGTH = 80000;
 const MAX_KEYS = 500;
+const COPIED_AT_ONCE = 8;
 const PARTS_HEAD = /^parts:(\d{1,3})$/;
 
 const partKey = (key, index) => `${key}#${index}`;
@@ -60,6 +61,14 @@ export const createValues = (databaseName) => {
     /** One transaction: all of the entries land, or none. */
     write: (entries) => storage.setMany(Object.fromEntries(entries)).catch(failing('write-failed')),
     keys: () => storage.getAllKeys().catch(failing('unreadable')),
+    /** Copies stored keys as they are, each to the key that `rename` gives. */
+    async copy(keys, rename) {
+      for (const group of inGroups(keys, COPIED_AT_ONCE)) {
+        const texts = await storage.getMany(group).catch(failing('unreadable'));
+        const copies = Object.fromEntries(group.map((key) => [rename(key), texts[key]]));
+        await storage.setMany(copies).catch(failing('write-failed'));
+      }
+    },
     async remove(keys) {
       for (const group of inGroups(keys, MAX_KEYS)) {
         await storage.removeMany(group).catch(failing('write-failed'));
