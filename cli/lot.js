@@ -4,7 +4,7 @@ import { siteFacts } from '../src/plots/formats/export/planExport.js';
 import { EU_PARTS_ADVICE } from '../src/plots/formats/export/writeEu.js';
 import { indexCodes } from '../src/plots/lots/codeIndex.js';
 import {
-  coverLot, farmerOf, findingOfLine, missingLines, siteIdsOf, surveySites,
+  coverLot, farmerOf, findingOfLine, missingLines, siteIdsOf, surveySites, warnedFarms,
 } from '../src/plots/lots/coverage.js';
 import { EVERY_CELL } from '../src/plots/lots/listColumns.js';
 import { LOT_COMMODITIES, checkLot } from '../src/plots/lots/lot.js';
@@ -104,7 +104,7 @@ export function convertLot({
     ? writeFiles([...files, summary], options.out, [input, options.only].flat())
     : ['No plot can go in, so nothing was written.'];
   const missing = missingLines(coverage);
-  const warned = coverage.farms.filter((farm) => survey.validationOf(farm.id) === 'warning').length;
+  const warned = finish(warnedFarms(coverage, survey)).length;
   printLines([
     ...missing.flatMap((line) => missingText(line, (farm) => productionPlaceOf(farm, siteName))),
     ...readingLines(list),

@@ -2,7 +2,7 @@ import { surveyFarms } from '../checks/survey.js';
 import { reasonToLeaveOut } from '../formats/export/writeEu.js';
 import { eachInSteps } from '../steps.js';
 import { plainCode } from './codeIndex.js';
-import { entryKey } from './readList.js';
+import { entryKey } from './entries.js';
 
 /**
  * @typedef {object} Line How one listed member or plot stands.
@@ -84,3 +84,10 @@ export const farmsInSites = (register, siteIds) => register.filter((farm) => sit
 export const surveySites = (register, siteIds) => (
   surveyFarms(farmsInSites(register, siteIds), { siteOf: (farm) => farm.siteId })
 );
+
+/** The farms that go in with a warning. */
+export function* warnedFarms({ farms }, survey) {
+  const warned = [];
+  yield* eachInSteps(farms, (farm) => survey.validationOf(farm.id) === 'warning' && warned.push(farm));
+  return warned;
+}

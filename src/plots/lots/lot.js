@@ -12,16 +12,6 @@ import { MAX_NAME_LENGTH } from '../limits.js';
  * @property {string} [producerNames] one of PRODUCER_NAMES
  */
 
-/**
- * @typedef {object} Entry One item of a lot's list.
- * @property {string} code a member ID or plot ID as it was listed; empty for a row that gives none
- * @property {'member'|'plot'} [kind] which of the two its column's header called it
- * @property {string} [farmId] a farm that was selected, and is followed whatever becomes of its code
- * @property {string[]} [chosen] the keys of the holders that the user chose, where several fit
- * @property {number} [row] the number of a row without a code
- * @property {string} [text] what that row said
- */
-
 export const LOT_COMMODITIES = COMMODITIES.filter((commodity) => commodity !== 'other');
 
 /** A typed day as year-month-day, or null. Any separator will do, or none, since keypads differ. */

@@ -1,27 +1,12 @@
 import { FileProblem } from '../FileProblem.js';
-import { productionPlaceOf } from '../formats/export/euNames.js';
-import { MAX_ROWS, MAX_TEXT_LENGTH } from '../limits.js';
+import { MAX_TEXT_LENGTH } from '../limits.js';
 import { eachInSteps, withinProgress } from '../steps.js';
 import { excerpt, meansNothing } from '../words.js';
+import { withEntries } from './entries.js';
 import { EVERY_CELL, findListColumns } from './listColumns.js';
 import { listRows } from './listRows.js';
 
 const TOTAL = /^((grand|sub|sous)[ -]?)?tota(l|ls|ux)\b/i;
-
-/** The same for two entries when one repeats the other. */
-export const entryKey = ({
-  farmId, code, row, text,
-}) => farmId ?? (code || `${row} ${text}`);
-
-/** Some entries, and those of `more` that they lack. Throws a FileProblem past the limit of a lot. */
-export function withEntries(entries, more) {
-  const byKey = new Map();
-  entries.concat(more).forEach((entry) => byKey.has(entryKey(entry)) || byKey.set(entryKey(entry), entry));
-  if (byKey.size > MAX_ROWS) throw new FileProblem('list-too-long', { params: { limit: MAX_ROWS } });
-  return Array.from(byKey.values());
-}
-
-export const entryOfFarm = (farm, siteName) => ({ code: productionPlaceOf(farm, siteName), farmId: farm.id });
 
 /**
  * Reads a delivery list: pasted codes, or a CSV with other columns and with or without a header. Every row

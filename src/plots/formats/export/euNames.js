@@ -1,10 +1,10 @@
 import { eachInSteps } from '../../steps.js';
 
-const ID_START_LENGTH = 8;
+export const idStartOf = (farm) => farm.id.slice(0, 8);
 
 /** What the EU file calls a plot, and so what a buyer's message quotes. */
 export const productionPlaceOf = (farm, siteName) => (
-  farm.plotId ?? `${farm.village ?? siteName} ${farm.id.slice(0, ID_START_LENGTH)}`
+  farm.plotId ?? `${farm.village ?? siteName} ${idStartOf(farm)}`
 );
 
 // For each way of naming producers: the name, and what tells apart those who share it.

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Badge from '../../components/display/Badge';
+import Icon from '../../components/display/Icon';
+import FarmBadge, { verdictOf } from '../../components/farm/FarmBadge';
+import PlotOutline from '../../components/farm/PlotOutline';
+import ListRow from '../../components/layout/ListRow';
+import useText from '../../i18n/useText';
+import { productionPlaceOf } from '../../plots/formats/export/euNames';
+import { hectaresOf } from '../../plots/units';
+import {
+  STATUS_TONES, joined, statusName, titleOfLine,
+} from './lotWords';
+
+function subtitleOf({ t, area }, {
+  status, plots, choices, otherFarms, entries,
+}) {
+  if (status === 'unknown') return entries[0].text ?? t('lots.notInRegister');
+  if (status === 'ambiguous') return t('lots.couldMean', { count: choices.length });
+  const stopped = plots.find(({ reason }) => reason);
+  if (stopped) {
+    const count = plots.filter(({ reason }) => !reason).length;
+    return joined(verdictOf(t, [stopped.reason]), count > 0 && t('lots.goIn', { count }));
+  }
+  const untagged = otherFarms.filter((farm) => farm.commodityMissing).length;
+  const grown = plots.length > 0
+    ? [t('lots.plots', { count: plots.length }), area(plots.reduce((sum, { farm }) => sum + hectaresOf(farm), 0))]
+    : new Set(otherFarms.map((farm) => !farm.commodityMissing && t(`commodities.${farm.commodity}`)));
+  return joined(...grown, untagged > 0 && t('lots.untagged', { count: untagged }));
+}
+
+/** One listed member or plot. */
+export const LineRow = ({ line, commodity, onPress }) => {
+  const text = useText();
+  const title = titleOfLine(text.t, line);
+  const subtitle = subtitleOf(text, line);
+  const status = statusName(text.t, line.status, commodity);
+  const farm = line.plots[0]?.farm;
+  return (
+    <ListRow
+      aria-label={[title, status, subtitle].join(', ')}
+      onPress={onPress}
+      lead={farm ? <PlotOutline farm={farm} /> : <Icon name={line.holders.length > 0 ? 'account-outline' : 'help'} />}
+      title={title}
+      subtitle={subtitle}
+      trailing={<Badge tone={STATUS_TONES[line.status]} label={status} />}
+    />
+  );
+};
+
+/** One plot, which opens its farm. With `kind` it is a change since the lot was sent, as it is without `farm`. */
+export const PlotRow = ({
+  farm, sent, kind = farm ? null : 'deleted', fields = [], standing: { survey, siteNameOf },
+}) => {
+  const { t } = useText();
+  const { navigate } = useNavigation();
+  const title = sent ? joined(sent.code, sent.name) : joined(productionPlaceOf(farm, siteNameOf(farm)), farm.farmerName);
+  const subtitle = fields.map((field) => t(`fields.${field}`)).join(', ') || (farm && siteNameOf(farm));
+  const findings = farm && (survey?.get(farm.id) === farm ? survey.findingsOf(farm.id) : farm.findings);
+  const verdict = kind ? t(`lots.changes.${kind}`) : verdictOf(t, findings);
+  return (
+    <ListRow
+      aria-label={[title, verdict, subtitle].filter(Boolean).join(', ')}
+      disabled={!farm}
+      onPress={() => navigate('FarmDetails', { siteId: farm.siteId, farmId: farm.id })}
+      lead={farm ? <PlotOutline farm={farm} /> : <Icon name="delete-outline" />}
+      title={title}
+      subtitle={subtitle}
+      trailing={kind ? <Badge tone="warning" label={verdict} /> : <FarmBadge findings={findings} />}
+    />
+  );
+};

@@ -1,0 +1,37 @@
+import {
+  useCallback, useEffect, useMemo, useState,
+} from 'react';
+import { useRecords } from '../../redux/hooks';
+import { readItems } from '../../services/lots/storedLots';
+
+/** Follows a memoised async `read`, or null. `last` stays while a new one is on its way; `value` does not. */
+export const useRead = (read) => {
+  const [state, setState] = useState({});
+  useEffect(() => {
+    let isWanted = true;
+    const settle = (outcome) => isWanted && setState({ ...outcome, read });
+    read?.().then((last) => settle({ last }), (error) => settle({ error }));
+    return () => {
+      isWanted = false;
+    };
+  }, [read]);
+  return { last: state.last, value: state.read === read ? state.last : undefined, error: state.error };
+};
+
+/** The account's lots, newest first, as `useRead` gives them. */
+export const useLots = () => {
+  const records = useRecords();
+  const [read, setRead] = useState(() => () => records.listLots());
+  useEffect(() => records.subscribe(({ type }) => {
+    if (type === 'lots') setRead(() => () => records.listLots());
+  }), [records]);
+  return useRead(read);
+};
+
+/** The items behind one of a lot's text refs. A text never changes, so it is read once. */
+export const useItems = (ref) => {
+  const records = useRecords();
+  const refText = JSON.stringify(ref ?? null);
+  const stableRef = useMemo(() => JSON.parse(refText), [refText]);
+  return useRead(useCallback(() => readItems(records, stableRef), [records, stableRef]));
+};
