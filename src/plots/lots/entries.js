@@ -28,11 +28,27 @@ export function withEntries(entries, more) {
 export const entryOfFarm = (farm, siteName) => ({ code: productionPlaceOf(farm, siteName), farmId: farm.id });
 
 /** Gives each entry of some lines to `change(entry, line)`, which returns another, or null to take it out. */
-export function withLinesChanged(entries, lines, change) {
+function withLinesChanged(entries, lines, change) {
   const lineOf = new Map(lines.flatMap((line) => line.entries.map((entry) => [entryKey(entry), line])));
   const changed = entries.map((entry) => {
     const line = lineOf.get(entryKey(entry));
     return line ? change(entry, line) : entry;
   });
   return withEntries([], changed.filter(Boolean));
+}
+
+export const withoutLine = (entries, line) => withLinesChanged(entries, [line], () => null);
+
+export const withCode = (entries, line, code) => withLinesChanged(entries, [line], () => ({ code }));
+
+/** Settles that `line` means `holders`, and that each of the `others` means its match in the same sites. */
+export function withAnswer(entries, line, holders, others) {
+  const siteIds = new Set(holders.map(({ siteId }) => siteId));
+  const inSites = ({ choices }) => choices.filter(({ siteId }) => siteIds.has(siteId));
+  // A site says nothing about two members of that same site.
+  const isSettled = (other) => Array.from(siteIds)
+    .every((id) => other.choices.filter(({ siteId }) => siteId === id).length === 1);
+  return withLinesChanged(entries, [line, ...others.filter(isSettled)], (entry, other) => (
+    { ...entry, chosen: (other === line ? holders : inSites(other)).map(({ key }) => key) }
+  ));
 }

@@ -20,7 +20,8 @@ const kindOf = (header) => KINDS[readHeader(header).field];
 
 /** The place of the header among the rows, or -1. It comes before any row that lists a known code. */
 function headerPlace(rows, index) {
-  const top = rows.slice(0, MAX_TITLE_ROWS).map(({ cells }) => cells.slice(0, MAX_LIST_COLUMNS).filter(Boolean));
+  const top = rows.slice(0, MAX_TITLE_ROWS)
+    .map(({ cells }) => cells.slice(0, MAX_LIST_COLUMNS).filter(Boolean));
   // A title may hold a number that is also a member's.
   const firstCode = top.findIndex((cells) => cells.some((cell) => index.has(cell) && !isNumeric(cell)));
   const above = firstCode === -1 ? top : top.slice(0, firstCode);
@@ -42,9 +43,10 @@ function likeliestColumn(columns, { hasHeader, rowCount }) {
   // Where every row names its plot, that says more than the member.
   const score = ({ known, kind }) => known.length + (kind === 'plot' && known.length > 0 ? 0.5 : 0);
   if (named.length > 0) return named.sort((a, b) => score(b) - score(a))[0].value;
-  if (columns.length === 1) return columns[0].value;
+  if (columns.length < 2) return columns[0]?.value ?? 0;
 
-  const shapes = new Set(columns.flatMap(({ known }) => known.filter((code) => !isNumeric(code)).map(shapeOf)));
+  const knownCodes = columns.flatMap(({ known }) => known);
+  const shapes = new Set(knownCodes.filter((code) => !isNumeric(code)).map(shapeOf));
   const lettered = columns.filter(({ cells }) => cells.some((cell) => shapes.has(shapeOf(cell))));
   if (!hasHeader && (rowCount === 1 || lettered.length > 1)) return EVERY_CELL;
   // Weights and row numbers can pass for numbered members, so only a clear lead counts.
@@ -61,8 +63,8 @@ export function findListColumns(rows, index) {
   const place = headerPlace(rows, index);
   const headers = rows[place]?.cells ?? [];
   const seen = rows.slice(place + 1, place + 1 + ROWS_SEEN);
-  const width = Math.min(MAX_LIST_COLUMNS, Math.max(...seen.map(({ cells }) => cells.length), headers.length));
-  const columns = Array.from({ length: width }, (_, value) => {
+  const width = Math.max(...seen.map(({ cells }) => cells.length), headers.length);
+  const columns = Array.from({ length: Math.min(width, MAX_LIST_COLUMNS) }, (_, value) => {
     const header = headers[value] ?? '';
     const cells = seen.map((row) => row.cells[value]).filter(Boolean);
     const kind = kindOf(header);
@@ -74,6 +76,6 @@ export function findListColumns(rows, index) {
   return {
     headerRow: rows[place]?.row ?? 0,
     columns,
-    column: columns.length === 0 ? 0 : likeliestColumn([...columns], { hasHeader: place !== -1, rowCount: seen.length }),
+    column: likeliestColumn([...columns], { hasHeader: place !== -1, rowCount: seen.length }),
   };
 }

@@ -18,7 +18,9 @@ const HEADERS = [
 function* summaryText({
   lot, revision, coverage, files, survey, siteNameOf, describe, delimiter,
 }) {
-  const written = new Map(files.flatMap((file) => file.pieces.map((piece) => [piece.farm, { ...piece, file }])));
+  const written = new Map(files.flatMap((file) => (
+    file.pieces.map(({ farm, properties }) => [farm, { properties, file }])
+  )));
   const plotCells = ({ farm, reason }) => {
     const { properties, file } = written.get(farm) ?? {};
     return {

@@ -22,6 +22,8 @@ export function searchablesOf({ lines }, sentPlots, { farmsById }) {
 /** Steps to the `items` found, each `{ line }` or `{ farm, sent }`, and the codes that are `missing`. */
 export function* searchLot(searchables, query, { farmsById }) {
   const { farms, missing } = yield* searchFarms(searchables, query);
-  const items = new Map(farms.map(({ id, sent, line }) => [id, line ? { line } : { farm: farmsById.get(id), sent }]));
+  const items = new Map(farms.map(({ id, sent, line }) => (
+    [id, line ? { line } : { farm: farmsById.get(id), sent }]
+  )));
   return { items: Array.from(items.values()), missing: missing ?? [] };
 }

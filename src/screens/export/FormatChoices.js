@@ -28,7 +28,12 @@ const OwnColumns = ({ headers, chosen, onChange }) => {
       <AppText variant="small" tone="muted">{t('export.ownColumnsHint')}</AppText>
       <View style={styles.chips}>
         {headers.map((header) => (
-          <Chip key={header} label={header} selected={chosen.includes(header)} onPress={() => toggle(header)} />
+          <Chip
+            key={header}
+            label={header}
+            selected={chosen.includes(header)}
+            onPress={() => toggle(header)}
+          />
         ))}
       </View>
     </View>
@@ -40,7 +45,10 @@ const FormatChoices = ({ choices, ownHeaders, onChange }) => {
   const { t } = useText();
   if (choices.format === 'eu') {
     return (
-      <ProducerNamesSwitch value={choices.producerNames} onChange={(producerNames) => onChange({ producerNames })} />
+      <ProducerNamesSwitch
+        value={choices.producerNames}
+        onChange={(producerNames) => onChange({ producerNames })}
+      />
     );
   }
   return (
@@ -54,7 +62,11 @@ const FormatChoices = ({ choices, ownHeaders, onChange }) => {
         />
       )}
       {ownHeaders.length > 0 && (
-        <OwnColumns headers={ownHeaders} chosen={choices.ownHeaders} onChange={(next) => onChange({ ownHeaders: next })} />
+        <OwnColumns
+          headers={ownHeaders}
+          chosen={choices.ownHeaders}
+          onChange={(next) => onChange({ ownHeaders: next })}
+        />
       )}
     </>
   );

@@ -28,7 +28,9 @@ const PlanSummary = ({ plan: { files, warnedCount }, format }) => {
           <AppText variant="small" tone="warning">{t('export.warned', { count: warnedCount })}</AppText>
         )}
       </Card>
-      {files.some(({ parts }) => parts > 1) && <Notice message={message(eu ? EU_PARTS_ADVICE : IMPORT_PARTS_ADVICE)} />}
+      {files.some(({ parts }) => parts > 1) && (
+        <Notice message={message(eu ? EU_PARTS_ADVICE : IMPORT_PARTS_ADVICE)} />
+      )}
     </>
   );
 };

@@ -14,7 +14,7 @@ import useText from '../../i18n/useText';
 import { productionPlaceOf } from '../../plots/formats/export/euNames';
 import { MAX_TEXT_LENGTH } from '../../plots/limits';
 import { findingOfLine } from '../../plots/lots/coverage';
-import { withLinesChanged } from '../../plots/lots/entries';
+import { withAnswer, withCode, withoutLine } from '../../plots/lots/entries';
 import { useRecords } from '../../redux/hooks';
 import { saveWithList } from '../../services/lots/storedLots';
 import { joined, titleOfLine } from './lotWords';
@@ -22,19 +22,11 @@ import { joined, titleOfLine } from './lotWords';
 const MOST_PLOTS_SHOWN = 50;
 
 /** Which of several members or plots a code means. One answer can serve every ID that is in doubt. */
-const Choices = ({ line, standing: { coverage, siteNameOf }, changeLines }) => {
+const Choices = ({ line, standing: { coverage, siteNameOf }, change }) => {
   const { t } = useText();
   const [forAll, setForAll] = useState(false);
   const others = coverage.lines.filter((other) => other !== line && other.status === 'ambiguous');
-  const answer = (holders) => {
-    const siteIds = holders.map(({ siteId }) => siteId);
-    const choicesOf = (other) => (other === line ? holders : other.choices.filter(({ siteId }) => siteIds.includes(siteId)));
-    // A site says nothing about two members of that same site.
-    const settles = (other) => String(choicesOf(other).map(({ siteId }) => siteId).sort()) === String([...new Set(siteIds)].sort());
-    changeLines([line, ...forAll ? others.filter(settles) : []], (entry, other) => (
-      { ...entry, chosen: choicesOf(other).map(({ key }) => key) }
-    ));
-  };
+  const answer = (holders) => change((entries) => withAnswer(entries, line, holders, forAll ? others : []));
   return (
     <View>
       <AppText role="heading" aria-level={2} variant="heading">{t('lots.line.who')}</AppText>
@@ -57,11 +49,11 @@ const Choices = ({ line, standing: { coverage, siteNameOf }, changeLines }) => {
   );
 };
 
-const Correction = ({ line, changeLines }) => {
+const Correction = ({ line, change }) => {
   const { t } = useText();
   const [code, setCode] = useState(line.entries[0].code);
   const isNew = code.trim() !== '' && code.trim() !== line.entries[0].code;
-  const save = () => isNew && changeLines([line], () => ({ code: code.trim() }));
+  const save = () => isNew && change((entries) => withCode(entries, line, code.trim()));
   return (
     <>
       <TextField
@@ -116,11 +108,11 @@ const LineSheet = ({
     onClose();
     navigate(...route);
   };
-  const changeLines = (lines, change) => saving.run(async () => {
-    await saveWithList(records, { id: lot.id }, (entries) => withLinesChanged(entries, lines, change));
+  const change = (changeEntries) => saving.run(async () => {
+    await saveWithList(records, { id: lot.id }, changeEntries);
     onClose();
   });
-  const parts = { line, standing, changeLines };
+  const parts = { line, standing, change };
 
   const { status, entries: [entry], otherFarms: [known] } = line;
   const newFarmSites = standing.sites.filter(({ id }) => (
@@ -147,7 +139,7 @@ const LineSheet = ({
         ))}
       </View>
       {saving.error && <Notice tone="error" message={failure(saving.error)} />}
-      <Button kind="secondary" label={t('lots.line.remove')} busy={saving.busy} onPress={() => changeLines([line], () => null)} />
+      <Button kind="secondary" label={t('lots.line.remove')} busy={saving.busy} onPress={() => change((entries) => withoutLine(entries, line))} />
     </Sheet>
   );
 };

@@ -49,7 +49,7 @@ const LotFormScreen = ({ navigation, route: { params: { lotId, farmIds } = {} } 
   const { lot, problems } = checkLot(values);
   const problemOf = (name) => checked && problems[name] && message(problems[name]);
   const lacksList = !lotId && !input.hasText && input.selected.length === 0;
-  const isWrong = Object.keys(problems).length > 0 || lacksList || Boolean(input.error) || input.list?.column === null;
+  const isWrong = Object.keys(problems).length > 0 || lacksList || input.isUnusable;
 
   const isEdited = Object.keys(edits).length > 0 || input.hasText;
   usePreventRemove(isEdited && !exit, ({ data }) => setLeaving(data.action));
@@ -59,12 +59,11 @@ const LotFormScreen = ({ navigation, route: { params: { lotId, farmIds } = {} } 
 
   const store = async () => {
     // Only what was typed here, so that an open form undoes nothing that a backup has fetched.
-    const fields = lotId
-      ? { id: lotId, ...Object.fromEntries(Object.keys(edits).map((key) => [key, key in lot ? lot[key] : edits[key]])) }
-      : { ...edits, ...lot };
-    const saved = lotId && !input.hasText
-      ? await records.saveLot(fields)
-      : await saveWithList(records, fields, (entries) => withEntries(replaces ? [] : entries, input.entries()));
+    const typed = Object.entries({ ...edits, ...lot }).filter(([key]) => !lotId || key in edits);
+    const fields = { ...Object.fromEntries(typed), id: lotId };
+    const withInput = (entries) => withEntries(replaces ? [] : entries, input.entries());
+    const keepsList = lotId && !input.hasText;
+    const saved = await (keepsList ? records.saveLot(fields) : saveWithList(records, fields, withInput));
     setExit({ go: () => (lotId ? navigation.goBack() : navigation.replace('Lot', { lotId: saved.id })) });
   };
   const save = () => {
@@ -122,7 +121,10 @@ const LotFormScreen = ({ navigation, route: { params: { lotId, farmIds } = {} } 
       {textField('buyer', { autoCapitalize: 'words' })}
       {textField('harvestFrom', DAY_INPUT)}
       {textField('harvestTo', { ...DAY_INPUT, placeholder: '2026-12-31', hint: t('lots.form.harvestHint') })}
-      <ProducerNamesSwitch value={values.producerNames} onChange={(producerNames) => edit({ producerNames })} />
+      <ProducerNamesSwitch
+        value={values.producerNames}
+        onChange={(producerNames) => edit({ producerNames })}
+      />
       <ConfirmSheet
         visible={deleting && Boolean(stored)}
         title={t('siteForm.deleteTitle', { name: stored?.name })}

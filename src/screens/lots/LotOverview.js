@@ -30,7 +30,9 @@ const CoverageCard = ({
       <Fact label={t('common.commodity')} value={t(`commodities.${lot.commodity}`)} />
       <Fact label={t('lots.fields.buyer')} value={lot.buyer} />
       <Fact label={t('lots.harvest')} value={harvestText(text, lot)} />
-      {FIGURE_ROWS.map((keys) => <Figures key={keys[0]} figures={keys.map(figureOf)} selected={filter} onSelect={onFilter} />)}
+      {FIGURE_ROWS.map((keys) => (
+        <Figures key={keys[0]} figures={keys.map(figureOf)} selected={filter} onSelect={onFilter} />
+      ))}
       <Fact label={t('export.goesIn')} value={joined(t('lots.plots', { count: farms.length }), text.area(hectares))} />
     </Card>
   );

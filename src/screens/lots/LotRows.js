@@ -47,13 +47,18 @@ export const LineRow = ({ line, commodity, onPress }) => {
   );
 };
 
-/** One plot, which opens its farm. With `kind` it is a change since the lot was sent, as it is without `farm`. */
+/**
+ * One plot, which opens its farm. With `kind` it is a change since the lot was sent, as it is without
+ * `farm`.
+ */
 export const PlotRow = ({
   farm, sent, kind = farm ? null : 'deleted', fields = [], standing: { survey, siteNameOf },
 }) => {
   const { t } = useText();
   const { navigate } = useNavigation();
-  const title = sent ? joined(sent.code, sent.name) : joined(productionPlaceOf(farm, siteNameOf(farm)), farm.farmerName);
+  const title = sent
+    ? joined(sent.code, sent.name)
+    : joined(productionPlaceOf(farm, siteNameOf(farm)), farm.farmerName);
   const subtitle = fields.map((field) => t(`fields.${field}`)).join(', ') || (farm && siteNameOf(farm));
   const findings = farm && (survey?.get(farm.id) === farm ? survey.findingsOf(farm.id) : farm.findings);
   const verdict = kind ? t(`lots.changes.${kind}`) : verdictOf(t, findings);

@@ -50,8 +50,8 @@ const LotDetails = ({ lot, navigation }) => {
   const listed = useMemo(() => STATUSES.filter((status) => !filter || status === filter)
     .flatMap((status) => coverage?.lines.filter((line) => line.status === status) ?? [])
     .map((line) => ({ line })), [coverage, filter]);
-  const plots = { changed: () => standing.changes, warned: () => standing.warned.map((farm) => ({ farm })) }[filter];
-  const items = found?.items ?? plots?.() ?? listed;
+  const warned = useMemo(() => standing.warned.map((farm) => ({ farm })), [standing.warned]);
+  const items = found?.items ?? { changed: standing.changes, warned }[filter] ?? listed;
   let title = t(`lots.lists.${found ? 'found' : filter ?? 'all'}`);
   if (!found && STATUSES.includes(filter)) title = statusName(t, filter, lot.commodity);
 

@@ -9,13 +9,18 @@ import { changesSince } from '../../plots/lots/sentPlots';
 import useRegister from '../export/useRegister';
 import { useItems } from './useLots';
 
-/** `useSteps` for one stage of several: `value` is null until it is up to date, while `last` stays on show. */
+const NONE = [];
+
+/**
+ * `useSteps` for one stage of several: `value` is null until it is up to date, while `last` stays on show.
+ */
 export const useStage = (makeSteps) => {
   const {
     result, busy, progress, error,
   } = useSteps(makeSteps || null);
+  const isDone = Boolean(makeSteps) && !busy;
   return {
-    last: result, value: makeSteps && !busy ? result : null, progress, error: makeSteps && !busy ? error : null,
+    last: result, value: isDone ? result : null, progress, error: isDone ? error : null,
   };
 };
 
@@ -72,8 +77,8 @@ export const useCoverage = (lot) => {
     coverage: covering.last,
     survey: surveying.last,
     sentPlots: sending.last,
-    changes: comparing.last ?? [],
-    warned: warning.last ?? [],
+    changes: comparing.last ?? NONE,
+    warned: warning.last ?? NONE,
     withoutCountry: covering.last?.farms.filter((farm) => !facts.countryOf(farm)).length ?? 0,
     job: coverage && survey && {
       lot, coverage, survey, register: farms, ...facts,

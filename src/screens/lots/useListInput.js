@@ -28,6 +28,7 @@ const useListInput = (farmIds, onFile) => {
     selected,
     list: hasText && !error ? reading.last : null,
     error,
+    isUnusable: Boolean(error) || reading.value?.column === null,
     busy: !error && (hasText ? !reading.value : Boolean(farmIds) && !index),
     progress: index ? reading.progress : indexing.progress,
     entries: () => selected.map((farm) => entryOfFarm(farm, index.siteNameOf(farm)))

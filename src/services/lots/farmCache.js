@@ -18,7 +18,8 @@ const createFarmCache = ({ records, openSite }) => {
 
     async farmsOf(siteId, control) {
       const asked = version;
-      const farms = bySite.get(siteId) ?? openSite.farmsOf(siteId) ?? await records.loadFarms(siteId, control);
+      const farms = bySite.get(siteId) ?? openSite.farmsOf(siteId)
+        ?? await records.loadFarms(siteId, control);
       if (version === asked && listeners.size > 0) bySite.set(siteId, farms);
       return farms;
     },

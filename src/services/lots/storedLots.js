@@ -51,7 +51,9 @@ export const filesOfRevision = (records, { files, texts }) => Promise.all(
   files.map(async (file) => ({ ...file, text: await records.readText(texts[file.name]) })),
 );
 
-/** The lots that have sent any of these farms, each with the `count` of those and the last such `revision`. */
+/**
+ * The lots that have sent any of these farms, each with the `count` of those and the last such `revision`.
+ */
 export const sentLotsOf = async (records, lots, farms) => {
   const ids = new Set(farms.map(({ id }) => id));
   const found = [];
