@@ -1,4 +1,4 @@
-import { withParts } from './parts';
+import { withParts } from './parts/all.js';
 
 export default withParts('en', {
   formats: { date: 'D MMM YYYY', dateTime: 'D MMM YYYY, HH:mm' },

@@ -1,4 +1,4 @@
-import { withParts } from './parts';
+import { withParts } from './parts/all.js';
 
 // A model-made translation.
 export default withParts('fr', {

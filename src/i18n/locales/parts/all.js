@@ -1,12 +1,12 @@
-import * as desk from './desk';
-import * as field from './field';
-import * as lots from './lots';
-import * as mend from './mend';
-import * as read from './read';
-import * as register from './register';
-import * as shell from './shell';
-import * as speed from './speed';
-import * as sync from './sync';
+import * as desk from './desk.js';
+import * as field from './field.js';
+import * as lots from './lots.js';
+import * as mend from './mend.js';
+import * as read from './read.js';
+import * as register from './register.js';
+import * as shell from './shell.js';
+import * as speed from './speed.js';
+import * as sync from './sync.js';
 
 const PARTS = [desk, field, lots, mend, read, register, shell, speed, sync];
 
