@@ -10,7 +10,7 @@ import {
 let records;
 let siteId;
 
-const stored = async (name) => (await records.loadFarms(siteId)).filter(({ farmerName }) => farmerName === name);
+const stored = async (name) => (await records.loadFarms(siteId)).filter((farm) => farm.farmerName === name);
 const valuesOf = (farms) => farms.map((farm) => fieldsOf(farm).map((field) => field.valueOf(farm)));
 const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeVisible();
 
@@ -37,7 +37,7 @@ test('a chosen repair is shown first, stored with its finding, and can be undone
   await see('Keeps it out of the EU file');
   await press('Propose a repair');
   await see(/^After · 1 ha/);
-  await press('Keep the largest loop', 'checkbox');
+  await press('Largest loop only', 'checkbox');
   await see(/^After · 0.25 ha/);
   await press('Cancel');
   expect(await stored('Bow Tie')).toEqual(before);
@@ -52,8 +52,8 @@ test('a chosen repair is shown first, stored with its finding, and can be undone
 
 test('keeping a strip trims the neighbour', async () => {
   await openFarm('Strip West', 'Strip East');
-  await press('Give the strip to one');
-  await press('Keep it in this plot', 'checkbox');
+  await press('Assign the strip');
+  await press('To this plot', 'checkbox');
   await see(/^Strip East gives the shared ground to Strip West/);
   await press('Apply the repair');
   await see('This plot passes every check.');

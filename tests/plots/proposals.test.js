@@ -31,7 +31,8 @@ test('a bow-tie can be reordered, or cut down to one loop', () => {
 });
 
 test('corners in any order are uncrossed, and none is lost', () => {
-  holds(fc.property(anyOutline.chain((corners) => fc.shuffledSubarray(corners, { minLength: corners.length })), anyPlace, (corners, origin) => {
+  const shuffled = anyOutline.chain((corners) => fc.shuffledSubarray(corners, { minLength: corners.length }));
+  holds(fc.property(shuffled, anyPlace, (corners, origin) => {
     const farm = keptFarm('Ama', { polygon: inMetres(corners.map(([x, y]) => [200 * x, 200 * y]), origin) });
     fc.pre(farm.computedAreaHa === null);
     const [{ kind, after: [mended] }] = proposalsFor(farm, farm.findings[0]);
