@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { disk } from '../support/native/asyncStorage';
 import { shareSheet } from '../support/native/share';
 import { FIVE_ROWS, UNKNOWN_HEADERS } from '../support/plotFiles';
@@ -60,7 +60,7 @@ test('an export corrected in a spreadsheet updates its farm; an unchanged one ch
   await press('Back');
 
   await pickFile('same.csv', text);
-  expect(await count('Duplicates: 3')).toBeVisible();
+  expect(await count('Unchanged: 3')).toBeVisible();
   expect(await screen.findByRole('button', { name: 'Nothing to import' })).toBeDisabled();
   await press('Back');
   await press('Back');
@@ -83,8 +83,11 @@ test('refused rows are saved with their cells and reason, and the import is list
   await press('Show farms');
   await press('Import');
   await press(/^five\.csv,/);
-  expect(screen.getByText('Row 4')).toBeVisible();
-  expect(screen.getByText('Rows: 5 · imported: 3 · refused: 1')).toBeVisible();
+  expect(await screen.findByText('Ama Serwaa')).toBeVisible();
+  expect(screen.getByText('Rows: 5 · imported: 3 · refused: 1 · duplicates: 1')).toBeVisible();
+  await press('Save refused rows');
+  await waitFor(() => expect(shareSheet.opened).toHaveLength(2));
+  expect(shareSheet.opened[1][0].text).toBe(refused.text);
 });
 
 test('a failed write keeps the preview and leaves the site as it was', async () => {

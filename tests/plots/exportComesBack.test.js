@@ -23,14 +23,14 @@ beforeEach(() => {
 });
 
 describe('an unchanged export changes nothing', () => {
-  test.each([['csv', ','], ['csv', ';'], ['geojson']])('as %s %s, though it was given the country of its site', (format, delimiter) => {
+  test.each([['csv', ','], ['csv', ';'], ['geojson', null]])('as %s %s, though it was given the country of its site', (format, delimiter) => {
     office.site.country = 'GH';
     expect(statusesOf(office.preview(office.export(format, { delimiter })))).toEqual(['unchanged', 'unchanged']);
   });
 
   test.each(['04/03/2026 09:15', '3/4/26 9:16 AM', '2026-03-04', '46085.38590'])('after a spreadsheet made its dates %s', (date) => {
     const respelt = csv.replaceAll('2026-03-04T09:15:42.123Z', date).replace('00123', '123').replace("'+233244123456", '2.33244E+11')
-      .replace('1.234', '"1,234"')
+      .replace(/,(1)\.(\d+),ha/g, ',"$1,$2",ha')
       .replace('6.204500,-2.487600', '"6,2045","-2,4876"');
     expect(statusesOf(office.preview(respelt))).toEqual(['unchanged', 'unchanged']);
   });

@@ -1,7 +1,7 @@
 import {
   FIELDS, NO_GEOMETRY, givenCommodity, givenSize, isMapped,
 } from '../farm/fields.js';
-import { positionOf, swapPosition } from '../geometry/coordinates.js';
+import { positionOf } from '../geometry/coordinates.js';
 import { roundHectares } from '../units.js';
 import { RULES_VERSION, hasFinding } from './catalogue.js';
 import { checkPlot } from './checkPlot.js';
@@ -78,9 +78,3 @@ export const recheckFarm = (farm) => withValues(farm.rules ? farm : withFacts(fa
 export const withCurrentRules = (farm) => (
   farm.rules === RULES_VERSION || farm.deleted ? farm : recheckFarm(farm)
 );
-
-export const swapAxes = (farm) => reviseFarm(farm, {
-  ...(farm.polygon ? { polygon: farm.polygon.map(swapPosition) } : { point: [farm.latitude, farm.longitude] }),
-  accuracyM: farm.accuracyM,
-  lowAccuracy: farm.lowAccuracy,
-});
