@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { matchColumns, missingFields } from '../../src/plots/formats/table/matchColumns';
+import { previewImport } from '../../src/plots/formats/import/previewImport';
 import { writeRefusedRows } from '../../src/plots/formats/import/refusedRows';
 import { describe as describeFinding, MESSAGES, messageKey } from '../../src/plots/messages';
 import { finish } from '../../src/plots/steps';
-import { previewOf, tableOf } from './support/files';
+import { tableOf } from './support/files';
 import { holds } from './support/shapes';
 
 const HEADER = 'id,farmer_name,latitude,longitude,size,size_unit,commodity,country,captured_at,accuracy,point,polygon';
@@ -22,9 +23,10 @@ function expectVerdict(text) {
     expect(error).toMatchObject({ name: 'FileProblem', message: expect.stringContaining(' ') });
     return;
   }
-  missingFields(table, matchColumns(table).columns);
-  const preview = previewOf(text, { numberPlots: true });
-  finish(writeRefusedRows(table, preview, describeFinding));
+  const choices = { columns: matchColumns(table).columns, numberPlots: true };
+  missingFields(table, choices.columns);
+  const preview = finish(previewImport(table, choices));
+  finish(writeRefusedRows(table, preview, describeFinding, choices));
   preview.rows.forEach(({ farm, findings }) => {
     expect(Object.keys(MESSAGES)).toEqual(expect.arrayContaining(findings.map(messageKey)));
     if (!farm) expect(findings).not.toEqual([]);

@@ -1,7 +1,10 @@
+import fc from 'fast-check';
+import { checkPlot } from '../../src/plots/checks/checkPlot';
+import { wrapLongitude } from '../../src/plots/geometry/coordinates';
 import {
-  collectionOf, farmsOf, previewOf, tableOf, valuesOf,
+  SITE, collectionOf, exportOf, farmsOf, previewOf, tableOf, valuesOf,
 } from './support/files';
-import { HOME } from './support/shapes';
+import { HOME, holds } from './support/shapes';
 
 const RING = [HOME, [-2.486727, 6.204517], [-2.486727, 6.205421], [-2.487631, 6.205421], HOME];
 const POLYGON = { type: 'Polygon', coordinates: [RING] };
@@ -24,6 +27,10 @@ test.each([
   `MultiPolygonZ (((${wkt(' 0')})))`,
   latFirst(' 210.0 4.5').join(';'),
   `${latFirst(' 0 0').join('; ')};`,
+  RING.map((corner) => `${corner},0`).join(' '),
+  `<Polygon><outerBoundaryIs><LinearRing><coordinates>\n${RING.join(' ')}\n</coordinates></LinearRing></outerBoundaryIs></Polygon>`,
+  JSON.stringify(RING.map(([lng, lat]) => ({ lat, lng }))),
+  RING.map(([lon, lat]) => `${-lon}W ${lat}N`).join('; '),
 ])('boundary %s', (cell) => {
   expect(valuesOf(inCell(cell), 'polygon')).toEqual([RING]);
 });
@@ -53,6 +60,66 @@ test.each([
   [`POLYGON ${'('.repeat(50000)}${')'.repeat(50000)}`, 'position-unreadable'],
 ].map(([cell, code]) => [code, cell]))('refuses a cell as %s', (code, cell) => {
   expect(valuesOf(inCell(cell), 'polygon')).toEqual([code]);
+});
+
+describe('a shape that cannot be used is kept', () => {
+  const keptText = (cell, choices) => farmsOf(inCell(cell), { keepRefused: true, ...choices })[0].unreadShape.text;
+
+  test.each([
+    [`POLYGON ((${wkt()}), (${wkt()}))`, { type: 'Polygon', coordinates: [RING, RING] }],
+    [JSON.stringify([[RING], [RING]]), { type: 'MultiPolygon', coordinates: [[RING], [RING]] }],
+    [`linestring (${wkt()})`, { type: 'LineString', coordinates: RING }],
+    ['MULTIPOINT ((1 2), (3 4))', { type: 'MultiPoint', coordinates: [[1, 2], [3, 4]] }],
+    [`GEOMETRYCOLLECTION (POINT (1 2), POLYGON ((${wkt()})))`,
+      { type: 'GeometryCollection', geometries: [{ type: 'Point', coordinates: [1, 2] }, POLYGON] }],
+  ])('as GeoJSON: %s', (cell, geometry) => {
+    expect(JSON.parse(keptText(cell))).toEqual(geometry);
+  });
+
+  test('swapped with its file', () => {
+    expect(JSON.parse(keptText('LINESTRING (1 2, 3 4)', { swapAxes: true })).coordinates).toEqual([[2, 1], [4, 3]]);
+  });
+
+  test('or else as it was written', () => {
+    expect(keptText('behind the school')).toBe('behind the school');
+  });
+});
+
+describe('a plot that was cut at 180°', () => {
+  const euTextOf = (farm) => exportOf('eu', [{ ...farm, id: 'farm', siteId: SITE.id }]).files[0]?.text;
+  const farmOf = (polygon) => checkPlot({
+    farmerName: 'Ama', commodity: 'cocoa', country: 'FJ', polygon,
+  }).farm;
+
+  test('is one plot again, with the corners that it had', () => {
+    const farm = farmOf([[179.999123, -16.801234], [-179.999345, -16.801567], [-179.999456, -16.800123], [179.999234, -16.800345]]);
+    const [again] = farmsOf(euTextOf(farm));
+    expect(new Set(again.polygon.map(String))).toEqual(new Set(farm.polygon.map(String)));
+  });
+
+  test('whatever its shape', () => {
+    const reaches = fc.array(fc.integer({ min: 100, max: 2000 }), { minLength: 5, maxLength: 14 });
+    holds(fc.property(reaches, fc.integer({ min: -900, max: 900 }), (lengths, offset) => {
+      const farm = farmOf(lengths.map((length, index) => {
+        const angle = (2 * Math.PI * index) / lengths.length;
+        return [wrapLongitude(180 + (offset + length * Math.cos(angle)) / 1e6), -16.8 + (length * Math.sin(angle)) / 1e6];
+      }));
+      const text = farm && euTextOf(farm);
+      fc.pre(Boolean(text));
+      expect(farmsOf(text)[0].computedAreaHa / farm.computedAreaHa).toBeCloseTo(1, 1.7);
+    }), 300);
+  });
+
+  test('but parts that only lie on either side stay parts', () => {
+    const part = (lon, lat) => `((180 ${lat}, ${lon} ${lat}, ${lon} ${lat + 0.001}, 180 ${lat + 0.001}, 180 ${lat}))`;
+    const cell = `MULTIPOLYGON (${part(179.999, 1)}, ${part(-179.999, 2).replaceAll('180', '-180')})`;
+    expect(valuesOf(inCell(cell), 'polygon')).toEqual(['multi-part']);
+  });
+});
+
+test("a geoshape's worst fix is its accuracy", () => {
+  const cell = RING.map(([lon, lat], index) => `${lat} ${lon} 210 ${index === 2 ? 80 : 4}`).join(';');
+  expect(farmsOf(inCell(cell))).toMatchObject([{ accuracyM: 80, lowAccuracy: true }]);
 });
 
 test('a broken boundary does not fall back to the point beside it', () => {

@@ -67,7 +67,8 @@ test('what is missing depends on whether the file has boundaries', () => {
 
 test('no header word is claimed by two fields', () => {
   const misread = Object.entries(HEADER_WORDS).flatMap(([field, kinds]) => (
-    Object.values(kinds).flatMap((list) => list.split(',')).filter((word) => readHeader(word).field !== field)
+    Object.entries(kinds).flatMap(([kind, list]) => list.split(',').map((word) => (kind === 'coded' ? `${word} ID` : word)))
+      .filter((word) => readHeader(word).field !== field)
   ));
   expect(misread).toEqual([]);
 });
@@ -76,10 +77,60 @@ test.each([
   ['Nom;Prénoms', 'KOUAME;Yao Jean', 'KOUAME Yao Jean'],
   ['Last Name;First Name', 'Boadu;Kofi', 'Kofi Boadu'],
   ['Nombre;Apellido', 'Juan;Pérez', 'Juan Pérez'],
+  ['Nombre;Apellido paterno;Apellido materno', 'Juan Carlos;Quispe;Quispe', 'Juan Carlos Quispe Quispe'],
+  ['Segundo apellido;Primer apellido;Primer nombre;Segundo nombre', 'Rojas;Díaz;Ana;María', 'Ana María Díaz Rojas'],
+  ['Nom;Postnom;Prénom', 'Ilunga;Kasongo;Marie', 'Ilunga Kasongo Marie'],
   ['Nom;Prénom', 'Koffi;Koffi', 'Koffi Koffi'],
   ['Nom;Prénom', 'Koné;N/A', 'Koné'],
   ['Surname;Other names', 'Boadu;', 'Boadu'],
   ['Farmer name;First name;Last name', 'Kofi Boadu;Kofi;BOADU', 'Kofi Boadu'],
 ])('a name under "%s" as "%s" is "%s"', (headers, cells, name) => {
   expect(farmsOf(`${headers};lat;lon;size\n${cells};6.204517;-2.487631;2`)[0].farmerName).toBe(name);
+});
+
+describe('plot IDs and own columns', () => {
+  const headersOf = (text) => {
+    const table = tableOf(text);
+    const { columns } = matchColumns(table);
+    return Object.fromEntries(Object.entries(columns).map(([field, column]) => [field, table.headers[column]]));
+  };
+  const withPoints = (header, ...cells) => (
+    [`name,lat,lon,size,${header}`, ...cells.map((cell, index) => `Grower ${index},6.2${index}4517,-2.487631,2,${cell}`)].join('\n')
+  );
+
+  test.each([
+    'Plot ID', 'plotId', 'PLOT_CODE', 'Plot No.', 'Plot #', 'Parcel reference', 'Farm Unit ID*', 'Farm ID', 'data-plot-plot_id',
+    'Code parcelle', 'N° de la parcelle', 'Identifiant unique de la parcelle', 'Parcelle', 'Código de parcela', 'Nº Parcela',
+    'ID del predio', 'Código do talhão', 'Número da gleba', 'ID Lahan', 'Kode Kebun', 'No. Persil', 'ProductionPlace',
+  ])('"%s" holds the plot ID', (header) => {
+    expect(headersOf(withPoints(header, 'GH-01', 'GH-02')).plot_id).toBe(header);
+  });
+
+  test.each([
+    ['fid', '1', '2'], ['OBJECTID', '1', '2'], ['No', '1', '2'], ['Number of plots', '1', '2'], ['Plot', 'By the river', 'Old farm'],
+    ['ProductionPlace', 'Kibo 1a2b3c4d', 'Kibo 5e6f7a8b'], ['ProductionPlace', 'K-1', 'K-1'], ['Plot No', '1', '1'],
+    ['plotId,Geometry_type,Centroid_lon', '1,Point,', '2,Point,'],
+  ])('"%s" with %s and %s does not', (header, ...cells) => {
+    expect(headersOf(withPoints(header, ...cells)).plot_id).toBeUndefined();
+  });
+
+  test("a certification registry's sheet needs no help", () => {
+    expect(farmsOf(`Internal Farm ID*,National Farm ID,Farm Unit ID*,Farm operator first name*,Farm operator last name*,Total farm area (ha),"Farm unit area*\n(ha)",Village/City,Latitude,Longitude
+      M-17,GH998,M-17-A,Ama,Boateng,7,2,Kibo,6.204517,-2.487631`)).toMatchObject([{
+      ...POINT, farmerName: 'Ama Boateng', memberId: 'M-17', plotId: 'M-17-A', village: 'Kibo',
+    }]);
+  });
+
+  test("beside the ID of a plot, a farm's is the member's", () => {
+    expect(headersOf(withPoints('Farm ID,Plot ID', 'F1,F1-1'))).toMatchObject({ member_id: 'Farm ID', plot_id: 'Plot ID' });
+  });
+
+  test('an update leaves columns that only sound like fields to the user', () => {
+    expect(headersOf('Plot ID;Date;Area;Unit;Precision;Held back\nM1-1;14/03/2026;North;Unit 3;high;no')).toEqual({ plot_id: 'Plot ID' });
+  });
+
+  test("in our own export, the columns after the key are the user's", () => {
+    expect(headersOf('id,farmer_name,export_key,Surname,GPS,Farm ID\n1,Ama,x,Boateng,6.204517 -2.487631,F1'))
+      .toEqual({ id: 'id', farmer_name: 'farmer_name', export_key: 'export_key' });
+  });
 });

@@ -2,7 +2,7 @@ import { FileProblem } from '../../FileProblem.js';
 import { MAX_COLUMNS } from '../../limits.js';
 import { looksLikeCoordinate } from '../table/cells.js';
 import { CsvRecords } from './csvRecords.js';
-import { readDecimal } from '../values/numbers.js';
+import { refusedDelimiter } from './refusedColumns.js';
 import { readHeader } from '../table/readHeader.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -11,7 +11,7 @@ const DATA_ROWS_SEEN = 3;
 
 const filledCells = (cells) => cells.map((cell) => cell.trim()).filter(Boolean);
 
-const isValue = (cell) => looksLikeCoordinate(cell) || !Number.isNaN(readDecimal(cell));
+const isWord = (cell) => /[a-z\u00c0-\uffff]/i.test(cell) && !looksLikeCoordinate(cell);
 
 /** The rows at the top of a file that could be its header, when it is cut at `delimiter`. */
 function candidates(lines, delimiter, start) {
@@ -37,7 +37,7 @@ function candidates(lines, delimiter, start) {
       cells,
       isData,
       fields: fields.size,
-      words: dataRows > 0 ? 0 : filled.filter((cell) => !isValue(cell)).length,
+      words: dataRows > 0 ? 0 : filled.filter(isWord).length,
       width: filled.length,
     });
   }
@@ -52,6 +52,8 @@ const firstBest = (list, score) => list.reduce((best, item) => (score(item) > sc
  * @returns {{delimiter: string, row: number, cells: string[], nextLine: number}}
  */
 export function findHeader(lines) {
+  const ours = refusedDelimiter(lines[0]);
+  if (ours) return candidates(lines, ours, 0)[0];
   // Excel obeys this line and does not show it as a row.
   const declared = /^"?sep=(.)/i.exec(lines[0])?.[1];
   const delimiters = DELIMITERS.includes(declared) ? [declared] : DELIMITERS;

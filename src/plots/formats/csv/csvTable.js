@@ -4,6 +4,7 @@ import { unguardFormula } from '../table/cells.js';
 import { extraLineTest, isUnitsRow } from './csvExtras.js';
 import { findHeader } from './csvHeader.js';
 import { CsvRecords } from './csvRecords.js';
+import { withoutAddedColumns } from './refusedColumns.js';
 
 const MAX_SKIPPED_LENGTH = 200;
 
@@ -45,7 +46,7 @@ export function* csvTable(text) {
     yield records.position / lines.length;
   }
   if (rows.length === 0) throw new FileProblem('file-empty', { variant: 'rows' });
-  return {
+  return withoutAddedColumns({
     format: 'csv', headers, rowCount: rows.length, rows, skipped, delimiter,
-  };
+  });
 }

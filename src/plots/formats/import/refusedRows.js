@@ -1,24 +1,55 @@
 import { eachInSteps } from '../../steps.js';
-import { cellText, guardFormula, unguardFormula } from '../table/cells.js';
 import { BYTE_ORDER_MARK, csvLine } from '../csv/csvText.js';
-import { readDecimal } from '../values/numbers.js';
+import { addedHeaders } from '../csv/refusedColumns.js';
+import { provenDateOrder } from '../rows/readDate.js';
+import { provenMark } from '../rows/readSize.js';
+import { cellText, guardFormula } from '../table/cells.js';
 
-// They come first, so that they stay readable beside a row whose cells have shifted.
-const ADDED_HEADERS = ['refused_row', 'refused_because'];
+// What a position or a telephone number is made of. It holds nothing that a spreadsheet could run.
+const FIGURE = /^[-+]?[\d.°º'"′″:]*(?:e[-+]?\d+)?[NSEWO]?$/i;
 
+const isFigures = (text) => text.split(/[\s,;]+/).every((piece) => FIGURE.test(piece));
+
+/** A cell as it was, unless a spreadsheet would take it for a formula. */
 function safeCell(cell) {
-  const text = unguardFormula(cellText(cell));
-  return Number.isNaN(readDecimal(text)) ? guardFormula(text) : text;
+  const text = cellText(cell);
+  const guarded = guardFormula(text);
+  return guarded === text || text[0] === "'" || /^-+$/.test(text) || isFigures(text) ? text : guarded;
 }
 
-/** The invalid rows of a preview as CSV, with their own cells and the reason, to mend and import again. */
-export function* writeRefusedRows(table, preview, describeFinding) {
-  const delimiter = table.delimiter ?? ',';
-  const stale = table.headers[0] === ADDED_HEADERS[0] ? ADDED_HEADERS.length : 0;
-  const line = (added, cells) => csvLine([...added, ...cells.slice(stale)].map(safeCell), delimiter);
-  const lines = [BYTE_ORDER_MARK, line(ADDED_HEADERS, table.headers)];
-  yield* eachInSteps(preview.rows, ({ row, status, findings }, index) => {
-    if (status === 'invalid') lines.push(line([row, findings.map(describeFinding).join(' ')], table.rows[index].cells));
-  });
+/** The choices with what the whole file has settled, which a few of its rows may not. */
+function settledChoices(table, { questions, rows }, choices) {
+  const isNumberedInMember = ({ entry: { plot, sources } }) => plot.plotId?.startsWith(`${plot.memberId}-`)
+    && plot.plotId.length > cellText(sources[0].cells[choices.columns.plot_id]).length;
+  const answers = questions.filter(({ word, answer }) => answer && !word)
+    .map(({ choice, answer }) => [choice, answer]);
+  return {
+    ...choices,
+    plotNumbers: choices.plotNumbers ?? (rows.some(isNumberedInMember) ? 'in-member' : 'whole'),
+    decimalMark: choices.decimalMark ?? provenMark(table, choices.columns),
+    dateOrder: choices.dateOrder ?? provenDateOrder(table, choices.columns),
+    ...Object.fromEntries(answers),
+  };
+}
+
+/**
+ * The invalid rows of a preview as CSV, with their own cells and the reason. The file holds the `choices`
+ * of the preview too, so that once mended its rows are read as they would have been in the first file.
+ */
+export function* writeRefusedRows(table, preview, describeFinding, choices) {
+  const line = (cells) => csvLine(cells.map(safeCell), table.delimiter ?? ',');
+  const reasons = new Map();
+  yield* eachInSteps(preview.rows, ({ status, findings, entry }) => {
+    if (status !== 'invalid') return;
+    const reason = findings.map((finding) => describeFinding(finding)).join(' ');
+    entry.sources.forEach((source) => reasons.set(source, reason));
+  }, 0, 0.5);
+
+  const added = addedHeaders(table, settledChoices(table, preview, choices));
+  const lines = [BYTE_ORDER_MARK, line([...added, ...table.headers])];
+  yield* eachInSteps(table.rows, (source, index) => {
+    if (!reasons.has(source)) return;
+    lines.push(line([source.row, reasons.get(source), source.ordinal ?? index + 1, ...source.cells]));
+  }, 0.5, 1);
   return lines.join('');
 }

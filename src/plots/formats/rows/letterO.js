@@ -34,6 +34,7 @@ export const letterOSpeller = (table, column, choices, questions) => (text) => {
     choice: 'letterO',
     header: table.headers[column],
     example: excerpt(text),
+    readings: { east: 'E', west: 'W' },
     answer: choices.letterO ?? sideByColumn(table, column) ?? sideByLanguage(table),
   }));
   return side && text.replace(LETTER_O, side === 'east' ? '$1E' : '$1W');

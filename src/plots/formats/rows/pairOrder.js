@@ -11,6 +11,9 @@ const SAME_PLOT_DEGREES = 0.01;
 const SAME_REGION_DEGREES = 1;
 const CLEARLY_FARTHER = 10;
 
+/** What each way round means for pairs that were read latitude first. */
+export const ORDERS = { 'as read': 'lat-lon', turned: 'lon-lat' };
+
 /** The order in a header such as "GPS (lon, lat)", else null. */
 export function orderInHeader(header) {
   const name = fold(header);
@@ -63,5 +66,5 @@ export function orderOfColumn(positions, places) {
   const sample = sampleOf(places);
   const byRange = agreed(positions.map(wayByRange));
   const way = byRange ?? agreed(positions.map((position) => wayByPlaces(position, sample)));
-  return { order: way && (way === 'turned' ? 'lon-lat' : 'lat-lon'), isSettled: Boolean(byRange) };
+  return { order: ORDERS[way] ?? null, isSettled: Boolean(byRange) };
 }

@@ -1,7 +1,6 @@
 import { excerpt, remembering } from '../../words.js';
 import { valueText } from '../table/cells.js';
 import { dateReadings } from '../values/dates.js';
-import { Questions } from './questions.js';
 
 const HALF_MINUTE = 30000;
 
@@ -21,7 +20,7 @@ export function provenDateOrder(table, columns) {
  * Makes the reader of a row's `{ date }` as ISO text, its `{ finding }`, or `{}` when blank. The date of
  * the `known` farm stands where the cell is just a shorter spelling of it.
  */
-export function dateReader(table, choices, questions = new Questions()) {
+export function dateReader(table, choices, questions) {
   const { columns } = choices;
   if (columns.captured_at === undefined) return () => ({});
   const readingsOf = remembering(dateReadings);

@@ -12,7 +12,7 @@ import { firstPosition, swapShape } from '../values/shapes.js';
 import { axisFinding } from '../values/typed.js';
 import { letterOSpeller } from './letterO.js';
 import {
-  orderInHeader, orderOfColumn, wayByOwnPoint, wayByRange,
+  ORDERS, orderInHeader, orderOfColumn, wayByOwnPoint, wayByRange,
 } from './pairOrder.js';
 import { Questions } from './questions.js';
 
@@ -98,20 +98,22 @@ function shapeReader(table, choices, questions, { field, knownPlaces }) {
   }
 
   function inColumnOrder(shape, text, ownPoint) {
-    if (ownPoint && (shape.isBarePair || wayByOwnPoint(shape, ownPoint))) return shape;
-    const order = headerOrder ?? questions.answerTo(choice, () => orderQuestion(shape, text));
-    if (order) return order === 'lon-lat' ? swapShape(shape) : shape;
-    const way = wayByRange(asStored(firstPosition(shape)));
-    if (way) return way === 'turned' ? swapShape(shape) : shape;
-    return { finding: { code: 'order-ambiguous', params: { text: excerpt(text) } }, text };
+    // The row's own point takes the place of a bare pair.
+    if (ownPoint && shape.isBarePair) return shape;
+    const order = headerOrder
+      ?? (ownPoint && ORDERS[wayByOwnPoint(shape, ownPoint)])
+      ?? questions.answerTo(choice, () => orderQuestion(shape, text))
+      ?? ORDERS[wayByRange(asStored(firstPosition(shape)))];
+    if (!order) return { finding: { code: 'order-ambiguous', params: { text: excerpt(text) } }, text };
+    return order === 'lon-lat' ? swapShape(shape) : shape;
   }
 
-  return (cells, ownPoint) => {
+  return (cells, findOwnPoint) => {
     const cell = cells[column];
     const shape = readShape(cell);
     if (!shape) return null;
     if (shape.finding && !shape.geometry) return { finding: shape.finding, text: valueText(cell) };
-    if (shape.isOrderOpen) return inColumnOrder(shape, valueText(cell), ownPoint);
+    if (shape.isOrderOpen) return inColumnOrder(shape, valueText(cell), findOwnPoint());
     if (shape.order && headerOrder) return shape.order === headerOrder ? shape : swapShape(shape);
     if (!shape.hasLetters) return shape;
     const text = valueText(cell);
@@ -126,7 +128,7 @@ function shapeReader(table, choices, questions, { field, knownPlaces }) {
  * in that order. A boundary that cannot be used never falls back to a point: it is `{ finding, text }`,
  * where `text` is GeoJSON if it can be, and else the cell.
  */
-export function positionReader(table, choices, questions = new Questions(), siteFarms = []) {
+export function positionReader(table, choices, questions, siteFarms) {
   const readAxes = axesReader(table, choices, questions);
   const asStored = choices.swapAxes ? swapShape : (shape) => shape;
 
@@ -140,19 +142,23 @@ export function positionReader(table, choices, questions = new Questions(), site
   const readBoundary = shapeReader(table, choices, questions, { field: 'polygon', knownPlaces });
   const readPoint = shapeReader(table, choices, questions, { field: 'point', knownPlaces });
 
+  /** A point cell's order may be only the usual one, and then it does not outweigh the user's answer. */
+  function pointInCell(cells) {
+    const shape = readPoint(cells, () => undefined);
+    return shape?.isOrderOpen && choices.pairOrder ? undefined : shape?.point;
+  }
+
   function readAsWritten(cells) {
     const axes = readAxes(cells);
     const ownPoint = axes?.point;
-    const inPointCell = readPoint(cells, ownPoint);
-    const surePoint = ownPoint ?? (inPointCell?.isOrderOpen ? undefined : inPointCell?.point);
-    let shape = readBoundary(cells, surePoint);
-    if (inPointCell && (!shape || shape.isBarePair) && !(inPointCell.finding && (shape || ownPoint))) {
-      shape = inPointCell;
+    let shape = readBoundary(cells, () => ownPoint ?? pointInCell(cells));
+    if (!shape || shape.isBarePair) {
+      const other = readPoint(cells, () => ownPoint);
+      if (other && !(other.finding && (shape || ownPoint))) shape = other;
     }
-    if (!shape) return axes;
-    if (ownPoint && shape.isBarePair) return { point: ownPoint, accuracyM: shape.accuracyM };
-    const witness = ownPoint ?? (shape.isOrderOpen && surePoint);
-    return witness && wayByOwnPoint(shape, witness) === 'turned' ? swapShape(shape) : shape;
+    if (!shape || !ownPoint) return shape ?? axes;
+    if (shape.isBarePair) return { point: ownPoint, accuracyM: shape.accuracyM };
+    return wayByOwnPoint(shape, ownPoint) === 'turned' ? swapShape(shape) : shape;
   }
 
   return (cells) => {

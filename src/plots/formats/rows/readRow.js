@@ -3,14 +3,18 @@ import { readCountry } from '../../countries.js';
 import { TEXT_FIELDS } from '../../farm/fields.js';
 import { ACCURACY_GATE_M } from '../../limits.js';
 import {
-  excerpt, fold, meansNothing, remembering, wordsOf,
+  excerpt, meansNothing, remembering, wordsOf,
 } from '../../words.js';
 import { shiftedCellsTest } from '../csv/shiftedCells.js';
 import { cellText, unguardFormula, valueText } from '../table/cells.js';
+import { placeColumnOf } from '../table/matchColumns.js';
 import { readDecimal } from '../values/numbers.js';
+import { Questions } from './questions.js';
 import { dateReader } from './readDate.js';
 import { positionReader } from './readPosition.js';
 import { sizeReader } from './readSize.js';
+
+const NAME_PARTS = ['name_middle', 'name_rest', 'name_last'];
 
 /** A spreadsheet turns "00123" into 123, and a long number into 1.23457E+15. */
 export function isRespeltNumber(text, stored) {
@@ -28,60 +32,67 @@ export const textReader = (table) => (
  * Makes the reader of what a row itself says: `plot`, the inputs of checkPlot, and the `findings` met on
  * the way. An input is undefined without a column, and '' or null for an empty cell. `known`, the farm
  * that the row updates, only settles how a cell is spelt. `fallbackName` serves a new farm without a name.
+ * The reader's `questions()` gives what the rows read so far have left open.
  */
-export function rowReader(table, choices) {
+export function rowReader(table, choices, siteFarms) {
   const { columns } = choices;
-  const readPosition = positionReader(table, choices);
-  const readSize = sizeReader(table, choices);
-  const readDate = dateReader(table, choices);
+  const questions = new Questions();
+  const readPosition = positionReader(table, choices, questions, siteFarms);
+  const readSize = sizeReader(table, choices, questions);
+  const readDate = dateReader(table, choices, questions);
   const isShifted = shiftedCellsTest(table, columns);
   const commodityOf = remembering(readCommodity);
   const countryOf = remembering(readCountry);
   const textAt = textReader(table);
   const textFields = TEXT_FIELDS.filter((field) => columns[field.column] !== undefined);
-  // EU files may name the place where they name no producer.
-  const placeColumn = table.headers.findIndex((header) => fold(header) === 'productionplace');
+  const nameColumns = NAME_PARTS.map((field) => columns[field]).filter((column) => column !== undefined);
+  const placeColumn = placeColumnOf(table);
 
   function readWords(cell, stored) {
     const text = textAt(cell);
     return isRespeltNumber(text, stored) ? stored : text;
   }
 
-  function withRestOfName(name, cells) {
-    const rest = valueText(cells[columns.name_rest]);
-    if (!name || !rest) return name || rest;
+  function wholeName(name, cells) {
     // Some files give the whole name beside its parts.
-    const words = wordsOf(name);
-    const isWhole = words.length > 1 && wordsOf(rest).every((word) => words.includes(word));
-    return isWhole ? name : `${name} ${rest}`;
+    const words = name.includes(' ') ? wordsOf(name) : [];
+    const isInName = (part) => words.length > 1 && wordsOf(part).every((word) => words.includes(word));
+    const parts = nameColumns.map((column) => valueText(cells[column])).filter((part) => !isInName(part));
+    return [name, ...parts].filter(Boolean).join(' ');
   }
 
   function readCommodityOf(cells, known) {
     const named = commodityOf(readWords(cells[columns.commodity], known?.commodityOther));
-    if (named.commodity !== 'other' || named.commodityOther) return named;
-    return { commodity: 'other', commodityOther: textAt(cells[columns.commodity_other]) };
+    if (named.commodity !== 'other') return named;
+    const word = named.commodityOther ?? textAt(cells[columns.commodity_other]);
+    const isUnknown = word && commodityOf(word).commodityOther;
+    const meaning = isUnknown && questions.meaningOf(word, 'words', choices);
+    return meaning && meaning !== 'other'
+      ? { commodity: meaning, commodityOther: null }
+      : { commodity: 'other', commodityOther: word };
   }
 
   function readCountryOf(cells) {
     const text = textAt(cells[columns.country]);
-    const country = countryOf(text);
-    if (country || meansNothing(text)) return { country };
+    // NA is Namibia.
+    const isBlank = meansNothing(text) && text !== 'NA';
+    const country = isBlank ? null : countryOf(text) ?? questions.meaningOf(text, 'countryWords', choices);
+    if (country || isBlank) return { country };
     const finding = { code: 'country-unknown', params: { text: excerpt(text) } };
     return { country, unreadCountry: { text: excerpt(text), finding } };
   }
 
   function readAccuracy(cells, shape) {
     // Beside a boundary, a form's accuracy column belongs to some point.
-    if (shape?.corners && table.format === 'csv') return null;
-    const metres = columns.accuracy === undefined
-      ? shape?.accuracyM
-      : readDecimal(valueText(cells[columns.accuracy]).replace(/ ?m$/i, ''));
+    const isOwn = columns.accuracy !== undefined && !(shape?.corners && table.format === 'csv');
+    const inColumn = isOwn ? readDecimal(valueText(cells[columns.accuracy]).replace(/ ?m$/i, '')) : NaN;
+    const metres = inColumn || shape?.accuracyM;
     return metres > 0 && metres < Infinity ? metres : null;
   }
 
   const unread = (read) => (read?.finding ? { text: read.text ?? '', finding: read.finding } : null);
 
-  return ({ cells, fault }, ordinal, known) => {
+  function readRow({ cells, fault, ordinal }, place, known) {
     const shape = readPosition(cells);
     const measure = readSize(cells, known);
     const when = readDate(cells, known);
@@ -101,13 +112,15 @@ export function rowReader(table, choices) {
     textFields.forEach(({ name, column }) => {
       plot[name] = readWords(cells[columns[column]], known?.[name]);
     });
-    if (columns.name_rest !== undefined) plot.farmerName = withRestOfName(plot.farmerName, cells);
+    if (nameColumns.length > 0) plot.farmerName = wholeName(plot.farmerName ?? '', cells);
     if (columns.commodity !== undefined) Object.assign(plot, readCommodityOf(cells, known));
     if (columns.country !== undefined) Object.assign(plot, readCountryOf(cells));
 
     const findings = when.finding ? [when.finding] : [];
     const unreadable = fault ?? (isShifted(cells) && { code: 'row-unreadable', variant: 'cells' });
-    const fallbackName = plot.farmerName || textAt(cells[placeColumn]) || (choices.numberPlots ? `Plot ${ordinal}` : '');
+    const fallbackName = plot.farmerName || textAt(cells[placeColumn]) || (choices.numberPlots ? `Plot ${ordinal ?? place}` : '');
     return { plot, findings: unreadable ? [unreadable] : findings, fallbackName };
-  };
+  }
+
+  return Object.assign(readRow, { questions: () => questions.list() });
 }

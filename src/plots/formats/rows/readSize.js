@@ -3,10 +3,10 @@ import { excerpt, remembering } from '../../words.js';
 import { sampleRows, valueText } from '../table/cells.js';
 import { readHeader } from '../table/readHeader.js';
 import { plainDigits, readPlainNumber, readingsOf } from '../values/numbers.js';
-import { Questions } from './questions.js';
 
 // A spreadsheet saves about ten digits of a number.
 const RESPELT_WITHIN = 1e-8;
+const EXPORTED_MARKS = { ',': 'point', ';': 'comma' };
 
 /** "2,5 ha" as the readings of its number and the word after it. */
 function splitSize(text) {
@@ -15,7 +15,7 @@ function splitSize(text) {
 }
 
 /** The decimal marks that the sizes of a file prove, of 'point' and 'comma'. */
-export function provenMarks(table, columns) {
+function provenMarks(table, columns) {
   const marks = new Set();
   new Set(table.rows.map(({ cells, fault }) => !fault && cells[columns.size])).forEach((text) => {
     if (typeof text !== 'string') return;
@@ -28,9 +28,14 @@ export function provenMarks(table, columns) {
   return Array.from(marks);
 }
 
-/** Whether a file's coordinates have decimal commas. Our own semicolon export has, even without any. */
+/** The one decimal mark that a file's sizes prove, else null. */
+export function provenMark(table, columns) {
+  const marks = provenMarks(table, columns);
+  return marks.length === 1 ? marks[0] : null;
+}
+
+/** Whether a file's coordinates have decimal commas. */
 function hasDecimalCommas(table, columns) {
-  if (table.delimiter === ';' && columns.export_key !== undefined) return true;
   const column = columns.latitude ?? columns.point ?? columns.polygon;
   return sampleRows(table, column).some(({ cells }) => (
     typeof cells[column] === 'string' && !cells[column].includes('.') && /\d,\d/.test(cells[column]) && cells[column] !== '0,0'
@@ -41,7 +46,7 @@ function hasDecimalCommas(table, columns) {
  * Makes the reader of a row's `{ size, unit }`, either of them null when not given, or its
  * `{ finding, text }`. `known` is the farm that the row would update.
  */
-export function sizeReader(table, choices, questions = new Questions()) {
+export function sizeReader(table, choices, questions) {
   const { columns } = choices;
   const header = table.headers[columns.size];
   const headerWord = columns.size === undefined ? null : readHeader(header).unit;
@@ -66,19 +71,24 @@ export function sizeReader(table, choices, questions = new Questions()) {
 
   /** The mark that the file vouches for in "1.234" or "1,234". */
   function markByFile(text, unit) {
+    const written = text.includes(',') ? 'comma' : 'point';
+    if (columns.export_key !== undefined && written === EXPORTED_MARKS[table.delimiter]) return written;
     const { marks, commasBeside } = evidence();
     if (marks.length > 0) return marks.length === 1 ? marks[0] : null;
-    if (text.includes(',')) return commasBeside ? 'comma' : null;
+    if (written === 'comma') return commasBeside ? 'comma' : null;
     // The point is the decimal mark of our own files, so "1.234" is doubted only where "1,234" is at home.
     return !commasBeside && (table.delimiter === ',' || unit !== 'm2') ? 'point' : null;
   }
 
-  function chooseReading({ point, comma }, text, unit) {
+  function chooseReading({ point, comma }, text, unit, known) {
     if (Number.isNaN(point) || point === comma) return comma;
     if (Number.isNaN(comma)) return point;
     const readings = { point, comma };
     const vouched = markByFile(text, unit);
-    if (!choices.decimalMark && readings[vouched] === Math.min(point, comma)) return readings[vouched];
+    const decimal = Math.min(point, comma);
+    // A spreadsheet changes the decimal mark of what it saves, but adds no thousands separator.
+    const isRespelt = decimal === known?.declaredSize && (!vouched || evidence().commasBeside);
+    if (!choices.decimalMark && (isRespelt || readings[vouched] === decimal)) return decimal;
     return readings[questions.answerTo('decimalMark', () => ({
       choice: 'decimalMark', header, example: excerpt(text), readings, answer: choices.decimalMark ?? vouched,
     }))] ?? null;
@@ -103,7 +113,7 @@ export function sizeReader(table, choices, questions = new Questions()) {
 
     const { unit, finding } = readUnit([readings.word, beside, headerWord]);
     if (finding) return unusable(finding);
-    const size = chooseReading(readings, text, unit ?? choices.unit ?? choices.defaultUnit);
+    const size = chooseReading(readings, text, unit ?? choices.unit ?? choices.defaultUnit, known);
     if (size === null) {
       const [small, large] = [readings.point, readings.comma].sort((a, b) => a - b);
       return unusable({ code: 'number-ambiguous', params: { text: excerpt(text), small, large } });

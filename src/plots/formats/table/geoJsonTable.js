@@ -83,7 +83,8 @@ export function* geoJsonTable(text) {
     const geometry = feature?.coordinates ? feature : feature?.geometry;
     refuseOtherCrs(feature);
     refuseOtherCrs(geometry);
-    const cells = [geometry ?? null];
+    // Our own export keeps a shape that cannot be used in a property.
+    const cells = [geometry ?? (feature?.properties?.export_key ? feature.properties.polygon : null) ?? null];
     if (isObject(feature?.properties)) columns.spread(feature.properties, cells);
     if (typeof feature?.id === 'string' && feature.properties?.id === undefined) columns.spread({ id: feature.id }, cells);
     rows.push({ row: index + 1, cells, fault: null });

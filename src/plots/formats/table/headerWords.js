@@ -1,6 +1,8 @@
 // The headers that name each field, in English, French, Spanish, Portuguese and Indonesian and as field
 // tools write them. Case, accents, punctuation and words such as "of" or "du" do not count.
 //   usual:  names the field, also after a form's group ("plot-farmer_name", "data:Farmer name")
+//   coded:  names it with one of CODE_WORDS before or after ("Plot ID", "Code parcelle"), and less surely
+//           with one of NUMBER_WORDS
 //   vague:  names it only as the whole header, and only when no usual header does
 //   lastResort: names it only when nothing else does
 //   ending: names it at the end of a longer header ("_GPS position_latitude")
@@ -11,20 +13,29 @@ export const HEADER_WORDS = {
       producteur, nom et prénom, nom et prénoms, nom prénoms, nom et prénoms du producteur, nom du planteur,
       planteur, nom de l'agriculteur, agriculteur, nom de l'exploitant, exploitant, nombre del productor,
       productor, nombre del agricultor, agricultor, nombre y apellido, nombres y apellidos, nome do produtor,
-      produtor, nome do agricultor, nama petani, petani, nama pekebun, pekebun, nama pemilik`,
+      produtor, nome do agricultor, farm operator name, operator name, nama petani, petani, nama pekebun, pekebun, nama pemilik`,
     vague: `name, full name, owner, nom, nom complet, propriétaire, nombre, nombre completo, propietario, nome,
       nome completo, proprietário, nama, nama lengkap, pemilik`,
-    lastResort: `farm name, farm, plot name, field name, production place, nom de la parcelle,
+    lastResort: `farm name, farm, plot name, field name, nom de la parcelle,
       nom de l'exploitation, nombre de la finca, finca, nome da fazenda, fazenda, nome da propriedade, nama kebun,
       first name, first names, given name, given names, other names, farmer first name, nom de famille, nombres,
-      primeiro nome, nama depan`,
+      primeiro nome, nama depan, primer nombre, operator first name, farm operator first name`,
     ending: 'farmer name, producer name',
   },
-  // The second of two columns that share a name, in the order in which each language writes them.
+  // The further columns of a name, in the order in which each language writes them.
+  name_middle: {
+    usual: 'middle name, middle names, postnom, segundo nombre, nome do meio, nama tengah',
+  },
   name_rest: {
-    usual: `last name, surname, family name, farmer last name, farmer surname, prénom, prénoms,
-      prénom du producteur, prénoms du producteur, prénom du planteur, prénoms du planteur, apellido, apellidos,
-      sobrenome, apelido, nama belakang`,
+    usual: `last name, surname, family name, farmer last name, farmer surname, operator last name,
+      farm operator last name, first surname, paternal surname, prénom, prénoms, prénom du producteur,
+      prénoms du producteur, prénom du planteur, prénoms du planteur, apellido, apellidos, apellido paterno,
+      ap paterno, primer apellido, apellido 1, apellidos del productor, sobrenome, primeiro sobrenome, apelido,
+      nama belakang`,
+  },
+  name_last: {
+    usual: `second surname, maternal surname, apellido materno, ap materno, segundo apellido, apellido 2,
+      segundo sobrenome`,
   },
   latitude: {
     usual: `latitude, lat, latitud, lintang, garis lintang, centroid lat, centroid latitude, lat dd,
@@ -57,9 +68,12 @@ export const HEADER_WORDS = {
     usual: `farm size, plot size, field size, land size, farm area, plot area, field area, land area,
       declared size, declared area, superficie, superficie de la parcelle, surface de la parcelle,
       superficie déclarée, taille de la parcelle, área de la finca, área de la parcela, tamaño de la finca,
-      área da propriedade, área do talhão, área plantada, luas, luas lahan, luas kebun, luas area, hectarage`,
+      área da propriedade, área do talhão, área plantada, luas, luas lahan, luas kebun, luas area, hectarage,
+      farm unit area, farm unit size, parcel area, parcel size, superficie de l'unité agricole, área del lote,
+      área del predio, área de la unidad de finca, área da parcela, luas plot, luas persil`,
     vague: 'size, area, surface, taille, tamaño, extensión, tamanho, ukuran',
-    lastResort: 'total area, área total, superficie totale, superficie total, surface totale',
+    lastResort: `total area, total farm area, certified area, área total, área total de la finca, superficie totale,
+      superficie total, surface totale`,
     ending: 'farm size, plot size, field size, farm area, plot area, field area',
   },
   size_unit: {
@@ -68,32 +82,34 @@ export const HEADER_WORDS = {
     ending: 'size unit, area unit, size units, area units',
   },
   commodity: {
-    usual: `commodity, crop, crop type, main crop, primary crop, commodity type, culture, type de culture,
+    usual: `commodity, crop, crop type, main crop, primary crop, certified crop, commodity type, culture, type de culture,
       culture principale, spéculation, filière, matière première, cultivo, tipo de cultivo, materia prima, rubro,
       cultura, komoditas, komoditi, tanaman, jenis tanaman`,
     vague: 'product, produce, produit, producto, produto, produk',
   },
   commodity_other: { usual: 'commodity other, other commodity, crop other, other crop' },
   member_id: {
-    usual: `member id, member no, member number, member code, membership number, farmer id, farmer code,
-      farmer no, farmer number, producer id, producer code, grower id, code producteur, code planteur,
-      id producteur, numéro de membre, n° membre, no membre, code membre, id membre, matricule,
-      código de productor, id productor, código de socio, número de socio, id socio, código do produtor,
-      id produtor, número de membro, matrícula, id petani, kode petani, id anggota, no anggota, nomor anggota`,
+    usual: 'internal farm id, internal farmer id, internal id, matricule, matrícula, identifiant interne, id interno',
+    coded: `member, membership, farmer, producer, grower, producteur, planteur, membre, adhérent, agriculteur,
+      productor, socio, asociado, agricultor, produtor, membro, cooperado, associado, petani, pekebun, anggota`,
   },
   plot_id: {
-    usual: `plot id, plot code, plot no, plot number, parcel id, parcel code, field id, code parcelle, id parcelle,
-      numéro de parcelle, código de parcela, id parcela, código do talhão, id talhão, id lahan, kode lahan`,
+    coded: `plot, parcel, field, farm unit, farm plot, garden, parcelle, champ, unité agricole, parcela,
+      unidad de finca, predio, talhão, gleba, lahan, kebun, persil`,
+    vague: `farm id, farm code, polygon id, code plantation, id plantation, id lote, código de lote, id finca,
+      código de finca, id da propriedade, código da propriedade`,
+    lastResort: 'plot, parcel, parcelle, parcela, talhão, production place',
   },
   village: {
-    usual: `village, farm village, village name, community, localité, nom du village, aldea, comunidad, vereda,
+    usual: `village, farm village, village name, village city, community, localité, nom du village, aldea, comunidad, vereda,
       pueblo, caserío, localidad, aldeia, comunidade, povoado, vila, localidade, desa, nama desa, kampung`,
     vague: 'town, locality, campement, dusun, kelurahan',
   },
   district: {
     usual: 'district, farm district, district name, département, distrito, municipio, kabupaten, distrik',
     vague: 'county, sous-préfecture, kecamatan, departamento, woreda',
-    lastResort: 'region, province, provincia, região, provinsi, admin level 1',
+    lastResort: `region, province, provincia, região, provinsi, admin level 1, district state province,
+      district state province or region`,
   },
   country: {
     usual: 'producer country, country code, code pays, código de país, kode negara, country iso',
@@ -111,11 +127,16 @@ export const HEADER_WORDS = {
     usual: 'accuracy, accuracy m, gps accuracy, précision gps, precisión, precisão, akurasi',
     ending: 'accuracy, precision',
   },
-  // Only our own exports have these.
+  // Only our own exports have these, under these very names.
   held_back: {},
   accepted_warnings: {},
   capture_notes: {},
   export_key: {},
 };
+
+export const CODE_WORDS = `id, code, uid, unique id, ref, reference, identifier, identifiant, identifiant unique,
+  code unique, código, cod, clave, identificador, kode`;
+
+export const NUMBER_WORDS = 'number, no, n, nr, num, numéro, nro, nomor';
 
 export const FILLER_WORDS = 'of, the, in, du, de, d, des, la, l, le, en, del, el, do, da, em, dalam';

@@ -1,26 +1,21 @@
-import { cellText, valueText } from './cells.js';
+import { fold } from '../../words.js';
+import { readShape } from '../values/readShape.js';
+import { cellText, sampleOf, valueText } from './cells.js';
+import { isFalseFriend } from './falseFriends.js';
 import { GEOMETRY_COLUMN } from './geoJsonTable.js';
 import { IMPORT_FIELDS, readHeader } from './readHeader.js';
-import { readShape } from '../values/readShape.js';
 
 export { IMPORT_FIELDS };
 
 // Not worth a question: of several, the first is taken.
 const INCIDENTAL_FIELDS = ['captured_at', 'accuracy'];
-const ROWS_SAMPLED = 200;
+const SHORTEST_BOUNDARY = 30;
 
 const isFilled = (table, column) => table.rows.some((row) => cellText(row.cells[column]) !== '');
 
 const isCopy = (table, column, other) => table.rows.every(({ cells }) => (
   cellText(cells[column]) === cellText(cells[other])
 ));
-
-/** "location" may hold the names of places, and "has_polygon" yes or no. */
-function isFalseFriend(table, { field, column }) {
-  if ((field !== 'point' && field !== 'polygon') || table.headers[column] === field) return false;
-  const anyText = (test) => table.rows.some((row) => test(valueText(row.cells[column])));
-  return anyText(Boolean) && !anyText((text) => /\d[\s.,°]+-?\d/.test(text));
-}
 
 /** The columns that name a field most surely, less the empty ones and the copies. */
 function bestColumns(table, matches) {
@@ -33,8 +28,9 @@ function bestColumns(table, matches) {
 
 /** A form names its boundary question as it likes, but nothing else looks like a boundary. */
 function columnsOfBoundaries(table, taken) {
-  const sample = table.rows.slice(0, ROWS_SAMPLED);
-  const isBoundary = (cell) => valueText(cell).length > 30 && readShape(cell)?.corners?.length > 2;
+  const sample = sampleOf(table.rows);
+  const isBoundary = (cell) => valueText(cell).length > SHORTEST_BOUNDARY
+    && readShape(cell)?.corners?.length > 2;
   return table.headers.map((_, column) => column)
     .filter((column) => !taken.includes(column) && sample.some((row) => isBoundary(row.cells[column])));
 }
@@ -45,7 +41,10 @@ function columnsOfBoundaries(table, taken) {
  * @returns {{columns: {[field: string]: number}, contested: {[field: string]: number[]}}}
  */
 export function matchColumns(table) {
-  const matches = table.headers.map((header, column) => ({ ...readHeader(header), column }));
+  if (table.choices) return { columns: table.choices.columns, contested: {} };
+  const byHeader = table.headers.map((header, column) => ({ ...readHeader(header), header, column }))
+    .filter(({ field }) => field);
+  const matches = byHeader.filter((match) => !isFalseFriend(match, table, byHeader));
   const columns = {};
   const contested = {};
   const settle = (field, rivals) => {
@@ -53,20 +52,32 @@ export function matchColumns(table) {
     else if (rivals.length > 0) [columns[field]] = rivals;
   };
   IMPORT_FIELDS.forEach((field) => {
-    const named = matches.filter((match) => match.field === field && !isFalseFriend(table, match));
+    const named = matches.filter((match) => match.field === field);
     const hasGeometry = field === 'polygon' && table.format === 'geojson' && table.rows.some((row) => row.cells[GEOMETRY_COLUMN]);
     if (hasGeometry) settle(field, [GEOMETRY_COLUMN]);
     else if (named.length > 0) settle(field, bestColumns(table, named));
   });
-  if (columns.polygon === undefined && !contested.polygon) {
+  // Beside the ID of a plot, that of a farm is the member's.
+  const farmId = matches.find(({ field, column, header }) => field === 'plot_id' && column !== columns.plot_id
+    && /^farm(id|code)$|finca$|propriedade$/.test(fold(header)));
+  if (farmId && !contested.plot_id && !contested.member_id) columns.member_id ??= farmId.column;
+  if (columns.polygon === undefined && !contested.polygon && columns.export_key === undefined) {
     settle('polygon', columnsOfBoundaries(table, Object.values(columns)));
   }
   if (columns.latitude !== undefined && columns.longitude !== undefined) delete contested.point;
   return { columns, contested };
 }
 
-/** Which of 'farmer_name', 'position' and 'size' the matched columns do not give. */
-export function missingFields(table, columns, { numberPlots, keepRefused, hasFarms } = {}) {
+/** EU files may name the place where they name no producer. -1 in any other file. */
+export const placeColumnOf = (table) => table.headers.findIndex((header) => fold(header) === 'productionplace');
+
+/**
+ * Which of 'farmer_name', 'position' and 'size' the matched columns do not give. `asksSize` says that the
+ * user will be asked for the size of points that have none.
+ */
+export function missingFields(table, columns, {
+  numberPlots, keepRefused, hasFarms, size, asksSize,
+} = {}) {
   const has = (field) => Number.isInteger(columns[field]);
   // An update needs only an ID and what changes.
   if (hasFarms && (has('plot_id') || has('id'))) return [];
@@ -75,9 +86,9 @@ export function missingFields(table, columns, { numberPlots, keepRefused, hasFar
     return shape?.corners || (field === 'polygon' && shape?.finding);
   }));
   const given = {
-    farmer_name: has('farmer_name') || has('name_rest') || numberPlots,
+    farmer_name: has('farmer_name') || has('name_rest') || numberPlots || placeColumnOf(table) !== -1,
     position: keepRefused || has('polygon') || has('point') || (has('latitude') && has('longitude')),
-    size: keepRefused || has('size') || hasBoundaries(),
+    size: keepRefused || size || asksSize || has('size') || hasBoundaries(),
   };
   return Object.keys(given).filter((field) => !given[field]);
 }

@@ -11,6 +11,8 @@ import { geoJsonTable } from './geoJsonTable.js';
  * @property {string[]} headers a GeoJSON's first column is its geometry
  * @property {Array<{row: number, cells: Array, fault: ?Finding}>} rows a CSV's cells are text and a GeoJSON's
  *   any JSON; `fault` says why they cannot be trusted
+ * @property {object} [choices] in a file of refused rows, those with which they were read. Each row then
+ *   has its `ordinal` among the rows of the first file
  * @property {number} rowCount the length of `rows`
  * @property {Array<{row: number, reason: string, text: string}>} skipped `reason` is a variant of the message
  *   'line-skipped'

@@ -1,12 +1,14 @@
 import { unitNamed } from '../../units.js';
 import { fold, foldList, wordsOf } from '../../words.js';
-import { FILLER_WORDS, HEADER_WORDS } from './headerWords.js';
+import {
+  CODE_WORDS, FILLER_WORDS, HEADER_WORDS, NUMBER_WORDS,
+} from './headerWords.js';
 
 export const IMPORT_FIELDS = Object.keys(HEADER_WORDS);
 
 // The lower the rank, the surer the match.
-const RANKS = {
-  own: 0, usual: 1, grouped: 2, vague: 3, ending: 4, lastResort: 5,
+export const RANKS = {
+  own: 0, usual: 1, numbered: 2, grouped: 3, vague: 4, ending: 5, lastResort: 6,
 };
 const MAX_HEADER_LENGTH = 300;
 const MAX_UNIT_WORDS = 2;
@@ -20,13 +22,27 @@ const fieldsBy = (kind) => new Map(IMPORT_FIELDS.flatMap((field) => (
 )));
 const FIELDS = {
   own: new Map(IMPORT_FIELDS.map((field) => [fold(field), field])),
-  ...Object.fromEntries(['usual', 'vague', 'ending', 'lastResort'].map((kind) => [kind, fieldsBy(kind)])),
+  ...Object.fromEntries(['usual', 'coded', 'vague', 'ending', 'lastResort'].map((kind) => [kind, fieldsBy(kind)])),
 };
 
 function matchWhole(words, kinds = ['own', 'usual', 'vague', 'lastResort']) {
   const key = keyOf(words);
   const kind = kinds.find((name) => FIELDS[name].has(key));
   return kind && { field: FIELDS[kind].get(key), rank: RANKS[kind] };
+}
+
+const MARKS = [[RANKS.usual, foldList(CODE_WORDS)], [RANKS.numbered, foldList(NUMBER_WORDS)]];
+
+/** "Plot ID", "Code parcelle" or "No. Anggota". */
+function matchCoded(words) {
+  const key = keyOf(words);
+  for (const [rank, marks] of MARKS) {
+    const subject = marks.flatMap((mark) => [
+      key.startsWith(mark) && key.slice(mark.length), key.endsWith(mark) && key.slice(0, -mark.length),
+    ]).find((rest) => FIELDS.coded.has(rest));
+    if (subject) return { field: FIELDS.coded.get(subject), rank };
+  }
+  return undefined;
 }
 
 /** The unit at the end of "size_acres" or "Area in square metres", and the words before it. */
@@ -40,17 +56,19 @@ function splitUnit(words) {
 
 function matchWords(words, hasUnitNote) {
   const { rest, unit } = splitUnit(words);
-  const match = matchWhole(words);
+  const match = matchWhole(words) ?? matchCoded(words);
   if (match && !(match.field === 'size' && hasUnitNote)) return match;
-  const isSize = match || (unit && (rest.length === 0 || matchWhole(rest)?.field === 'size'));
-  return isSize ? { field: 'size', rank: RANKS.usual } : undefined;
+  // A unit makes "Area" a plot's size, but "Total area" stays the whole farm's.
+  const size = match ?? (unit && (rest.length === 0 ? { field: 'size' } : matchWhole(rest)));
+  if (size?.field !== 'size') return undefined;
+  return size.rank === RANKS.lastResort ? size : { field: 'size', rank: RANKS.usual };
 }
 
 function matchInGroup(name, hasUnitNote) {
   const parts = name.split(/[-/:.]/);
   const match = parts.length > 1 && matchWords(wordsOf(parts.pop()), hasUnitNote);
   // "household-size" and "meta-id" are no plot's size or id.
-  const isSure = match && match.rank <= RANKS.usual && !(match.rank === RANKS.own && ['size', 'id'].includes(match.field));
+  const isSure = match && match.rank < RANKS.grouped && !(match.rank === RANKS.own && ['size', 'id'].includes(match.field));
   return isSure ? { field: match.field, rank: RANKS.grouped } : undefined;
 }
 
@@ -65,7 +83,8 @@ const matchEnding = (words) => (
 export function readHeader(header) {
   const text = header.slice(-MAX_HEADER_LENGTH).normalize('NFKC').replace(/([a-z])([A-Z][a-z])/g, '$1 $2');
   const notes = Array.from(text.matchAll(NOTE), (match) => match[1].trim());
-  const name = text.replace(NOTE, ' ');
+  // Registries' templates mark a header with a star, and explain it after that.
+  const name = text.replace(NOTE, ' ').replace(/\*[^]*$/, (rest, index) => (index > 0 ? '' : rest));
   const words = wordsOf(name);
   const notedUnit = notes.map((note) => splitUnit(wordsOf(note)).unit).find(Boolean);
   const match = matchWords(words, notedUnit) ?? matchInGroup(name, notedUnit) ?? matchEnding(words);

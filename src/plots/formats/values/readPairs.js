@@ -92,5 +92,6 @@ export function readPairs(text, knownOrder) {
     const vertices = verticesOf(cut(text));
     if (vertices.length > 0) return shapeOf(by, vertices, knownOrder);
   }
-  return UNREADABLE;
+  const [list, ...others] = splitBracketed(text);
+  return list && others.length === 0 && !isBracketed(list) ? readPairs(list, knownOrder) : UNREADABLE;
 }
