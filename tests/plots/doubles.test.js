@@ -10,7 +10,7 @@ const pairsOf = (farms, isWanted) => finish(findDoubles(farms, isWanted)).map(({
 
 test.each([
   ['the same member', {}, true],
-  ['the member ID spelt otherwise, under another name', { memberId: 'm7', farmerName: 'A. Mensah' }, true],
+  ['the member ID spelt otherwise, under another name', { memberId: 'm-007', farmerName: 'A. Mensah' }, true],
   ['no member ID, and the name the other way round', { memberId: null, farmerName: 'MENSAH Ama' }, true],
   ['no commodity', { commodity: null }, true],
   ['no plot ID', { plotId: null }, true],
@@ -26,8 +26,15 @@ test.each([
 test('points are close within 30 m, or within the width of a garden', () => {
   expect(pairsOf([pointAt('a', 0, 0), pointAt('b', 29, 0)])).toEqual(['a+b']);
   expect(pairsOf([pointAt('a', 0, 0), pointAt('b', 31, 0)])).toEqual([]);
-  expect(pairsOf([pointAt('a', 0, 0, { declaredSize: 0.02 }), pointAt('b', 20, 0)])).toEqual([]);
+  const garden = { declaredSize: 0.02 };
+  expect(pairsOf([pointAt('a', 0, 0, garden), pointAt('b', 20, 0, garden)])).toEqual([]);
   expect(pairsOf([pointAt('outside', -5, 50), boundary('boundary')])).toEqual([]);
+});
+
+test('two sizes mean two plots within one file, and a new measure in a later one', () => {
+  const [first, second] = [pointAt('a', 0, 0), pointAt('b', 5, 0, { declaredSize: 2.5 })];
+  expect(pairsOf([first, second])).toEqual([]);
+  expect(pairsOf([{ ...first, createdAt: '2026-03-01T00:00:00.000Z' }, second])).toEqual(['a+b']);
 });
 
 test('each point goes with its nearest, and with one at a time', () => {

@@ -2,6 +2,7 @@ import { isAccepted } from '../checks/accepted.js';
 import { hasFinding } from '../checks/catalogue.js';
 import { withFieldsOf } from '../checks/revise.js';
 import { changedFields, givenCommodity, isMapped } from '../farm/fields.js';
+import { plotIdKey, zerolessKey } from '../farm/plotIds.js';
 import { BoxTree } from '../geometry/BoxTree.js';
 import { positionOf } from '../geometry/coordinates.js';
 import { distanceM } from '../geometry/distance.js';
@@ -18,8 +19,6 @@ const CENTRED_M = 1;
 // Where more of one member's plots meet, nothing says which belong together.
 const MAX_MATCHES = 6;
 
-const codeKey = (code) => (code && fold(code).replace(/^0+(?=.)/, '')) || null;
-
 const identities = new WeakMap();
 
 /** What tells one member's plot from another, without the differences of spelling. */
@@ -27,8 +26,8 @@ function identityOf(farm) {
   if (!identities.has(farm)) {
     identities.set(farm, {
       name: wordsOf(farm.farmerName ?? '').sort().join(' ') || null,
-      member: codeKey(farm.memberId),
-      plot: farm.plotId?.toLowerCase() ?? null,
+      member: farm.memberId && zerolessKey(farm.memberId),
+      plot: farm.plotId && plotIdKey(farm.plotId),
       commodity: givenCommodity(farm) && `${farm.commodity} ${fold(farm.commodityOther ?? '')}`,
     });
   }
@@ -40,7 +39,11 @@ const contradict = (a, b) => ['member', 'plot', 'commodity'].some((key) => a[key
 /** The finding whose acceptance says that two farms are different plots. */
 export const SAME_PLACE = { code: 'same-place' };
 
-const areToldApart = (a, b) => contradict(a.identity, b.identity)
+/** A file that gives two points two sizes means two plots, however close they lie. */
+const areListedApart = (farm, other) => farm.createdAt === other.createdAt && !farm.polygon && !other.polygon
+  && hectaresOf(farm) > 0 && hectaresOf(other) > 0 && hectaresOf(farm) !== hectaresOf(other);
+
+const areToldApart = (a, b) => contradict(a.identity, b.identity) || areListedApart(a.farm, b.farm)
   || isAccepted(a.farm, SAME_PLACE, b.farm) || isAccepted(b.farm, SAME_PLACE, a.farm);
 
 /** How far a point is from being the other plot, in metres; null when it is not that plot. */

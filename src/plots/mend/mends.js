@@ -1,5 +1,6 @@
 import { withFieldsOf, withValues } from '../checks/revise.js';
 import { fieldNamed, fieldsOf } from '../farm/fields.js';
+import { plotIdKey } from '../farm/plotIds.js';
 import { AXIS_MENDS } from '../geometry/axisMends.js';
 import { eachInSteps, withinProgress } from '../steps.js';
 import { findDoubles, lostFields, mergeFarms } from './doubles.js';
@@ -70,8 +71,8 @@ export function safeRepairOf(farm, isTaken) {
 export function takenPlotIds(survey) {
   let taken = null;
   return (plotId) => {
-    taken ??= new Set(survey.farms().map((farm) => farm.plotId?.toLowerCase()));
-    return taken.has(plotId.toLowerCase());
+    taken ??= new Set(survey.farms().map((farm) => farm.plotId && plotIdKey(farm.plotId)));
+    return taken.has(plotIdKey(plotId));
   };
 }
 

@@ -10,6 +10,7 @@ import useText from '../../i18n/useText';
 import useOpenSite from '../../redux/useOpenSite';
 import { space } from '../../themes/theme';
 import { DeleteSheet } from '../farms/bulkSheets';
+import { FarmLots } from '../lots/FarmLots';
 import { HoldSheet } from '../mend/decisionSheets';
 import FarmFacts from './FarmFacts';
 import FarmMap from './FarmMap';
@@ -26,6 +27,7 @@ const FarmDetailsScreen = ({ navigation, route: { params: { siteId, farmId, orde
   const close = () => setSheet(null);
   const farm = survey?.get(farmId);
   const findings = farm && survey.findingsOf(farmId);
+  const farms = useMemo(() => [farm ?? { id: farmId }], [farm, farmId]);
   const queue = useMemo(
     () => (contents && order?.filter((id) => id === farmId || contents.survey.get(id))) ?? [],
     [contents, order, farmId],
@@ -67,6 +69,7 @@ const FarmDetailsScreen = ({ navigation, route: { params: { siteId, farmId, orde
             onMerged={showMerged}
           />
           <FarmFacts farm={farm} site={site} />
+          <FarmLots farm={farm} />
           <AppText variant="small" tone="muted">{t('common.scopeOfChecks')}</AppText>
           {!farm.heldBack && <Button kind="secondary" icon="hand-back-right-outline" label={t('mend.hold.action')} onPress={() => setSheet('hold')} />}
           <Button kind="secondary" icon="delete-outline" label={t('details.delete')} onPress={() => setSheet('delete')} />
@@ -75,7 +78,7 @@ const FarmDetailsScreen = ({ navigation, route: { params: { siteId, farmId, orde
       {farm && sheet === 'hold' && (
         <HoldSheet
           siteId={siteId}
-          farms={[farm]}
+          farms={farms}
           onDone={() => {
             close();
             show({});
@@ -86,7 +89,7 @@ const FarmDetailsScreen = ({ navigation, route: { params: { siteId, farmId, orde
       {sheet === 'delete' && (
         <DeleteSheet
           siteId={siteId}
-          farms={[farm ?? { id: farmId }]}
+          farms={farms}
           onDone={() => {
             close();
             navigation.goBack();

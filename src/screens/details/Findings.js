@@ -65,6 +65,7 @@ const Findings = ({
     accept: (finding) => setAsked({ finding }),
   };
   const labelOf = (name, finding) => t(`details.mends.${name === 'axes' ? axisMendOf(finding) : name}`);
+  const harmless = findings.some(keepsOutOfEuFile) ? 'details.letsIn' : 'details.goesIn';
   const accepted = farm.accepted ? standingAcceptances(farm, farmsAround(survey, farm)) : [];
 
   return (
@@ -77,7 +78,7 @@ const Findings = ({
         <Notice
           key={`${finding.code} ${finding.otherId}`}
           tone={validationOf([finding])}
-          title={t(keepsOutOfEuFile(finding) ? 'details.keepsOut' : 'details.letsIn')}
+          title={t(keepsOutOfEuFile(finding) ? 'details.keepsOut' : harmless)}
           message={message(finding)}
           actions={mendsFor(farm, finding).map((name) => ({
             label: labelOf(name, finding), onPress: () => actions[name](finding),

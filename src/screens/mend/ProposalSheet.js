@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import ChipGroup from '../../components/controls/ChipGroup';
 import useText from '../../i18n/useText';
+import useOpenSite from '../../redux/useOpenSite';
 import MendPreview from './MendPreview';
 import MendSheet from './MendSheet';
 import useMend from './useMend';
@@ -15,6 +16,13 @@ const ProposalSheet = ({
   const mending = useMend(siteId);
   const [chosen, setChosen] = useState(0);
   const { mend } = proposals[chosen];
+  // A backup or another tab may change the farms while the proposal is on show.
+  const { survey } = useOpenSite(siteId);
+  const isOvertaken = mend.before.some((farm) => survey?.get(farm.id)?.updatedAt !== farm.updatedAt);
+  useEffect(() => {
+    if (isOvertaken) onClose();
+  }, [isOvertaken, onClose]);
+
   return (
     <MendSheet
       mending={mending}

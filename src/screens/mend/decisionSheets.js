@@ -12,6 +12,7 @@ import {
 } from '../../plots/mend/decisions';
 import { eachInSteps } from '../../plots/steps';
 import useOpenSite from '../../redux/useOpenSite';
+import { SentLotsNotice } from '../lots/FarmLots';
 import MendSheet from './MendSheet';
 import useMend, { changeOf } from './useMend';
 
@@ -123,7 +124,11 @@ export const TakeBackSheet = (props) => (
 
 export const HoldSheet = ({ farms, ...props }) => {
   const free = useMemo(() => farms.filter((farm) => !farm.heldBack), [farms]);
-  return <DecisionSheet {...props} action="hold" farms={free} asksNote decide={holdingBack} />;
+  return (
+    <DecisionSheet {...props} action="hold" farms={free} asksNote decide={holdingBack}>
+      <SentLotsNotice farms={free} />
+    </DecisionSheet>
+  );
 };
 
 export const ReleaseSheet = ({ farms, ...props }) => (
