@@ -16,6 +16,8 @@ const isHeadingWord = wordTable({
     parcelle, parcelles, parcela, list, liste, lista`,
 });
 
+const hasHeadingWord = (text) => wordsOf(text).some(isHeadingWord);
+
 const kindOf = (header) => KINDS[readHeader(header).field];
 
 /** The place of the header among the rows, or -1. It comes before any row that lists a known code. */
@@ -29,8 +31,7 @@ function headerPlace(rows, index) {
   if (named !== -1) return named;
   const width = Math.max(...top.map((cells) => cells.length));
   // Alone on its line, a name may be a member who has no ID.
-  const isHeading = (cells) => cells.some((cell) => wordsOf(cell).some(isHeadingWord))
-    || (width > 1 && cells.length === width);
+  const isHeading = (cells) => cells.some(hasHeadingWord) || (width > 1 && cells.length === width);
   const firstData = above.findIndex((cells) => cells.some(isNumeric));
   return above.slice(0, firstData === -1 ? above.length : firstData)
     .findLastIndex((cells) => isHeading(cells) && !/\d/.test(cells.join()));
@@ -49,10 +50,14 @@ function likeliestColumn(columns, { hasHeader, rowCount }) {
   const shapes = new Set(knownCodes.filter((code) => !isNumeric(code)).map(shapeOf));
   const lettered = columns.filter(({ cells }) => cells.some((cell) => shapes.has(shapeOf(cell))));
   if (!hasHeader && (rowCount === 1 || lettered.length > 1)) return EVERY_CELL;
-  // Weights and row numbers can pass for numbered members, so only a clear lead counts.
+  if (lettered.length > 0) return lettered.length === 1 ? lettered[0].value : null;
+  // Weights and row numbers can pass for numbered members, so a column needs both the look and a clear lead.
+  const likely = columns.find(({ header, cells }) => (
+    hasHeader ? hasHeadingWord(header) : cells.some(isNumeric)
+  ));
   const share = ({ known, cells }) => known.length / cells.length;
-  const [best, next] = (lettered.length > 0 ? lettered : columns).sort((a, b) => share(b) - share(a));
-  return share(best) > 2 * (next ? share(next) : 0) ? best.value : null;
+  const leads = likely && columns.every((other) => other === likely || share(likely) > 2 * share(other));
+  return leads ? likely.value : null;
 }
 
 /**
