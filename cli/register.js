@@ -81,8 +81,16 @@ export function readRegister(paths, options = { keepColumns: true }) {
     }
   });
   const site = siteOfFile(paths[0]);
-  const marks = new Set(rows.flatMap(({ entry: { id, versions } }) => (
-    versions.filter((version) => version.id === id).map((version) => version.site)
+  // The oldest version with the farm's own id is that of the site which first exported it.
+  const markOf = new Map(rows.map(({ entry: { id, versions } }) => (
+    [id, versions.findLast((version) => version.id === id)?.site]
   )));
-  return { site, farms: mergedFarms(site, [], rows).farms, sites: Array.from(marks, (id) => ({ id })) };
+  const marks = new Set(Array.from(markOf.values()).filter((mark) => mark && mark !== site.id));
+  const { farms } = mergedFarms(site, [], rows);
+  return {
+    site,
+    // An export of several sites may use a member ID or a plot ID in each.
+    farms: marks.size > 1 ? farms.map((farm) => ({ ...farm, siteId: markOf.get(farm.id) ?? site.id })) : farms,
+    sites: Array.from(marks, (id) => ({ id })),
+  };
 }

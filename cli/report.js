@@ -4,6 +4,7 @@ import { placeText } from '../src/plots/geometry/coordinates.js';
 import { describe } from '../src/plots/messages.js';
 import { roundHectares } from '../src/plots/units.js';
 import { excerpt } from '../src/plots/words.js';
+import { questionLines } from './questionLines.js';
 import { quoted } from './readingChoices.js';
 import { counted } from './terminal.js';
 
@@ -122,6 +123,7 @@ export function closingLines({ table, choices, preview }) {
     concerns.unitOfUpdates > 0
       && `${counted(concerns.unitOfUpdates, 'new size')} without a unit read as ${choices.unit ?? 'in the register'} (see --unit)`,
     ...Object.entries(OFFERS).map(([option, offer]) => concerns[option] > 0 && !choices[option] && offer(concerns[option])),
+    ...questionLines(preview, choices),
     centre && `The plots lie around latitude, longitude ${placeText(centre)} (see --swap-axes)`,
     summaryLine(preview, choices.into),
   ].filter(Boolean);

@@ -75,7 +75,7 @@ export function* matchRows(table, choices, siteFarms, finder) {
   const kept = ownColumns.filter(({ isKept }) => isKept);
   const readRow = rowReader(table, choices, siteFarms);
   const readPlotId = columns.plot_id !== undefined
-    && plotIdReader(table, columns, siteFarms, (plotId) => finder.withPlotId(plotId));
+    && plotIdReader(table, choices, siteFarms, (plotId) => finder.withPlotId(plotId));
   const textAt = textReader(table);
 
   const readOwnCells = (cells, known) => Object.fromEntries(kept.map(({ column, header }) => {
@@ -125,5 +125,5 @@ export function* matchRows(table, choices, siteFarms, finder) {
     if (isExport) readExportCells(entry, cells, columns);
     entries.push(entry);
   }, 0.05, 1);
-  return { entries, ownColumns, questions: readRow.questions?.() };
+  return { entries, ownColumns, questions: readRow.questions() };
 }

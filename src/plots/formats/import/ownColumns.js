@@ -35,7 +35,7 @@ function headerNamer(siteHeaders) {
 export function* findOwnColumns(table, { columns, keepColumns, droppedColumns = [] }, siteFarms, isExport) {
   const matched = new Set(Object.values(columns));
   const isOurs = (header, column) => (table.format === 'geojson' && column === GEOMETRY_COLUMN)
-    || header.startsWith('refused_') || (isExport && EXPORT_HEADERS.includes(header));
+    || (isExport && EXPORT_HEADERS.includes(header));
   const rest = table.headers.map((_, column) => column)
     .filter((column) => !matched.has(column) && !isOurs(table.headers[column], column));
   if (rest.length === 0) return [];

@@ -32,14 +32,15 @@ const siteLeaning = (farms) => farms.reduce((sum, { plotId, memberId }) => {
  * Makes the reader of a row's `{ plotId, finding }`. A number within a member becomes `<member ID>-<number>`.
  * The site's own IDs decide that before the file does, so that a file of one row matches too.
  */
-export function plotIdReader(table, columns, siteFarms, farmWithPlotId) {
+export function plotIdReader(table, { columns, plotNumbers }, siteFarms, farmWithPlotId) {
   const textAt = textReader(table);
   const pairOf = ({ cells }) => {
     const code = textAt(cells[columns.plot_id]);
     const memberId = textAt(cells[columns.member_id]);
     return { code, memberId, number: numberOf(code, memberId) };
   };
-  let joins;
+  // A file of refused rows says how the whole file was numbered.
+  let joins = plotNumbers && plotNumbers === 'in-member';
   const joinsNumbers = () => {
     joins ??= siteLeaning(siteFarms) > 0 || restartsWithEachMember(table.rows.map(pairOf));
     return joins;

@@ -13,10 +13,10 @@ const isBlank = (value) => value === undefined || value === null || value === ''
 /** What each row claims: its farm, and the plot ID that it would have here. */
 function claimsOf({
   known, plot, id, isElsewhere, isDeleted,
-}, { restoreDeleted }) {
+}, { restoreDeleted, keepDuplicates }) {
   const claims = known || id ? [`farm ${known?.id ?? id}`] : [];
-  const staysOut = isElsewhere || (isDeleted && !restoreDeleted);
-  if (plot.plotId && plot.plotId !== known?.plotId && !staysOut) claims.push(plotIdKey(plot.plotId));
+  const isApart = isElsewhere || (isDeleted && !restoreDeleted) || (keepDuplicates && id);
+  if (plot.plotId && plot.plotId !== known?.plotId && !isApart) claims.push(plotIdKey(plot.plotId));
   return claims;
 }
 
