@@ -1,3 +1,5 @@
+import { withGapsFound } from '../plots/walk/unwalked';
+import { hasChanges, hasMeasurements } from './draftChanges';
 import {
   draftChanged, draftRemoved, draftsRead, draftWritten, selectDraftFailed, selectDrafts,
 } from './draftSlice';
@@ -12,23 +14,10 @@ const unlist = async (records, id) => {
   await records.writeNote(INDEX, (await readIndex(records)).filter((other) => other !== id));
 };
 
-export const NO_PLACE = {
-  fix: null, typed: null, using: null, sketch: null,
-};
-
-/**
- * A draft holds only what the user has changed, under the id that the farm has or will get:
- * - `fields`: the form's text
- * - `fix` (captured) or `typed` (latitude and longitude as text), whichever `using` names
- * - `sketch`: a boundary, see plots/walk/sketch.js
- */
-export const blankDraft = (siteId, id, storedName) => ({
-  id, siteId, storedName, fields: {}, ...NO_PLACE,
+/** Release 0.1.0 kept no `seen`, and did not mark what a recording missed. */
+const upgraded = (draft) => (draft.seen ? draft : {
+  ...draft, seen: {}, sketch: draft.sketch && { ...draft.sketch, corners: withGapsFound(draft.sketch.corners) },
 });
-
-const isBlank = ({
-  fields, fix, typed, sketch,
-}) => Object.keys(fields).length === 0 && !fix && !typed && !sketch;
 
 /** Reads the waiting drafts. Rejects if the one named `neededId`, or the list of them, cannot be read. */
 export const loadDrafts = (neededId) => async (dispatch, getState, { records }) => {
@@ -38,7 +27,7 @@ export const loadDrafts = (neededId) => async (dispatch, getState, { records }) 
     const draft = await records.readNote(noteOf(id)).catch((error) => {
       if (id === neededId) throw error;
     });
-    if (draft) byId[id] = draft;
+    if (draft) byId[id] = upgraded(draft);
   }
   // What changed during the read, or is not stored yet, is newer than what was read.
   const now = selectDrafts(getState());
@@ -63,19 +52,32 @@ export const changeDraft = (blank, change) => async (dispatch, getState, { recor
   if (Object.entries(changes).every(([part, value]) => before[part] === value)) return;
 
   const draft = { ...before, ...changes };
-  const isListed = getState().drafts.stored[id];
+  const isListed = hasChanges(before) && getState().drafts.stored[id];
+  dispatch(draftChanged(draft));
   try {
-    if (isBlank(draft)) {
-      dispatch(draftRemoved(id));
+    // One that was all undone stays in memory for Redo.
+    if (!hasChanges(draft)) {
       await records.removeNote(noteOf(id));
       await unlist(records, id);
       return;
     }
-    dispatch(draftChanged(draft));
     await records.writeNote(noteOf(id), draft);
     if (!isListed) await records.writeNote(INDEX, [...new Set([...await readIndex(records), id])]);
     dispatch(draftWritten({ id, stored: true }));
   } catch {
     dispatch(draftWritten({ id, stored: false }));
+  }
+};
+
+/** Takes each draft to the site where its farm now lies. Of a deleted farm, only a walk or a fix is kept. */
+export const followFarms = () => async (dispatch, getState, { records }) => {
+  const drafts = Object.values(selectDrafts(getState())).filter((draft) => draft.storedName && !draft.isOrphan);
+  if (drafts.length === 0) return;
+  const farms = await records.findFarms(drafts.map(({ id }) => id));
+  for (const draft of drafts) {
+    const farm = farms.find(({ id }) => id === draft.id);
+    const found = farm ? { siteId: farm.siteId, storedName: farm.farmerName } : { isOrphan: true };
+    if (!farm && !hasMeasurements(draft)) await dispatch(discardDraft(draft.id));
+    else if (selectDrafts(getState())[draft.id]) await dispatch(changeDraft(draft, () => found));
   }
 };

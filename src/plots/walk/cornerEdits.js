@@ -1,45 +1,82 @@
+import { checkBoundary } from '../checks/checkBoundary.js';
 import { roundPosition } from '../geometry/coordinates.js';
 import { distanceM } from '../geometry/distance.js';
 import { localPlane } from '../geometry/localPlane.js';
-import { withoutOvershoot } from './overshoot.js';
-import { takeStep } from './sketch.js';
+import { cornersWithTrail } from './recordFix.js';
+import {
+  pointsOf, sameCorners, stepTo, takeStep, withGap,
+} from './sketch.js';
+import { untangled } from './untangle.js';
+import { leavesGap, withClosingGap } from './unwalked.js';
 
 export const MIN_CORNERS = 3;
 const SAME_CORNER_M = 1;
-
-const isSameCorner = (corner, other) => distanceM(corner.point, other.point) < SAME_CORNER_M;
+// Two readings of one corner. The share of area tells them from the two ends of a narrow strip.
+const FIRST_AGAIN = { withinM: 5, crossingWithinM: 15, areaShare: 0.2 };
 
 export const tappedCorner = (point) => ({ point: roundPosition(...point) });
 
+/** The corners as closing the sketch would leave them. */
+export const closedCorners = (sketch) => {
+  if (sketch.closed) return sketch.corners;
+  const corners = cornersWithTrail(sketch);
+  return corners.length < MIN_CORNERS ? corners : withClosingGap(untangled(corners));
+};
+
 export const closeSketch = (sketch) => {
-  if (sketch.closed || sketch.corners.length < MIN_CORNERS) return sketch;
-  const corners = withoutOvershoot(sketch.corners);
-  return takeStep(sketch, corners === sketch.corners
-    ? { closed: true }
-    : { closed: true, remove: sketch.corners.length, insert: corners });
+  const corners = closedCorners(sketch);
+  return sketch.closed || corners.length < MIN_CORNERS ? sketch : stepTo(sketch, corners, true);
 };
 
 export const reopenSketch = (sketch) => (sketch.closed ? takeStep(sketch, { closed: false }) : sketch);
 
-export const clearSketch = (sketch) => takeStep(sketch, { remove: sketch.corners.length, closed: false });
+export const clearSketch = (sketch) => stepTo(sketch, [], false);
+
+const isFirstAgain = (corners, { point, accuracyM = 0 }) => {
+  if (corners.length < MIN_CORNERS) return false;
+  const awayM = distanceM(point, corners[0].point);
+  if (awayM < SAME_CORNER_M) return true;
+  if (awayM > FIRST_AGAIN.crossingWithinM) return false;
+  const without = checkBoundary(pointsOf(corners));
+  const added = checkBoundary([...pointsOf(corners), point]);
+  if (!added.centroid) return awayM <= Math.max(FIRST_AGAIN.withinM, accuracyM + (corners[0].accuracyM ?? 0));
+  return awayM <= FIRST_AGAIN.withinM
+    && Math.abs(added.areaHa - without.areaHa) <= FIRST_AGAIN.areaShare * without.areaHa;
+};
 
 /** Adds a corner at the end. The last corner again changes nothing; the first one again closes the shape. */
 export const addCorner = (sketch, corner) => {
-  const { corners, closed } = sketch;
-  if (closed || (corners.length > 0 && isSameCorner(corner, corners[corners.length - 1]))) return sketch;
-  if (corners.length >= MIN_CORNERS && isSameCorner(corner, corners[0])) return closeSketch(sketch);
-  return takeStep(sketch, { at: corners.length, insert: [corner] });
+  if (sketch.closed) return sketch;
+  const last = sketch.corners.at(-1);
+  if (last && distanceM(corner.point, last.point) < SAME_CORNER_M) {
+    // Unless it is measured better this time.
+    return last.lowAccuracy && corner.accuracyM < last.accuracyM
+      ? moveCorner(sketch, sketch.corners.length - 1, corner)
+      : sketch;
+  }
+  const walk = cornersWithTrail(sketch);
+  if (isFirstAgain(walk, corner)) return closeSketch(sketch);
+  if (!sketch.trail) return stepTo(sketch, [...walk, corner]);
+
+  // It takes the place of the fix that the recording has just seen.
+  const before = walk.at(-1)?.point === corner.point ? walk.slice(0, -1) : walk;
+  const placed = withGap({ ...corner, walked: true, placed: true }, last && leavesGap(before.at(-1), corner));
+  return { ...stepTo(sketch, [...before, placed]), trail: [] };
 };
 
-export const moveCorner = (sketch, index, corner) => (
-  String(corner.point) === String(sketch.corners[index].point)
-    ? sketch
-    : takeStep(sketch, { at: index, remove: 1, insert: [corner] })
-);
+export function moveCorner(sketch, index, corner) {
+  const before = sketch.corners[index];
+  const moved = withGap(corner, before.gap);
+  return sameCorners([moved], [before]) ? sketch : takeStep(sketch, { at: index, remove: 1, insert: [moved] });
+}
 
-export const deleteCorner = (sketch, index) => takeStep(sketch, {
-  at: index, remove: 1, closed: sketch.closed && sketch.corners.length > MIN_CORNERS,
-});
+export const deleteCorner = (sketch, index) => {
+  const next = (index + 1) % sketch.corners.length;
+  const corners = sketch.corners
+    .map((corner, at) => (at === next && sketch.corners[index].gap ? withGap(corner, true) : corner))
+    .filter((_, at) => at !== index);
+  return stepTo(sketch, corners, sketch.closed && corners.length >= MIN_CORNERS);
+};
 
 /** The middle of the side that starts at this corner. */
 export const middleOfSide = (corners, index) => {
@@ -48,6 +85,8 @@ export const middleOfSide = (corners, index) => {
   return plane.toLonLat([x / 2, y / 2]);
 };
 
-export const splitSide = (sketch, index) => takeStep(sketch, {
-  at: index + 1, insert: [tappedCorner(middleOfSide(sketch.corners, index))],
-});
+export const splitSide = (sketch, index) => {
+  const { corners } = sketch;
+  const middle = withGap(tappedCorner(middleOfSide(corners, index)), corners[(index + 1) % corners.length].gap);
+  return takeStep(sketch, { at: index + 1, insert: [middle] });
+};

@@ -2,60 +2,76 @@ import { useMemo, useState } from 'react';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
-import { pointsOf } from '../../plots/walk/sketch';
-import { pointOfDraft } from '../farmForm/draftPlace';
+import { withStoredAccuracy } from '../../plots/walk/accuracy';
+import { isEdited, pointsOf } from '../../plots/walk/sketch';
+import { knownPlaceOf, pointOfDraft } from '../farmForm/draftPlace';
+import useLeave from '../farmForm/useLeave';
 import BoundaryStatus from './BoundaryStatus';
 import { CornerTools, MappingTools } from './BoundaryTools';
 import CaptureMap from './CaptureMap';
 import CapturePage from './CapturePage';
-import { cornerMarkers } from './cornerMarkers';
+import { cornerMarkers, findingMarkers } from './cornerMarkers';
 import HistoryButtons, { HISTORY_HEIGHT } from './HistoryButtons';
+import StartSheet from './StartSheet';
 import useAccuracyGate from './useAccuracyGate';
 import useBoundaryEditor from './useBoundaryEditor';
 import useBoundaryReview from './useBoundaryReview';
-import useLeave from '../farmForm/useLeave';
 import useLocation from './useLocation';
 import useMappingService from './useMappingService';
 import useNeighbours from './useNeighbours';
 
+// More than this is seldom a farm, and often a map that was zoomed far out.
+const ASK_OVER_HA = 1000;
+
 const BoundaryEditor = ({ work }) => {
-  const { t } = useText();
+  const { t, area } = useText();
   const leave = useLeave();
+  const { draft, farm } = work;
   const location = useLocation({ keepInBackground: true });
   const { fix } = location;
   const serviceRefused = useMappingService(location.permitted);
   const gate = useAccuracyGate(fix);
   const editor = useBoundaryEditor(work, fix, gate);
-  const { sketch, selected, recording } = editor;
+  const {
+    sketch, selected, recording, isTapping,
+  } = editor;
   const review = useBoundaryReview(work, editor);
-  const [clearing, setClearing] = useState(false);
+  // 'clear', 'large' or 'start'
+  const [question, setQuestion] = useState(null);
+  const [startPoint, setStartPoint] = useState(null);
 
+  const corners = useMemo(() => withStoredAccuracy(sketch.corners, farm), [sketch, farm]);
   const points = useMemo(() => pointsOf(sketch.corners), [sketch]);
   const polygon = useMemo(() => (sketch.closed ? [...points, points[0]] : points), [sketch, points]);
-  const [knownPoint] = useState(() => pointOfDraft(work.draft, work.farm));
-  const ownPoints = points.length === 0 && knownPoint ? [knownPoint] : points;
-  const { plots, region } = useNeighbours(work, ownPoints, fix);
+  const [known] = useState(() => ({ point: pointOfDraft(draft, farm), place: knownPlaceOf(draft, farm) }));
+  const ownPoints = points.length === 0 && known.place ? [known.place] : points;
+  const { plots, region } = useNeighbours(work, ownPoints, startPoint ?? fix?.point);
   const markers = useMemo(() => [
-    ...cornerMarkers(sketch, selected),
-    ...review.findings.filter(({ at, otherId }) => at && !otherId).map(({ at }) => ({ kind: 'alert', point: at })),
-    ...(knownPoint && !sketch.closed ? [{ kind: 'pin', point: knownPoint }] : []),
-  ], [sketch, selected, review, knownPoint]);
+    ...cornerMarkers(corners, sketch.closed, { selected, isTapping, recording }),
+    ...findingMarkers(review),
+    ...(known.point && !sketch.closed ? [{ kind: 'known', point: known.point }] : []),
+  ], [corners, sketch, selected, isTapping, recording, review, known]);
 
-  const save = () => {
+  const answer = (action) => (...values) => {
+    setQuestion(null);
+    action?.(...values);
+  };
+  const accept = () => {
     editor.accept();
     leave();
   };
-  const clear = () => {
-    setClearing(false);
-    editor.clear();
+  const save = () => (review.areaHa > ASK_OVER_HA && isEdited(sketch) ? setQuestion('large') : accept());
+  const startTapping = () => {
+    editor.startTapping();
+    if (!region) setQuestion('start');
   };
 
   return (
     <CapturePage
       title={t('boundary.title')}
-      action={points.length > 0 && !recording && { label: t('boundary.clear'), onPress: () => setClearing(true) }}
+      action={points.length > 0 && !recording && { label: t('boundary.clear'), onPress: () => setQuestion('clear') }}
       tools={selected === null
-        ? <MappingTools editor={editor} location={location} canSave={review.canSave} onSave={save} />
+        ? <MappingTools editor={editor} location={location} canSave={review.canSave} onTap={startTapping} onSave={save} />
         : <CornerTools editor={editor} location={location} />}
     >
       <CaptureMap
@@ -71,19 +87,35 @@ const BoundaryEditor = ({ work }) => {
         onMarkerPress={editor.pressMarker}
         onMarkerMove={editor.moveMarker}
       >
-        <BoundaryStatus editor={editor} review={review} location={location} gate={gate} />
+        <BoundaryStatus
+          editor={editor}
+          review={review}
+          location={location}
+          gate={gate}
+          knownPlace={known.place}
+          hasWeakCorner={corners.some(({ lowAccuracy }) => lowAccuracy)}
+        />
         {work.unstored && <Notice tone="error" message={t('draft.unstored')} />}
         {serviceRefused && recording && <Notice tone="warning" message={t('boundary.keepScreenOn')} />}
       </CaptureMap>
       <HistoryButtons editor={editor} />
       {gate.warning}
+      {question === 'start' && !region && <StartSheet onStart={answer(setStartPoint)} onClose={answer()} />}
       <ConfirmSheet
-        visible={clearing}
+        visible={question === 'clear'}
         title={t('boundary.clearTitle')}
         message={t('boundary.clearWarning')}
         confirmLabel={t('boundary.clearConfirm')}
-        onConfirm={clear}
-        onClose={() => setClearing(false)}
+        onConfirm={answer(editor.clear)}
+        onClose={answer()}
+      />
+      <ConfirmSheet
+        visible={question === 'large'}
+        title={t('boundary.largeTitle', { area: area(review.areaHa ?? 0) })}
+        message={t('boundary.largeWarning')}
+        confirmLabel={t('boundary.largeConfirm')}
+        onConfirm={answer(accept)}
+        onClose={answer()}
       />
     </CapturePage>
   );

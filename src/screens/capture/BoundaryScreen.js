@@ -5,7 +5,7 @@ import BoundaryEditor from './BoundaryEditor';
 const BoundaryScreen = ({ route: { params } }) => {
   const { t } = useText();
   return (
-    <DraftLoader title={t('boundary.title')} siteId={params.siteId} draftId={params.draftId}>
+    <DraftLoader title={t('boundary.title')} params={params}>
       {(work) => <BoundaryEditor work={work} />}
     </DraftLoader>
   );

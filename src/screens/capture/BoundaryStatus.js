@@ -1,42 +1,59 @@
 import useText from '../../i18n/useText';
 import { levelOf } from '../../plots/checks/catalogue';
+import { isEdited } from '../../plots/walk/sketch';
+import { nearestGapEnd } from '../../plots/walk/unwalked';
 import AccuracyBadge from './AccuracyBadge';
-import LocationNotice, { needsNotice } from './LocationNotice';
+import LocationNotice, { isBlocked, needsNotice } from './LocationNotice';
 import Readout from './Readout';
+import Way from './Way';
 
 // What the user must not miss comes first; beside a finding's own advice, routine hints are left out.
 const hintOf = ({
   sketch, mode, recording, selected,
-}, finding, gate) => {
+}, finding, gate, hasWeakCorner) => {
   if (selected !== null) return 'selected';
   if (recording && !gate.passes) return 'waiting';
+  if (mode === 'return') return 'return';
   if (finding) return finding.code === 'self-intersection' && !recording ? 'crossing' : null;
-  return sketch.closed ? 'closed' : mode;
+  if (sketch.closed) return hasWeakCorner ? 'weak' : 'closed';
+  return mode;
 };
 
-/** The running area, the first thing wrong with the shape, and any trouble with the GPS. */
+/** The running area, the first thing wrong with the shape, the way to go, and any trouble with the GPS. */
 const BoundaryStatus = ({
-  editor, review: { areaHa, findings: [finding] }, location, gate,
+  editor, review: { areaHa, findings: [finding], toMend }, location, gate, knownPlace, hasWeakCorner,
 }) => {
   const { t, area, message } = useText();
+  const { fix } = location;
+  const { sketch, recording, selected } = editor;
   const lacksLocation = editor.isWalking && needsNotice(location);
-  const hint = !lacksLocation && hintOf(editor, finding, gate);
-  const corners = t('boundary.corners', { count: editor.sketch.corners.length });
+  const hint = !lacksLocation && hintOf(editor, finding, gate, hasWeakCorner);
+  const corners = t('boundary.corners', { count: sketch.corners.length });
   // The map marks a crossing, so its sentence needs no coordinates here.
   const isCrossing = finding?.code === 'self-intersection';
+  const isReturning = editor.mode === 'return';
+  const canMend = finding?.code === 'side-not-walked' && !recording && selected === null;
+  const gapEnd = fix && isReturning && nearestGapEnd(toMend, fix.point);
 
   return (
     <>
       <Readout
         figure={areaHa > 0 ? `${area(areaHa)} · ${corners}` : corners}
         badge={<AccuracyBadge location={location} gate={gate} />}
-        problem={finding && {
+        problem={finding && !isReturning && {
           tone: levelOf(finding.code) === 'warning' ? 'warning' : 'error',
           text: isCrossing ? t('boundary.crossing') : message(finding),
           isShort: isCrossing,
         }}
-        hint={hint && t(`boundary.hints.${hint}`, { corner: editor.selected + 1, limit: gate.limitM })}
-      />
+        hint={hint && t(`boundary.hints.${hint}`, { corner: selected + 1, limit: gate.limitM })}
+        actions={canMend ? [
+          { label: t('boundary.walkGap'), disabled: isBlocked(location), onPress: editor.walkGap },
+          { label: t('boundary.confirmGap', { length: Math.round(toMend[0].lengthM) }), onPress: editor.confirmGap },
+        ] : []}
+      >
+        {gapEnd && <Way fix={fix} point={gapEnd.point} to="gap" />}
+        {fix && knownPlace && !isReturning && !isEdited(sketch) && <Way fix={fix} point={knownPlace} to="plot" />}
+      </Readout>
       {lacksLocation && <LocationNotice location={location} wayOn={t('boundary.wayOn')} />}
     </>
   );

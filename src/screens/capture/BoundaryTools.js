@@ -9,15 +9,15 @@ import Tool from './Tool';
 
 /** The three ways to add corners, then Close and Save. */
 export const MappingTools = ({
-  editor, location, canSave, onSave,
+  editor, location, canSave, onTap, onSave,
 }) => {
   const { t } = useText();
-  const { sketch, mode, recording } = editor;
+  const { sketch, recording } = editor;
   return (
     <>
       <View style={styles.row}>
         <Tool icon="map-marker-plus" label={t('boundary.addPosition')} disabled={!location.fix || sketch.closed} onPress={editor.addPosition} />
-        <Tool icon="gesture-tap" label={t('boundary.tap')} on={mode === 'tap' && !sketch.closed} disabled={sketch.closed} onPress={editor.startTapping} />
+        <Tool icon="gesture-tap" label={t('boundary.tap')} on={editor.isTapping} disabled={sketch.closed} onPress={onTap} />
         <Tool
           icon={recording ? 'pause' : 'walk'}
           label={t(recording ? 'boundary.pause' : 'boundary.record')}
@@ -52,8 +52,8 @@ export const CornerTools = ({ editor, location }) => {
         <Tool icon="delete-outline" label={t('boundary.delete')} onPress={editor.deleteSelected} />
       </View>
       <View style={styles.row}>
-        <IconButton icon="arrow-left" label={t('boundary.previous')} onPress={() => editor.selectNext(-1)} />
-        <IconButton icon="arrow-right" label={t('boundary.next')} onPress={() => editor.selectNext(1)} />
+        <IconButton repeats icon="arrow-left" label={t('boundary.previous')} onPress={() => editor.selectNext(-1)} />
+        <IconButton repeats icon="arrow-right" label={t('boundary.next')} onPress={() => editor.selectNext(1)} />
         <Button kind="secondary" compact label={t('common.done')} onPress={() => editor.select(null)} style={styles.grow} />
       </View>
     </>

@@ -11,7 +11,7 @@ const HistoryButtons = ({ editor }) => {
   const { t } = useText();
   const { sketch, recording } = editor;
   const button = (icon, name, isPossible, onPress) => (
-    <IconButton boxed icon={icon} label={t(`boundary.${name}`)} disabled={recording || !isPossible} onPress={onPress} style={styles.button} />
+    <IconButton boxed repeats={name !== 'editCorners'} icon={icon} label={t(`boundary.${name}`)} disabled={recording || !isPossible} onPress={onPress} style={styles.button} />
   );
   return (
     <View style={styles.row}>

@@ -2,7 +2,9 @@ import { useMemo, useState } from 'react';
 import Button from '../../components/controls/Button';
 import useText from '../../i18n/useText';
 import { placeText } from '../../plots/geometry/coordinates';
-import { NO_PLACE } from '../../redux/draftThunks';
+import { NO_PLACE } from '../../redux/draftChanges';
+import { knownPlaceOf } from '../farmForm/draftPlace';
+import useLeave from '../farmForm/useLeave';
 import AccuracyBadge from './AccuracyBadge';
 import CaptureMap from './CaptureMap';
 import CapturePage from './CapturePage';
@@ -10,11 +12,9 @@ import LocationNotice, { isBlocked } from './LocationNotice';
 import Readout from './Readout';
 import TypedPoint from './TypedPoint';
 import useAccuracyGate from './useAccuracyGate';
-import useLeave from '../farmForm/useLeave';
 import useLocation from './useLocation';
 import useNeighbours from './useNeighbours';
-
-const NO_POINTS = [];
+import Way from './Way';
 
 const PointCapture = ({ work }) => {
   const { t } = useText();
@@ -22,9 +22,13 @@ const PointCapture = ({ work }) => {
   const location = useLocation();
   const { fix } = location;
   const gate = useAccuracyGate(fix);
-  const { plots, region } = useNeighbours(work, NO_POINTS, fix);
+  const [knownPlace] = useState(() => knownPlaceOf(work.draft, work.farm));
+  const { plots, region } = useNeighbours(work, [], fix?.point);
   const [typing, setTyping] = useState(false);
-  const markers = useMemo(() => (fix ? [{ id: 'fix', kind: 'pin', point: fix.point }] : []), [fix]);
+  const markers = useMemo(() => [
+    ...(fix ? [{ kind: 'pin', point: fix.point }] : []),
+    ...(knownPlace ? [{ kind: 'known', point: knownPlace }] : []),
+  ], [fix, knownPlace]);
 
   const notice = <LocationNotice location={location} wayOn={t('point.wayOn')} />;
   if (typing || isBlocked(location)) {
@@ -59,7 +63,9 @@ const PointCapture = ({ work }) => {
           figure={fix && placeText(fix.point)}
           badge={<AccuracyBadge location={location} gate={gate} />}
           hint={fix && !gate.passes ? t('point.waiting', { limit: gate.limitM }) : t('point.hint')}
-        />
+        >
+          {fix && knownPlace && <Way fix={fix} point={knownPlace} to="plot" />}
+        </Readout>
         {notice}
       </CaptureMap>
       {gate.warning}

@@ -5,7 +5,7 @@ import PointCapture from './PointCapture';
 const PointScreen = ({ route: { params } }) => {
   const { t } = useText();
   return (
-    <DraftLoader title={t('point.title')} siteId={params.siteId} draftId={params.draftId}>
+    <DraftLoader title={t('point.title')} params={params}>
       {(work) => <PointCapture work={work} />}
     </DraftLoader>
   );

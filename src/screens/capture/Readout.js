@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Button from '../../components/controls/Button';
 import AppText from '../../components/display/AppText';
 import StatusMark from '../../components/display/StatusMark';
 import {
@@ -6,11 +7,11 @@ import {
 } from '../../themes/theme';
 
 // Past this, large text would hide the map that it describes.
-const MAX_TEXT_SCALE = 1.4;
+export const MAX_TEXT_SCALE = 1.4;
 
-/** The figure that matters now, the GPS badge, a `problem` (`{ tone, text }`) and what to do next. */
+/** The figure that matters now, the GPS badge, a `problem` (`{ tone, text }`) and what to do next, with its `actions`. */
 const Readout = ({
-  figure, badge, problem, hint,
+  figure, badge, problem, hint, actions = [], children,
 }) => (
   <View style={[styles.readout, problem && { backgroundColor: tints[problem.tone] }]}>
     <View style={styles.top}>
@@ -31,6 +32,12 @@ const Readout = ({
       </View>
     )}
     {hint ? <AppText variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE}>{hint}</AppText> : null}
+    {children}
+    {actions.length > 0 && (
+      <View style={styles.actions}>
+        {actions.map((action) => <Button key={action.label} kind="secondary" compact style={styles.action} {...action} />)}
+      </View>
+    )}
   </View>
 );
 
@@ -49,6 +56,8 @@ const styles = StyleSheet.create({
   },
   problem: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
+  actions: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
+  action: { flex: 1 },
 });
 
 export default Readout;

@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Touchable from '../../components/controls/Touchable';
 import AppText from '../../components/display/AppText';
 import Icon from '../../components/display/Icon';
 import { colors, sizes, space } from '../../themes/theme';
@@ -10,7 +11,7 @@ const Tool = ({
   const restingTone = disabled ? 'muted' : 'text';
   const tone = on ? 'surface' : restingTone;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -21,7 +22,7 @@ const Tool = ({
     >
       <Icon name={icon} tone={tone} />
       <AppText variant="label" tone={tone} center maxFontSizeMultiplier={1.4}>{label}</AppText>
-    </Pressable>
+    </Touchable>
   );
 };
 

@@ -1,12 +1,36 @@
-import { middleOfSide } from '../../plots/walk/cornerEdits';
+import { middleOfSide, MIN_CORNERS } from '../../plots/walk/cornerEdits';
+
+// Where a tap on the map places a corner, a marker takes only a tap that lands on it.
+const ON_MARKER_PX = 10;
 
 export const readMarkerId = (id) => {
   const [part, index] = id.split('-');
   return { isSide: part === 'side', index: Number(index) };
 };
 
-/** A handle on each corner, and on a closed boundary one in the middle of each side to add a corner. */
-export const cornerMarkers = ({ corners, closed }, selected) => [
-  ...corners.map(({ point }, index) => ({ id: `corner-${index}`, kind: index === selected ? 'selected' : 'corner', point })),
-  ...(closed ? corners : []).map((_, index) => ({ id: `side-${index}`, kind: 'between', point: middleOfSide(corners, index) })),
+/** Undefined leaves it at a fingertip. While corners are being tapped, only the first one can be, to close. */
+const reachOf = (index, count, { selected, isTapping, recording }) => {
+  if (recording || index === selected) return 0;
+  if (selected !== null) return ON_MARKER_PX;
+  if (!isTapping) return undefined;
+  return index === 0 && count >= MIN_CORNERS ? ON_MARKER_PX : 0;
+};
+
+/** A handle on each corner, and on a closed boundary at rest one in the middle of each side to add a corner. */
+export const cornerMarkers = (corners, closed, use) => [
+  ...corners.map(({ point, lowAccuracy }, index) => {
+    const resting = lowAccuracy ? 'weak' : 'corner';
+    return {
+      id: `corner-${index}`, kind: index === use.selected ? 'selected' : resting, point, reach: reachOf(index, corners.length, use),
+    };
+  }),
+  ...(closed && use.selected === null ? corners : [])
+    .map((_, index) => ({ id: `side-${index}`, kind: 'between', point: middleOfSide(corners, index) })),
+];
+
+/** Each side that was not walked, with the next to be confirmed marked, and each other fault's place. */
+export const findingMarkers = ({ findings, gaps, toMend: [next] }) => [
+  ...gaps.map(({ ends }) => ({ kind: 'gap', side: ends })),
+  ...(next ? [{ kind: 'alert', point: middleOfSide(next.ends.map((point) => ({ point })), 0) }] : []),
+  ...findings.filter(({ at, otherId }) => at && !otherId).map(({ at }) => ({ kind: 'alert', point: at })),
 ];

@@ -1,51 +1,58 @@
-import {
-  useEffect, useEffectEvent, useMemo, useState,
-} from 'react';
+import { useMemo, useRef, useState } from 'react';
 import useText from '../../i18n/useText';
 import { showToast } from '../../components/display/toast';
-import { distanceM } from '../../plots/geometry/distance';
 import {
   addCorner, clearSketch, closeSketch, deleteCorner, MIN_CORNERS, moveCorner, reopenSketch, splitSide,
   tappedCorner,
 } from '../../plots/walk/cornerEdits';
-import { recordFix } from '../../plots/walk/recordFix';
+import { confirmGap } from '../../plots/walk/gapEdits';
+import { endRecording } from '../../plots/walk/recordFix';
 import {
-  isEdited, redo, sketchOf, undo,
+  isEdited, redo, sameCorners, sketchOf, undo,
 } from '../../plots/walk/sketch';
-import { NO_PLACE } from '../../redux/draftThunks';
+import { NO_PLACE } from '../../redux/draftChanges';
 import { readMarkerId } from './cornerMarkers';
-import useRepeatCheck from './useRepeatCheck';
+import useRecording, { buzzStopped } from './useRecording';
 
-// A new reading can arrive between the halves of a double tap, this far from the one before.
-const JITTER_M = 10;
+/** The draft's sketch, and `edit(step)`, which stores what a step makes of it and returns that. */
+const useSketch = ({ draft, farm, change }) => {
+  const stored = useMemo(() => sketchOf(farm?.polygon, farm?.unwalkedSides), [farm]);
+  // It grows every second, which is too often to store the whole draft.
+  const trail = useRef(undefined);
 
-/** The sketch with every action on it. `mode` is 'position', 'tap' or 'record'. */
-const useBoundaryEditor = ({ draft, farm, change }, fix, gate) => {
+  const edit = (step) => {
+    let result;
+    // Each step starts from the store's sketch, not this render's, so that two quick steps both count.
+    change((latest) => {
+      const before = latest.sketch ?? stored;
+      result = step({ ...before, trail: trail.current });
+      const { trail: nextTrail, ...after } = result;
+      trail.current = nextTrail;
+      if (after.past === before.past) return {};
+      return { sketch: { ...after, unchanged: sameCorners(after.corners, stored.corners) } };
+    });
+    return result;
+  };
+  return [draft.sketch ?? stored, edit];
+};
+
+/** The sketch with every action on it. `mode` is 'position', 'tap', 'record', or 'return' to a gap. */
+const useBoundaryEditor = (work, fix, gate) => {
   const { t } = useText();
-  const isRepeat = useRepeatCheck();
-  const stored = useMemo(() => sketchOf(farm?.polygon), [farm]);
-  const sketch = draft.sketch ?? stored;
+  const [sketch, edit] = useSketch(work);
   const [mode, setMode] = useState('position');
   const [chosen, select] = useState(null);
   const selected = chosen < sketch.corners.length ? chosen : null;
-  const recording = mode === 'record';
-
-  // Each step starts from the store's sketch, not this render's, so that two quick steps both count.
-  const edit = (step) => change((latest) => {
-    const before = latest.sketch ?? stored;
-    const after = step(before);
-    return after === before ? {} : { sketch: after };
+  const recording = mode === 'record' || mode === 'return';
+  const isTapping = mode === 'tap' && !sketch.closed;
+  useRecording({
+    mode, fix, passes: gate.passes, edit, onReturned: () => setMode('record'),
   });
 
-  const record = useEffectEvent(() => {
-    if (gate.passes) edit((current) => recordFix(current, fix));
-  });
-  useEffect(() => {
-    if (recording) record();
-  }, [recording, fix]);
-
-  // A double tap would otherwise start a recording and pause it, or close the shape and open it.
-  const once = (name, action) => () => isRepeat(name) || action();
+  const switchTo = (next) => {
+    edit(endRecording);
+    setMode(next);
+  };
   const andDeselect = (step) => () => {
     select(null);
     edit(step);
@@ -56,55 +63,64 @@ const useBoundaryEditor = ({ draft, farm, change }, fix, gate) => {
   };
   const moveTo = (index, corner) => edit((current) => moveCorner(current, index, corner));
   const add = (corner) => {
-    if (addCorner(sketch, corner) === sketch) showToast(t('boundary.sameCorner'), 'info');
-    else edit((current) => addCorner(current, corner));
+    const { closed, past } = edit((current) => addCorner(current, corner));
+    if (past === sketch.past) showToast(t('boundary.sameCorner'), 'info');
+    if (closed && recording) {
+      setMode('position');
+      buzzStopped();
+    }
+  };
+  const close = () => {
+    if (recording) setMode('position');
+    edit((current) => endRecording(closeSketch(current)));
   };
 
   return {
     sketch,
     mode,
     recording,
-    isWalking: mode !== 'tap' && !sketch.closed && selected === null,
+    isTapping,
+    isWalking: recording || (mode !== 'tap' && !sketch.closed && selected === null),
     selected,
     select,
     selectNext: (by) => select((selected + by + sketch.corners.length) % sketch.corners.length),
     addPosition: () => gate.admit((corner) => {
-      const last = sketch.corners[sketch.corners.length - 1];
-      if (isRepeat('add') && last && distanceM(last.point, corner.point) < JITTER_M) return;
-      if (!recording) setMode('position');
+      if (mode !== 'record') setMode('position');
       add(corner);
     }),
-    startTapping: () => setMode('tap'),
-    toggleRecording: once('record', () => setMode(recording ? 'position' : 'record')),
-    toggleClosed: once('close', () => {
+    startTapping: () => switchTo('tap'),
+    toggleRecording: () => switchTo(recording ? 'position' : 'record'),
+    walkGap: () => switchTo('return'),
+    confirmGap: () => edit(confirmGap),
+    toggleClosed: () => {
+      if (!sketch.closed) return close();
       if (recording) setMode('position');
-      edit(sketch.closed ? reopenSketch : closeSketch);
-    }),
+      return edit(reopenSketch);
+    },
     moveToPosition: () => gate.admit((corner) => moveTo(selected, corner)),
-    insertAfter: once('insert', () => insertAfter(selected)),
+    insertAfter: () => insertAfter(selected),
     deleteSelected: andDeselect((current) => deleteCorner(current, selected)),
     undo: andDeselect(undo),
     redo: andDeselect(redo),
     clear: andDeselect(clearSketch),
     accept: () => {
-      setMode('position');
-      change((latest) => (isEdited(latest.sketch)
-        ? { sketch: { ...closeSketch(latest.sketch), acceptedAt: new Date().toISOString() } }
+      close();
+      work.change((latest) => (isEdited(latest.sketch)
+        ? { sketch: { ...latest.sketch, acceptedAt: new Date().toISOString() } }
         // The stored boundary, taken as it is, also outranks a point captured since.
         : NO_PLACE));
     },
 
     pressMap: (point) => {
       if (selected !== null) moveTo(selected, tappedCorner(point));
-      else if (mode === 'tap' && !sketch.closed) add(tappedCorner(point));
+      else if (isTapping) add(tappedCorner(point));
     },
     pressMarker: (id) => {
       const { isSide, index } = readMarkerId(id);
-      const closes = mode === 'tap' && selected === null && !sketch.closed && sketch.corners.length >= MIN_CORNERS;
       if (recording) return;
       if (isSide) insertAfter(index);
-      else if (index === 0 && closes) edit(closeSketch);
-      else select(index === selected ? null : index);
+      else if (isTapping && selected === null && index === 0 && sketch.corners.length >= MIN_CORNERS) close();
+      else select(index);
     },
     moveMarker: (id, point) => moveTo(readMarkerId(id).index, tappedCorner(point)),
   };

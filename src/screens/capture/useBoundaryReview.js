@@ -2,19 +2,18 @@ import { useMemo } from 'react';
 import { checkBoundary } from '../../plots/checks/checkBoundary';
 import { isRefusal } from '../../plots/checks/catalogue';
 import { distanceM } from '../../plots/geometry/distance';
-import { MIN_CORNERS } from '../../plots/walk/cornerEdits';
-import { withoutOvershoot } from '../../plots/walk/overshoot';
+import { closedCorners, MIN_CORNERS } from '../../plots/walk/cornerEdits';
+import { gapsToMend } from '../../plots/walk/gapEdits';
 import { pointsOf } from '../../plots/walk/sketch';
+import { gapsOf } from '../../plots/walk/unwalked';
 
 const liesOnClosingSide = (points, at) => {
   const [first, last] = [points[0], points[points.length - 1]];
   return distanceM(first, at) + distanceM(at, last) - distanceM(first, last) < 0.01;
 };
 
-/** What saving the sketch now would give: its area, its findings, and the rings that it overlaps. */
-const useBoundaryReview = ({ survey, draft }, { sketch: { corners, closed }, recording }) => useMemo(() => {
-  if (corners.length < MIN_CORNERS) return { areaHa: null, canSave: false, findings: [] };
-  const points = pointsOf(closed ? corners : withoutOvershoot(corners));
+const reviewRing = (points, recording, survey, id) => {
+  if (points.length < MIN_CORNERS) return { areaHa: null, canSave: false, findings: [] };
   const { areaHa, findings } = checkBoundary(points);
 
   if (findings.some(isRefusal)) {
@@ -24,14 +23,35 @@ const useBoundaryReview = ({ survey, draft }, { sketch: { corners, closed }, rec
       ? { areaHa, canSave: false, findings: [] }
       : { areaHa: null, canSave: false, findings };
   }
+  if (findings.some(({ code }) => code === 'area-too-large')) return { areaHa, canSave: false, findings };
 
-  const overlaps = survey.probe({ id: draft.id, polygon: points }).filter(({ code }) => code === 'overlap');
+  const overlaps = survey.probe({ id, polygon: points }).filter(({ code }) => code === 'overlap');
   return {
     areaHa,
     canSave: true,
     findings: [...(recording ? [] : findings), ...overlaps],
     overlapped: overlaps.map(({ otherId }) => survey.get(otherId).polygon),
   };
-}, [survey, draft.id, corners, closed, recording]);
+};
+
+/**
+ * What saving the sketch now would give: its area, its findings, the rings that it overlaps, the `gaps`
+ * that were not walked, and those of them `toMend` next.
+ */
+const useBoundaryReview = ({ survey, draft: { id } }, { sketch, mode }) => useMemo(() => {
+  const isRecording = mode === 'record';
+  const corners = closedCorners(sketch);
+  const review = reviewRing(pointsOf(corners), isRecording, survey, id);
+  // While the walk goes on, its way home is still to come.
+  const gaps = gapsOf(corners).filter(({ index }) => index > 0 || !isRecording);
+  const length = Math.round(gaps.reduce((sum, { lengthM }) => sum + lengthM, 0));
+  const unwalked = gaps.length > 0 ? [{ code: 'side-not-walked', params: { length } }] : [];
+  return {
+    ...review,
+    findings: review.canSave ? [...unwalked, ...review.findings] : [...review.findings, ...unwalked],
+    gaps,
+    toMend: isRecording ? [] : gapsToMend(sketch, corners),
+  };
+}, [survey, id, sketch, mode]);
 
 export default useBoundaryReview;

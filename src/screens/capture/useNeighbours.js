@@ -1,24 +1,27 @@
 import { useMemo, useState } from 'react';
 import { regionAround, regionOfPoints, shapeOf } from '../../components/map/plotShapes';
+import { isMapped } from '../../plots/farm/fields';
 
 const ENOUGH_TO_AIM = 200;
 
 /**
- * What a capture map starts with: the site's other plots, and a region. It shows the farm's own `points`,
- * else the site until the first fix comes. It never moves again, lest the map shift under a finger.
+ * What a capture map starts with: the site's other plots, and a region, which is null while nothing is
+ * known. It shows the farm's own `points`, else the site until the first `place` comes. It never moves
+ * again, lest the map shift under a finger.
  */
-const useNeighbours = ({ survey, draft }, points, fix) => {
+const useNeighbours = ({ survey, draft }, points, place) => {
+  const mapped = useMemo(() => survey.farms().filter(isMapped), [survey]);
   const plots = useMemo(
-    () => survey.farms().filter(({ id }) => id !== draft.id).map((farm) => shapeOf(farm, 'neighbour')),
-    [survey, draft.id],
+    () => mapped.filter(({ id }) => id !== draft.id).map((farm) => shapeOf(farm, 'neighbour')),
+    [mapped, draft.id],
   );
   const [start] = useState(() => ({
-    own: regionOfPoints(points), site: regionAround(survey.farms().slice(-ENOUGH_TO_AIM)),
+    own: regionOfPoints(points), site: regionAround(mapped.slice(-ENOUGH_TO_AIM)),
   }));
-  const [firstFix, setFirstFix] = useState(null);
-  if (fix && !firstFix && points.length === 0) setFirstFix(regionOfPoints([fix.point]));
+  const [first, setFirst] = useState(null);
+  if (place && !first && points.length === 0) setFirst(regionOfPoints([place]));
 
-  return { plots, region: start.own ?? firstFix ?? start.site };
+  return { plots, region: start.own ?? first ?? start.site };
 };
 
 export default useNeighbours;

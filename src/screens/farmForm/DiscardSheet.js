@@ -14,7 +14,7 @@ const DiscardSheet = ({ draft, onDiscarded, onClose }) => {
     if (await run(() => dispatch(discardDraft(draft.id)))) onDiscarded();
   };
   const lost = [
-    t(draft.storedName ? 'draft.discardChanges' : 'draft.discardNew'),
+    t(draft.storedName && !draft.isOrphan ? 'draft.discardChanges' : 'draft.discardNew'),
     isEdited(draft.sketch) && t('draft.cornersLost', { count: draft.sketch.corners.length }),
   ];
 

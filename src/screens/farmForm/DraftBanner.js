@@ -1,72 +1,40 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
 import Notice from '../../components/display/Notice';
 import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
-import { isEdited } from '../../plots/walk/sketch';
-import { selectDrafts } from '../../redux/draftSlice';
-import { changeDraft, loadDrafts } from '../../redux/draftThunks';
-import { selectSummaries } from '../../redux/sitesSlice';
+import { useWaitingDrafts } from '../../redux/draftHooks';
 import { space } from '../../themes/theme';
 import DiscardSheet from './DiscardSheet';
-import { isUnfinished } from './draftPlace';
+import DraftOffer from './DraftOffer';
+
+const nameOf = ({ fields, storedName, preset }) => fields.farmerName?.trim() || storedName || preset?.farmerName;
 
 /** Offers the unsaved farms of one site, or of all. One whose site was deleted can go on in any other. */
 const DraftBanner = ({ siteId, style }) => {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
   const { t, failure } = useText();
-  const [reading, setReading] = useState(null);
-  const error = reading?.error;
-  // Nothing shows until it has been read for this account, nor follows keystrokes from behind the form.
-  const drafts = useSelector((state) => (reading ? selectDrafts(state) : null));
-  const summaries = useSelector(selectSummaries);
+  const { drafts, siteOf, error } = useWaitingDrafts();
   const [listing, setListing] = useState(false);
   const [discarding, setDiscarding] = useState(null);
+  const waiting = drafts.filter((draft) => !siteId || !siteOf(draft) || draft.siteId === siteId);
 
-  useFocusEffect(useCallback(() => {
-    let isShown = true;
-    const show = (result) => isShown && setReading(result);
-    dispatch(loadDrafts()).then(() => show({}), (cause) => show({ error: cause }));
-    return () => {
-      isShown = false;
-      setReading(null);
-    };
-  }, [dispatch]));
-
-  const siteOf = (draft) => summaries.find(({ site }) => site.id === draft.siteId)?.site;
-  const waiting = Object.values(drafts ?? {})
-    .filter((draft) => !siteId || !siteOf(draft) || draft.siteId === siteId);
-
-  const resume = (draft) => {
-    const params = { siteId: siteId ?? draft.siteId, draftId: draft.id };
-    dispatch(changeDraft(draft, () => ({ siteId: params.siteId })));
-    setListing(false);
-    navigation.navigate('FarmForm', isUnfinished(draft) ? { ...params, start: 'boundary' } : params);
-  };
-
-  const offer = (draft) => (
-    <Notice
-      key={draft.id}
-      title={t('draft.waiting', { name: draft.fields.farmerName?.trim() || draft.storedName || t('draft.unnamed') })}
-      message={[
-        siteOf(draft) ? !siteId && siteOf(draft).name : t('draft.siteGone'),
-        isEdited(draft.sketch) && t('boundary.corners', { count: draft.sketch.corners.length }),
-      ].filter(Boolean).join(' · ')}
-      actions={[
-        { label: t('draft.continue'), disabled: !siteId && !siteOf(draft), onPress: () => resume(draft) },
-        { label: t('draft.discard'), onPress: () => setDiscarding(draft) },
-      ]}
-    />
-  );
-
-  if (waiting.length === 0 && !error && !discarding) return null;
   const close = () => {
     setDiscarding(null);
     setListing(false);
   };
+  const offer = (draft) => (
+    <DraftOffer
+      key={draft.id}
+      draft={draft}
+      siteId={siteId ?? siteOf(draft)?.id}
+      title={t(draft.isOrphan ? 'draft.orphan' : 'draft.waiting', { name: nameOf(draft) ?? t('draft.unnamed') })}
+      notes={[siteOf(draft) ? !siteId && siteOf(draft).name : t('draft.siteGone')]}
+      onContinue={close}
+      onDiscard={() => setDiscarding(draft)}
+    />
+  );
+
+  if (waiting.length === 0 && !error && !discarding) return null;
   return (
     <View style={[styles.banner, style]}>
       {error && <Notice tone="error" message={failure(error)} />}
@@ -78,7 +46,7 @@ const DraftBanner = ({ siteId, style }) => {
         />
       )}
       <Sheet visible={listing && !discarding} title={t('draft.listTitle')} onClose={close}>{waiting.map(offer)}</Sheet>
-      {discarding && <DiscardSheet draft={discarding} onDiscarded={close} onClose={close} />}
+      {discarding && <DiscardSheet draft={discarding} onDiscarded={close} onClose={() => setDiscarding(null)} />}
     </View>
   );
 };

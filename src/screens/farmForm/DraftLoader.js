@@ -5,12 +5,10 @@ import useText from '../../i18n/useText';
 import { useDraft } from '../../redux/draftHooks';
 import { colors } from '../../themes/theme';
 
-/** Calls `children(work)` once the draft and its site are read; `work` is what useDraft gives. */
-const DraftLoader = ({
-  title, siteId, draftId, children,
-}) => {
+/** Calls `children(work)` once the draft and its site are read; `work` is what useDraft gives for `params`. */
+const DraftLoader = ({ title, params, children }) => {
   const { t, failure } = useText();
-  const work = useDraft(siteId, draftId);
+  const work = useDraft(params);
   if (work.ready) return children(work);
   return (
     <Page title={title}>

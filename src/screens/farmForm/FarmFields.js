@@ -1,61 +1,83 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText';
 import { commodityOptions } from '../../components/fields/choices';
 import CountryField from '../../components/fields/CountryField';
 import SelectField from '../../components/fields/SelectField';
 import TextField from '../../components/fields/TextField';
+import useSteps from '../../components/hooks/useSteps';
 import useText from '../../i18n/useText';
 import { MAX_TEXT_LENGTH } from '../../plots/limits';
-import { UNITS } from '../../plots/units';
+import { eachInSteps } from '../../plots/steps';
+import { draftedFields } from '../../redux/draftChanges';
 import { space } from '../../themes/theme';
+import { ownFieldsOf, TYPED_FIELDS } from './formValues';
+import SizeFields from './SizeFields';
 
-const useFields = ({ values, refusals, type }) => {
+const CODES = ['plotId', 'memberId'];
+// A form lists the columns that a farm has not filled only while that leaves it short enough to use.
+const MOST_EMPTY_COLUMNS = 30;
+
+const useInputs = ({
+  values, refusals, unread, type,
+}) => {
   const { t, message } = useText();
-  const field = (name) => ({
-    label: t(`farmForm.${name}`), value: values[name], error: refusals[name] && message(refusals[name]),
-  });
+  const input = (name, label = t(`farmForm.${name}`)) => {
+    const finding = refusals[name] ?? unread[name];
+    return { label, error: finding && message(finding) };
+  };
   return {
-    text: (name) => ({ ...field(name), onChangeText: (text) => type({ [name]: text }) }),
-    choice: (name) => ({ ...field(name), onChange: (value) => type({ [name]: value }) }),
+    text: (name, label) => ({
+      ...input(name, label), value: values[name] ?? '', onChangeText: (text) => type({ [name]: text }),
+    }),
+    choice: (name) => ({ ...input(name), value: values[name], onChange: (value) => type({ [name]: value }) }),
   };
 };
 
 export const MainFields = ({ form }) => {
   const { t } = useText();
-  const { text, choice } = useFields(form);
+  const { text, choice } = useInputs(form);
   return (
     <>
       <TextField {...text('farmerName')} autoCapitalize="words" />
       <SelectField {...choice('commodity')} placeholder={t('common.choose')} options={commodityOptions(t)} />
       {form.values.commodity === 'other' && <TextField {...text('commodityOther')} maxLength={MAX_TEXT_LENGTH} />}
-      <View style={styles.row}>
-        <TextField {...text('declaredSize')} inputMode="decimal" style={styles.size} />
-        <SelectField
-          {...choice('sizeUnit')}
-          options={UNITS.map((value) => ({ value, label: t(`unitSymbols.${value}`) }))}
-          style={styles.unit}
-        />
-      </View>
+      <SizeFields form={form} sizeProps={text('declaredSize')} unitProps={choice('sizeUnit')} />
     </>
   );
 };
 
-export const DetailFields = ({ form }) => {
+function* ownFieldsIn(farms) {
+  const fields = new Set();
+  yield* eachInSteps(farms, (farm) => ownFieldsOf(farm).forEach((field) => fields.add(field)));
+  return fields.size > MOST_EMPTY_COLUMNS ? [] : [...fields];
+}
+
+export const DetailFields = ({ work: { farm, survey }, form, onLayout }) => {
   const { t } = useText();
-  const { text, choice } = useFields(form);
+  const { text, choice } = useInputs(form);
+  const ofSite = useSteps(useCallback(() => ownFieldsIn(survey.farms()), [survey])).result ?? [];
+  const ownFields = new Set([...ofSite, ...ownFieldsOf(farm), ...draftedFields(form.draft).filter(({ isOwn }) => isOwn)]);
+  const taken = form.plotIdHolder && t('farmForm.plotIdTaken', { name: form.plotIdHolder.farmerName });
+
   return (
-    <>
+    <View style={styles.section} onLayout={onLayout}>
       <AppText role="heading" aria-level={2} variant="heading">{t('farmForm.details')}</AppText>
-      <TextField {...text('memberId')} maxLength={MAX_TEXT_LENGTH} autoCapitalize="none" />
-      <TextField {...text('village')} maxLength={MAX_TEXT_LENGTH} autoCapitalize="words" />
-      <TextField {...text('district')} maxLength={MAX_TEXT_LENGTH} autoCapitalize="words" />
+      {TYPED_FIELDS.filter(({ name }) => name !== 'farmerName').map(({ name }) => (
+        <TextField
+          key={name}
+          {...text(name)}
+          error={name === 'plotId' && taken}
+          maxLength={MAX_TEXT_LENGTH}
+          autoCapitalize={CODES.includes(name) ? 'none' : 'words'}
+        />
+      ))}
       <CountryField {...choice('country')} placeholder={t('farmForm.siteCountry')} />
-    </>
+      {[...ownFields].map(({ name, column }) => <TextField key={name} {...text(name, column)} maxLength={MAX_TEXT_LENGTH} />)}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md },
-  size: { flex: 5 },
-  unit: { flex: 3 },
+  section: { gap: space.lg },
 });

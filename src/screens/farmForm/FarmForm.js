@@ -8,9 +8,13 @@ import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
 import DiscardSheet from './DiscardSheet';
 import { DetailFields, MainFields } from './FarmFields';
+import { OutdatedFields } from './Outdated';
 import PlaceSection from './PlaceSection';
 import useFarmForm from './useFarmForm';
 import useLeave from './useLeave';
+
+const START_SCREENS = { point: 'Point', boundary: 'Boundary' };
+const MAIN_INPUTS = ['farmerName', 'commodityOther', 'declaredSize'];
 
 const FarmForm = ({ work, start }) => {
   const navigation = useNavigation();
@@ -21,22 +25,32 @@ const FarmForm = ({ work, start }) => {
   const [opened] = useState({ isEdit: Boolean(farm), isRestored: isWaiting });
   const [discarding, setDiscarding] = useState(false);
   const scroll = useRef(null);
-  const placeTop = useRef(0);
+  const tops = useRef({ main: 0 });
 
-  const open = (screen) => navigation.navigate(screen, { siteId: draft.siteId, draftId: draft.id });
-  const openBoundary = useEffectEvent(() => open('Boundary'));
+  const open = (screen) => navigation.navigate(screen, work.params);
+  const goOn = useEffectEvent(() => {
+    navigation.setParams({ start: undefined });
+    if (!form.isPlaceOutdated) open(START_SCREENS[start]);
+  });
   useEffect(() => {
-    if (start === 'boundary') openBoundary();
+    if (start) goOn();
   }, [start]);
 
-  const save = async () => {
-    const refusals = await form.save();
-    if (!refusals) return;
-    scroll.current?.scrollTo({ y: refusals.farmerName || refusals.declaredSize ? 0 : placeTop.current });
+  const save = async (then) => {
+    const { farmId, refused } = await form.save();
+    if (farmId) then(farmId);
+    if (!refused) return;
+    const below = refused.includes('place') ? 'place' : 'details';
+    scroll.current?.scrollTo({ y: tops.current[MAIN_INPUTS.some((input) => refused.includes(input)) ? 'main' : below] });
   };
+  const addAnother = (sameFarmerAs) => navigation.isFocused()
+    && navigation.replace('FarmForm', { siteId: work.params.siteId, sameFarmerAs });
   const discarded = () => {
     setDiscarding(false);
     leave();
+  };
+  const noteTop = (section, { nativeEvent }) => {
+    tops.current[section] = nativeEvent.layout.y;
   };
 
   return (
@@ -48,24 +62,19 @@ const FarmForm = ({ work, start }) => {
         <>
           {form.saveError && <Notice tone="error" title={t('farmForm.notSaved')} message={failure(form.saveError)} />}
           {work.unstored && !form.saveError && <Notice tone="error" message={t('draft.unstored')} />}
-          <Button label={t('farmForm.save')} busy={form.saving} onPress={save} />
+          <Button label={t('farmForm.save')} busy={form.saving} onPress={() => save(leave)} />
         </>
       )}
     >
-      {form.isGone && <Notice tone="warning" message={t('farmForm.farmGone')} />}
+      {work.isGone && <Notice tone="warning" message={t('farmForm.farmGone')} />}
       {opened.isEdit && opened.isRestored && isWaiting && <Notice message={t('farmForm.restored')} />}
+      <OutdatedFields work={work} fields={form.outdated} />
       <MainFields form={form} />
-      <PlaceSection
-        work={work}
-        form={form}
-        onOpen={open}
-        onLayout={({ nativeEvent }) => {
-          placeTop.current = nativeEvent.layout.y;
-        }}
-      />
-      <DetailFields form={form} />
+      <PlaceSection work={work} form={form} onOpen={open} onLayout={(event) => noteTop('place', event)} />
+      <DetailFields work={work} form={form} onLayout={(event) => noteTop('details', event)} />
+      <Button kind="secondary" icon="plus" label={t('farmForm.saveAndAnother')} disabled={form.saving} onPress={() => save(addAnother)} />
       {discarding && (
-        <DiscardSheet draft={draft} onDiscarded={discarded} onClose={() => setDiscarding(false)} />
+        <DiscardSheet draft={{ ...draft, isOrphan: work.isGone }} onDiscarded={discarded} onClose={() => setDiscarding(false)} />
       )}
     </Page>
   );

@@ -2,11 +2,16 @@ import { useState } from 'react';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
+import { NO_PLACE } from '../../redux/draftChanges';
 
 const UnfinishedBoundary = ({ work: { draft, farm, change }, blocksSave, onContinue }) => {
   const { t } = useText();
   const [asking, setAsking] = useState(false);
   const count = draft.sketch.corners.length;
+  // A point that waits in the draft would replace the saved boundary, so it goes too.
+  const outcome = farm?.polygon
+    ? [t('farmForm.discardBoundaryEdits'), draft.using && t('farmForm.pointLost')].filter(Boolean).join(' ')
+    : t('draft.cornersLost', { count });
   return (
     <>
       <Notice
@@ -21,10 +26,10 @@ const UnfinishedBoundary = ({ work: { draft, farm, change }, blocksSave, onConti
       <ConfirmSheet
         visible={asking}
         title={t('farmForm.discardBoundaryTitle')}
-        message={farm?.polygon ? t('farmForm.discardBoundaryEdits') : t('draft.cornersLost', { count })}
+        message={outcome}
         confirmLabel={t('draft.discard')}
         cancelLabel={t('draft.keep')}
-        onConfirm={() => change(() => ({ sketch: null }))}
+        onConfirm={() => change(() => (farm?.polygon ? NO_PLACE : { sketch: null }))}
         onClose={() => setAsking(false)}
       />
     </>

@@ -1,42 +1,40 @@
 // Where a draft puts its farm: at its boundary, else at its point, else where the stored farm is.
-import { hasFinding } from '../../plots/checks/catalogue';
+import { isMapped, sameValue } from '../../plots/farm/fields';
 import { readTypedPoint } from '../../plots/formats/values/typed';
+import { positionOf } from '../../plots/geometry/coordinates';
+import { accuracyOf } from '../../plots/walk/accuracy';
 import { isEdited, pointsOf } from '../../plots/walk/sketch';
+import { gapsOf } from '../../plots/walk/unwalked';
+import { NO_PLACE } from '../../redux/draftChanges';
 
 export const NOTHING_TYPED = { latitude: '', longitude: '' };
 
-export const typedFrom = ([lon, lat]) => ({ latitude: lat.toFixed(6), longitude: lon.toFixed(6) });
+const typedFrom = (point) => (point ? { latitude: point[1].toFixed(6), longitude: point[0].toFixed(6) } : NOTHING_TYPED);
 
 /** A boundary that was left without Save may be half a walk, so the farm cannot be saved with it. */
 export const isUnfinished = ({ sketch }) => isEdited(sketch) && !sketch.acceptedAt;
 
 const boundaryPlace = ({ corners, acceptedAt }, farm) => {
-  const measured = corners.filter(({ accuracyM }) => accuracyM);
+  const isMeasured = corners.some(({ accuracyM }) => accuracyM);
   const storedCorners = new Set(farm?.polygon?.map(String));
-  // While a corner of the stored boundary remains, so does what is known about its accuracy.
   const kept = corners.some(({ point }) => storedCorners.has(String(point))) ? farm : null;
   return {
     point: null,
     polygon: pointsOf(corners),
-    accuracyM: Math.max(kept?.accuracyM ?? 0, ...measured.map(({ accuracyM }) => accuracyM)) || null,
-    lowAccuracy: corners.some(({ lowAccuracy }) => lowAccuracy)
-      || (kept !== null && hasFinding(kept, 'low-accuracy')),
-    source: measured.length > 0 ? 'captured' : kept?.source ?? 'manual',
-    capturedAt: kept && measured.length === 0 ? kept.capturedAt : acceptedAt,
+    ...accuracyOf(corners, farm),
+    unwalkedSides: gapsOf(corners).map(({ ends }) => ends),
+    source: isMeasured ? 'captured' : kept?.source ?? 'manual',
+    capturedAt: kept && !isMeasured ? kept.capturedAt ?? null : acceptedAt,
   };
 };
 
-const storedPoint = (farm) => (farm && !farm.polygon ? [farm.longitude, farm.latitude] : null);
+const storedPoint = (farm) => (farm && isMapped(farm) && !farm.polygon ? positionOf(farm) : null);
 
 const typedPlace = ({ latitude, longitude }, farm) => {
   const { point, finding } = readTypedPoint(latitude, longitude);
   if (finding) return { finding };
   if (String(point) === String(storedPoint(farm))) return { place: {} };
-  return {
-    place: {
-      point, polygon: null, accuracyM: null, lowAccuracy: false, source: 'manual', capturedAt: new Date().toISOString(),
-    },
-  };
+  return { place: { point, source: 'manual', capturedAt: new Date().toISOString() } };
 };
 
 /** `{ place }`, the inputs of checkPlot that the draft changes, or the `{ finding }` of a typing mistake. */
@@ -45,12 +43,7 @@ export const placeOfDraft = ({
 }, farm) => {
   if (isEdited(sketch)) return { place: boundaryPlace(sketch, farm) };
   if (using === 'typed') return typedPlace(typed, farm);
-  if (using !== 'fix') return { place: {} };
-  return {
-    place: {
-      lowAccuracy: false, ...fix, polygon: null, source: 'captured',
-    },
-  };
+  return { place: using === 'fix' ? { ...fix, source: 'captured' } : {} };
 };
 
 /** The farm's point, leaving aside any boundary being drawn; null if it has none. */
@@ -59,4 +52,21 @@ export const pointOfDraft = (draft, farm) => {
   return place ? place.point ?? storedPoint(farm) : null;
 };
 
+/** Where the plot is taken to lie so far, or null. */
+export const knownPlaceOf = (draft, farm) => (
+  pointOfDraft(draft, farm) ?? (farm && isMapped(farm) ? positionOf(farm) : null)
+);
+
 export const hasBoundary = ({ sketch, using }, farm) => isEdited(sketch) || Boolean(!using && farm?.polygon);
+
+/** What the coordinate fields show, on the form and on Capture point alike. */
+export const typedOf = (draft, farm) => {
+  const point = draft.using === 'typed' ? null : pointOfDraft(draft, farm);
+  return point ? typedFrom(point) : draft.typed ?? NOTHING_TYPED;
+};
+
+/** The change to a draft from typing in them. Text that is back as it was restores the point it showed. */
+export const typing = ({ fix }, farm, typed) => {
+  if (!sameValue(typed, typedFrom(fix?.point ?? storedPoint(farm)))) return { typed, using: 'typed', sketch: null };
+  return fix ? { ...NO_PLACE, fix, using: 'fix' } : NO_PLACE;
+};

@@ -4,14 +4,17 @@ import { latLngInView, pointOf } from './places';
 const TARGET = 48;
 
 // In order of priority. A marker is left out while another is within `room` pixels; zooming in shows it.
+// A handle takes the taps within its `reach` in pixels, which is a fingertip unless the marker gives one.
 const KINDS = {
   selected: {
-    room: 0, height: 2000, pressable: true, draggable: true,
+    room: 0, height: 2000, isHandle: true, draggable: true,
   },
   alert: { room: 0, height: 1000 },
   pin: { room: 0 },
-  corner: { room: 16, pressable: true },
-  between: { room: 30, pressable: true },
+  known: { room: 0 },
+  weak: { room: 0, isHandle: true },
+  corner: { room: 16, isHandle: true },
+  between: { room: 30, isHandle: true },
 };
 
 export const addMarkerLayer = (map, camera, onMove) => {
@@ -49,7 +52,7 @@ export const addMarkerLayer = (map, camera, onMove) => {
         const place = latLngInView(map, marker.point);
         if (!view.contains(place)) return;
         const pixel = map.project(place);
-        const isCrowded = shown.some((other) => KINDS[other.kind].pressable
+        const isCrowded = shown.some((other) => KINDS[other.kind].isHandle
           && other.pixel.distanceTo(pixel) < room);
         if (isCrowded) return;
         shown.push({ ...marker, pixel });
@@ -72,7 +75,7 @@ export const addMarkerLayer = (map, camera, onMove) => {
       const pixel = map.project(latLng);
       const away = (marker) => marker.pixel.distanceTo(pixel);
       const [nearest] = shown
-        .filter((marker) => KINDS[marker.kind].pressable && away(marker) <= TARGET / 2)
+        .filter((marker) => KINDS[marker.kind].isHandle && away(marker) < (marker.reach ?? TARGET / 2))
         .sort((a, b) => away(a) - away(b));
       return nearest?.id ?? null;
     },

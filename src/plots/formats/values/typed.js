@@ -1,17 +1,23 @@
 import { checkPoint } from '../../checks/checkPosition.js';
 import { excerpt } from '../../words.js';
 import { readDegrees, splitPair } from './degrees.js';
-import { readingsOf } from './numbers.js';
+import { readDecimal, readingsOf } from './numbers.js';
 
-/**
- * A number typed into a form: null when blank, NaN when unreadable. A lone point or comma is
- * the decimal key of the keypad.
- */
+/** A number typed into a form: null when blank, NaN when unreadable, and the smaller of two readings. */
 export function readTypedNumber(text) {
   if (text.trim() === '') return null;
   const { point, comma } = readingsOf(text);
   return Number.isNaN(point) || Math.abs(comma) < Math.abs(point) ? comma : point;
 }
+
+/** [small, large] where the mark may be for decimals or for thousands, as in "50,000", else null. */
+export function twoReadingsOf(text) {
+  const { point, comma } = readingsOf(text);
+  return point > 0 && comma > 0 && point !== comma ? [Math.min(point, comma), Math.max(point, comma)] : null;
+}
+
+/** A number as text that has only one reading. */
+export const plainNumberText = (number) => (twoReadingsOf(String(number)) ? `${number}0` : String(number));
 
 /** Why the text of one axis gives no coordinate. */
 export function axisFinding(text, axis) {
@@ -29,8 +35,14 @@ export function readTypedPoint(latText, lonText) {
   return checkPoint(point);
 }
 
-/** [latText, lonText] when a pasted text holds both, as in "6.2045, -2.4876", else null. */
+const readsAsOne = (text) => ['latitude', 'longitude'].some((axis) => !Number.isNaN(readDegrees(text, axis)));
+
+/** [latText, lonText] when a text holds both, as in "6.2045, -2.4876", else null. */
 export function splitPastedPoint(text) {
   const pair = text.trim().replace(/^\((.*)\)$/, '$1');
-  return Number.isNaN(readDegrees(pair, 'latitude')) ? splitPair(pair) : null;
+  const halves = readsAsOne(pair) ? null : splitPair(pair);
+  if (!halves) return null;
+  // Whole degrees, or halves in two notations, are the parts of one mistyped angle, such as "1 36.741".
+  const [latIsDecimal, lonIsDecimal] = halves.map((half) => !Number.isNaN(readDecimal(half)));
+  return latIsDecimal === lonIsDecimal && halves.every((half) => /\d\D+\d/.test(half)) ? halves : null;
 }
