@@ -4,6 +4,7 @@ import {
 import fc from 'fast-check';
 import { surveyFarms } from '../../src/plots/checks/survey';
 import { footprintOf } from '../../src/plots/geometry/footprint';
+import { Meter } from '../../src/plots/geometry/Meter';
 import { sharedAreaM2 } from '../../src/plots/geometry/sharedArea';
 import { finish } from '../../src/plots/steps';
 import {
@@ -48,7 +49,7 @@ function expectLikeTurf(ring, other) {
   const [a, b] = farms.map((farm) => polygon([farm.polygon]));
   const common = intersect(featureCollection([a, b]));
   // turf's areas are spherical, so shares are compared.
-  const share = sharedAreaM2(...farms.map(footprintOf), 0) / (farms[0].computedAreaHa * 1e4);
+  const share = sharedAreaM2(...farms.map(footprintOf), 0, new Meter()) / (farms[0].computedAreaHa * 1e4);
   expect(share).toBeCloseTo(common ? area(common) / area(a) : 0, 4);
   overlapsOf(ring, other).forEach(({ at }) => expect(booleanPointInPolygon(at, common)).toBe(true));
 }

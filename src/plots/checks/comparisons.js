@@ -1,68 +1,84 @@
-import { inRange, positionOf } from '../geometry/coordinates.js';
-import { distanceM } from '../geometry/distance.js';
-import { RADIANS } from '../geometry/ellipsoid.js';
-import { containsPoint } from '../geometry/footprint.js';
-import { sharedAreaM2, sharedSpot } from '../geometry/sharedArea.js';
+// What two farms can have against each other: a clash, which is `{ code, variant, sharedM2, share }`.
+import { givenCommodity } from '../farm/fields.js';
+import { passEachOther } from '../geometry/band.js';
+import { positionOf } from '../geometry/coordinates.js';
+import { boxAround, distanceM } from '../geometry/distance.js';
+import { containsPoint, turnBetween } from '../geometry/footprint.js';
+import { sharedAreaM2 } from '../geometry/sharedArea.js';
+import { estimateSharedM2, sharedSpot } from '../geometry/sharedSpans.js';
 import { roundHectares } from '../units.js';
+import { fold } from '../words.js';
 
 const OVERLAP_SHARE = 0.01;
 const OVERLAP_M2 = 10;
 const SAME_PLACE_M = 1;
-const FAR_M = 100000;
-const FAR_LEAST_PLOTS = 5;
-// No degree of latitude is shorter, and no two degrees taken at right angles span more.
-const SHORTEST_DEGREE_M = 110000;
-const LONGEST_DIAGONAL_M = 158000;
+// An estimate must be this many times the least overlap to be believed.
+const ESTIMATE_MARGIN = 3;
+// What any two boundaries take to compare, in pairs of strips.
+const PAIR_WORK = 30;
+
+const SAME_POINT = { code: 'same-place', variant: 'point' };
+const INSIDE = { code: 'same-place', variant: 'inside' };
+const TOO_JAGGED = { code: 'not-compared', variant: 'jagged' };
 
 export const atSamePlace = (farm, other) => distanceM(positionOf(farm), positionOf(other)) <= SAME_PLACE_M;
 
 /** A box that holds every position at the same place as a farm's own. */
-export function samePlaceBox({ longitude, latitude }) {
-  const tall = SAME_PLACE_M / SHORTEST_DEGREE_M;
-  const wide = Math.min(1, tall / Math.cos(latitude * RADIANS));
-  return {
-    west: longitude - wide, south: latitude - tall, east: longitude + wide, north: latitude + tall,
-  };
+export const samePlaceBox = (farm) => boxAround(positionOf(farm), SAME_PLACE_M);
+
+const cropOf = (farm) => (farm.commodityOther ? fold(farm.commodityOther) : farm.commodity);
+
+// `fold` leaves nothing of some scripts and signs.
+const sameWords = (text, other) => text === other || (fold(text) !== '' && fold(text) === fold(other));
+
+/** Whether two farms are one member's, with a commodity each. They may share their ground. */
+export function areTwoCrops(farm, other) {
+  if (!givenCommodity(farm) || !givenCommodity(other) || cropOf(farm) === cropOf(other)) return false;
+  if (farm.memberId && other.memberId) return farm.memberId.toLowerCase() === other.memberId.toLowerCase();
+  return sameWords(farm.farmerName ?? '', other.farmerName ?? '');
 }
 
+/** Not a point, a crossed ring or a speck. */
 export const canOverlap = (entry) => entry.farm.computedAreaHa * 1e4 > OVERLAP_M2;
 
-/** How two boundaries overlap, or null when they share too little for it to count. */
-export function overlapOf(entry, other) {
+function overlapOf(entry, other, meter) {
   const smallerM2 = Math.min(entry.farm.computedAreaHa, other.farm.computedAreaHa) * 1e4;
   const leastM2 = Math.max(OVERLAP_M2, OVERLAP_SHARE * smallerM2);
-  const sharedM2 = Math.min(smallerM2, sharedAreaM2(entry.box, other.box, leastM2));
-  return sharedM2 > leastM2 ? { sharedM2, share: sharedM2 / smallerM2 } : null;
-}
-
-export const liesAt = (point, other) => (
-  other.box.ring ? containsPoint(other.box, point.box) : atSamePlace(point.farm, other.farm)
-);
-
-/** The finding for one of an entry's clashes. */
-export function clashFinding(entry, { other, overlap }) {
-  const { id: otherId, farmerName: name } = other.farm;
-  if (!overlap) {
-    const variant = other.box.ring ? 'inside' : 'point';
-    return {
-      code: 'same-place', variant, params: { name }, at: positionOf(entry.farm), otherId,
-    };
-  }
-  const percent = Math.round(overlap.share * 100);
-  const params = { name, percent, area: roundHectares(overlap.sharedM2 / 1e4) };
-  return {
-    code: 'overlap', params, at: sharedSpot(entry.box, other.box), otherId,
+  meter.add(PAIR_WORK);
+  const measuredM2 = sharedAreaM2(entry.box, other.box, leastM2, meter);
+  const sharedM2 = Math.min(smallerM2, measuredM2 ?? estimateSharedM2(entry.box, other.box, meter));
+  const share = sharedM2 / smallerM2;
+  if (measuredM2 !== null) return sharedM2 > leastM2 ? { code: 'overlap', sharedM2, share } : null;
+  return sharedM2 <= ESTIMATE_MARGIN * leastM2 ? TOO_JAGGED : {
+    code: 'overlap', variant: 'about', sharedM2, share,
   };
 }
 
-/** The finding for a farm that lies far from the median of its site, else null. */
-export function farFinding({ longitude, latitude }, { place, count }) {
-  if (count < FAR_LEAST_PLOTS) return null;
-  const surelyNear = FAR_M / LONGEST_DIAGONAL_M;
-  if (Math.abs(longitude - place[0]) < surelyNear && Math.abs(latitude - place[1]) < surelyNear) return null;
-  const distance = distanceM([longitude, latitude], place);
-  if (distance <= FAR_M) return null;
-  const finding = { code: 'far-from-site', params: { distance: Math.round(distance / 1000) } };
-  const swapMends = inRange(latitude, longitude) && distanceM([latitude, longitude], place) <= FAR_M;
-  return swapMends ? { ...finding, variant: 'swap', swapMends } : finding;
+function groundClash(entry, other, meter) {
+  const { box } = entry;
+  if (!other.box.ring) return atSamePlace(entry.farm, other.farm) ? SAME_POINT : null;
+  if (turnBetween(box, other.box) === 0 && passEachOther(box, other.box)) return null;
+  if (box.ring) return canOverlap(other) ? overlapOf(entry, other, meter) : null;
+  meter.add(other.box.ring.length);
+  return containsPoint(other.box, box) ? INSIDE : null;
+}
+
+/**
+ * What a point has against any entry, or a boundary against a boundary; else null. `meter` counts the work.
+ */
+export function clashBetween(entry, other, meter) {
+  const clash = groundClash(entry, other, meter);
+  return clash && !areTwoCrops(entry.farm, other.farm) ? clash : null;
+}
+
+/** The finding for a clash. `other` is null when it is with nobody in particular. */
+export function clashFinding(entry, { other, clash }) {
+  const { sharedM2, share, ...finding } = clash;
+  if (!other) return finding;
+  const { id: otherId, farmerName: name } = other.farm;
+  if (clash.code !== 'overlap') {
+    return Object.assign(finding, { params: { name }, at: positionOf(entry.farm), otherId });
+  }
+  const params = { name, percent: Math.round(share * 100), area: roundHectares(sharedM2 / 1e4) };
+  return Object.assign(finding, { params, at: sharedSpot(entry.box, other.box), otherId });
 }

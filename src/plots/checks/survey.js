@@ -1,33 +1,55 @@
 import { COMMODITIES } from '../commodities.js';
 import { isMapped } from '../farm/fields.js';
 import { sameRing } from '../geometry/coordinates.js';
-import { MedianPlace } from '../geometry/MedianPlace.js';
-import { eachInSteps } from '../steps.js';
+import { eachInSteps, withinProgress } from '../steps.js';
 import { hectaresOf } from '../units.js';
 import { remembering } from '../words.js';
 import { isAccepted } from './accepted.js';
 import { checkBoundary } from './checkBoundary.js';
-import { clashFinding, farFinding } from './comparisons.js';
+import { clashFinding } from './comparisons.js';
 import { Neighbourhood, entryFor } from './Neighbourhood.js';
+import { SiteLayout } from './SiteLayout.js';
 
-const sameGround = (farm, other) => farm.longitude === other.longitude && farm.latitude === other.latitude
-  && sameRing(farm.polygon, other.polygon);
+const unlessAccepted = (farm, finding) => (finding && !isAccepted(farm, finding) ? finding : null);
 
-function comparisons(entry, clashes, site) {
-  const { farm } = entry;
-  const findings = clashes.map((clash) => clashFinding(entry, clash))
-    .filter((finding, index) => !isAccepted(farm, finding, clashes[index].other.farm));
-  const far = entry.box && farFinding(farm, site);
-  if (far && !isAccepted(farm, far)) findings.push(far);
+function comparisons(entry, clashes, far) {
+  const findings = clashes.map((clash) => clashFinding(entry, clash));
+  if (far) findings.push(far);
   return findings;
 }
 
+/** Besides the ring, what a comparison or its acceptance depends on. */
+const COMPARED_KEYS = [
+  'longitude', 'latitude', 'siteId', 'farmerName', 'memberId', 'commodity', 'commodityOther', 'commodityMissing',
+];
+
+const comparesAlike = (farm, other) => !farm.accepted && !other.accepted
+  && COMPARED_KEYS.every((key) => farm[key] === other[key]) && sameRing(farm.polygon, other.polygon);
+
 /** A set of farms and what comparing them finds. It never changes a farm. */
 class Survey {
-  constructor(entries, neighbourhood, medianOf) {
-    this.entries = entries;
-    this.neighbourhood = neighbourhood;
-    this.medianOf = medianOf;
+  entries = new Map();
+
+  neighbourhood = new Neighbourhood();
+
+  constructor(siteOf) {
+    const layoutOfSite = remembering(() => new SiteLayout());
+    this.layoutOf = (farm) => layoutOfSite(siteOf(farm));
+  }
+
+  * load(farms, idOf) {
+    yield* eachInSteps(farms, (farm, index) => this.entries.set(idOf(farm, index), entryFor(farm)), 0, 0.15);
+    const entries = Array.from(this.entries.values());
+    const layouts = new Set();
+    yield* eachInSteps(entries, ({ farm, box }) => {
+      if (!box) return;
+      const layout = this.layoutOf(farm);
+      layout.tally(farm, 1);
+      layouts.add(layout);
+    }, 0.15, 0.2);
+    yield* withinProgress(this.neighbourhood.load(entries), 0.2, 1);
+    for (const layout of layouts) yield* withinProgress(layout.settle(), 1, 1);
+    return this;
   }
 
   get size() {
@@ -44,11 +66,7 @@ class Survey {
 
   comparisonsOf(id) {
     const entry = this.entries.get(id);
-    return entry ? this.comparisonsOfEntry(entry) : [];
-  }
-
-  comparisonsOfEntry(entry) {
-    return comparisons(entry, this.neighbourhood.clashesOf(entry), this.medianOf(entry.farm));
+    return entry ? comparisons(entry, this.neighbourhood.clashesOf(entry), this.farOf(entry)) : [];
   }
 
   /** A farm's own findings, then its comparisons. */
@@ -58,9 +76,14 @@ class Survey {
     return compared.length === 0 ? own : own.concat(compared);
   }
 
-  /** The distinct codes of `findingsOf`. */
+  /** The distinct codes of `findingsOf`, without the work of placing them on the map. */
   codesOf(id) {
-    return Array.from(new Set(this.findingsOf(id).map(({ code }) => code)));
+    const entry = this.entries.get(id);
+    if (!entry) return [];
+    const codes = entry.farm.findings.map(({ code }) => code);
+    this.neighbourhood.clashesOf(entry).forEach(({ clash }) => codes.push(clash.code));
+    if (this.farOf(entry)) codes.push('far-from-site');
+    return codes.length < 2 ? codes : Array.from(new Set(codes));
   }
 
   validationOf(id) {
@@ -68,13 +91,14 @@ class Survey {
     return entry ? this.validationOfEntry(entry) : 'ok';
   }
 
+  /** Whether one of the farms lies far from its site, even if that was accepted. */
   isFar(farm) {
-    return isMapped(farm) && farFinding(farm, this.medianOf(farm)) !== null;
+    return isMapped(farm) && this.layoutOf(farm).findingOf(farm) !== null;
   }
 
   put(farm) {
     const known = this.entries.get(farm.id);
-    if (known && sameGround(known.farm, farm)) {
+    if (known && comparesAlike(known.farm, farm)) {
       known.farm = farm;
       return;
     }
@@ -82,7 +106,7 @@ class Survey {
     const entry = entryFor(farm);
     this.entries.set(farm.id, entry);
     this.neighbourhood.add(entry);
-    if (entry.box) this.medianOf(farm).add(farm);
+    if (entry.box) this.layoutOf(farm).tally(farm, 1);
   }
 
   remove(id) {
@@ -91,20 +115,26 @@ class Survey {
     this.entries.delete(id);
   }
 
-  /** The comparisons that `{ id?, polygon }` or `{ id?, latitude, longitude }` would have once saved. */
+  /**
+   * The comparisons that `{ id?, polygon }` or `{ id?, latitude, longitude }` would have once saved. Its
+   * name, member and commodity are those of the saved farm, unless it has its own.
+   */
   probe(draft) {
-    let farm = draft;
+    const saved = this.entries.get(draft.id);
+    const farm = {
+      ...saved?.farm, polygon: null, latitude: null, longitude: null, ...draft,
+    };
+    if ('commodity' in draft) farm.commodityMissing = draft.commodityMissing;
     if (draft.polygon) {
       const { ring, areaHa, centroid } = checkBoundary(draft.polygon);
       if (!centroid) return [];
-      farm = {
+      Object.assign(farm, {
         polygon: ring, computedAreaHa: areaHa, longitude: centroid[0], latitude: centroid[1],
-      };
+      });
     }
     const entry = entryFor(farm);
-    const saved = this.entries.get(draft.id);
-    const site = { place: this.medianOf(draft).place, count: this.size + (saved ? 0 : 1) };
-    return comparisons(entry, this.neighbourhood.findClashes(entry, saved), site);
+    const far = entry.box && this.layoutOf(farm).probe(farm, saved?.box && saved.farm);
+    return comparisons(entry, this.neighbourhood.probe(entry, saved), unlessAccepted(farm, far));
   }
 
   /** The farms that touch [west, south, east, north]. */
@@ -129,39 +159,25 @@ class Survey {
 
   // Every comparison is a warning.
   validationOfEntry(entry) {
-    const { farm } = entry;
-    if (farm.validation !== 'ok') return farm.validation;
-    if (farm.accepted) return this.comparisonsOfEntry(entry).length > 0 ? 'warning' : 'ok';
-    return this.neighbourhood.clashesOf(entry).length > 0 || this.isFar(farm) ? 'warning' : 'ok';
+    const { validation } = entry.farm;
+    if (validation !== 'ok') return validation;
+    return this.neighbourhood.clashesOf(entry).length > 0 || this.farOf(entry) ? 'warning' : 'ok';
+  }
+
+  farOf({ farm, box }) {
+    return box && unlessAccepted(farm, this.layoutOf(farm).findingOf(farm));
   }
 
   unindex(entry) {
     this.neighbourhood.remove(entry);
-    if (entry.box) this.medianOf(entry.farm).remove(entry.farm);
+    if (entry.box) this.layoutOf(entry.farm).tally(entry.farm, -1);
   }
 }
 
-/** Makes the function from a farm to the median of its site. */
-function siteMedians(farms, siteOf) {
-  const bySite = new Map();
-  farms.filter(isMapped).forEach((farm) => {
-    if (!bySite.has(siteOf(farm))) bySite.set(siteOf(farm), []);
-    bySite.get(siteOf(farm)).push(farm);
-  });
-  const medianOfSite = remembering((site) => new MedianPlace(bySite.get(site) ?? []));
-  return (farm) => medianOfSite(siteOf(farm));
-}
-
 /**
- * Compares farms with each other. `idOf` stands in for the id of farms that have none yet. They count as
- * one site unless `siteOf` tells them apart.
+ * Compares farms with each other, in steps. `idOf` stands in for the id of farms that have none yet. They
+ * count as one site unless `siteOf` tells them apart.
  */
-export function* surveyFarms(farms, { idOf = (farm) => farm.id, siteOf = () => null } = {}) {
-  const entries = new Map();
-  const neighbourhood = new Neighbourhood();
-  yield* eachInSteps(farms, (farm, index) => entries.set(idOf(farm, index), entryFor(farm)), 0, 0.2);
-  const listed = Array.from(entries.values());
-  yield* eachInSteps(listed, (entry) => neighbourhood.load(entry), 0.2, 0.4);
-  yield* eachInSteps(listed, (entry) => neighbourhood.clashesOf(entry), 0.4, 1);
-  return new Survey(entries, neighbourhood, siteMedians(listed.map((entry) => entry.farm), siteOf));
-}
+export const surveyFarms = (farms, { idOf = (farm) => farm.id, siteOf = () => null } = {}) => (
+  new Survey(siteOf).load(farms, idOf)
+);

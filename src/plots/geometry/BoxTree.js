@@ -1,10 +1,21 @@
+import { bandWith, passEachOther } from './band.js';
+
 const LEAF_SIZE = 12;
 // Under a millionth of a degree there is nothing left to tell apart.
 const LEAST_HALF = 2 ** -20;
 
-/** A square of the quadtree. It holds the entries whose boxes start in it, and the box round them all. */
+/** A square of the quadtree: the entries whose boxes start in it, and the box and band round them all. */
 const square = (x, y, half) => ({
-  x, y, half, west: Infinity, south: Infinity, east: -Infinity, north: -Infinity, entries: [], quarters: null,
+  x,
+  y,
+  half,
+  west: Infinity,
+  south: Infinity,
+  east: -Infinity,
+  north: -Infinity,
+  band: null,
+  entries: [],
+  quarters: null,
 });
 
 const quarterOf = (node, x, y) => (x < node.x ? 0 : 1) + (y < node.y ? 0 : 2);
@@ -22,7 +33,7 @@ function childFor(node, { west, south }) {
 
 function place(start, entry) {
   const {
-    west, south, east, north,
+    west, south, east, north, band,
   } = entry.box;
   let node = start;
   for (;;) {
@@ -30,6 +41,7 @@ function place(start, entry) {
     if (south < node.south) node.south = south;
     if (east > node.east) node.east = east;
     if (north > node.north) node.north = north;
+    if (band) node.band = node.band ? bandWith(node.band, entry.box) : band;
     if (node.quarters === null) break;
     node = node.quarters[(west < node.x ? 0 : 1) + (south < node.y ? 0 : 2)] ?? childFor(node, entry.box);
   }
@@ -42,7 +54,8 @@ function place(start, entry) {
   }
 }
 
-function search(node, west, south, east, north, test) {
+/** `slanted` is the box searched for where bands can rule squares out, else null. */
+function search(node, west, south, east, north, slanted, test) {
   const { quarters, entries } = node;
   if (quarters === null) {
     for (let index = 0, { length } = entries; index < length; index += 1) {
@@ -57,7 +70,8 @@ function search(node, west, south, east, north, test) {
   for (let index = first; index < first + 4; index += 1) {
     const child = quarters[index > 3 ? index - 4 : index];
     if (child !== null && child.west <= east && child.east >= west && child.south <= north
-      && child.north >= south && search(child, west, south, east, north, test)) return true;
+      && child.north >= south && (slanted === null || !passEachOther(slanted, child))
+      && search(child, west, south, east, north, slanted, test)) return true;
   }
   return false;
 }
@@ -65,6 +79,7 @@ function search(node, west, south, east, north, test) {
 /**
  * A spatial index of entries that have a `box` in degrees. Unlike the packed R-trees it takes changes,
  * and a search can stop early, which keeps a thousand plots on one spot from costing a million tests.
+ * Either all the boxes in a tree have a band, or none.
  */
 export class BoxTree {
   root = null;
@@ -88,7 +103,7 @@ export class BoxTree {
     const { half } = old;
     const root = square(old.x + (x < old.x ? -half : half), old.y + (y < old.y ? -half : half), 2 * half);
     Object.assign(root, {
-      west: old.west, south: old.south, east: old.east, north: old.north, entries: null,
+      west: old.west, south: old.south, east: old.east, north: old.north, band: old.band, entries: null,
     });
     root.quarters = [null, null, null, null];
     root.quarters[quarterOf(root, old.x, old.y)] = old;
@@ -102,13 +117,24 @@ export class BoxTree {
   }
 
   /** Tests the entries whose boxes touch `box`, also across 180°, until one passes. */
-  some({
-    west, south, east, north,
-  }, test) {
+  some(box, test) {
     const { root } = this;
     if (root === null) return false;
-    return search(root, west, south, east, north, test)
-      || (west + 360 <= root.east && search(root, west + 360, south, east + 360, north, test))
-      || (east - 360 >= root.west && search(root, west - 360, south, east - 360, north, test));
+    const {
+      west, south, east, north,
+    } = box;
+    return search(root, west, south, east, north, box.band || root.band ? box : null, test)
+      || (west + 360 <= root.east && search(root, west + 360, south, east + 360, north, null, test))
+      || (east - 360 >= root.west && search(root, west - 360, south, east - 360, north, null, test));
+  }
+
+  /** The entries whose boxes touch `box`. */
+  within(box) {
+    const entries = new Set();
+    this.some(box, (entry) => {
+      entries.add(entry);
+      return false;
+    });
+    return Array.from(entries);
   }
 }

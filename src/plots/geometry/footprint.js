@@ -1,6 +1,6 @@
 import { wrapLongitude } from './coordinates.js';
 
-function boundaryFootprint(ring) {
+export function ringFootprint(ring) {
   const originX = ring[0][0];
   const originY = ring[0][1];
   let west = originX;
@@ -17,24 +17,24 @@ function boundaryFootprint(ring) {
     else if (lat > north) north = lat;
   }
   return {
-    west, south, east, north, ring,
+    west, south, east, north, ring, band: null,
   };
 }
 
 /**
  * The box round a farm, in degrees, and its `ring` (null for a point). A boundary that crosses 180°
- * is kept in one piece, so its longitudes may pass that line.
+ * is kept in one piece, so its longitudes may pass that line. The survey gives some a `band` (band.js).
  */
 export function footprintOf({ polygon, longitude, latitude }) {
   if (!polygon) {
     return {
-      west: longitude, south: latitude, east: longitude, north: latitude, ring: null,
+      west: longitude, south: latitude, east: longitude, north: latitude, ring: null, band: null,
     };
   }
-  const footprint = boundaryFootprint(polygon);
+  const footprint = ringFootprint(polygon);
   if (footprint.east - footprint.west <= 180) return footprint;
   const start = polygon[0][0];
-  return boundaryFootprint(polygon.map(([lon, lat]) => [start + wrapLongitude(lon - start), lat]));
+  return ringFootprint(polygon.map(([lon, lat]) => [start + wrapLongitude(lon - start), lat]));
 }
 
 /** What to add to the longitudes of `other` to bring it to the same side of 180° as `footprint`. */
@@ -63,4 +63,13 @@ export function passesAt(ring, lat) {
 export function containsPoint(boundary, point) {
   const lon = point.west + turnBetween(boundary, point);
   return passesAt(boundary.ring, point.south).filter((pass) => pass > lon).length % 2 === 1;
+}
+
+/** Where two boxes meet, with `turn` added to the longitudes of the second. */
+export function commonBox(a, b, turn) {
+  const west = Math.max(a.west, b.west + turn);
+  const south = Math.max(a.south, b.south);
+  return {
+    west, south, width: Math.min(a.east, b.east + turn) - west, height: Math.min(a.north, b.north) - south,
+  };
 }

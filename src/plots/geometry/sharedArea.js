@@ -1,20 +1,16 @@
 // A ring is the signed sum of the strips under its edges, so the area that two rings share is the signed
 // sum of what their strips share. That has no special cases: a common border or corner just adds nothing.
-import { roundPosition } from './coordinates.js';
 import { metresPerDegree } from './ellipsoid.js';
-import { passesAt, turnBetween } from './footprint.js';
+import { commonBox, ringFootprint, turnBetween } from './footprint.js';
 
-const SCAN_LINES = 64;
+// Pairs of strips. With fewer than the first, a better direction is not worth seeking.
+const FEW_PAIRS = 100000;
+const MAX_PAIRS = 1000000;
+const SAMPLED_EDGES = 48;
+// A strip takes this much longer to make and sort than a pair of them takes to measure.
+const STRIP_WORK = 20;
 
-function commonBox(a, b, turn) {
-  const west = Math.max(a.west, b.west + turn);
-  const south = Math.max(a.south, b.south);
-  return {
-    west, south, width: Math.min(a.east, b.east + turn) - west, height: Math.min(a.north, b.north) - south,
-  };
-}
-
-/** Whether a box lies wholly outside a ring. A stray corner makes a ring's box cover plots far from it. */
+/** Whether a box lies wholly outside a ring. */
 function missesBox(ring, west, south, width, height) {
   const centreX = west + width / 2;
   const centreY = south + height / 2;
@@ -39,7 +35,7 @@ function missesBox(ring, west, south, width, height) {
   return !isInside;
 }
 
-/** The edges that run over or under a box, from its south-west corner and sorted from the west. */
+/** The edges that run over or under a box, from its south-west corner. */
 function stripsOf(ring, west, south, width) {
   const strips = [];
   let fromX = ring[0][0] - west;
@@ -59,13 +55,14 @@ function stripsOf(ring, west, south, width) {
     }
     fromX = toX;
   }
-  return strips.sort((a, b) => a.left - b.left);
+  return strips;
 }
 
 /** The signed area under the lower of two edges, for `first` and each strip that starts within it. */
-function areaWithLater(first, others, start) {
+function areaWithLater(first, others, start, meter) {
   let sum = 0;
-  for (let index = start; index < others.length && others[index].left < first.right; index += 1) {
+  let index = start;
+  for (; index < others.length && others[index].left < first.right; index += 1) {
     const other = others[index];
     const { left } = other;
     const right = first.right < other.right ? first.right : other.right;
@@ -77,64 +74,88 @@ function areaWithLater(first, others, start) {
     else if (gapRight > 0) meanExcess = (gapRight * gapRight) / (2 * (gapRight - gapLeft));
     sum += other.sign * (right - left) * (first.base + (first.slope * (left + right)) / 2 - meanExcess);
   }
+  meter.add(index - start);
   return first.sign * sum;
 }
 
-/** The square metres that two boundaries share, or 0 when that cannot be more than `leastM2`. */
-export function sharedAreaM2(a, b, leastM2) {
+const westFirst = (a, b) => a.left - b.left;
+
+/** Null when it takes over MAX_PAIRS. */
+function areaOfStrips(ours, theirs, meter) {
+  ours.sort(westFirst);
+  theirs.sort(westFirst);
+  meter.add(STRIP_WORK * (ours.length + theirs.length));
+  const limit = meter.work + MAX_PAIRS;
+  let area = 0;
+  let our = 0;
+  let their = 0;
+  while (our < ours.length && their < theirs.length) {
+    if (meter.work > limit) return null;
+    if (ours[our].left <= theirs[their].left) {
+      area += areaWithLater(ours[our], theirs, their, meter);
+      our += 1;
+    } else {
+      area += areaWithLater(theirs[their], ours, our, meter);
+      their += 1;
+    }
+  }
+  return Math.abs(area);
+}
+
+/** The ends of some edges, spread evenly round a ring. */
+const sampleOf = (ring, offset) => Array.from({ length: SAMPLED_EDGES }, (_, sample) => {
+  const index = Math.floor(((sample + offset) * (ring.length - 1)) / SAMPLED_EDGES);
+  return [ring[index], ring[index + 1]];
+});
+
+/** Makes the function that turns a position about the origin, until a direction points north. */
+function turnerFor([from, to]) {
+  const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
+  const [x, y] = [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
+  return (corner) => [corner[0] * y - corner[1] * x, corner[0] * x + corner[1] * y];
+}
+
+/** About how many pairs of strips two rings have once turned. */
+function pairsWhenTurned(ring, other, turned) {
+  const spansOf = (edges) => edges.map((edge) => edge.map((end) => turned(end)[0]).sort((a, b) => a - b));
+  const theirs = spansOf(sampleOf(other, 0.5));
+  const meetings = spansOf(sampleOf(ring, 0))
+    .reduce((sum, our) => sum + theirs.filter((their) => their[0] < our[1] && our[0] < their[1]).length, 0);
+  return (meetings * ring.length * other.length) / SAMPLED_EDGES ** 2;
+}
+
+/** Long teeth, or a side of noisy fixes, give many pairs of strips in one direction and few in another. */
+function areaWhenTurned(ring, other, meter) {
+  const directions = [[[0, 0], [1, 1]], ...sampleOf(ring, 0).filter((_, sample) => sample % 7 === 0)];
+  const [best] = directions.map(turnerFor)
+    .map((turned) => ({ turned, pairs: pairsWhenTurned(ring, other, turned) }))
+    .sort((a, b) => a.pairs - b.pairs);
+  meter.add(FEW_PAIRS);
+  if (best.pairs > MAX_PAIRS) return null;
+  const [a, b] = [ring, other].map((corners) => ringFootprint(corners.map(best.turned)));
+  const { west, south, width } = commonBox(a, b, 0);
+  return areaOfStrips(stripsOf(a.ring, west, south, width), stripsOf(b.ring, west, south, width), meter);
+}
+
+/**
+ * The square metres that two boundaries share: 0 when that cannot be more than `leastM2`, and null when they
+ * are too jagged to be measured in good time. `meter` counts the work.
+ */
+export function sharedAreaM2(a, b, leastM2, meter) {
   const turn = turnBetween(a, b);
   const {
     west, south, width, height,
   } = commonBox(a, b, turn);
   const { east, north } = metresPerDegree(south + height / 2);
   if (width <= 0 || height <= 0 || width * height * east * north <= leastM2) return 0;
+  meter.add(a.ring.length + b.ring.length);
   const isLarger = (a.east - a.west) * (a.north - a.south) > (b.east - b.west) * (b.north - b.south);
   if (missesBox((isLarger ? a : b).ring, isLarger ? west : west - turn, south, width, height)) return 0;
 
   const ours = stripsOf(a.ring, west, south, width);
   const theirs = stripsOf(b.ring, west - turn, south, width);
-  let area = 0;
-  let our = 0;
-  let their = 0;
-  while (our < ours.length && their < theirs.length) {
-    if (ours[our].left <= theirs[their].left) {
-      area += areaWithLater(ours[our], theirs, their);
-      our += 1;
-    } else {
-      area += areaWithLater(theirs[their], ours, our);
-      their += 1;
-    }
-  }
-  return Math.abs(area) * east * north;
-}
-
-function widestSharedSpan(a, b, turn, lat) {
-  const passes = [
-    ...passesAt(a.ring, lat).map((lon) => ({ lon, ring: 0 })),
-    ...passesAt(b.ring, lat).map((lon) => ({ lon: lon + turn, ring: 1 })),
-  ].sort((first, second) => first.lon - second.lon);
-  const inside = [false, false];
-  let widest = { width: 0 };
-  passes.forEach(({ lon, ring }, index) => {
-    const width = inside[0] && inside[1] ? lon - passes[index - 1].lon : 0;
-    if (width > widest.width) widest = { width, middle: lon - width / 2 };
-    inside[ring] = !inside[ring];
-  });
-  return widest;
-}
-
-/** A [lon, lat] inside both of two overlapping boundaries, sought on ever closer parallels. */
-export function sharedSpot(a, b) {
-  const turn = turnBetween(a, b);
-  const {
-    west, south, width, height,
-  } = commonBox(a, b, turn);
-  for (let parts = 2; parts <= SCAN_LINES; parts *= 2) {
-    for (let line = 1; line < parts; line += 2) {
-      const lat = south + (height * line) / parts;
-      const span = widestSharedSpan(a, b, turn, lat);
-      if (span.width > 2e-6) return roundPosition(span.middle, lat);
-    }
-  }
-  return roundPosition(west + width / 2, south + height / 2);
+  const area = ours.length * theirs.length <= FEW_PAIRS
+    ? areaOfStrips(ours, theirs, meter)
+    : areaWhenTurned(a.ring, turn === 0 ? b.ring : b.ring.map(([lon, lat]) => [lon + turn, lat]), meter);
+  return area && area * east * north;
 }
