@@ -17,7 +17,9 @@ function jsonRow(checked) {
     status,
     findings: described,
     changes: status === 'update' ? changesOf(checked) : undefined,
-    stays: stays?.length > 0 ? stays.map(({ field, reason }) => ({ field: field.column, reason })) : undefined,
+    stays: stays?.length > 0
+      ? stays.map(({ field, reason }) => ({ field: field.column, reason }))
+      : undefined,
     farm: {
       plotId: farm.plotId ?? undefined,
       farmerName: farm.farmerName,

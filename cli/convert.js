@@ -54,7 +54,9 @@ function convertWhole(file, options) {
     throw new Error(`The EU file needs a country, and there is none for ${counted(plan.withoutCountry, 'plot')}. Add --country XX.`);
   }
 
-  const written = plan.files.length > 0 ? writeFiles(plan.files, options.out, [file, ...options.into ?? []]) : [];
+  const written = plan.files.length > 0
+    ? writeFiles(plan.files, options.out, [file, ...options.into ?? []])
+    : [];
   const advice = options.to === 'eu' ? EU_PARTS_ADVICE : IMPORT_PARTS_ADVICE;
   printLines([
     ...leftOutLines(read, rowOf, plan.leftOut),
@@ -70,4 +72,6 @@ function convertWhole(file, options) {
   console.error(`farmtrace: ${nothing}`);
 }
 
-export const convert = (file, options) => (options.only === undefined ? convertWhole : convertToLot)(file, options);
+export const convert = (file, options) => (
+  (options.only === undefined ? convertWhole : convertToLot)(file, options)
+);

@@ -71,7 +71,10 @@ function wholeRows(path, options) {
   return rows;
 }
 
-/** `{ site, farms, sites }` of a register in one file or several. `sites` also names those that its farms came from. */
+/**
+ * `{ site, farms, sites }` of a register in one file or several. `sites` also names those that its farms
+ * came from.
+ */
 export function readRegister(paths, options = { keepColumns: true }) {
   const rows = paths.flatMap((path) => {
     try {
@@ -90,7 +93,9 @@ export function readRegister(paths, options = { keepColumns: true }) {
   return {
     site,
     // An export of several sites may use a member ID or a plot ID in each.
-    farms: marks.size > 1 ? farms.map((farm) => ({ ...farm, siteId: markOf.get(farm.id) ?? site.id })) : farms,
+    farms: marks.size > 1
+      ? farms.map((farm) => ({ ...farm, siteId: markOf.get(farm.id) ?? site.id }))
+      : farms,
     sites: Array.from(marks, (id) => ({ id })),
   };
 }

@@ -58,7 +58,11 @@ function section(title, items, lineOf, { all }) {
 
 /** Each kind of finding with its count and a few rows, the gravest first. */
 export function findingLines({ table, preview }, options) {
-  if (options.all) return preview.rows.filter((row) => row.findings.length > 0).flatMap((row) => rowLines(table, row, row.findings));
+  if (options.all) {
+    return preview.rows.filter((row) => row.findings.length > 0).flatMap((row) => (
+      rowLines(table, row, row.findings)
+    ));
+  }
   const kinds = new Map();
   preview.rows.forEach((row) => row.findings.forEach((finding) => {
     if (!kinds.has(finding.code)) kinds.set(finding.code, []);
@@ -110,10 +114,14 @@ function summaryLine({ counts, rows }, into) {
 export function closingLines({ table, choices, preview }) {
   const { centre, concerns, ownColumns } = preview;
   const own = new Set(ownColumns.map(({ column }) => column));
-  const matched = Object.entries(choices.columns).filter(([, column]) => column !== undefined && !own.has(column))
+  const matched = Object.entries(choices.columns).filter(([, column]) => (
+    column !== undefined && !own.has(column)
+  ))
     .map(([field, column]) => (table.headers[column] === field ? field : `${field}="${table.headers[column]}"`));
   const headersOf = (test) => quoted(ownColumns.filter(test).map(({ header }) => header));
-  const [kept, unkept] = [headersOf(({ isKept }) => isKept), headersOf(({ isKept, problem }) => !isKept && !problem)];
+  const [kept, unkept] = [headersOf(({ isKept }) => isKept), headersOf((
+    ({ isKept, problem }) => !isKept && !problem,
+  )];
   return [
     `Columns: ${matched.join(', ')}`,
     kept && `Own columns: ${kept}`,

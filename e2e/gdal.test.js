@@ -1,28 +1,11 @@
-// Needs GDAL's ogrinfo (Debian: gdal-bin).
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { withIds } from '../bench/coreFiles.js';
 import { generateFarms, seededRandom } from '../bench/sites.js';
 import { checkPlot } from '../src/plots/checks/checkPlot.js';
 import { planExport } from '../src/plots/formats/export/planExport.js';
 import { finish } from '../src/plots/steps.js';
-
-const folder = mkdtempSync(join(tmpdir(), 'farmtrace-gdal-'));
-after(() => rmSync(folder, { recursive: true }));
-
-function countValid(files) {
-  const path = join(folder, 'plots.geojson');
-  return files.reduce((sum, { text }) => {
-    writeFileSync(path, text);
-    const sql = 'SELECT SUM(ST_IsValid(geometry) = 1) AS valid FROM plots';
-    const report = execFileSync('ogrinfo', ['-q', '-dialect', 'sqlite', '-sql', sql, path], { encoding: 'utf8' });
-    return sum + Number(/valid \(\w+\) = (\d+)/.exec(report)[1]);
-  }, 0);
-}
+import { countValid } from './support/gdal.js';
 
 const filesOf = (format, farms) => finish(planExport({
   format, farms: withIds(farms), name: 'Site', country: 'GH',

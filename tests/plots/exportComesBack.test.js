@@ -57,7 +57,9 @@ test('an emptied text cell clears its value, and an emptied boundary does not', 
 });
 
 test('columns that the file lacks are left alone, the boundary too', () => {
-  const { latitude, longitude, commodityMissing, ...rest } = office.farms[1];
+  const {
+    latitude, longitude, commodityMissing, ...rest
+  } = office.farms[1];
   const [row] = office.preview(`id,name,lat,lon,crop\nB2,Kofi,${latitude},${longitude},café`, { unit: 'acre' }).rows;
   expect(row.stays).toEqual([]);
   expect(row.farm).toMatchObject({

@@ -25,7 +25,9 @@ describe('with a first register', () => {
   });
 
   test('the same file changes nothing, whatever is chosen for it', () => {
-    const choices = { commodity: 'rubber', unit: 'acre', country: 'GH', size: 9 };
+    const choices = {
+      commodity: 'rubber', unit: 'acre', country: 'GH', size: 9,
+    };
     expect(statusesOf(site.preview(FIRST, choices))).toEqual(Array(3).fill('unchanged'));
   });
 
@@ -178,7 +180,9 @@ test('a known plot that comes in two parts becomes two plots, once', () => {
   const text = JSON.stringify({ type: 'Feature', properties: { plot_id: 'P7' }, geometry: { type: 'MultiPolygon', coordinates } });
   site.import(text, { repair: true });
   expect(site.farms).toMatchObject([2, 1].map((size) => (
-    { farmerName: 'Ama', commodity: 'cocoa', declaredSize: expect.closeTo(size, 2), repaired: 'parts' }
+    {
+      farmerName: 'Ama', commodity: 'cocoa', declaredSize: expect.closeTo(size, 2), repaired: 'parts',
+    }
   )));
   expect(statusesOf(site.preview(text, { repair: true }))).toEqual(['unchanged', 'unchanged']);
 });

@@ -9,7 +9,7 @@ import { checkPlot } from './checkPlot.js';
 const FIELD_KEYS = new Set([...FIELDS.flatMap((field) => field.keys), 'ownColumns']);
 
 /** A farm as the inputs of checkPlot that give it again. */
-export const plotOf = (farm) => ({
+const plotOf = (farm) => ({
   ...farm,
   commodity: givenCommodity(farm),
   declaredSize: givenSize(farm),

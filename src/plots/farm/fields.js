@@ -39,7 +39,8 @@ import { sameRing } from '../geometry/coordinates.js';
  * @property {Unread} [unreadShape] a position or boundary that could not be used
  * @property {?number} accuracyM the worst fix
  * @property {true} [lowAccuracy] it was taken past the accuracy gate
- * @property {{corners: object[], othersM: ?number}} [weakCorners] those corners, and the worst fix of the rest
+ * @property {{corners: object[], othersM: ?number}} [weakCorners] those corners, and the worst fix of the
+ *   rest
  * @property {Array<Array<number[]>>} [unwalkedSides] each [from, to] that a recording missed, and nobody
  *   confirmed
  * @property {string} [repaired] the kind of repair that gave the geometry

@@ -1,5 +1,6 @@
 // An export's `export_key` cell tells a later import what the farm held on that day, with no need of a clock.
-// It lists versions, `{ id, site, digests }`: the farm's own, then those of the farms that it was copied from.
+// It lists versions, `{ id, site, digests }`: the farm's own, then those of the farms that it was copied
+// from.
 import { digest, groundText } from '../farm/digest.js';
 import { FIELDS } from '../farm/fields.js';
 

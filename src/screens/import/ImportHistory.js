@@ -62,7 +62,9 @@ const JobSheet = ({ job, onClose }) => {
 const ImportHistory = ({ siteId }) => {
   const { t, dateTime, failure } = useText();
   const records = useRecords();
-  const [{ list: jobs, error }, refresh] = useList(useCallback(() => records.listImportJobs(siteId), [records, siteId]));
+  const [{ list: jobs, error }, refresh] = useList(
+    useCallback(() => records.listImportJobs(siteId), [records, siteId]),
+  );
   const [openJob, setOpenJob] = useState(null);
   return (
     <View>

@@ -36,7 +36,9 @@ const ImportScreen = ({ route }) => {
     const table = await runSteps(openTable(picked.text), control);
     const { columns, contested } = matchColumns(table);
     // A file of refused rows says how they were read.
-    const earlier = table.choices ? { ...table.choices, columns } : await recallColumns(records, table, columns);
+    const earlier = table.choices
+      ? { ...table.choices, columns }
+      : await recallColumns(records, table, columns);
     const matching = earlier ?? { columns };
     const settled = missingFrom(table, matching).length === 0
       && (earlier !== null || Object.keys(contested).length === 0);

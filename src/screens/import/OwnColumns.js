@@ -32,7 +32,12 @@ const OwnColumns = ({ preview: { ownColumns }, choices: { droppedColumns = [] },
       <AppText variant="small" tone="muted">{t('import.own.hint')}</AppText>
       <View style={styles.chips}>
         {shown.filter(({ problem }) => !problem).map((own) => (
-          <Chip key={own.column} label={excerpt(own.header)} selected={isTicked(own)} onPress={() => toggle(own)} />
+          <Chip
+            key={own.column}
+            label={excerpt(own.header)}
+            selected={isTicked(own)}
+            onPress={() => toggle(own)}
+          />
         ))}
       </View>
       {shown.filter(({ problem }) => problem).map(({ header, problem }) => (
@@ -51,7 +56,9 @@ const OwnColumns = ({ preview: { ownColumns }, choices: { droppedColumns = [] },
           kind="secondary"
           compact
           label={t(anyTicked ? 'import.own.keepNone' : 'import.own.keepAll')}
-          onPress={() => onChoose({ droppedColumns: anyTicked ? ownColumns.map(({ column }) => column) : [] })}
+          onPress={() => (
+            onChoose({ droppedColumns: anyTicked ? ownColumns.map(({ column }) => column) : [] })
+          )}
         />
         <LongList
           data={ownColumns}

@@ -30,7 +30,9 @@ const PreviewRow = ({ row, isWide }) => {
   const {
     farm, before, changes = [], stays = [], entry,
   } = row;
-  const otherSite = useSelector((state) => entry?.isElsewhere && selectSummary(state, entry.known.siteId)?.site.name);
+  const otherSite = useSelector((state) => (
+    entry?.isElsewhere && selectSummary(state, entry.known.siteId)?.site.name
+  ));
   const group = groupOf(row);
   const changeOf = (field, after) => t('import.change', {
     field: field.isOwn ? field.column : t(`fields.${field.name}`),

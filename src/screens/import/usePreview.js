@@ -34,7 +34,11 @@ const usePreview = (siteId, table, choices, isPaused) => {
 
   const error = loading.error ?? others.error ?? checking.error;
   return {
-    site, preview: checking.result, progress: checking.progress, error, isCurrent: Boolean(otherFarms) && !checking.busy && !error,
+    site,
+    preview: checking.result,
+    progress: checking.progress,
+    error,
+    isCurrent: Boolean(otherFarms) && !checking.busy && !error,
   };
 };
 

@@ -1,8 +1,7 @@
 import { isKeepable, isRefusal } from '../../checks/catalogue.js';
 import { checkPlot } from '../../checks/checkPlot.js';
 import { duplicateFinding } from '../../checks/duplicates.js';
-import { plotOf } from '../../checks/revise.js';
-import { NO_GEOMETRY, fieldNamed } from '../../farm/fields.js';
+import { FIELDS, NO_GEOMETRY, fieldNamed } from '../../farm/fields.js';
 import { safeRepairs } from '../../mend/safeRepairs.js';
 import { digestInFarm, digestInVersion, versionOf } from '../exportKey.js';
 import { updateFarm } from './updateFarm.js';
@@ -10,7 +9,8 @@ import { updateFarm } from './updateFarm.js';
 /**
  * @typedef {object} PreviewRow What importing a row would do.
  * @property {number} row as a spreadsheet numbers it; the parts of one plot share it
- * @property {'valid'|'update'|'unchanged'|'duplicate'|'invalid'|'elsewhere'|'deleted'} status the first two are stored
+ * @property {'valid'|'update'|'unchanged'|'duplicate'|'invalid'|'elsewhere'|'deleted'} status the first two
+ *   are stored
  * @property {string} name to know it by
  * @property {Finding[]} findings its farm's, its comparisons' and the reader's; or why it is not stored
  * @property {?string} validation the worst of those, if it is stored
@@ -95,7 +95,9 @@ function repairedEntries(entry, plots, finder) {
 function plotToRepair({ plot, known }) {
   if (!known) return plot;
   const said = Object.entries(plot).filter(([, value]) => value);
-  return { ...plotOf(known), ...NO_GEOMETRY, ...Object.fromEntries(said) };
+  const inherited = FIELDS.filter((field) => field !== GEOMETRY).map((field) => field.inputsOf(field.valueOf(known)));
+  const ownColumns = { ...known.ownColumns, ...plot.ownColumns };
+  return Object.assign({}, plot, ...inherited, Object.fromEntries(said), { ownColumns });
 }
 
 /**

@@ -73,7 +73,8 @@ function absentFarms(rows, siteFarms) {
  * What importing a table into a site would do, row by row. Nothing is changed.
  * @param {Table} table from openTable
  * @param {object} chosen the `columns`, the answers to the readers' questions, and optionally:
- *   - for rows without one, a `commodity`, `country`, `size` and `unit`; `defaultUnit` gives way to a known farm's
+ *   - for rows without one, a `commodity`, `country`, `size` and `unit`; `defaultUnit` gives way to a known
+ *     farm's
  *   - `keepColumns` and `droppedColumns`; `otherSites`, 'update' or 'copy'
  *   - the switches `keepRefused`, `repair`, `rowsAreCorners`, `mergeDoubles`, `pointsReplaceBoundaries`,
  *     `preferFile`, `restoreDeleted` and `keepDuplicates`

@@ -4,7 +4,10 @@ import { changedFields } from '../../farm/fields.js';
 import { findDoubles, lostFields, mergeFarms } from '../../mend/doubles.js';
 import { eachInSteps } from '../../steps.js';
 
-/** Skips duplicates. A row that brings a plot ID to its twin in the site is an update, which `update` checks. */
+/**
+ * Skips duplicates. A row that brings a plot ID to its twin in the site is an update, which `update`
+ * checks.
+ */
 export function* settleDuplicates(rows, siteFarms, update) {
   const index = new DuplicateIndex();
   const claimed = new Set(rows.map((row) => row.before).filter(Boolean));

@@ -67,7 +67,9 @@ function proposedFarm(entry, choices, siteCountry) {
   return reviseFarm(known, inputs, keepsAll).farm;
 }
 
-/** 'app' or 'both' when a field has changed here since the row was exported, and who changed it; else null. */
+/**
+ * 'app' or 'both' when a field has changed here since the row was exported, and who changed it; else null.
+ */
 function changedSince(field, { known, bases }, proposed, { siteCountry, isKeyless }) {
   const byLastImport = changeTimeOf(known, field.name) === known.importedAt;
   if (bases.length === 0) return isKeyless && known.changedAt?.[field.name] && !byLastImport ? 'both' : null;
