@@ -1,7 +1,7 @@
 import { validationOf } from '../../checks/catalogue.js';
 import { surveyFarms } from '../../checks/survey.js';
 import { givenCommodity, isMapped } from '../../farm/fields.js';
-import { MedianPlace } from '../../geometry/MedianPlace.js';
+import { medianPlace } from '../../geometry/medianPlace.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
 import { checkRow } from './checkRow.js';
 import { FarmFinder } from './FarmFinder.js';
@@ -126,6 +126,6 @@ export function* previewImport(table, chosen, siteFarms = [], world = {}) {
     absent,
     questions: read.questions,
     ownColumns: read.ownColumns,
-    centre: new MedianPlace(stored.map((row) => row.farm).filter(isMapped)).place,
+    centre: medianPlace(stored.map((row) => row.farm).filter(isMapped)),
   };
 }
