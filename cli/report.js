@@ -114,14 +114,12 @@ function summaryLine({ counts, rows }, into) {
 export function closingLines({ table, choices, preview }) {
   const { centre, concerns, ownColumns } = preview;
   const own = new Set(ownColumns.map(({ column }) => column));
-  const matched = Object.entries(choices.columns).filter(([, column]) => (
-    column !== undefined && !own.has(column)
-  ))
+  const matched = Object.entries(choices.columns)
+    .filter(([, column]) => column !== undefined && !own.has(column))
     .map(([field, column]) => (table.headers[column] === field ? field : `${field}="${table.headers[column]}"`));
   const headersOf = (test) => quoted(ownColumns.filter(test).map(({ header }) => header));
-  const [kept, unkept] = [headersOf(({ isKept }) => isKept), headersOf((
-    ({ isKept, problem }) => !isKept && !problem,
-  )];
+  const kept = headersOf(({ isKept }) => isKept);
+  const unkept = headersOf(({ isKept, problem }) => !isKept && !problem);
   return [
     `Columns: ${matched.join(', ')}`,
     kept && `Own columns: ${kept}`,

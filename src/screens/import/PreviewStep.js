@@ -34,7 +34,7 @@ const PreviewStep = ({
   const { site, preview, ...checking } = usePreview(siteId, file.table, choices, saving.busy);
   // A choice may empty the group on show.
   const group = preview?.counts[chosenGroup] > 0 ? chosenGroup : null;
-  const rows = useMemo((
+  const rows = useMemo(
     () => (group ? ROW_GROUPS[group].rowsOf(preview) : preview?.rows ?? []),
     [preview, group],
   );
