@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import TapShield from './src/components/controls/TapShield';
 import Toasts from './src/components/display/Toasts';
-import Navigator from './src/navigation/Navigator';
+import AccountScreens from './src/navigation/AccountScreens';
 import { ServicesContext } from './src/redux/hooks';
 import { createAppStore } from './src/redux/store';
 import Launch from './src/screens/Launch';
@@ -19,7 +19,7 @@ const App = () => {
         <Provider store={store}>
           <ServicesContext value={services}>
             <StatusBar barStyle="dark-content" />
-            <Launch rehydrated={rehydrated}><Navigator /></Launch>
+            <Launch rehydrated={rehydrated}><AccountScreens /></Launch>
             <Toasts />
             <TapShield />
           </ServicesContext>

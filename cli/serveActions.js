@@ -20,10 +20,12 @@ export const serve = async (options) => {
     keyFile: options.key,
     behindProxy: options.behindProxy,
     tilesFile: options.tiles,
+    quotaMb: options.quota,
     appDir: options.app ?? BUILT_APP,
   });
   process.once('SIGINT', server.close).once('SIGTERM', server.close);
   console.log(`FarmTrace is at ${server.url}\nBackups are kept in ${describeDatabase(database)}`);
+  if (!server.signUpOpen) console.log('Sign-up is closed. Use "farmtrace users add", or "farmtrace users sign-up open".');
 };
 
 // Each names the database that it changed: with another --data it would not be the server's.

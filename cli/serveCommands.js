@@ -14,6 +14,11 @@ const readPort = (text) => {
   return Number(text);
 };
 
+const readQuota = (text) => {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('It must be a whole number of MB, 1 or more.');
+  return Number(text);
+};
+
 // The server's libraries load only when one of its commands runs, so that `check` starts fast.
 const run = (name) => async (...args) => {
   const actions = await import('./serveActions.js');
@@ -30,6 +35,7 @@ export const addServeCommands = (program) => {
     .option('--key <file>', 'its private key (PEM)')
     .option('--behind-proxy', 'one proxy in front ends TLS and sets X-Forwarded-For')
     .option('--tiles <file>', 'raster MBTiles file for the map')
+    .option('--quota <MB>', 'the most that one account may store', readQuota)
     .option('--app <dir>', 'another build of the browser app')
     .action(run('serve'));
 

@@ -3,7 +3,8 @@ import { isIPv6 } from 'node:net';
 import { createApp } from './app.js';
 import { openDatabase } from './database/open.js';
 import { ServerProblem } from './errors.js';
-import { httpsOptions } from './tls.js';
+import { isSignUpOpen } from './queries/settings.js';
+import { httpsOptions, isLoopback } from './tls.js';
 
 const listen = (app, host, port) => app.listen({ host, port }).catch((error) => {
   throw error.code === 'EADDRINUSE'
@@ -12,18 +13,20 @@ const listen = (app, host, port) => app.listen({ host, port }).catch((error) => 
 });
 
 /**
- * Resolves to `{ url, close }`, or throws a ServerProblem that names the setting at fault.
+ * Resolves to `{ url, signUpOpen, close }`, or throws a ServerProblem that names the setting at fault.
  * Port 0 takes a free one. Without `appDir` there is only the API; without `tilesFile`, no tiles.
  */
 export const startServer = async ({
   port = 0, host = '127.0.0.1', dataDir, databaseUrl, appDir, tilesFile, certFile, keyFile, behindProxy,
+  quotaMb,
 }) => {
   const https = httpsOptions({
     host, certFile, keyFile, behindProxy,
   });
   const db = await openDatabase({ dataDir, databaseUrl });
+  const isPublic = Boolean(behindProxy) || !isLoopback(host);
   const app = createApp({
-    db, https, behindProxy, appDir, tilesFile,
+    db, https, behindProxy, isPublic, appDir, tilesFile, quotaMb,
   });
   const close = async () => {
     await app.close();
@@ -38,5 +41,6 @@ export const startServer = async ({
     throw error;
   }
   const hostInUrl = isIPv6(host) ? `[${host}]` : host;
-  return { url: `${https ? 'https' : 'http'}://${hostInUrl}:${app.server.address().port}`, close };
+  const url = `${https ? 'https' : 'http'}://${hostInUrl}:${app.server.address().port}`;
+  return { url, signUpOpen: await isSignUpOpen(db, isPublic), close };
 };

@@ -4,7 +4,7 @@ import { createSecureContext } from 'node:tls';
 
 import { ServerProblem } from './errors.js';
 
-const isLoopback = (host) => host === 'localhost' || host === '::1' || (isIPv4(host) && host.startsWith('127.'));
+export const isLoopback = (host) => host === 'localhost' || host === '::1' || (isIPv4(host) && host.startsWith('127.'));
 
 const readCertificate = (certFile, keyFile) => {
   if (!certFile || !keyFile) throw new ServerProblem('bad-certificate', 'give both --cert and --key');

@@ -21,15 +21,16 @@ export const createAccount = async (db, typed) => {
   const displayName = typed.displayName?.trim() || email.split('@')[0];
   if (!DISPLAY_NAME.test(displayName)) throw new ServerProblem('bad-request', 'displayName must be one line of at most 254 characters');
 
-  const user = { id: randomUUID(), displayName, email };
-  const created = await insertUser(db, { ...user, passwordHash: await hashPassword(typed.password) });
-  if (!created) throw new ServerProblem('email-taken');
+  const user = {
+    id: randomUUID(), displayName, email, passwordHash: await hashPassword(typed.password),
+  };
+  if (!await insertUser(db, user)) throw new ServerProblem('email-taken');
   return user;
 };
 
 export const checkCredentials = async (db, { email, password }) => {
-  const { passwordHash, ...user } = await findByTypedEmail(db, email) ?? {};
-  if (!await passwordMatches(password, passwordHash)) throw new ServerProblem('wrong-credentials');
+  const user = await findByTypedEmail(db, email);
+  if (!await passwordMatches(password, user?.passwordHash)) throw new ServerProblem('wrong-credentials');
   return user;
 };
 

@@ -1,8 +1,9 @@
 const SIGN_UP = 'sign-up';
 
-export const isSignUpOpen = async (db) => {
+/** Until the operator says otherwise, it is open only on a server that no other machine reaches. */
+export const isSignUpOpen = async (db, isPublic) => {
   const setting = await db.selectFrom('settings').select('value').where('name', '=', SIGN_UP).executeTakeFirst();
-  return setting?.value !== 'closed';
+  return setting ? setting.value === 'open' : !isPublic;
 };
 
 export const setSignUpOpen = (db, open) => {

@@ -11,12 +11,12 @@ const CREDENTIALS = {
   properties: { email: TEXT, password: TEXT, displayName: { ...TEXT, nullable: true } },
 };
 
-export const authRoutes = async (app, { db }) => {
+export const authRoutes = async (app, { db, isPublic }) => {
   const attempts = await createAttemptCounter(app);
   const limited = { schema: { body: CREDENTIALS }, preHandler: attempts.count };
 
   app.post('/auth/register', limited, async (request) => {
-    if (!await isSignUpOpen(db)) throw new ServerProblem('sign-up-closed');
+    if (!await isSignUpOpen(db, isPublic)) throw new ServerProblem('sign-up-closed');
     return startSession(db, await createAccount(db, request.body));
   });
 

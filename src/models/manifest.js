@@ -1,7 +1,8 @@
 /**
- * The manifest names everything on the device: `{ accounts, current, token }`. Each account is
- * `{ id, owner, sites }`: `owner` is `{ user, serverUrl }`, or null until someone signs in, and
- * `sites` lists `[siteId, suffix of its summary key]`. The session's token belongs to the current account.
+ * The manifest names everything on the device: `{ accounts, current, token, toRevoke }`. Each account is
+ * `{ id, owner, sites, lots }`: `owner` is `{ user, serverUrl }`, or null for the work done while signed
+ * out, and `sites` and `lots` list `[id, suffix of its key]`. The session's token belongs to the current
+ * account. `toRevoke` lists the `{ token, serverUrl }` of ended sessions that their server has not heard of.
  */
 const newAccount = (id) => ({ id, owner: null, sites: [] });
 
@@ -20,27 +21,57 @@ export const sessionOf = (manifest) => (
   manifest.token ? { ...currentAccount(manifest).owner, token: manifest.token } : null
 );
 
+/** Puts `account` on show, or without one a new account. */
+const showing = (manifest, account) => {
+  if (account) return { ...manifest, current: account.id };
+  const added = newAccount(manifest.accounts.length + 1);
+  return { ...manifest, accounts: [...manifest.accounts, added], current: added.id };
+};
+
+/** The manifest with no session, and its token listed to be revoked. The records stay on show. */
+export const withoutSession = (manifest) => {
+  const { token, serverUrl } = sessionOf(manifest) ?? {};
+  if (!token) return manifest;
+  return { ...manifest, token: null, toRevoke: [...manifest.toRevoke ?? [], { token, serverUrl }] };
+};
+
+/** The manifest with no session, and only the work that has no owner on show. */
+export const signedOut = (manifest) => (
+  showing(withoutSession(manifest), manifest.accounts.find(({ owner }) => !owner))
+);
+
 /**
  * An e-mail address under another user id is the same person on a new or rebuilt server. Since anyone
  * can run a server, a new address may claim only the records that are on show anyway.
  */
-const accountFor = (manifest, { user, serverUrl }) => {
+const accountOf = (manifest, { user, serverUrl }) => {
   const owned = manifest.accounts.filter(({ owner }) => owner);
   const mayClaim = ({ id, owner }) => owner.user.email === user.email
     && (id === manifest.current || owner.serverUrl === serverUrl);
-  return owned.find(({ owner }) => owner.user.id === user.id)
-    ?? owned.find(mayClaim)
-    ?? manifest.accounts.find(({ owner }) => !owner);
+  return owned.find(({ owner }) => owner.user.id === user.id) ?? owned.find(mayClaim);
 };
 
-/** The manifest once `session` has begun; `moved` says that its server may lack what was backed up before. */
-export const signedIn = (manifest, { token, ...owner }) => {
-  const known = accountFor(manifest, owner);
-  const account = known ?? newAccount(manifest.accounts.length + 1);
-  const accounts = known ? manifest.accounts : [...manifest.accounts, account];
-  const before = account.owner ?? owner;
+const listsOf = (...accounts) => ({
+  sites: accounts.flatMap(({ sites }) => sites), lots: accounts.flatMap(({ lots = [] }) => lots),
+});
+
+/**
+ * The manifest once `session` has begun. With `join`, work on show that has no owner goes to its user.
+ * `merged` says that this work now belongs under another account's keys, and `moved` that the session's
+ * server may lack what was backed up before.
+ */
+export const signedIn = (manifest, { token, ...owner }, join) => {
+  const shown = currentAccount(manifest);
+  const joining = join && !shown.owner ? shown : null;
+  const known = accountOf(manifest, owner);
+  const merged = Boolean(known && joining);
+
+  const left = withCurrentAccount(withoutSession(manifest), merged ? listsOf() : {});
+  const changes = merged ? { owner, ...listsOf(known, joining) } : { owner };
+  const before = known?.owner ?? owner;
   return {
-    manifest: withCurrentAccount({ accounts, current: account.id, token }, { owner }),
+    manifest: withCurrentAccount({ ...showing(left, known ?? joining), token }, changes),
+    merged,
     moved: before.user.id !== owner.user.id || before.serverUrl !== owner.serverUrl,
   };
 };

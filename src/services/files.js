@@ -84,5 +84,6 @@ export const shareFiles = async (files) => {
   const urls = files.map(({ name }) => `file://${folder}/${encodeURIComponent(name)}`);
   // More apps accept a single attachment than a list of one.
   const attachments = urls.length === 1 ? { url: urls[0] } : { urls };
-  await Share.open({ ...attachments, type: files[0].mimeType, failOnCancel: false });
+  const type = files.every(({ mimeType }) => mimeType === files[0].mimeType) ? files[0].mimeType : '*/*';
+  await Share.open({ ...attachments, type, failOnCancel: false });
 };

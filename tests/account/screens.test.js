@@ -1,4 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act, fireEvent, screen, waitFor,
+} from '@testing-library/react-native';
+import { createClient } from '../../src/api/client';
 import { siteWith, storedKeys, truncate } from '../storage/support';
 import { buildConfig } from '../support/native/config';
 import { network } from '../support/native/netinfo';
@@ -6,7 +9,7 @@ import {
   choose, createSite, launchApp, press, resetPhone, startOffline, type,
 } from '../support/renderApp';
 import { PASSWORD, register, startDevice } from '../sync/support/device';
-import { startTestServer } from '../sync/support/server';
+import { dropRequest, startTestServer } from '../sync/support/server';
 
 const PATIENT = { timeout: 15000 };
 
@@ -27,12 +30,18 @@ const openMenu = async (item) => {
   await press(item);
 };
 
-const signIn = async ({ email }) => {
-  launchApp();
-  await press('Sign in');
+const callsTo = (wanted) => server.calls.filter(({ path }) => path === wanted);
+
+const submit = async ({ email }) => {
   await type('E-mail', email);
   await type('Password', PASSWORD);
   await press('Sign in');
+};
+
+const signIn = async (account) => {
+  launchApp();
+  await press('Sign in');
+  await submit(account);
   await see('No sites yet');
 };
 
@@ -129,17 +138,83 @@ test('a wrong password is told, and what was typed stays', async () => {
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(email);
 });
 
-test('sign-out warns of pending changes, and keeps them', async () => {
-  await signIn(await register(server));
+test('sign-out warns of pending changes, hides them until their owner is back, and revokes the token', async () => {
+  const account = await register(server);
+  await signIn(account);
   act(() => network.set('none'));
   await createSite('North Ridge');
   await openMenu('Settings');
   await press('Sign out');
   await see(/^1 change is not backed up/);
+  await see(/hidden until you sign in again/);
+  server.intercept = dropRequest;
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-  await screen.findByRole('button', { name: 'Sign in' });
-  await press('Back');
+  await see(/farms of a signed-out account are hidden/);
+  expect(screen.queryByText('North Ridge')).toBeNull();
+
+  await waitFor(() => expect(callsTo('/auth/logout')).toHaveLength(1));
+  server.reset();
+  act(() => network.set('wifi'));
+  await waitFor(() => expect(callsTo('/auth/logout')).toHaveLength(1));
+  await press('Sign in');
+  await submit(account);
   await see('North Ridge');
+});
+
+test.each([
+  ['Add to my account', 'North Ridge'], ['Keep it apart', 'No sites yet'],
+])('work done without an account waits for an answer: %s', async (answer, shown) => {
+  const account = await register(server);
+  await startOffline();
+  await createSite('North Ridge');
+  await openMenu('Settings');
+  await press('Sign in');
+  await submit(account);
+  await see('North Ridge · 0 farms');
+  await press('Close');
+  await press('Sign in');
+  await see('North Ridge · 0 farms');
+  expect(server.pushes()).toEqual([]);
+
+  await press(answer);
+  await see(/^Signed in as/);
+  if (shown === 'North Ridge') await press('Back');
+  await see(shown);
+});
+
+test('Back during a slow sign-in leaves the account as it was', async () => {
+  const account = await register(server);
+  await startOffline();
+  await openMenu('Settings');
+  await press('Sign in');
+  const replied = new Promise((resolve) => {
+    server.onCall('/auth/login', 1, async (pass) => {
+      await press('Back');
+      return pass().finally(() => setTimeout(resolve, 300));
+    });
+  });
+  await submit(account);
+  await replied;
+  expect(screen.queryByText(account.email)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('an account that the operator named kofi@coop can sign in', async () => {
+  await signIn(await register(server, 'kofi@coop'));
+  await openMenu('Settings');
+  await see('kofi@coop');
+});
+
+test('a lock-out names its minutes, and the message does not follow to the other form', async () => {
+  const account = await register(server);
+  const guess = () => createClient(account).login({ email: account.email, password: 'a guess' }).catch(() => {});
+  await Promise.all(Array.from({ length: 10 }, guess));
+  launchApp();
+  await press('Sign in');
+  await submit(account);
+  await see('Too many attempts. Try again in 15 minutes.');
+  await press('New here? Create an account');
+  expect(screen.queryByText(/Too many attempts/)).toBeNull();
 });
 
 test('changing the server address signs out', async () => {

@@ -1,4 +1,7 @@
+import { checkCredentials, resetPassword } from '../../server/auth/accounts';
+import { startSession } from '../../server/auth/sessions';
 import { openDatabase } from '../../server/database/open';
+import { setSignUpOpen } from '../../server/queries/settings';
 import { DATABASES, PASSWORD, testServer } from './support/testServer';
 
 const problem = (status, code) => ({ status, body: { code, message: expect.any(String) } });
@@ -66,6 +69,41 @@ describe.each(DATABASES)('accounts on %s', (_, newDatabase) => {
     expect((await server.call('/sync/pull', { token })).status).toBe(401);
     expect((await server.call('/sync/pull', { token: other.token })).status).toBe(200);
   });
+
+  test('a sign-in that a password reset overtakes gets no token', async () => {
+    const email = 'overtaken@example.org';
+    await server.register(email);
+    const db = await openDatabase(database);
+    const checked = await checkCredentials(db, { email, password: PASSWORD });
+    await resetPassword(db, { email, password: 'another password' });
+    await expect(startSession(db, checked)).rejects.toMatchObject({ code: 'wrong-credentials' });
+    await db.destroy();
+  });
+
+  test('a token lapses after 180 days unused, and each use starts them again', async () => {
+    const { token } = await server.newUser();
+    let now = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => now);
+    const statusAfter = async (days) => {
+      now += days * 24 * 60 * 60 * 1000;
+      return (await server.call('/sync/pull', { token })).status;
+    };
+    const statuses = [await statusAfter(179), await statusAfter(179), await statusAfter(181)];
+    clock.mockRestore();
+    expect(statuses).toEqual([200, 200, 401]);
+  });
+});
+
+test('behind a proxy, sign-up is closed until the operator opens it', async () => {
+  const database = await DATABASES[0][1]();
+  const server = await testServer({ ...database, behindProxy: true });
+  expect(server.signUpOpen).toBe(false);
+  expect(await server.register('kofi@example.org')).toMatchObject(problem(403, 'sign-up-closed'));
+
+  const db = await openDatabase(database);
+  await setSignUpOpen(db, true);
+  await db.destroy();
+  expect((await server.register('kofi@example.org')).status).toBe(200);
 });
 
 describe('the sign-in limit', () => {

@@ -76,6 +76,7 @@ describe.each(DATABASES)('the command on %s', (_, newDatabase) => {
 describe('a call that cannot work exits 2 with the cause', () => {
   test.each([
     [['serve', '--port', 'eighty'], 'from 0 to 65535'],
+    [['serve', '--quota', '0'], 'whole number of MB'],
     [['serve', '--host', '0.0.0.0'], 'must be encrypted'],
     [['serve', '--cert', 'package.json', '--key', 'package.json'], 'PEM'],
     [['serve', '--port', '0', '--app', 'tests'], 'npm run build'],

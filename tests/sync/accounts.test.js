@@ -1,8 +1,9 @@
 import { createClient } from '../../src/api/client';
 import { readServerAddress } from '../../src/api/serverAddress';
 import { siteWith } from '../storage/support';
+import { disk } from '../support/native/asyncStorage';
 import { onServer, register, startDevice } from './support/device';
-import { startTestServer } from './support/server';
+import { dropRequest, startTestServer } from './support/server';
 
 const NOTHING = { sites: [], farms: [] };
 
@@ -76,7 +77,81 @@ test('a 401 stops the run and ends the session, with local data kept', async () 
 test('a wrong password changes nothing', async () => {
   await phone.auth.signOut();
   await expect(phone.auth.signIn({ ...juma, password: 'wrong one' })).rejects.toMatchObject({ code: 'wrong-credentials' });
-  expect(phone.records.owner().user.email).toBe(asha.email);
+  expect(phone.records.owner()).toBeNull();
+});
+
+test('sign-out hides the farms, and the next person’s work never reaches their owner', async () => {
+  const ashas = await phone.contents();
+  await phone.auth.signOut();
+  expect(await phone.contents()).toEqual(NOTHING);
+  await siteWith(phone.records, 1, 'Of the next person');
+  const unowned = await phone.contents();
+
+  await phone.auth.signIn(asha, { mayJoin: async () => false });
+  expect(await phone.contents()).toEqual(ashas);
+  await phone.backUp();
+  expect((await onServer(asha)).farms).toHaveLength(2);
+
+  await phone.auth.signOut();
+  expect(await phone.contents()).toEqual(unowned);
+});
+
+test('work kept apart stays so when its session ends and someone else signs in', async () => {
+  await phone.auth.signOut();
+  await siteWith(phone.records, 1, 'Of nobody');
+  await phone.auth.signIn(asha, { mayJoin: async () => false });
+  await phone.records.endSession(phone.auth.getSession().token);
+  await phone.auth.signIn(juma);
+  expect(await phone.contents()).toEqual(NOTHING);
+});
+
+describe('work done while signed out, for an account that is on the device already', () => {
+  beforeEach(async () => {
+    await phone.records.writeNote('drafts', ['earlier']);
+    await phone.auth.signOut();
+    await siteWith(phone.records, 1500, 'Walked offline');
+    await phone.records.saveLot({ name: 'Lot 1' }, { members: 'a,b' });
+    await phone.records.writeNote('drafts', ['later']);
+    await phone.records.writeNote('draft-later', { farmerName: 'Kofi' });
+  });
+
+  test('joins it whole, and is then no longer open to others', async () => {
+    await phone.auth.signIn(asha);
+    phone = await startDevice(null, phone.name);
+    expect((await phone.contents()).farms).toHaveLength(1502);
+    const [lot] = await phone.records.listLots();
+    expect(await phone.records.readText(lot.texts.members)).toBe('a,b');
+    expect(await phone.records.readNote('drafts')).toEqual(['earlier', 'later']);
+    expect(await phone.records.readNote('draft-later')).toEqual({ farmerName: 'Kofi' });
+    await phone.backUp();
+    expect((await onServer(asha)).farms).toHaveLength(1502);
+
+    await phone.auth.signOut();
+    expect(await phone.contents()).toEqual(NOTHING);
+    expect(await phone.records.readNote('draft-later')).toBeNull();
+  });
+
+  test.each([/^records\/1\//, /^manifest$/])('stays where it was if writing %s fails', async (keys) => {
+    const unowned = await phone.contents();
+    disk.fail('write', keys);
+    await expect(phone.auth.signIn(asha)).rejects.toMatchObject({ code: 'write-failed' });
+    disk.mend();
+    expect(await (await startDevice(null, phone.name)).contents()).toEqual(unowned);
+  });
+});
+
+test('a token of a session that ended offline is revoked later, also after a restart', async () => {
+  const session = phone.auth.getSession();
+  server.intercept = dropRequest;
+  await phone.auth.signOut();
+  await phone.auth.revokeTokens();
+  server.intercept = null;
+  await expect(createClient(session).pull()).resolves.toBeDefined();
+
+  phone = await startDevice(null, phone.name);
+  await phone.auth.revokeTokens();
+  await expect(createClient(session).pull()).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(phone.records.tokensToRevoke()).toEqual([]);
 });
 
 test('a new server gets everything again, and never sees the old token', async () => {
@@ -85,7 +160,8 @@ test('a new server gets everything again, and never sees the old token', async (
   const second = await startTestServer();
   try {
     const ashaThere = await register(second, asha.email);
-    await switchTo(ashaThere);
+    await phone.auth.signOut({ keepOnShow: true });
+    await phone.auth.signIn(ashaThere);
     expect(phone.records.pendingCount()).toBe(3);
     await phone.backUp();
 

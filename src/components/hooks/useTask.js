@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 /**
  * Runs something that the user asked for, once at a time, so that a double tap does it once.
@@ -26,8 +26,10 @@ const useTask = () => {
     }
   };
 
+  const cancel = useCallback(() => running.current?.abort(), []);
+
   return {
-    run, cancel: () => running.current?.abort(), busy: progress !== null, progress, error,
+    run, cancel, busy: progress !== null, progress, error, forgetError: () => setError(null),
   };
 };
 

@@ -10,6 +10,7 @@ import Page from '../../components/layout/Page';
 import SelectField from '../../components/fields/SelectField';
 import SwitchRow from '../../components/controls/SwitchRow';
 import useText from '../../i18n/useText';
+import { useRecords } from '../../redux/hooks';
 import { selectServerUrl, selectUser } from '../../redux/sessionSlice';
 import { settingsChanged } from '../../redux/settingsSlice';
 import { setWifiOnly } from '../../redux/syncThunks';
@@ -26,6 +27,7 @@ const SettingsScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const settings = useSelector((state) => state.settings);
   const user = useSelector(selectUser);
+  const owner = useRecords().owner()?.user;
   const serverUrl = useSelector(selectServerUrl);
   const [sheet, setSheet] = useState(null);
   const change = (changes) => dispatch(settingsChanged(changes));
@@ -33,10 +35,11 @@ const SettingsScreen = ({ navigation }) => {
   return (
     <Page title={t('settings.title')}>
       <Card title={user?.displayName ?? t('account.title')}>
-        <AppText variant="small">{user?.email ?? t('account.signInHint')}</AppText>
-        {user
-          ? <Button kind="secondary" compact label={t('account.signOut')} onPress={() => setSheet('signOut')} />
-          : <Button compact label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />}
+        <AppText variant="small">{user?.email ?? t(owner ? 'account.ended' : 'account.signInHint', { email: owner?.email })}</AppText>
+        {!user && <Button compact label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />}
+        {owner && (
+          <Button kind="secondary" compact label={t(user ? 'account.signOut' : 'account.hide')} onPress={() => setSheet('signOut')} />
+        )}
       </Card>
       <SelectField
         label={t('settings.language')}

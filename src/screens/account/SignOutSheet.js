@@ -5,15 +5,12 @@ import useTask from '../../components/hooks/useTask';
 import useText from '../../i18n/useText';
 import { signOut } from '../../redux/sessionThunks';
 
+/** Signing out starts the app again at Sites, which also closes this. */
 const SignOutSheet = ({ onClose }) => {
   const { t, failure } = useText();
   const dispatch = useDispatch();
   const task = useTask();
   const pending = useSelector((state) => state.sync.pending);
-
-  const confirm = async () => {
-    if (await task.run(() => dispatch(signOut()))) onClose();
-  };
 
   return (
     <ConfirmSheet
@@ -23,7 +20,7 @@ const SignOutSheet = ({ onClose }) => {
       confirmLabel={t('account.signOut')}
       busy={task.busy}
       error={task.error && failure(task.error)}
-      onConfirm={confirm}
+      onConfirm={() => task.run(() => dispatch(signOut()))}
       onClose={onClose}
     >
       {pending > 0 && <Notice tone="warning" message={t('account.signOutPending', { count: pending })} />}

@@ -18,6 +18,7 @@ import useText from '../../i18n/useText';
 import { selectSummaries } from '../../redux/sitesSlice';
 import { space } from '../../themes/theme';
 import DraftBanner from '../farmForm/DraftBanner';
+import HiddenFarms from './HiddenFarms';
 import SiteRow from './SiteRow';
 
 const SEARCH = {
@@ -63,6 +64,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
         ListHeaderComponent={(
           <Column>
             <StorageProblems style={styles.notice} />
+            <HiddenFarms style={styles.notice} />
             <DraftBanner style={styles.notice} />
           </Column>
         )}

@@ -1,6 +1,9 @@
-import { currentAccount, sessionOf, signedIn } from '../../../models/manifest';
+import {
+  currentAccount, sessionOf, signedIn, signedOut, withoutSession,
+} from '../../../models/manifest';
 import { isPending, withSyncState } from '../../../models/record';
 import { runForEach } from '../../runSteps';
+import { clearAccount, copyAccount } from './joinAccounts';
 
 const allAsPending = async (snapshot) => {
   const summaries = await snapshot.readSummaries();
@@ -14,28 +17,55 @@ const allAsPending = async (snapshot) => {
 };
 
 /** The token is stored in the write that switches accounts, so it never meets another account's records. */
-export const accountRecords = (database) => ({
-  /** `{ token, user, serverUrl }`, or null when signed out. */
-  session: () => database.manifest && sessionOf(database.manifest),
+export const accountRecords = (database) => {
+  const save = (before, snapshot, changes) => (snapshot.account.id === before.account.id
+    ? database.save(snapshot, { ...changes, rewriteManifest: true, noticed: new Set() })
+    : database.saveAndReload(snapshot, { ...changes, rewriteManifest: true }));
+  const changeManifest = (change) => database.run((before) => (
+    save(before, database.snapshotOf(change(before.manifest)))
+  ));
+  const owner = () => database.manifest && currentAccount(database.manifest).owner;
 
-  /** `{ user, serverUrl }` of whoever the records on show belong to, also while signed out; else null. */
-  owner: () => database.manifest && currentAccount(database.manifest).owner,
+  return {
+    /** `{ token, user, serverUrl }`, or null when signed out. */
+    session: () => database.manifest && sessionOf(database.manifest),
 
-  beginSession: (session) => database.run(async (before) => {
-    const { manifest, moved } = signedIn(before.manifest, session);
-    const snapshot = database.snapshotOf(manifest);
-    const changes = { ...(moved && await allAsPending(snapshot)), rewriteManifest: true };
-    if (manifest.current === before.manifest.current) {
-      await database.save(snapshot, { ...changes, noticed: new Set() });
-    } else {
-      await database.saveAndReload(snapshot, changes);
-    }
-  }),
+    /** `{ user, serverUrl }` of whoever the records on show belong to, also without a session; else null. */
+    owner,
 
-  /** Does nothing if another session has begun since. */
-  endSession: (token) => database.run(async ({ manifest }) => {
-    if (manifest.token !== token) return;
-    const snapshot = database.snapshotOf({ ...manifest, token: null });
-    await database.save(snapshot, { rewriteManifest: true, noticed: new Set() });
-  }),
-});
+    /** Changes when other records come on show. */
+    accountId: () => database.manifest.current,
+
+    showsUnownedWork: () => !owner() && [
+      ...[...database.summaries.values()].map(({ site }) => site), ...database.lots.values(),
+    ].some(({ deleted }) => !deleted),
+
+    hidesOwnedWork: () => !owner()
+      && database.manifest.accounts.some((account) => account.owner && account.sites.length > 0),
+
+    /** With `join`, the work on show becomes the user's if it has no owner. */
+    beginSession: (session, join = true) => database.run(async (before) => {
+      const { manifest, merged, moved } = signedIn(before.manifest, session, join);
+      if (merged) await copyAccount(database.values, before.account.id, manifest.current);
+      const snapshot = database.snapshotOf(manifest);
+      await save(before, snapshot, moved && await allAsPending(snapshot));
+      // The session has begun, whether or not the old copies can be removed.
+      if (merged) await clearAccount(database.values, before.account.id).catch(() => {});
+    }),
+
+    /** For a token that the server has refused. Does nothing if another session has begun since. */
+    endSession: (token) => changeManifest((manifest) => (
+      manifest.token === token ? { ...manifest, token: null } : manifest
+    )),
+
+    leaveServer: () => changeManifest(withoutSession),
+
+    signOut: () => changeManifest(signedOut),
+
+    tokensToRevoke: () => database.manifest.toRevoke ?? [],
+
+    forgetToken: (revoked) => changeManifest((manifest) => (
+      { ...manifest, toRevoke: manifest.toRevoke.filter(({ token }) => token !== revoked) }
+    )),
+  };
+};
