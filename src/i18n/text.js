@@ -1,14 +1,16 @@
 import { I18n } from 'i18n-js';
+import * as pluralForms from 'make-plural/cardinals';
 import moment from 'moment';
-import 'moment/locale/fr';
 import { messageKey, MESSAGES } from '../plots/messages';
-import { fromHectares } from '../plots/units';
-import en from './locales/en';
-import fr from './locales/fr';
+import { fill } from '../plots/template';
+import { fromHectares, toHectares } from '../plots/units';
+import * as languages from './locales';
 
-export const LOCALES = { en: { ...en, messages: MESSAGES }, fr };
+export const LOCALES = { ...languages, en: { ...languages.en, messages: MESSAGES } };
 
 const COORDINATE_DECIMALS = 6;
+const PLACE = /^(-?[\d.]+), (-?[\d.]+)$/;
+const UNIT_OF_SYMBOL = { ha: 'ha', 'm²': 'm2' };
 
 const deviceLanguage = () => {
   const language = Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2);
@@ -21,21 +23,31 @@ const createText = (language, areaUnit) => {
     formats[maxDecimals] ??= new Intl.NumberFormat(language, { maximumFractionDigits: maxDecimals });
     return formats[maxDecimals].format(value);
   };
-
   const degreesFormat = new Intl.NumberFormat(language, {
     minimumFractionDigits: COORDINATE_DECIMALS, maximumFractionDigits: COORDINATE_DECIMALS,
   });
+  const degrees = (value) => degreesFormat.format(value);
 
+  const write = (value, unit) => `${typeof value === 'number' ? number(value) : value}${unit}`;
   const i18n = new I18n(LOCALES, { locale: language, enableFallback: true });
-  i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
-  // One pass, so that a placeholder inside a farmer's name stays text.
-  i18n.interpolate = (_, template, values) => template.replace(/%\{(\w+)\}/g, (match, name) => (
-    typeof values[name] === 'number' ? number(values[name]) : values[name]
-  ));
+  i18n.pluralization.register(language, (_, count) => [pluralForms[language](count), 'other']);
+  i18n.interpolate = (_, template, values) => fill(template, values, values.write ?? write);
   const t = (key, values) => i18n.t(key, values);
 
-  const size = (value, unit) => `${number(value, value < 0.1 ? 4 : 2)} ${t(`unitSymbols.${unit}`)}`;
-  const message = (finding) => t(`messages.${messageKey(finding)}`, finding.params);
+  // Rounded first, since the number on show decides the plural.
+  const size = (value, unit) => t(`sizes.${unit}`, { count: Number(Number(value).toFixed(value < 0.1 ? 4 : 2)) });
+  const area = (hectares) => size(fromHectares(hectares, areaUnit), areaUnit);
+
+  // The rules word their areas in hectares, and the smallest in m², which go together.
+  const writeInAreaUnit = (value, unit) => (unit && typeof value === 'number' && areaUnit !== 'ha'
+    ? area(toHectares(value, UNIT_OF_SYMBOL[unit.trim()]))
+    : write(value, unit));
+  const inLanguage = (place) => place?.replace(PLACE, (match, latitude, longitude) => (
+    t('formats.place', { latitude: degrees(latitude), longitude: degrees(longitude) })
+  ));
+  const message = (finding) => t(`messages.${messageKey(finding)}`, {
+    ...finding.params, place: inLanguage(finding.params?.place), write: writeInAreaUnit,
+  });
   const failure = (error) => {
     if (error.name === 'FileProblem') return message(error);
     if (error.name === 'StorageError') return t(`storage.${error.code}`);
@@ -46,9 +58,9 @@ const createText = (language, areaUnit) => {
     language,
     t,
     number,
-    degrees: (value) => degreesFormat.format(value),
+    degrees,
     size,
-    area: (hectares) => size(fromHectares(hectares, areaUnit), areaUnit),
+    area,
     date: (iso) => moment(iso).locale(language).format(t('formats.date')),
     dateTime: (iso) => moment(iso).locale(language).format(t('formats.dateTime')),
     message,

@@ -4,7 +4,8 @@ const MAX_LENGTHS = {
 const PATTERNS = {
   country: /^[A-Z]{2}$/,
   email: /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
-  phone: /^[+(]*\d[\d\s().\-/]{3,}$/,
+  // People write numbers in too many ways, and often two, to ask for more than some digits.
+  phone: /^(\D*\d){4}/,
 };
 const LONG_AGO = new Date(0).toISOString();
 
@@ -25,6 +26,8 @@ export const checkSite = (fields) => Object.fromEntries(
     .map(([field, text]) => [field, problemOf(field, text)])
     .filter(([, problem]) => problem),
 );
+
+export const placeOfSite = ({ village, district }) => [village, district].filter(Boolean).join(', ');
 
 export const isEmail = (text) => PATTERNS.email.test(text);
 

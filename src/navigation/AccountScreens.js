@@ -6,7 +6,10 @@ import Navigator from './Navigator';
 
 const REVOKE_AGAIN_MS = 5 * 60 * 1000;
 
-/** Starts again at Sites whenever another account's records come on show, so that no form outlives its owner. */
+/**
+ * Starts again at Sites whenever another account's records come on show, so that no form outlives its
+ * owner.
+ */
 const AccountScreens = () => {
   const dispatch = useDispatch();
   const records = useRecords();

@@ -1,4 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { siteOptions } from '../../src/components/fields/choices';
+import { textFor } from '../../src/i18n/text';
+import { checkSite } from '../../src/models/site';
+import { findSites } from '../../src/screens/sites/findSites';
 import { disk } from '../support/native/asyncStorage';
 import { FIVE_ROWS } from '../support/plotFiles';
 import {
@@ -83,4 +87,63 @@ test('deleting a site asks first and names its farms', async () => {
   expect(screen.getByText(/Its 3 farms are deleted with it/)).toBeVisible();
   await press('Delete site');
   expect(await screen.findByText('No sites yet')).toBeVisible();
+});
+
+test('Edit site returns to the site, and an empty one is not said to have 0 farms', async () => {
+  await startOffline();
+  await createSite('North Ridge');
+  await openSite('North Ridge');
+  await press('Site menu');
+  await press('Edit site');
+  await press('Delete');
+  expect(screen.getByText(/^It has no farms/)).toBeVisible();
+  await press('Cancel');
+  await type('Site name', 'South Ridge');
+  await press('Save site');
+  expect(await screen.findByRole('button', { name: 'Add farm' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'South Ridge' })).toBeVisible();
+});
+
+test('the country list finds a country by any of its names', async () => {
+  await startOffline();
+  await press('Create site');
+  await press(/^Country:/);
+  const CONGO = 'Democratic Republic of the Congo, CD';
+  for (const [query, first] of [
+    ["Côte d'Ivoire", 'Côte d’Ivoire, CI'], ['ivory', 'Côte d’Ivoire, CI'], ['Türkiye', 'Türkiye, TR'], ['turkey', 'Türkiye, TR'],
+    ['Democratic', CONGO], ['congo dem', CONGO], ['DRC', CONGO], ['gh', 'Ghana, GH'], ['Cameroun', 'Cameroon, CM'], ['niger', 'Niger, NE'],
+  ]) {
+    await type('Search countries', query);
+    const [row] = await screen.findAllByRole('button', { name: /, [A-Z]{2}$/ });
+    expect([query, row.props.accessibilityLabel]).toEqual([query, first]);
+  }
+});
+
+const summariesOf = (...sites) => sites.map(([name, village, farmCount = 0], id) => ({
+  site: { id, name, village }, farmCount, editedAt: '2026-03-01T08:00:00Z',
+}));
+
+test.each([
+  ['Kbio', ['Kibo Farmers Union', 'North Ridge']],
+  ['Rigde', ['North Ridge']],
+  ['Union Kibo', ['Kibo Farmers Union']],
+  ['ridge, kibo', ['North Ridge']],
+  ['lakesid unoin', ['Lakeside Union']],
+  ['Tamale', []],
+])('a search for %s finds %j', (query, names) => {
+  const summaries = summariesOf(['Kibo Farmers Union', 'Moshi'], ['North Ridge', 'Kibo'], ['Lakeside Union', null]);
+  expect(findSites(summaries, query).map(({ site }) => site.name)).toEqual(names);
+});
+
+test('a picker tells sites of one name apart', () => {
+  const summaries = summariesOf(['Ridge', 'Moshi'], ['ridge', 'Kibo', 3], ['Ridge', 'Kibo', 1], ['Lake'], ['Lake'], ['Hill', 'Kibo']);
+  expect(siteOptions(summaries, textFor('en').t).map(({ label }) => label)).toEqual([
+    'Ridge · Moshi', 'ridge · Kibo · 3 farms', 'Ridge · Kibo · 1 farm', 'Lake · 0 farms · 4', 'Lake · 0 farms · 5', 'Hill',
+  ]);
+});
+
+test.each([
+  ['+ 233 24 123 4567', undefined], ['(+225) 07\u00a008\u201109 10', undefined], ['024 123 4567, 020 765 4321', undefined], ['none', 'invalid'],
+])('the phone number %j', (phone, problem) => {
+  expect(checkSite({ name: 'North Ridge', phone }).phone).toBe(problem);
 });

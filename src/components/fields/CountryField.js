@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import useText from '../../i18n/useText';
-import { fold } from '../../plots/words';
 import { colors, sizes, space } from '../../themes/theme';
 import AppText from '../display/AppText';
 import FieldFrame from './FieldFrame';
+import { findCountries } from './findCountries';
 import Icon from '../display/Icon';
 import MenuRow from '../controls/MenuRow';
 import SearchField from './SearchField';
@@ -25,10 +25,8 @@ const CountryField = ({
     setQuery(null);
     onChange(code);
   };
-  const wanted = fold(query ?? '');
-  const placeIn = ({ cca2, name }) => (fold(cca2) === wanted ? 0 : fold(name).indexOf(wanted));
-  const choices = wanted
-    ? countries.filter((country) => placeIn(country) >= 0).sort((a, b) => placeIn(a) - placeIn(b))
+  const choices = query?.trim()
+    ? findCountries(countries, query)
     : [{ cca2: null, name: none }, ...countries];
 
   return (
@@ -43,6 +41,7 @@ const CountryField = ({
           data={choices}
           keyExtractor={({ cca2 }) => cca2 ?? 'none'}
           keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={<AppText tone="muted">{t('country.noMatch')}</AppText>}
           renderItem={({ item }) => (
             <MenuRow label={item.name} value={item.cca2} onPress={() => choose(item.cca2)} />
           )}

@@ -4,9 +4,9 @@ import AppText from '../display/AppText';
 import Column from './Column';
 import Touchable from '../controls/Touchable';
 
-/** A row of a list screen: a round `lead` picture, a title, a muted line and something at the right. */
+/** A row of a list screen: a round `lead` picture, a title, a caption, a muted line and an end piece. */
 const ListRow = ({
-  lead, title, subtitle, trailing, selected = false, ...props
+  lead, title, caption, subtitle, trailing, selected = false, ...props
 }) => (
   <Column>
     <Touchable
@@ -17,6 +17,7 @@ const ListRow = ({
       <View style={[styles.lead, selected && styles.leadSelected]} aria-hidden>{lead}</View>
       <View style={styles.words}>
         <AppText variant="strong" numberOfLines={2}>{title}</AppText>
+        {caption ? <AppText variant="small" numberOfLines={2}>{caption}</AppText> : null}
         {subtitle ? <AppText variant="small" tone="muted" numberOfLines={2}>{subtitle}</AppText> : null}
       </View>
       <View style={styles.trailing}>{trailing}</View>

@@ -9,6 +9,7 @@ import MenuRow from '../../components/controls/MenuRow';
 import Page from '../../components/layout/Page';
 import SelectField from '../../components/fields/SelectField';
 import SwitchRow from '../../components/controls/SwitchRow';
+import { LOCALES } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { useRecords } from '../../redux/hooks';
 import { selectServerUrl, selectUser } from '../../redux/sessionSlice';
@@ -20,7 +21,7 @@ import SignOutSheet from './SignOutSheet';
 
 const ACCURACIES_M = [5, 10, 15, 20, 30, 50, 100];
 // Each in its own language, so that it can be found from any other.
-const LANGUAGES = [{ value: 'en', label: 'English' }, { value: 'fr', label: 'Français' }];
+const LANGUAGES = Object.entries(LOCALES).map(([value, { language }]) => ({ value, label: language }));
 
 const SettingsScreen = ({ navigation }) => {
   const { t, language } = useText();

@@ -32,7 +32,7 @@ const SiteFormScreen = ({ navigation, route }) => {
   const [site] = useState(summary?.site);
   const [edits, setEdits] = useState({});
   const [checked, setChecked] = useState(false);
-  const [done, setDone] = useState(false);
+  const [done, setDone] = useState(null);
   const [deleting, setDeleting] = useState(false);
   const [heldBack, setHeldBack] = useState(null);
   const scrollRef = useRef(null);
@@ -44,21 +44,22 @@ const SiteFormScreen = ({ navigation, route }) => {
 
   usePreventRemove(Object.keys(edits).length > 0 && !done, ({ data }) => setHeldBack(data.action));
   useEffect(() => {
-    if (done) navigation.popTo('Sites');
+    if (done === 'saved') navigation.goBack();
+    if (done === 'deleted') navigation.popTo('Sites');
   }, [done, navigation]);
 
-  const finish = (message) => {
+  const finish = (outcome, message) => {
     showToast(message);
-    setDone(true);
+    setDone(outcome);
   };
   const save = async () => {
     setChecked(true);
     if (errors.name) scrollRef.current.scrollTo({ y: 0 });
     if (Object.keys(errors).length > 0) return;
-    if (await saving.run(() => records.saveSite(values))) finish(t('common.saved'));
+    if (await saving.run(() => records.saveSite(values))) finish('saved', t('common.saved'));
   };
   const remove = async () => {
-    if (await removal.run(() => records.deleteSite(site.id))) finish(t('siteForm.deleted'));
+    if (await removal.run((control) => records.deleteSite(site.id, control))) finish('deleted', t('siteForm.deleted'));
   };
 
   const renderField = ([name, input]) => {
@@ -81,7 +82,7 @@ const SiteFormScreen = ({ navigation, route }) => {
         <>
           {saving.error && <Notice tone="error" message={failure(saving.error)} />}
           {checked && !errors.name && Object.keys(errors).length > 0 && <Notice tone="error" message={t('siteForm.mend')} />}
-          <Button label={t('siteForm.save')} onPress={save} busy={saving.busy || done} />
+          <Button label={t('siteForm.save')} onPress={save} busy={saving.busy || Boolean(done)} />
         </>
       )}
     >
@@ -89,12 +90,15 @@ const SiteFormScreen = ({ navigation, route }) => {
       <ConfirmSheet
         visible={deleting && !done}
         title={t('siteForm.deleteTitle', { name: site?.name })}
-        message={t('siteForm.deleteMessage', { count: summary?.farmCount ?? 0 })}
+        message={summary?.farmCount ? t('siteForm.deleteMessage', { count: summary.farmCount }) : t('siteForm.deleteEmpty')}
         confirmLabel={t('siteForm.delete')}
         onConfirm={remove}
         busy={removal.busy}
         error={removal.error && failure(removal.error)}
-        onClose={() => setDeleting(false)}
+        onClose={() => {
+          removal.cancel();
+          setDeleting(false);
+        }}
       />
       <ConfirmSheet
         visible={heldBack !== null}

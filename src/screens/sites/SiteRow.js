@@ -2,10 +2,11 @@ import AppText from '../../components/display/AppText';
 import Icon from '../../components/display/Icon';
 import ListRow from '../../components/layout/ListRow';
 import useText from '../../i18n/useText';
+import { placeOfSite } from '../../models/site';
 
 const SiteRow = ({ summary: { site, farmCount, editedAt }, onPress }) => {
   const { t, date } = useText();
-  const place = [site.village, site.district].filter(Boolean).join(', ');
+  const place = placeOfSite(site);
   const farms = t('farms.count', { count: farmCount });
   return (
     <ListRow

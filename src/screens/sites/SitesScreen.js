@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Fuse from 'fuse.js';
 import { useSelector } from 'react-redux';
 import Button from '../../components/controls/Button';
 import Column from '../../components/layout/Column';
@@ -16,28 +15,18 @@ import StorageProblems from '../../components/backup/StorageProblems';
 import SyncChip from '../../components/backup/SyncChip';
 import useText from '../../i18n/useText';
 import { selectSummaries } from '../../redux/sitesSlice';
-import { space } from '../../themes/theme';
+import { colors, space } from '../../themes/theme';
 import DraftBanner from '../farmForm/DraftBanner';
+import { findSites } from './findSites';
 import HiddenFarms from './HiddenFarms';
 import SiteRow from './SiteRow';
-
-const SEARCH = {
-  keys: ['site.name', 'site.village', 'site.district', 'site.agentName'],
-  threshold: 0.3,
-  ignoreDiacritics: true,
-  ignoreLocation: true,
-};
-
-const findSites = (summaries, query) => (query
-  ? new Fuse(summaries, SEARCH).search(query).map(({ item }) => item)
-  : [...summaries].sort((a, b) => Date.parse(b.editedAt) - Date.parse(a.editedAt)));
 
 const SitesScreen = ({ navigation: { navigate } }) => {
   const { t } = useText();
   const summaries = useSelector(selectSummaries);
   const [query, setQuery] = useState('');
   const [menuOpen, setMenuOpen] = useState(false);
-  const shown = useMemo(() => findSites(summaries, query.trim()), [summaries, query]);
+  const shown = useMemo(() => findSites(summaries, query), [summaries, query]);
   const createSite = () => {
     setQuery('');
     navigate('SiteForm');
@@ -53,6 +42,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
     <Screen>
       <Header sky title={t('sites.title')} leading={null} trailing={<SyncChip />}>
         <SearchBar label={t('sites.search')} value={query} onChangeText={setQuery}>
+          <Button kind="text" compact label={t('sites.lots')} onPress={() => navigate('Lots')} style={styles.lots} />
           <IconButton boxed icon="menu" label={t('common.menu')} onPress={() => setMenuOpen(true)} />
         </SearchBar>
       </Header>
@@ -84,6 +74,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
 
 const styles = StyleSheet.create({
   list: { paddingBottom: FLOATING_CLEARANCE },
+  lots: { backgroundColor: colors.surface },
   notice: { margin: space.lg, marginBottom: 0 },
 });
 

@@ -1,4 +1,24 @@
+import 'moment/locale/fr';
+
 export const en = {
+  language: 'English',
+  common: { noCommodity: 'No commodity' },
+  formats: { place: '%{latitude}, %{longitude}' },
+  sizes: { ha: '%{count} ha', acre: { one: '%{count} acre', other: '%{count} acres' }, m2: '%{count} m²' },
+  country: {
+    names: {
+      CD: 'Democratic Republic of the Congo',
+      CG: 'Republic of the Congo',
+      CI: 'Côte d’Ivoire',
+      CV: 'Cabo Verde',
+      MK: 'North Macedonia',
+      SZ: 'Eswatini',
+      TR: 'Türkiye',
+    },
+    noMatch: 'No country matches. Try its two-letter code.',
+  },
+  sites: { lots: 'Lots' },
+  siteForm: { deleteEmpty: 'It has no farms. This cannot be undone.' },
   account: {
     createHint: null,
     signOutMessage: 'Your sites and farms stay on this device, but are hidden until you sign in again. Signing in needs internet.',
@@ -19,6 +39,24 @@ export const en = {
 };
 
 export const fr = {
+  language: 'Français',
+  common: { noCommodity: 'Sans produit' },
+  formats: { place: '%{latitude} ; %{longitude}' },
+  sizes: { ha: '%{count} ha', acre: { one: '%{count} acre', other: '%{count} acres' }, m2: '%{count} m²' },
+  country: {
+    names: {
+      CD: 'République démocratique du Congo',
+      CG: 'République du Congo',
+      CI: 'Côte d’Ivoire',
+      CV: 'Cabo Verde',
+      MK: 'Macédoine du Nord',
+      SZ: 'Eswatini',
+      TR: 'Turquie',
+    },
+    noMatch: 'Aucun pays ne correspond. Essayez son code à deux lettres.',
+  },
+  sites: { lots: 'Lots' },
+  siteForm: { deleteEmpty: 'Il n’a aucune parcelle. Cette action est définitive.' },
   account: {
     createHint: null,
     signOutMessage: 'Vos sites et parcelles restent sur cet appareil, mais sont masqués jusqu’à votre prochaine connexion. Se connecter demande Internet.',

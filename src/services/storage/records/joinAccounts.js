@@ -6,7 +6,10 @@ const notesFolder = (accountId) => noteKey(accountId, '');
 
 const keysIn = async (values, folder) => (await values.keys()).filter((key) => key.startsWith(folder));
 
-/** Copies one account's values to another's keys. Records count for nothing there until the manifest lists them. */
+/**
+ * Copies one account's values to another's keys. Records count for nothing there until the manifest lists
+ * them.
+ */
 export const copyAccount = async (values, from, to) => {
   const records = await keysIn(values, accountFolder(from));
   await values.copy(records, (key) => key.replace(accountFolder(from), accountFolder(to)));
