@@ -42,7 +42,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
     <Screen>
       <Header sky title={t('sites.title')} leading={null} trailing={<SyncChip />}>
         <SearchBar label={t('sites.search')} value={query} onChangeText={setQuery}>
-          <Button kind="text" compact label={t('sites.lots')} onPress={() => navigate('Lots')} style={styles.lots} />
+          <Button kind="text" compact label={t('lots.title')} onPress={() => navigate('Lots')} style={styles.lots} />
           <IconButton boxed icon="menu" label={t('common.menu')} onPress={() => setMenuOpen(true)} />
         </SearchBar>
       </Header>

@@ -17,7 +17,6 @@ export const en = {
     },
     noMatch: 'No country matches. Try its two-letter code.',
   },
-  sites: { lots: 'Lots' },
   siteForm: { deleteEmpty: 'It has no farms. This cannot be undone.' },
   account: {
     createHint: null,
@@ -55,7 +54,6 @@ export const fr = {
     },
     noMatch: 'Aucun pays ne correspond. Essayez son code à deux lettres.',
   },
-  sites: { lots: 'Lots' },
   siteForm: { deleteEmpty: 'Il n’a aucune parcelle. Cette action est définitive.' },
   account: {
     createHint: null,
