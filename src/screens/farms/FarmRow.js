@@ -1,30 +1,39 @@
 import { memo } from 'react';
-import { commodityName } from '../../components/fields/choices';
-import FarmBadge, { verdictOf } from '../../components/farm/FarmBadge';
 import Icon from '../../components/display/Icon';
-import ListRow from '../../components/layout/ListRow';
+import FarmBadge, { verdictOf } from '../../components/farm/FarmBadge';
 import PlotOutline from '../../components/farm/PlotOutline';
+import { commodityName } from '../../components/fields/choices';
+import ListRow from '../../components/layout/ListRow';
 import useText from '../../i18n/useText';
 import { hectaresOf } from '../../plots/units';
+
+export const sizeOf = ({ t, area }, farm) => (hectaresOf(farm) ? area(hectaresOf(farm)) : t('farms.noSize'));
+
+/** A plot ID that starts with the member's says both. */
+const identityOf = ({ plotId, memberId, village }) => (
+  [plotId, !plotId?.startsWith(`${memberId}-`) && memberId, village].filter(Boolean).join(' · ')
+);
 
 /** `selected` is undefined outside multi-select. */
 const FarmRow = ({
   farm, findings, selected, onPress, onLongPress,
 }) => {
-  const { t, area } = useText();
-  const hectares = hectaresOf(farm);
-  const subtitle = `${commodityName(t, farm)} · ${hectares ? area(hectares) : t('farms.noSize')}`;
-  const selecting = selected !== undefined;
+  const text = useText();
+  const { t } = text;
+  const caption = identityOf(farm);
+  const subtitle = `${commodityName(t, farm)} · ${sizeOf(text, farm)}`;
+  const geometry = t(`geometry.${farm.geometryType ?? 'unmapped'}`);
   return (
     <ListRow
-      role={selecting ? 'checkbox' : 'button'}
+      role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={[farm.farmerName, subtitle, verdictOf(t, findings), t(`geometry.${farm.geometryType ?? 'unmapped'}`)].join(', ')}
+      aria-label={[farm.farmerName, caption, subtitle, verdictOf(t, findings), geometry].filter(Boolean).join(', ')}
       selected={selected}
       onPress={() => onPress(farm)}
       onLongPress={onLongPress && (() => onLongPress(farm))}
       lead={selected ? <Icon name="check" tone="surface" /> : <PlotOutline farm={farm} />}
       title={farm.farmerName}
+      caption={caption}
       subtitle={subtitle}
       trailing={<FarmBadge findings={findings} />}
     />
@@ -33,8 +42,8 @@ const FarmRow = ({
 
 const codesOf = (findings) => findings.map(({ code }) => code).join();
 
-// The survey builds a farm's findings afresh on each call, so they are compared by content.
-const sameRow = (last, next) => Object.keys(next).every((prop) => (
+/** A farm's findings are built afresh after each change to its site, so they are compared by content. */
+export const sameRow = (last, next) => Object.keys(next).every((prop) => (
   prop === 'findings' ? codesOf(last.findings) === codesOf(next.findings) : last[prop] === next[prop]
 ));
 

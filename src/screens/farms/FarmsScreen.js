@@ -1,141 +1,81 @@
-import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import Button from '../../components/controls/Button';
-import Column from '../../components/layout/Column';
+import {
+  useCallback, useEffect, useLayoutEffect, useRef, useState,
+} from 'react';
+import useIsDesk from '../../components/farm/useIsDesk';
 import EmptyState from '../../components/layout/EmptyState';
-import FloatingButton, { FLOATING_CLEARANCE } from '../../components/controls/FloatingButton';
-import ListHeading from '../../components/layout/ListHeading';
-import LongList from '../../components/layout/LongList';
 import Page from '../../components/layout/Page';
 import Screen from '../../components/layout/Screen';
-import SiteLoading from '../../components/farm/SiteLoading';
-import StorageProblems from '../../components/backup/StorageProblems';
-import useSteps from '../../components/hooks/useSteps';
+import MenuSheet from '../../components/sheets/MenuSheet';
 import useText from '../../i18n/useText';
+import { useRecords } from '../../redux/hooks';
 import useOpenSite from '../../redux/useOpenSite';
-import { space } from '../../themes/theme';
-import DraftBanner from '../farmForm/DraftBanner';
-import FarmRow from './FarmRow';
-import FarmsHeader from './FarmsHeader';
-import { filterFarms, NO_FILTERS } from './filterFarms';
+import FarmDesk from './desk/FarmDesk';
+import FarmList from './FarmList';
 import FilterSheet from './FilterSheet';
-import SelectionBar from './SelectionBar';
-import SiteOverview from './SiteOverview';
+import useListing from './useListing';
 import useSelection from './useSelection';
 
+/** Calls `onAdded` when an import or the form brings farms, which an old search or filter would hide. */
+const useAddedFarms = (navigation, siteId, onAdded) => {
+  const records = useRecords();
+  useEffect(() => records.subscribe((event) => {
+    if (event.type !== 'farms' || event.siteId !== siteId) return;
+    const { routes, index } = navigation.getState();
+    const isNew = ({ createdAt, updatedAt }) => createdAt === updatedAt;
+    if (routes[index].name === 'Import' || (routes[index].name === 'FarmForm' && event.put.some(isNew))) onAdded();
+  }), [navigation, onAdded, records, siteId]);
+};
+
+/** A site's farms: a list on a phone, and a table beside a map at a desk. */
 const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
   const { t } = useText();
+  const Layout = useIsDesk() ? FarmDesk : FarmList;
   const openSite = useOpenSite(siteId);
-  const { site, survey, contents } = openSite;
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const [filtersOpen, setFiltersOpen] = useState(false);
-  const selection = useSelection(navigation);
+  const { site, contents } = openSite;
+  const list = useListing(contents);
+  const selection = useSelection(navigation, contents, list.listing);
+  const [sheet, setSheet] = useState(null);
+  useAddedFarms(navigation, siteId, list.reset);
 
-  const listing = useSteps(useMemo(
-    () => contents && (() => filterFarms(contents.survey, query, filters)),
-    [contents, query, filters],
-  ));
-  const readiness = useMemo(() => contents?.survey.readiness(), [contents]);
-  const shown = (survey && listing.result) ?? [];
-  const selected = useMemo(
-    () => selection.ids && [...selection.ids].map((id) => contents?.survey.get(id)).filter(Boolean),
-    [contents, selection.ids],
+  // Kept out of the callback, so that a new listing does not draw every row again.
+  const order = useRef(null);
+  useLayoutEffect(() => {
+    order.current = list.listing?.ids;
+  });
+  const openDetails = useCallback(
+    ({ id }) => navigation.navigate('FarmDetails', { siteId, farmId: id, order: order.current }),
+    [navigation, siteId],
   );
-  const openFarm = useCallback(({ id }) => navigation.navigate('FarmDetails', { siteId, farmId: id }), [navigation, siteId]);
 
   if (!site) return <Page title={t('sites.title')}><EmptyState icon="home-remove-outline" title={t('sites.gone')} /></Page>;
 
-  const addFarm = () => navigation.navigate('FarmForm', { siteId });
-  const changeFilters = (changes) => setFilters((last) => ({ ...last, ...changes }));
-  const showAll = () => {
-    setQuery('');
-    setFilters(NO_FILTERS);
+  const link = (screen, icon, label) => ({ icon, label: t(label), onPress: () => navigation.navigate(screen, { siteId }) });
+  const actions = {
+    add: link('FarmForm', 'plus', 'farms.add'),
+    import: link('Import', 'tray-arrow-down', 'farms.import'),
+    export: link('Export', 'export-variant', 'farms.export'),
+    map: link('SiteMap', 'map-outline', 'farms.map'),
+    filter: {
+      icon: list.isFiltered ? 'filter-check' : 'tune-variant',
+      tone: list.isFiltered ? 'action' : 'text',
+      label: t('farms.filter'),
+      onPress: () => setSheet('filter'),
+    },
+    menu: { icon: 'dots-vertical', label: t('farms.siteMenu'), onPress: () => setSheet('menu') },
   };
-  const hasFarms = survey?.size > 0;
-
-  const header = (
-    <Column>
-      <StorageProblems siteId={siteId} style={styles.notice} />
-      <DraftBanner siteId={siteId} style={styles.notice} />
-      <SiteLoading {...openSite} />
-      {hasFarms && (
-        <>
-          <SiteOverview
-            siteId={siteId}
-            selecting={Boolean(selected)}
-            readiness={readiness}
-            filters={filters}
-            onFilter={changeFilters}
-          />
-          <ListHeading
-            title={shown.length === survey.size || !listing.result
-              ? t('farms.count', { count: survey.size })
-              : t('farms.shownOf', { shown: shown.length, count: survey.size })}
-            actions={[selected
-              ? { label: t('selection.all'), onPress: () => selection.select(shown) }
-              : { label: t('selection.start'), onPress: () => selection.select([]) }]}
-          />
-        </>
-      )}
-    </Column>
-  );
-  // A site whose farms could not be read is not empty.
-  const isEmpty = openSite.farmCount === 0;
-  const empty = hasFarms ? (
-    <EmptyState icon="magnify" title={t('farms.noMatch')}>
-      <Button kind="secondary" label={t('farms.showAll')} onPress={showAll} />
-    </EmptyState>
-  ) : isEmpty && (
-    <EmptyState icon="sprout-outline" title={t('farms.empty')} message={t('farms.emptyHint')}>
-      <Button icon="plus" label={t('farms.add')} onPress={addFarm} />
-      <Button kind="secondary" icon="tray-arrow-down" label={t('farms.import')} onPress={() => navigation.navigate('Import', { siteId })} />
-    </EmptyState>
-  );
+  const menu = [
+    link('SiteForm', 'pencil-outline', 'siteForm.editTitle'),
+    link('Import', 'history', 'import.history'),
+    link('Export', 'export-variant', 'export.title'),
+  ];
 
   return (
     <Screen>
-      <FarmsHeader
-        site={site}
-        query={query}
-        onQuery={setQuery}
-        filtered={Object.values(filters).some(Boolean)}
-        onOpenFilters={() => setFiltersOpen(true)}
-        selectedCount={selected?.length}
-        onEndSelection={selection.end}
-      />
-      <LongList
-        data={shown}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => survey.get(item.id) && (
-          <FarmRow
-            farm={item}
-            findings={survey.findingsOf(item.id)}
-            selected={selection.ids?.has(item.id)}
-            onPress={selected ? selection.toggle : openFarm}
-            onLongPress={selection.toggle}
-          />
-        )}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={header}
-        ListEmptyComponent={(survey && !listing.busy && openSite.progress === null && empty) || null}
-      />
-      {selected && <SelectionBar siteId={siteId} farms={selected} onDone={selection.end} />}
-      {survey && !isEmpty && !selected && <FloatingButton label={t('farms.add')} onPress={addFarm} />}
-      <FilterSheet
-        visible={filtersOpen}
-        filters={filters}
-        shownCount={shown.length}
-        onFilter={changeFilters}
-        onClose={() => setFiltersOpen(false)}
-      />
+      <Layout openSite={openSite} list={list} selection={selection} actions={actions} onOpenDetails={openDetails} />
+      <MenuSheet visible={sheet === 'menu'} title={site.name} items={menu} onClose={() => setSheet(null)} />
+      {sheet === 'filter' && <FilterSheet list={list} onClose={() => setSheet(null)} />}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  list: { paddingBottom: FLOATING_CLEARANCE },
-  notice: { margin: space.lg, marginBottom: 0 },
-});
 
 export default FarmsScreen;

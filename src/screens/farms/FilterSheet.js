@@ -3,20 +3,17 @@ import ChipGroup from '../../components/controls/ChipGroup';
 import { commodityOptions } from '../../components/fields/choices';
 import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
-import { NO_FILTERS } from './filterFarms';
-import { VALIDATIONS } from './Readiness';
+import { NO_FILTERS, VALIDATIONS } from './listFarms';
 
-const FilterSheet = ({
-  visible, filters, shownCount, onFilter, onClose,
-}) => {
+const FilterSheet = ({ list: { filters, filter, listing }, onClose }) => {
   const { t } = useText();
   const groups = {
-    validation: VALIDATIONS.map((value) => ({ value, label: t(`farms.readiness.${value}`) })),
-    geometryType: ['point', 'polygon'].map((value) => ({ value, label: t(`geometry.${value}`) })),
+    status: VALIDATIONS.map((value) => ({ value, label: t(`farms.readiness.${value}`) })),
+    geometryType: ['point', 'polygon', 'unmapped'].map((value) => ({ value, label: t(`geometry.${value}`) })),
     commodity: commodityOptions(t),
   };
   return (
-    <Sheet visible={visible} title={t('farms.filter')} onClose={onClose}>
+    <Sheet visible title={t('farms.filter')} onClose={onClose}>
       {Object.entries(groups).map(([name, options]) => (
         <ChipGroup
           key={name}
@@ -24,11 +21,11 @@ const FilterSheet = ({
           label={t(`farms.filters.${name}`)}
           options={options}
           value={filters[name]}
-          onChange={(value) => onFilter({ [name]: value })}
+          onChange={(value) => filter({ [name]: value })}
         />
       ))}
-      <Button label={t('farms.show', { count: shownCount })} onPress={onClose} />
-      <Button kind="text" label={t('farms.clearFilters')} onPress={() => onFilter(NO_FILTERS)} />
+      <Button label={t('farms.show', { count: listing?.rows.length ?? 0 })} onPress={onClose} />
+      <Button kind="text" label={t('farms.clearFilters')} onPress={() => filter(NO_FILTERS)} />
     </Sheet>
   );
 };

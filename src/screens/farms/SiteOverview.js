@@ -1,36 +1,64 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/controls/Button';
+import Chip from '../../components/controls/Chip';
+import Figures from '../../components/display/Figures';
+import Card from '../../components/layout/Card';
 import useText from '../../i18n/useText';
-import { space } from '../../themes/theme';
-import Readiness from './Readiness';
+import { colors, sizes, space } from '../../themes/theme';
+import Count from './Count';
+import { countChoices } from './countChoices';
 
-const LINKS = [
-  { screen: 'Import', icon: 'tray-arrow-down', label: 'farms.import' },
-  { screen: 'Export', icon: 'export-variant', label: 'farms.export' },
-  { screen: 'SiteMap', icon: 'map-outline', label: 'farms.map' },
-];
+// More than this would push the first farm off a small phone.
+const MOST_KINDS = 4;
 
-/** A site's readiness, and the ways on from it. */
-const SiteOverview = ({ siteId, selecting, ...readiness }) => {
-  const { t } = useText();
-  const { navigate } = useNavigation();
+/** How near a site is to an EU file, and the `links` on from it. Each count is also a filter. */
+const SiteOverview = ({ list, links }) => {
+  const { t, area } = useText();
+  const [unfolded, setUnfolded] = useState(false);
+  const { validations, kinds, commodities } = countChoices(t, list);
+  const folds = kinds.length > MOST_KINDS;
+  const shown = kinds.filter(({ selected }, index) => !folds || unfolded || selected || index < MOST_KINDS - 1);
+  const isSearching = list.query !== '';
+
   return (
     <View style={styles.frame}>
-      <Readiness {...readiness} />
-      {!selecting && (
-        <View style={styles.links}>
-          {LINKS.map(({ screen, icon, label }) => (
-            <Button
-              key={screen}
-              kind="secondary"
-              compact
-              icon={icon}
-              label={t(label)}
-              onPress={() => navigate(screen, { siteId })}
-              style={styles.link}
-            />
-          ))}
+      <Card style={styles.card}>
+        <Figures figures={validations} selected={list.filters.status} onSelect={(status) => list.filter({ status })} />
+        {kinds.length > 0 && (
+          <View role="group" aria-label={t('farms.findings')} style={styles.wrap}>
+            {shown.map((choice) => <Count key={choice.key} choice={choice} style={styles.kind} />)}
+            {folds && (
+              <Button
+                kind="text"
+                label={unfolded ? t('farms.fewerKinds') : t('farms.moreKinds', { count: kinds.length - shown.length })}
+                aria-expanded={unfolded}
+                onPress={() => setUnfolded(!unfolded)}
+                style={styles.fold}
+              />
+            )}
+          </View>
+        )}
+        {(!isSearching || list.filters.commodity) && (
+          <View style={styles.wrap}>
+            {commodities.map(({
+              key, label, count, hectares, selected, onPress,
+            }) => (
+              <Chip
+                key={key}
+                label={label}
+                detail={`${t('farms.count', { count })} · ${area(hectares)}`}
+                selected={selected}
+                onPress={onPress}
+                style={styles.commodity}
+              />
+            ))}
+          </View>
+        )}
+      </Card>
+      {links && (
+        <View style={styles.wrap}>
+          {links.map((link) => <Button key={link.label} kind="secondary" compact {...link} style={styles.link} />)}
         </View>
       )}
     </View>
@@ -39,7 +67,13 @@ const SiteOverview = ({ siteId, selecting, ...readiness }) => {
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: space.lg, paddingTop: space.md, gap: space.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  card: { padding: space.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  kind: {
+    flexGrow: 1, flexBasis: '45%', minHeight: sizes.target, backgroundColor: colors.surface,
+  },
+  fold: { flexGrow: 1, flexBasis: '45%' },
+  commodity: { flexGrow: 1, flexShrink: 1, borderWidth: 0 },
   link: { flexGrow: 1, paddingHorizontal: space.sm, gap: space.xs },
 });
 

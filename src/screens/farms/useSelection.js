@@ -1,10 +1,13 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { usePreventRemove } from '@react-navigation/native';
 
-/** The ids ticked in multi-select, which is off while `ids` is null. Back leaves it, not the screen. */
-const useSelection = (navigation) => {
+/**
+ * The `ids` and `farms` ticked in multi-select, which is off while they are null. Ticks outlast a search, so
+ * some may be `hidden` from the listing. Back leaves multi-select, not the screen.
+ */
+const useSelection = (navigation, contents, listing) => {
   const [ids, setIds] = useState(null);
-  const end = () => setIds(null);
+  const end = useCallback(() => setIds(null), []);
 
   usePreventRemove(ids !== null, ({ data: { action } }) => (
     action.type === 'GO_BACK' ? end() : navigation.dispatch(action)
@@ -16,8 +19,20 @@ const useSelection = (navigation) => {
     return next;
   }), []);
 
+  const farms = useMemo(() => ids && [...ids].map((id) => contents?.survey.get(id)).filter(Boolean), [contents, ids]);
+  const hidden = useMemo(() => farms?.filter(({ id }) => !listing?.indexOf.has(id)) ?? [], [farms, listing]);
+  const holdsAllShown = Boolean(farms && listing?.ids.length) && farms.length - hidden.length === listing.ids.length;
+
   return {
-    ids, toggle, end, select: (farms) => setIds(new Set(farms.map(({ id }) => id))),
+    ids,
+    farms,
+    hidden,
+    holdsAllShown,
+    toggle,
+    end,
+    set: (list) => setIds(new Set(list)),
+    tickShown: () => setIds(new Set([...ids ?? [], ...listing.ids])),
+    untickShown: () => setIds(new Set(hidden.map(({ id }) => id))),
   };
 };
 

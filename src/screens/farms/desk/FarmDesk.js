@@ -1,0 +1,134 @@
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import SyncChip from '../../../components/backup/SyncChip';
+import Button from '../../../components/controls/Button';
+import IconButton from '../../../components/controls/IconButton';
+import AppText from '../../../components/display/AppText';
+import SearchField from '../../../components/fields/SearchField';
+import ListHeading from '../../../components/layout/ListHeading';
+import { regionAround } from '../../../components/map/plotShapes';
+import useText from '../../../i18n/useText';
+import { colors, space } from '../../../themes/theme';
+import ListingMap from '../ListingMap';
+import {
+  countOf, ListNotices, NoRows, selectedOf,
+} from '../listParts';
+import SelectionBar from '../SelectionBar';
+import FarmTable from './FarmTable';
+import PlotPane from './PlotPane';
+import QueueRail, { RAIL_WIDTH } from './QueueRail';
+import useCursor from './useCursor';
+
+const SIDE_SHARE = 0.29;
+const LEAST_SIDE_WIDTH = 320;
+
+const DeskBar = ({
+  site, list, actions, hasFarms,
+}) => {
+  const { t } = useText();
+  const { goBack } = useNavigation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingTop: top + 6 }]}>
+      <IconButton icon="chevron-left" label={t('common.back')} onPress={() => goBack()} />
+      <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>{site.name}</AppText>
+      <SearchField label={t('farms.searchOrPaste')} value={list.query} onChangeText={list.search} style={styles.search} />
+      <IconButton boxed {...actions.filter} />
+      <View style={styles.fill} />
+      {hasFarms && [actions.import, actions.export].map((link) => (
+        <Button key={link.label} kind="secondary" compact {...link} style={styles.link} />
+      ))}
+      {hasFarms && <IconButton boxed {...actions.map} />}
+      <IconButton boxed {...actions.menu} />
+      <SyncChip />
+    </View>
+  );
+};
+
+/** The map follows the ticked farms, unless another is open. */
+const DeskMap = ({
+  contents, listing, selection, cursor,
+}) => {
+  const farm = contents.survey.get(cursor.place?.id);
+  const followed = !farm || selection.ids?.has(farm.id) ? selection.farms : null;
+  const focus = useMemo(() => regionAround(followed ?? (farm ? [farm] : [])), [followed, farm]);
+  const highlighted = useMemo(() => [...selection.ids ?? []], [selection.ids]);
+  return (
+    <ListingMap
+      withOthers
+      contents={contents}
+      listing={listing}
+      farmId={farm?.id}
+      focus={focus}
+      highlighted={highlighted}
+      onPlotPress={cursor.open}
+      style={styles.map}
+    />
+  );
+};
+
+/** A site's farms at a desk: the counts, the table, and the map over the open plot. */
+const FarmDesk = ({
+  openSite, list, selection, actions, onOpenDetails,
+}) => {
+  const { t } = useText();
+  const { width } = useWindowDimensions();
+  const sideWidth = Math.max(LEAST_SIDE_WIDTH, Math.round(SIDE_SHARE * width));
+  const { site, contents } = openSite;
+  const { listing } = list;
+  const cursor = useCursor(listing, selection);
+  const hasFarms = listing?.table.rows.length > 0;
+
+  return (
+    <>
+      <DeskBar site={site} list={list} actions={actions} hasFarms={hasFarms} />
+      <View style={styles.body}>
+        {hasFarms && <QueueRail list={list} />}
+        <View style={styles.fill}>
+          <ListNotices openSite={openSite} list={list} />
+          {hasFarms && (
+            <ListHeading
+              title={[countOf(t, listing), selection.farms && selectedOf(t, selection)].filter(Boolean).join(' · ')}
+              actions={[selection.farms ? { label: t('selection.end'), onPress: selection.end } : actions.add]}
+            />
+          )}
+          {listing?.rows.length > 0 ? (
+            <FarmTable
+              list={list}
+              selection={selection}
+              cursor={cursor}
+              width={width - RAIL_WIDTH - sideWidth}
+              onOpenDetails={onOpenDetails}
+            />
+          ) : <View style={styles.fill}><NoRows openSite={openSite} list={list} actions={actions} /></View>}
+          {selection.farms && <SelectionBar siteId={site.id} selection={selection} />}
+        </View>
+        {hasFarms && (
+          <View style={[styles.side, { width: sideWidth }]}>
+            <DeskMap contents={contents} listing={listing} selection={selection} cursor={cursor} />
+            {cursor.place && (
+              <PlotPane openSite={openSite} listing={listing} cursor={cursor} onOpenDetails={onOpenDetails} />
+            )}
+          </View>
+        )}
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.xs, paddingBottom: 6, backgroundColor: colors.header,
+  },
+  title: { minWidth: RAIL_WIDTH - 68, maxWidth: '24%', flexShrink: 1 },
+  search: { flexGrow: 100, flexBasis: 200, maxWidth: 520 },
+  link: { borderColor: colors.surface },
+  body: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  side: { borderLeftWidth: 1, borderColor: colors.divider },
+  map: { flex: 2 },
+});
+
+export default FarmDesk;

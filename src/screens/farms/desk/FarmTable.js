@@ -1,0 +1,173 @@
+import {
+  useCallback, useEffect, useLayoutEffect, useMemo, useRef,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Touchable from '../../../components/controls/Touchable';
+import AppText from '../../../components/display/AppText';
+import Icon from '../../../components/display/Icon';
+import LongList from '../../../components/layout/LongList';
+import useText from '../../../i18n/useText';
+import { colors } from '../../../themes/theme';
+import TableRow, { rowIdOf, TickBox } from './TableRow';
+import useKeys from './useKeys';
+
+const ROW_HEIGHT = 31;
+const BOX_WIDTH = 40;
+
+// Each column's least width, and its share of what is left over. Where room is short, the last `rank` goes.
+const COLUMNS = [
+  ['plotId', 96, 1, 1], ['farmerName', 140, 3, 0], ['memberId', 84, 1, 4], ['village', 88, 1, 3],
+  ['commodity', 88, 0, 2], ['size', 92, 0, 0], ['findings', 130, 3, 0],
+].map(([name, width, flexGrow, rank]) => ({ name, rank, style: { width, flexGrow } }));
+
+const columnsFor = (width, empty) => {
+  let room = width - BOX_WIDTH;
+  const fitting = COLUMNS.filter(({ name }) => !empty.includes(name)).sort((a, b) => a.rank - b.rank)
+    .filter(({ style }) => {
+      room -= style.width;
+      return room >= 0;
+    });
+  return COLUMNS.filter((column) => fitting.includes(column));
+};
+
+const Heading = ({ column: { name, style }, sort, onPress }) => {
+  const { t } = useText();
+  const direction = sort.descending ? 'descending' : 'ascending';
+  return (
+    <View role="columnheader" aria-sort={sort.by === name ? direction : undefined} style={style}>
+      <Touchable
+        role="button"
+        aria-label={t(`farms.columns.${name}`)}
+        repeats
+        onPress={() => onPress(name)}
+        style={({ hovered, pressed }) => [styles.heading, name === 'size' && styles.right, (hovered || pressed) && styles.lit]}
+      >
+        <AppText variant="label" tone={sort.by === name ? 'text' : 'muted'} numberOfLines={1}>{t(`farms.columns.${name}`)}</AppText>
+        {sort.by === name && <Icon name={sort.descending ? 'arrow-down' : 'arrow-up'} size={14} />}
+      </Touchable>
+    </View>
+  );
+};
+
+/** A listing as a table of this `width`, worked by mouse and keys as a spreadsheet is. */
+const FarmTable = ({
+  list: { listing, sort, sortBy }, selection, cursor, width, onOpenDetails,
+}) => {
+  const { t } = useText();
+  const height = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+  const empty = listing.table.emptyColumns.join();
+  const columns = useMemo(() => columnsFor(width, empty.split(',')), [width, empty]);
+  const grid = useRef(null);
+  const rows = useRef(null);
+  const view = useRef({ top: 0, height: 0 });
+  const { place } = cursor;
+
+  useEffect(() => {
+    rows.current.scrollToOffset({ offset: 0, animated: false });
+  }, [listing.criteria]);
+  useEffect(() => {
+    if (!place || place.index < 0) return;
+    const top = place.index * height;
+    const offset = Math.max(Math.min(view.current.top, top), top + height - view.current.height);
+    view.current.top = offset;
+    rows.current.scrollToOffset({ offset, animated: false });
+  }, [place, height]);
+
+  const press = useRef(null);
+  useLayoutEffect(() => {
+    press.current = (id, { nativeEvent: event }, isBox) => {
+      // A row that has the focus would lose it on scrolling out of view.
+      grid.current.focus();
+      if (event.shiftKey) cursor.extendTo(id);
+      else if (isBox || event.ctrlKey || event.metaKey) cursor.tick(id);
+      else if (event.detail === 2) onOpenDetails({ id });
+      else cursor.open(id);
+    };
+  });
+  const onRowPress = useCallback((...row) => press.current(...row), []);
+
+  useKeys(({
+    key, shiftKey, ctrlKey, metaKey,
+  }) => {
+    const page = Math.max(1, Math.floor(view.current.height / height) - 1);
+    const by = {
+      ArrowDown: 1, ArrowUp: -1, PageDown: page, PageUp: -page, End: Infinity, Home: -Infinity,
+    }[key];
+    if (by) {
+      const id = cursor.neighbour(by);
+      if (id) (shiftKey ? cursor.extendTo : cursor.open)(id);
+      grid.current.focus();
+    } else if (key === ' ' && place) cursor.tick(place.id);
+    else if (key === 'Enter' && place) onOpenDetails(place);
+    else if (key === 'a' && (ctrlKey || metaKey)) selection.tickShown();
+    else if (key === 'Escape') (selection.ids ? selection.end : cursor.close)();
+    else return false;
+    return true;
+  });
+
+  const untickAll = selection.hidden.length > 0 ? selection.untickShown : selection.end;
+  return (
+    <View
+      ref={grid}
+      role="grid"
+      aria-label={t('farms.table')}
+      aria-multiselectable
+      aria-rowcount={listing.rows.length + 1}
+      aria-activedescendant={listing.indexOf.has(place?.id) ? rowIdOf(place.id) : undefined}
+      tabIndex={0}
+      style={[styles.grid, place && styles.quiet]}
+    >
+      <View role="row" aria-rowindex={1} style={styles.head}>
+        <View role="columnheader">
+          <TickBox
+            aria-label={t('selection.all')}
+            checked={selection.holdsAllShown}
+            onPress={selection.holdsAllShown ? untickAll : selection.tickShown}
+          />
+        </View>
+        {columns.map((column) => <Heading key={column.name} column={column} sort={sort} onPress={sortBy} />)}
+      </View>
+      <LongList
+        ref={rows}
+        role="rowgroup"
+        data={listing.rows}
+        keyExtractor={({ id }) => id}
+        getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
+        renderItem={({ item, index }) => (
+          <TableRow
+            farm={item.farm}
+            findings={item.findings}
+            index={index}
+            columns={columns}
+            height={height}
+            isOpen={item.id === place?.id}
+            ticked={Boolean(selection.ids?.has(item.id))}
+            onPress={onRowPress}
+          />
+        )}
+        windowSize={2}
+        maxToRenderPerBatch={10}
+        updateCellsBatchingPeriod={0}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => Object.assign(view.current, { top: nativeEvent.contentOffset.y })}
+        onLayout={({ nativeEvent }) => Object.assign(view.current, { height: nativeEvent.layout.height })}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  // The open row shows where the keys act.
+  quiet: { outlineWidth: 0 },
+  head: {
+    flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.outline,
+  },
+  heading: {
+    minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 6,
+  },
+  right: { justifyContent: 'flex-end' },
+  lit: { backgroundColor: colors.pressed },
+});
+
+export default FarmTable;
