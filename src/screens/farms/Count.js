@@ -18,7 +18,9 @@ const Count = ({
       aria-label={`${label}: ${[number(count), detail].filter(Boolean).join(' · ')}`}
       aria-checked={selected}
       onPress={onPress}
-      style={({ pressed, hovered }) => [styles.line, style, (pressed || hovered || selected) && styles.lit, selected && styles.selected]}
+      style={({ pressed, hovered }) => [
+        styles.line, style, (pressed || hovered || selected) && styles.lit, selected && styles.selected,
+      ]}
     >
       {tone && <View><StatusMark tone={tone} size={14} /></View>}
       <View style={styles.words}>

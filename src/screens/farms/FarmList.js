@@ -10,10 +10,12 @@ import ListHeading from '../../components/layout/ListHeading';
 import LongList from '../../components/layout/LongList';
 import MenuSheet from '../../components/sheets/MenuSheet';
 import useText from '../../i18n/useText';
+import MendOffers from '../mend/MendOffers';
 import FarmRow from './FarmRow';
+import KindMend from './KindMend';
 import { SORTS } from './listFarms';
 import {
-  countOf, ListNotices, NoRows, selectedOf,
+  countOf, ListNotices, NoRows, selectedOf, sortName,
 } from './listParts';
 import SelectionBar from './SelectionBar';
 import SiteOverview from './SiteOverview';
@@ -43,17 +45,21 @@ const FarmList = ({
     ? { label: t('selection.untickAll'), onPress: selection.untickShown }
     : { label: t('selection.all'), onPress: selection.tickShown };
   const sorts = SORTS.map((by) => ({
-    label: t(`farms.columns.${by}`),
+    label: sortName(t, by),
     value: by === sort.by && t(sort.descending ? 'farms.descending' : 'farms.ascending'),
     onPress: () => list.sortBy(by),
   }));
 
+  const links = [actions.import, actions.export, actions.map];
   const header = (
     <Column>
       <ListNotices openSite={openSite} list={list} />
       {listing?.table.rows.length > 0 && (
         <>
-          <SiteOverview list={list} links={!selection.farms && [actions.import, actions.export, actions.map]} />
+          <SiteOverview list={list} links={selection.farms ? [] : links}>
+            <MendOffers siteId={site.id} />
+            {!selection.farms && <KindMend siteId={site.id} listing={listing} kind="secondary" icon="check-all" />}
+          </SiteOverview>
           <ListHeading
             title={countOf(t, listing)}
             actions={selection.farms ? [tickAll] : [
@@ -91,7 +97,9 @@ const FarmList = ({
         ListHeaderComponent={header}
         ListEmptyComponent={<NoRows openSite={openSite} list={list} actions={actions} />}
       />
-      {selection.farms && <SelectionBar siteId={site.id} selection={selection} />}
+      {selection.farms && (
+        <SelectionBar siteId={site.id} selection={selection} code={list.filters.status} onDone={selection.end} />
+      )}
       {survey && farmCount > 0 && !selection.farms && <FloatingButton {...actions.add} />}
       <MenuSheet visible={sorting} title={t('farms.sortBy')} items={sorts} onClose={() => setSorting(false)} />
     </>

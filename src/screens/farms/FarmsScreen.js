@@ -49,7 +49,9 @@ const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
 
   if (!site) return <Page title={t('sites.title')}><EmptyState icon="home-remove-outline" title={t('sites.gone')} /></Page>;
 
-  const link = (screen, icon, label) => ({ icon, label: t(label), onPress: () => navigation.navigate(screen, { siteId }) });
+  const link = (screen, icon, label) => ({
+    icon, label: t(label), onPress: () => navigation.navigate(screen, { siteId }),
+  });
   const actions = {
     add: link('FarmForm', 'plus', 'farms.add'),
     import: link('Import', 'tray-arrow-down', 'farms.import'),
@@ -71,7 +73,13 @@ const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
 
   return (
     <Screen>
-      <Layout openSite={openSite} list={list} selection={selection} actions={actions} onOpenDetails={openDetails} />
+      <Layout
+        openSite={openSite}
+        list={list}
+        selection={selection}
+        actions={actions}
+        onOpenDetails={openDetails}
+      />
       <MenuSheet visible={sheet === 'menu'} title={site.name} items={menu} onClose={() => setSheet(null)} />
       {sheet === 'filter' && <FilterSheet list={list} onClose={() => setSheet(null)} />}
     </Screen>

@@ -47,7 +47,8 @@ const MoveSheet = ({ siteId, farms: selected, ...props }) => {
   };
 
   const { country } = siteWith(siteId);
-  const heirs = plan && (plan.site.country || null) !== (country || null) ? plan.moving.filter(inheritsCountry) : [];
+  const crossesBorder = plan && (plan.site.country || null) !== (country || null);
+  const heirs = crossesBorder ? plan.moving.filter(inheritsCountry) : [];
   const work = async (control) => {
     const ids = plan.moving.map(({ id }) => id);
     const pinned = new Set(country ? heirs.map(({ id }) => id) : []);

@@ -10,21 +10,26 @@ import Column from '../../components/layout/Column';
 import MenuSheet from '../../components/sheets/MenuSheet';
 import useText from '../../i18n/useText';
 import { colors, sizes, space } from '../../themes/theme';
+import { MEND_ACTIONS } from '../mend/bulkActions';
 import { DeleteSheet, SetCommoditySheet } from './bulkSheets';
 import MoveSheet from './MoveSheet';
 
-const MEND_ACTIONS = [];
-
 /** What can be done with the selected farms. `code` is the kind of finding that the list is filtered to. */
-const SelectionBar = ({ siteId, selection: { farms, hidden, end }, code }) => {
+const SelectionBar = ({
+  siteId, selection: { farms, hidden }, code, onDone,
+}) => {
   const { t } = useText();
   const { navigate } = useNavigation();
   const isDesk = useIsDesk();
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
 
-  const withFarms = (act, refusal = 'selection.none') => () => (farms.length > 0 ? act() : showToast(t(refusal), 'info'));
-  const leadTo = (screen, params) => () => navigate(screen, { siteId, farmIds: farms.map(({ id }) => id), ...params });
+  const withFarms = (act, refusal = 'selection.none') => () => (
+    farms.length > 0 ? act() : showToast(t(refusal), 'info')
+  );
+  const leadTo = (screen, params) => () => (
+    navigate(screen, { siteId, farmIds: farms.map(({ id }) => id), ...params })
+  );
   const exportAs = (format) => withFarms(leadTo('Export', { format }), 'messages.nothing-to-export');
   const ask = (Sheet, props) => withFarms(() => setOpen({ Sheet, props }));
   const action = (name, icon, onPress) => ({
@@ -32,7 +37,9 @@ const SelectionBar = ({ siteId, selection: { farms, hidden, end }, code }) => {
   });
 
   const startLot = action('startLot', 'package-variant-closed', withFarms(leadTo('LotForm')));
-  const mends = MEND_ACTIONS.map(({ icon, labelKey, Sheet }) => ({ icon, label: t(labelKey), onPress: ask(Sheet, { code }) }));
+  const mends = MEND_ACTIONS.map(({
+    icon, labelKey, Sheet, route,
+  }) => ({ icon, label: t(labelKey), onPress: Sheet ? ask(Sheet, { code }) : leadTo(route) }));
   const openMenu = withFarms(() => setOpen({ isMenu: true }));
   const actions = [
     action('share', 'share-variant-outline', exportAs('csv')),
@@ -68,7 +75,9 @@ const SelectionBar = ({ siteId, selection: { farms, hidden, end }, code }) => {
         items={isDesk ? mends : [startLot, ...mends]}
         onClose={close}
       />
-      {open?.Sheet && <open.Sheet siteId={siteId} farms={farms} onDone={end} onClose={close} {...open.props} />}
+      {open?.Sheet && (
+        <open.Sheet siteId={siteId} farms={farms} onDone={onDone} onClose={close} {...open.props} />
+      )}
     </View>
   );
 };

@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Figures from '../../components/display/Figures';
 import SiteLoading from '../../components/farm/SiteLoading';
 import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
-import useText from '../../i18n/useText';
 import useOpenSite from '../../redux/useOpenSite';
 import { colors, space } from '../../themes/theme';
-import { countChoices } from './countChoices';
 import FarmRow from './FarmRow';
 import ListingMap from './ListingMap';
+import { ValidationFigures } from './SiteOverview';
 import useListing from './useListing';
 
 const SiteMapScreen = ({ navigation, route: { params: { siteId } } }) => {
-  const { t } = useText();
   const openSite = useOpenSite(siteId);
   const list = useListing(openSite.contents);
   const { listing } = list;
@@ -25,13 +22,7 @@ const SiteMapScreen = ({ navigation, route: { params: { siteId } } }) => {
       <SiteLoading {...openSite} error={openSite.error ?? list.error} />
       {listing && (
         <View style={styles.legend}>
-          <Column>
-            <Figures
-              figures={countChoices(t, list).validations}
-              selected={list.filters.status}
-              onSelect={(status) => list.filter({ status })}
-            />
-          </Column>
+          <Column><ValidationFigures list={list} /></Column>
         </View>
       )}
       <ListingMap

@@ -12,19 +12,24 @@ import { countChoices } from './countChoices';
 // More than this would push the first farm off a small phone.
 const MOST_KINDS = 4;
 
+export const ValidationFigures = ({ list }) => {
+  const { validations } = countChoices(useText().t, list);
+  return <Figures figures={validations} selected={list.filters.status} onSelect={(status) => list.filter({ status })} />;
+};
+
 /** How near a site is to an EU file, and the `links` on from it. Each count is also a filter. */
-const SiteOverview = ({ list, links }) => {
+const SiteOverview = ({ list, links, children }) => {
   const { t, area } = useText();
   const [unfolded, setUnfolded] = useState(false);
-  const { validations, kinds, commodities } = countChoices(t, list);
+  const { kinds, commodities } = countChoices(t, list);
   const folds = kinds.length > MOST_KINDS;
-  const shown = kinds.filter(({ selected }, index) => !folds || unfolded || selected || index < MOST_KINDS - 1);
+  const shown = folds && !unfolded ? kinds.filter(({ selected }, at) => selected || at < MOST_KINDS - 1) : kinds;
   const isSearching = list.query !== '';
 
   return (
     <View style={styles.frame}>
       <Card style={styles.card}>
-        <Figures figures={validations} selected={list.filters.status} onSelect={(status) => list.filter({ status })} />
+        <ValidationFigures list={list} />
         {kinds.length > 0 && (
           <View role="group" aria-label={t('farms.findings')} style={styles.wrap}>
             {shown.map((choice) => <Count key={choice.key} choice={choice} style={styles.kind} />)}
@@ -56,11 +61,12 @@ const SiteOverview = ({ list, links }) => {
           </View>
         )}
       </Card>
-      {links && (
+      {links.length > 0 && (
         <View style={styles.wrap}>
           {links.map((link) => <Button key={link.label} kind="secondary" compact {...link} style={styles.link} />)}
         </View>
       )}
+      {children}
     </View>
   );
 };

@@ -63,7 +63,9 @@ export const SetCommoditySheet = ({ siteId, farms: selected, ...props }) => {
   const work = async ({ onProgress, signal }) => {
     const value = { commodity, commodityOther: other ? word : null };
     const edits = await runSteps(commodityEdits(farms, value), { signal, onProgress });
-    const steps = await records.editFarms(siteId, edits, { signal, onProgress: (share) => onProgress(0.5 + share / 2) });
+    const steps = await records.editFarms(siteId, edits, {
+      signal, onProgress: (share) => onProgress(0.5 + share / 2),
+    });
     return () => records.undoEdits(siteId, steps);
   };
   return (

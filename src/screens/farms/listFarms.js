@@ -88,7 +88,8 @@ function* filterRows(rows, { status, geometryType, commodity }) {
     validations: VALIDATIONS.map((validation) => ({ validation, count: statuses.get(validation) })),
     kinds: [...statuses].slice(VALIDATIONS.length).map(([code, count]) => ({ code, count }))
       .sort((a, b) => rank(b) - rank(a) || b.count - a.count),
-    commodities: COMMODITIES.filter((name) => totals.has(name)).map((name) => ({ name, ...totals.get(name) })),
+    commodities: COMMODITIES.filter((name) => totals.has(name))
+      .map((name) => ({ name, ...totals.get(name) })),
   };
   return { passed, counts };
 }

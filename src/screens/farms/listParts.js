@@ -19,6 +19,8 @@ export const someOf = (t, items, most, nameOf) => {
   return items.length > most ? t('farms.andMore', { names, count: items.length - most }) : names;
 };
 
+export const sortName = (t, by) => t(`farms.columns.${by}`, { defaults: [{ scope: `fields.${by}` }] });
+
 export const countOf = (t, { rows, table }) => (rows.length === table.rows.length
   ? t('farms.count', { count: rows.length })
   : t('farms.shownOf', { shown: rows.length, count: table.rows.length }));

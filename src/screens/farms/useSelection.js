@@ -19,9 +19,12 @@ const useSelection = (navigation, contents, listing) => {
     return next;
   }), []);
 
-  const farms = useMemo(() => ids && [...ids].map((id) => contents?.survey.get(id)).filter(Boolean), [contents, ids]);
+  const farms = useMemo(
+    () => ids && [...ids].map((id) => contents?.survey.get(id)).filter(Boolean),
+    [contents, ids],
+  );
   const hidden = useMemo(() => farms?.filter(({ id }) => !listing?.indexOf.has(id)) ?? [], [farms, listing]);
-  const holdsAllShown = Boolean(farms && listing?.ids.length) && farms.length - hidden.length === listing.ids.length;
+  const holdsAllShown = listing?.ids.length > 0 && (farms?.length ?? 0) - hidden.length === listing.ids.length;
 
   return {
     ids,

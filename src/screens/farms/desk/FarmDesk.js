@@ -7,10 +7,11 @@ import Button from '../../../components/controls/Button';
 import IconButton from '../../../components/controls/IconButton';
 import AppText from '../../../components/display/AppText';
 import SearchField from '../../../components/fields/SearchField';
-import ListHeading from '../../../components/layout/ListHeading';
 import { regionAround } from '../../../components/map/plotShapes';
 import useText from '../../../i18n/useText';
 import { colors, space } from '../../../themes/theme';
+import MendOffers from '../../mend/MendOffers';
+import KindMend from '../KindMend';
 import ListingMap from '../ListingMap';
 import {
   countOf, ListNotices, NoRows, selectedOf,
@@ -63,7 +64,7 @@ const DeskMap = ({
       farmId={farm?.id}
       focus={focus}
       highlighted={highlighted}
-      onPlotPress={cursor.open}
+      onPlotPress={(id) => (listing.indexOf.has(id) ? cursor.open : cursor.visit)(id)}
       style={styles.map}
     />
   );
@@ -80,6 +81,11 @@ const FarmDesk = ({
   const { listing } = list;
   const cursor = useCursor(listing, selection);
   const hasFarms = listing?.table.rows.length > 0;
+  // The open plot would cover the Undo of a bulk mend.
+  const finish = () => {
+    selection.end();
+    cursor.close();
+  };
 
   return (
     <>
@@ -89,10 +95,16 @@ const FarmDesk = ({
         <View style={styles.fill}>
           <ListNotices openSite={openSite} list={list} />
           {hasFarms && (
-            <ListHeading
-              title={[countOf(t, listing), selection.farms && selectedOf(t, selection)].filter(Boolean).join(' · ')}
-              actions={[selection.farms ? { label: t('selection.end'), onPress: selection.end } : actions.add]}
-            />
+            <View style={styles.tools}>
+              <AppText role="heading" aria-level={2} aria-live="polite" variant="heading">{countOf(t, listing)}</AppText>
+              <AppText tone="muted" aria-live="polite" style={styles.fill}>{selection.farms && selectedOf(t, selection)}</AppText>
+              {selection.farms ? <Button kind="text" label={t('selection.end')} onPress={selection.end} /> : (
+                <>
+                  <KindMend siteId={site.id} listing={listing} kind="text" icon="check-all" onDone={finish} />
+                  <Button kind="text" {...actions.add} />
+                </>
+              )}
+            </View>
           )}
           {listing?.rows.length > 0 ? (
             <FarmTable
@@ -103,10 +115,13 @@ const FarmDesk = ({
               onOpenDetails={onOpenDetails}
             />
           ) : <View style={styles.fill}><NoRows openSite={openSite} list={list} actions={actions} /></View>}
-          {selection.farms && <SelectionBar siteId={site.id} selection={selection} />}
+          {selection.farms && (
+            <SelectionBar siteId={site.id} selection={selection} code={list.filters.status} onDone={finish} />
+          )}
         </View>
         {hasFarms && (
           <View style={[styles.side, { width: sideWidth }]}>
+            {!cursor.place && <MendOffers siteId={site.id} style={styles.offers} />}
             <DeskMap contents={contents} listing={listing} selection={selection} cursor={cursor} />
             {cursor.place && (
               <PlotPane openSite={openSite} listing={listing} cursor={cursor} onOpenDetails={onOpenDetails} />
@@ -127,6 +142,10 @@ const styles = StyleSheet.create({
   link: { borderColor: colors.surface },
   body: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  tools: {
+    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingLeft: 10,
+  },
+  offers: { padding: space.xs },
   side: { borderLeftWidth: 1, borderColor: colors.divider },
   map: { flex: 2 },
 });

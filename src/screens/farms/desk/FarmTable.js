@@ -8,6 +8,7 @@ import Icon from '../../../components/display/Icon';
 import LongList from '../../../components/layout/LongList';
 import useText from '../../../i18n/useText';
 import { colors } from '../../../themes/theme';
+import { sortName } from '../listParts';
 import TableRow, { rowIdOf, TickBox } from './TableRow';
 import useKeys from './useKeys';
 
@@ -31,18 +32,18 @@ const columnsFor = (width, empty) => {
 };
 
 const Heading = ({ column: { name, style }, sort, onPress }) => {
-  const { t } = useText();
+  const label = sortName(useText().t, name);
   const direction = sort.descending ? 'descending' : 'ascending';
   return (
     <View role="columnheader" aria-sort={sort.by === name ? direction : undefined} style={style}>
       <Touchable
         role="button"
-        aria-label={t(`farms.columns.${name}`)}
+        aria-label={label}
         repeats
         onPress={() => onPress(name)}
         style={({ hovered, pressed }) => [styles.heading, name === 'size' && styles.right, (hovered || pressed) && styles.lit]}
       >
-        <AppText variant="label" tone={sort.by === name ? 'text' : 'muted'} numberOfLines={1}>{t(`farms.columns.${name}`)}</AppText>
+        <AppText variant="label" tone={sort.by === name ? 'text' : 'muted'} numberOfLines={1}>{label}</AppText>
         {sort.by === name && <Icon name={sort.descending ? 'arrow-down' : 'arrow-up'} size={14} />}
       </Touchable>
     </View>

@@ -35,7 +35,7 @@ const PlotPane = ({
       </View>
       {farm && (
         <ScrollView key={id} contentContainerStyle={styles.body}>
-          <Findings farm={farm} findings={survey.findingsOf(id)} onOpenFarm={cursor.open} />
+          <Findings farm={farm} findings={survey.findingsOf(id)} onOpenFarm={cursor.visit} />
           <View style={styles.links}>
             <Button kind="text" icon="pencil-outline" label={t('common.edit')} onPress={() => navigate('FarmForm', { siteId: site.id, farmId: id })} />
             <Button kind="text" icon="open-in-new" label={t('details.title')} onPress={() => onOpenDetails(farm)} />

@@ -43,11 +43,16 @@ const TableRow = ({
       repeats
       onPress={(event) => onPress(farm.id, event, false)}
       style={({ hovered, pressed }) => [
-        styles.row, { height }, (hovered || pressed) && styles.hovered, ticked && styles.ticked, isOpen && styles.open,
+        styles.row, { height }, (hovered || pressed) && styles.lit, ticked && styles.ticked, isOpen && styles.open,
       ]}
     >
       <View role="cell">
-        <TickBox aria-label={farm.farmerName} checked={ticked} tabIndex={-1} onPress={(event) => onPress(farm.id, event, true)} />
+        <TickBox
+          aria-label={farm.farmerName}
+          checked={ticked}
+          tabIndex={-1}
+          onPress={(event) => onPress(farm.id, event, true)}
+        />
       </View>
       {columns.map(({ name, style }) => (name === 'findings' ? (
         <View key={name} role="cell" style={[styles.cell, styles.verdict, style]}>
@@ -67,7 +72,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.divider, userSelect: 'none',
   },
-  hovered: { backgroundColor: colors.pressed },
+  lit: { backgroundColor: colors.pressed },
   ticked: { backgroundColor: colors.card },
   open: { backgroundColor: colors.card, boxShadow: `inset 0 0 0 2px ${colors.text}` },
   box: {

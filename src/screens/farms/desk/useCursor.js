@@ -18,12 +18,15 @@ const useCursor = (listing, selection) => {
     moveTo(id);
   };
 
+  /** Looks at another farm, such as the other half of an overlap, without losing the place. */
+  const visit = (id) => (place ? setLast({ ...place, id }) : open(id));
+
   /** The listed farm `by` rows on, or the last before the end. */
   const neighbour = (by) => {
     const { order = listing?.ids ?? [], index = -1 } = place ?? {};
     let [found, left] = [undefined, Math.abs(by)];
-    for (let at = index + Math.sign(by); left > 0 && order[at] !== undefined; at += Math.sign(by)) {
-      if (listing.indexOf.has(order[at])) [found, left] = [order[at], left - 1];
+    for (let at = by > 0 ? index + 1 : index; left > 0 && order[at] !== undefined; at += Math.sign(by)) {
+      if (order[at] !== place?.id && listing.indexOf.has(order[at])) [found, left] = [order[at], left - 1];
     }
     return found;
   };
@@ -45,7 +48,7 @@ const useCursor = (listing, selection) => {
   };
 
   return {
-    place, open, neighbour, extendTo, tick, close: () => setLast(null),
+    place, open, visit, neighbour, extendTo, tick, close: () => setLast(null),
   };
 };
 
