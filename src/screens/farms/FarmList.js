@@ -28,7 +28,9 @@ const FarmList = ({
 }) => {
   const { t } = useText();
   const { site, survey, farmCount } = openSite;
-  const { listing, query, sort } = list;
+  const {
+    listing, query, filters, sort,
+  } = list;
   const [sorting, setSorting] = useState(false);
   const rows = useRef(null);
   useEffect(() => {
@@ -98,7 +100,7 @@ const FarmList = ({
         ListEmptyComponent={<NoRows openSite={openSite} list={list} actions={actions} />}
       />
       {selection.farms && (
-        <SelectionBar siteId={site.id} selection={selection} code={list.filters.status} onDone={selection.end} />
+        <SelectionBar siteId={site.id} selection={selection} code={filters.status} onDone={selection.end} />
       )}
       {survey && farmCount > 0 && !selection.farms && <FloatingButton {...actions.add} />}
       <MenuSheet visible={sorting} title={t('farms.sortBy')} items={sorts} onClose={() => setSorting(false)} />

@@ -37,7 +37,9 @@ const KindMend = ({
       {mend && rows.length > 0 && (
         <Button compact label={t(`farms.mendAll.${mend}`, { count: rows.length })} onPress={ask} {...button} />
       )}
-      {asked && <asked.Sheet siteId={siteId} farms={asked.farms} code={code} onDone={finish} onClose={close} />}
+      {asked && (
+        <asked.Sheet siteId={siteId} farms={asked.farms} code={code} onDone={finish} onClose={close} />
+      )}
     </>
   );
 };

@@ -14,7 +14,8 @@ const MOST_KINDS = 4;
 
 export const ValidationFigures = ({ list }) => {
   const { validations } = countChoices(useText().t, list);
-  return <Figures figures={validations} selected={list.filters.status} onSelect={(status) => list.filter({ status })} />;
+  const choose = (status) => list.filter({ status });
+  return <Figures figures={validations} selected={list.filters.status} onSelect={choose} />;
 };
 
 /** How near a site is to an EU file, and the `links` on from it. Each count is also a filter. */
@@ -23,7 +24,7 @@ const SiteOverview = ({ list, links, children }) => {
   const [unfolded, setUnfolded] = useState(false);
   const { kinds, commodities } = countChoices(t, list);
   const folds = kinds.length > MOST_KINDS;
-  const shown = folds && !unfolded ? kinds.filter(({ selected }, at) => selected || at < MOST_KINDS - 1) : kinds;
+  const shown = kinds.filter(({ selected }, at) => !folds || unfolded || selected || at < MOST_KINDS - 1);
   const isSearching = list.query !== '';
 
   return (

@@ -24,13 +24,13 @@ const useSelection = (navigation, contents, listing) => {
     [contents, ids],
   );
   const hidden = useMemo(() => farms?.filter(({ id }) => !listing?.indexOf.has(id)) ?? [], [farms, listing]);
-  const holdsAllShown = listing?.ids.length > 0 && (farms?.length ?? 0) - hidden.length === listing.ids.length;
+  const shownCount = (farms?.length ?? 0) - hidden.length;
 
   return {
     ids,
     farms,
     hidden,
-    holdsAllShown,
+    holdsAllShown: shownCount > 0 && shownCount === listing.ids.length,
     toggle,
     end,
     set: (list) => setIds(new Set(list)),

@@ -43,7 +43,11 @@ const TableRow = ({
       repeats
       onPress={(event) => onPress(farm.id, event, false)}
       style={({ hovered, pressed }) => [
-        styles.row, { height }, (hovered || pressed) && styles.lit, ticked && styles.ticked, isOpen && styles.open,
+        styles.row,
+        { height },
+        (hovered || pressed) && styles.lit,
+        ticked && styles.ticked,
+        isOpen && styles.open,
       ]}
     >
       <View role="cell">
