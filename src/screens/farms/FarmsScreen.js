@@ -81,7 +81,7 @@ const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
         onOpenDetails={openDetails}
       />
       <MenuSheet visible={sheet === 'menu'} title={site.name} items={menu} onClose={() => setSheet(null)} />
-      {sheet === 'filter' && <FilterSheet list={list} onClose={() => setSheet(null)} />}
+      {sheet === 'filter' && list.listing && <FilterSheet list={list} onClose={() => setSheet(null)} />}
     </Screen>
   );
 };

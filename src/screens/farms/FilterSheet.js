@@ -3,28 +3,32 @@ import ChipGroup from '../../components/controls/ChipGroup';
 import { commodityOptions } from '../../components/fields/choices';
 import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
-import { NO_FILTERS, VALIDATIONS } from './listFarms';
+import { countChoices } from './countChoices';
+import { NO_FILTERS } from './listFarms';
 
-const FilterSheet = ({ list: { filters, filter, listing }, onClose }) => {
-  const { t } = useText();
-  const groups = {
-    status: VALIDATIONS.map((value) => ({ value, label: t(`farms.readiness.${value}`) })),
-    geometryType: ['point', 'polygon', 'unmapped'].map((value) => ({ value, label: t(`geometry.${value}`) })),
-    commodity: commodityOptions(t),
-  };
+const FilterSheet = ({ list, onClose }) => {
+  const { t, number } = useText();
+  const { filters, filter, listing } = list;
+  const { validations, kinds } = countChoices(t, list);
+  const groups = [
+    ['validation', 'status', validations.map(({ key, label }) => ({ value: key, label }))],
+    ['finding', 'status', kinds.map(({ key, label, count }) => ({ value: key, label: `${label} (${number(count)})` }))],
+    ['geometryType', 'geometryType', ['point', 'polygon', 'unmapped'].map((value) => ({ value, label: t(`geometry.${value}`) }))],
+    ['commodity', 'commodity', commodityOptions(t)],
+  ];
   return (
     <Sheet visible title={t('farms.filter')} onClose={onClose}>
-      {Object.entries(groups).map(([name, options]) => (
+      {groups.map(([title, name, options]) => options.length > 0 && (
         <ChipGroup
-          key={name}
+          key={title}
           optional
-          label={t(`farms.filters.${name}`)}
+          label={t(`farms.filters.${title}`)}
           options={options}
           value={filters[name]}
           onChange={(value) => filter({ [name]: value })}
         />
       ))}
-      <Button label={t('farms.show', { count: listing?.rows.length ?? 0 })} onPress={onClose} />
+      <Button label={t('farms.show', { count: listing.rows.length })} onPress={onClose} />
       <Button kind="text" label={t('farms.clearFilters')} onPress={() => filter(NO_FILTERS)} />
     </Sheet>
   );

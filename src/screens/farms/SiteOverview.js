@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Chip from '../../components/controls/Chip';
 import Figures from '../../components/display/Figures';
@@ -9,44 +8,41 @@ import { colors, sizes, space } from '../../themes/theme';
 import Count from './Count';
 import { countChoices } from './countChoices';
 
-// More than this would push the first farm off a small phone.
-const MOST_KINDS = 4;
-
 export const ValidationFigures = ({ list }) => {
   const { validations } = countChoices(useText().t, list);
   const choose = (status) => list.filter({ status });
   return <Figures figures={validations} selected={list.filters.status} onSelect={choose} />;
 };
 
+/** One line that scrolls sideways, since a dozen counts would push the first farm off a small phone. */
+const Strip = ({ label, children }) => (
+  <ScrollView
+    horizontal
+    role="toolbar"
+    aria-label={label}
+    keyboardShouldPersistTaps="handled"
+    style={styles.strip}
+    contentContainerStyle={styles.stripLine}
+  >
+    {children}
+  </ScrollView>
+);
+
 /** How near a site is to an EU file, and the `links` on from it. Each count is also a filter. */
 const SiteOverview = ({ list, links, children }) => {
   const { t, area } = useText();
-  const [unfolded, setUnfolded] = useState(false);
   const { kinds, commodities } = countChoices(t, list);
-  const folds = kinds.length > MOST_KINDS;
-  const shown = kinds.filter(({ selected }, at) => !folds || unfolded || selected || at < MOST_KINDS - 1);
-  const isSearching = list.query !== '';
-
   return (
     <View style={styles.frame}>
       <Card style={styles.card}>
         <ValidationFigures list={list} />
         {kinds.length > 0 && (
-          <View role="group" aria-label={t('farms.findings')} style={styles.wrap}>
-            {shown.map((choice) => <Count key={choice.key} choice={choice} style={styles.kind} />)}
-            {folds && (
-              <Button
-                kind="text"
-                label={unfolded ? t('farms.fewerKinds') : t('farms.moreKinds', { count: kinds.length - shown.length })}
-                aria-expanded={unfolded}
-                onPress={() => setUnfolded(!unfolded)}
-                style={styles.fold}
-              />
-            )}
-          </View>
+          <Strip label={t('farms.filters.finding')}>
+            {kinds.map((choice) => <Count key={choice.key} choice={choice} style={styles.kind} />)}
+          </Strip>
         )}
-        {(!isSearching || list.filters.commodity) && (
-          <View style={styles.wrap}>
+        {commodities.length > 0 && (
+          <Strip label={t('farms.filters.commodity')}>
             {commodities.map(({
               key, label, count, hectares, selected, onPress,
             }) => (
@@ -59,11 +55,11 @@ const SiteOverview = ({ list, links, children }) => {
                 style={styles.commodity}
               />
             ))}
-          </View>
+          </Strip>
         )}
       </Card>
       {links.length > 0 && (
-        <View style={styles.wrap}>
+        <View style={styles.links}>
           {links.map((link) => <Button key={link.label} kind="secondary" compact {...link} style={styles.link} />)}
         </View>
       )}
@@ -75,12 +71,11 @@ const SiteOverview = ({ list, links, children }) => {
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: space.lg, paddingTop: space.md, gap: space.sm },
   card: { padding: space.sm },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  kind: {
-    flexGrow: 1, flexBasis: '45%', minHeight: sizes.target, backgroundColor: colors.surface,
-  },
-  fold: { flexGrow: 1, flexBasis: '45%' },
-  commodity: { flexGrow: 1, flexShrink: 1, borderWidth: 0 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  strip: { marginHorizontal: -space.sm },
+  stripLine: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.sm },
+  kind: { flexGrow: 1, minHeight: sizes.target, backgroundColor: colors.surface },
+  commodity: { flexGrow: 1, borderWidth: 0 },
   link: { flexGrow: 1, paddingHorizontal: space.sm, gap: space.xs },
 });
 

@@ -137,13 +137,13 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.xs, paddingBottom: 6, backgroundColor: colors.header,
   },
-  title: { minWidth: RAIL_WIDTH - 68, maxWidth: '24%', flexShrink: 1 },
+  title: { maxWidth: '24%', flexShrink: 1, marginRight: space.lg },
   search: { flexGrow: 100, flexBasis: 200, maxWidth: 520 },
   link: { borderColor: colors.surface },
   body: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   tools: {
-    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingLeft: 10,
+    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingLeft: space.sm,
   },
   offers: { padding: space.xs },
   side: { borderLeftWidth: 1, borderColor: colors.divider },

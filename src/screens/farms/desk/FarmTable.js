@@ -7,28 +7,34 @@ import AppText from '../../../components/display/AppText';
 import Icon from '../../../components/display/Icon';
 import LongList from '../../../components/layout/LongList';
 import useText from '../../../i18n/useText';
-import { colors } from '../../../themes/theme';
+import { colors, space } from '../../../themes/theme';
 import { sortName } from '../listParts';
-import TableRow, { rowIdOf, TickBox } from './TableRow';
+import TableRow, { BOX_WIDTH, rowIdOf, TickBox } from './TableRow';
 import useKeys from './useKeys';
 
 const ROW_HEIGHT = 31;
-const BOX_WIDTH = 40;
+const SCROLL_BAR_WIDTH = 16;
 
 // Each column's least width, and its share of what is left over. Where room is short, the last `rank` goes.
 const COLUMNS = [
-  ['plotId', 96, 1, 1], ['farmerName', 140, 3, 0], ['memberId', 84, 1, 4], ['village', 88, 1, 3],
-  ['commodity', 88, 0, 2], ['size', 92, 0, 0], ['findings', 130, 3, 0],
-].map(([name, width, flexGrow, rank]) => ({ name, rank, style: { width, flexGrow } }));
+  ['plotId', 96, 0.15, 1], ['farmerName', 130, 0.3, 0], ['memberId', 84, 0.05, 4], ['village', 84, 0.1, 3],
+  ['commodity', 84, 0.05, 2], ['size', 84, 0, 0], ['findings', 140, 0.35, 0],
+].map(([name, least, share, rank]) => ({
+  name, least, share, rank,
+}));
 
+/** Widths are set rather than flexed, so that the rows' scroll bar does not shift them under the headings. */
 const columnsFor = (width, empty) => {
-  let room = width - BOX_WIDTH;
-  const fitting = COLUMNS.filter(({ name }) => !empty.includes(name)).sort((a, b) => a.rank - b.rank)
-    .filter(({ style }) => {
-      room -= style.width;
-      return room >= 0;
-    });
-  return COLUMNS.filter((column) => fitting.includes(column));
+  let room = width - BOX_WIDTH - SCROLL_BAR_WIDTH;
+  const fitting = [];
+  for (const column of COLUMNS.filter(({ name }) => !empty.includes(name)).sort((a, b) => a.rank - b.rank)) {
+    if (column.least > room) break;
+    room -= column.least;
+    fitting.push(column);
+  }
+  return COLUMNS.filter((column) => fitting.includes(column)).map(({ name, least, share }) => ({
+    name, style: name === 'findings' ? { flex: 1, marginLeft: space.xs } : { width: least + Math.floor(share * room) },
+  }));
 };
 
 const Heading = ({ column: { name, style }, sort, onPress }) => {
@@ -116,7 +122,8 @@ const FarmTable = ({
       aria-rowcount={listing.rows.length + 1}
       aria-activedescendant={listing.indexOf.has(place?.id) ? rowIdOf(place.id) : undefined}
       tabIndex={0}
-      style={[styles.grid, place && styles.quiet]}
+      // The open row shows where the keys act.
+      style={[styles.grid, place && { outlineWidth: 0 }]}
     >
       <View role="row" aria-rowindex={1} style={styles.head}>
         <View role="columnheader">
@@ -159,8 +166,6 @@ const FarmTable = ({
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
-  // The open row shows where the keys act.
-  quiet: { outlineWidth: 0 },
   head: {
     flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.outline,
   },

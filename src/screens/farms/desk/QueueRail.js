@@ -11,12 +11,12 @@ export const RAIL_WIDTH = 204;
 const QueueRail = ({ list }) => {
   const { t, area } = useText();
   const { validations, kinds, commodities } = countChoices(t, list);
-  const groups = [['farms.filters.status', validations], ['farms.findings', kinds], ['farms.filters.commodity', commodities]];
+  const groups = Object.entries({ validation: validations, finding: kinds, commodity: commodities });
   return (
     <ScrollView style={styles.rail} contentContainerStyle={styles.body}>
-      {groups.filter(([, choices]) => choices.length > 0).map(([title, choices]) => (
-        <View key={title} role="group" aria-label={t(title)}>
-          <AppText variant="label" tone="muted" style={styles.title}>{t(title)}</AppText>
+      {groups.filter(([, choices]) => choices.length > 0).map(([name, choices]) => (
+        <View key={name} role="group" aria-label={t(`farms.filters.${name}`)}>
+          <AppText variant="label" tone="muted" style={styles.title}>{t(`farms.filters.${name}`)}</AppText>
           {choices.map((choice) => (
             <Count key={choice.key} choice={choice} detail={choice.hectares > 0 && area(choice.hectares)} />
           ))}

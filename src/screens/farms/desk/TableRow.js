@@ -10,6 +10,8 @@ import { validationOf } from '../../../plots/checks/catalogue';
 import { colors, space } from '../../../themes/theme';
 import { sameRow, sizeOf } from '../FarmRow';
 
+export const BOX_WIDTH = 36;
+
 const CELLS = {
   commodity: ({ t }, farm) => commodityName(t, farm),
   size: sizeOf,
@@ -80,7 +82,7 @@ const styles = StyleSheet.create({
   ticked: { backgroundColor: colors.card },
   open: { backgroundColor: colors.card, boxShadow: `inset 0 0 0 2px ${colors.text}` },
   box: {
-    width: 40, height: 30, alignItems: 'center', justifyContent: 'center',
+    width: BOX_WIDTH, height: 30, alignItems: 'center', justifyContent: 'center',
   },
   cell: { paddingHorizontal: 6 },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
