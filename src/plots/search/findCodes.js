@@ -1,5 +1,6 @@
 // Finds the plots that a list or a buyer's message names, by plot ID, member ID or the EU file's own code.
 import { plotIdKey } from '../farm/plotIds.js';
+import { idStartOf } from '../formats/export/euNames.js';
 import { eachInSteps } from '../steps.js';
 import { fold, foldList } from '../words.js';
 
@@ -54,7 +55,7 @@ function* codeBookOf(farms) {
     if (farm.plotId) enterCode(book.plots, farm.plotId, farm);
     if (farm.memberId) enterCode(book.members, farm.memberId, farm);
     // A file that was sent before the plot had its ID still calls it by the start of this one.
-    [farm.id.slice(0, 8), farm.id].forEach((code) => enter(book.plots, code.toUpperCase(), farm));
+    [idStartOf(farm), farm.id].forEach((code) => enter(book.plots, code.toUpperCase(), farm));
   });
   books.set(farms, book);
   return book;

@@ -59,7 +59,7 @@ const FarmList = ({
       {listing?.table.rows.length > 0 && (
         <>
           <SiteOverview list={list} links={selection.farms ? [] : links}>
-            <MendOffers siteId={site.id} />
+            {!query && <MendOffers siteId={site.id} />}
             {!selection.farms && <KindMend siteId={site.id} listing={listing} kind="secondary" icon="check-all" />}
           </SiteOverview>
           <ListHeading

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Chip from '../../components/controls/Chip';
@@ -15,18 +16,33 @@ export const ValidationFigures = ({ list }) => {
 };
 
 /** One line that scrolls sideways, since a dozen counts would push the first farm off a small phone. */
-const Strip = ({ label, children }) => (
-  <ScrollView
-    horizontal
-    role="toolbar"
-    aria-label={label}
-    keyboardShouldPersistTaps="handled"
-    style={styles.strip}
-    contentContainerStyle={styles.stripLine}
-  >
-    {children}
-  </ScrollView>
-);
+const Strip = ({ label, choices, renderChoice }) => {
+  const strip = useRef(null);
+  const line = useRef(null);
+  const chosen = useRef(null);
+  const chosenKey = choices.find(({ selected }) => selected)?.key;
+  useEffect(() => {
+    chosen.current?.measureLayout(line.current, (x) => strip.current?.scrollTo({ x: x - sizes.target }));
+  }, [chosenKey]);
+  return choices.length > 0 && (
+    <ScrollView
+      ref={strip}
+      innerViewRef={line}
+      horizontal
+      role="toolbar"
+      aria-label={label}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.line}
+    >
+      {choices.map((choice) => (
+        <View key={choice.key} ref={choice.selected ? chosen : null} style={styles.choice}>
+          {renderChoice(choice)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+};
 
 /** How near a site is to an EU file, and the `links` on from it. Each count is also a filter. */
 const SiteOverview = ({ list, links, children }) => {
@@ -36,27 +52,27 @@ const SiteOverview = ({ list, links, children }) => {
     <View style={styles.frame}>
       <Card style={styles.card}>
         <ValidationFigures list={list} />
-        {kinds.length > 0 && (
-          <Strip label={t('farms.filters.finding')}>
-            {kinds.map((choice) => <Count key={choice.key} choice={choice} style={styles.kind} />)}
-          </Strip>
-        )}
-        {commodities.length > 0 && (
-          <Strip label={t('farms.filters.commodity')}>
-            {commodities.map(({
-              key, label, count, hectares, selected, onPress,
-            }) => (
-              <Chip
-                key={key}
-                label={label}
-                detail={`${t('farms.count', { count })} · ${area(hectares)}`}
-                selected={selected}
-                onPress={onPress}
-                style={styles.commodity}
-              />
-            ))}
-          </Strip>
-        )}
+        <Strip
+          label={t('farms.filters.finding')}
+          choices={kinds}
+          renderChoice={(choice) => <Count choice={choice} style={styles.kind} />}
+        />
+        <Strip
+          label={t('farms.filters.commodity')}
+          // What a search finds should show above the keyboard.
+          choices={list.query && !list.filters.commodity ? [] : commodities}
+          renderChoice={({
+            label, count, hectares, selected, onPress,
+          }) => (
+            <Chip
+              label={label}
+              detail={`${t('farms.count', { count })} · ${area(hectares)}`}
+              selected={selected}
+              onPress={onPress}
+              style={styles.commodity}
+            />
+          )}
+        />
       </Card>
       {links.length > 0 && (
         <View style={styles.links}>
@@ -73,9 +89,10 @@ const styles = StyleSheet.create({
   card: { padding: space.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   strip: { marginHorizontal: -space.sm },
-  stripLine: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.sm },
-  kind: { flexGrow: 1, minHeight: sizes.target, backgroundColor: colors.surface },
-  commodity: { flexGrow: 1, borderWidth: 0 },
+  line: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.sm },
+  choice: { flexGrow: 1 },
+  kind: { minHeight: sizes.target, backgroundColor: colors.surface },
+  commodity: { borderWidth: 0 },
   link: { flexGrow: 1, paddingHorizontal: space.sm, gap: space.xs },
 });
 

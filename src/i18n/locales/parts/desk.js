@@ -39,7 +39,7 @@ export const en = {
     startLot: 'Start a lot',
     mend: 'Mend',
     more: 'More',
-    short: { setCommodity: 'Commodity', move: 'Move' },
+    short: { setCommodity: 'Commodity', move: 'Move to' },
     cancelled: 'Cancelled. Nothing was changed.',
     deleteSheet: {
       withHidden: {
