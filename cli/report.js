@@ -128,7 +128,9 @@ export function closingLines({ table, choices, preview }) {
     concerns.unit > 0 && `${counted(concerns.unit, 'size')} without a unit read as ${choices.unit ?? 'ha'} (see --unit)`,
     concerns.unitOfUpdates > 0
       && `${counted(concerns.unitOfUpdates, 'new size')} without a unit read as ${choices.unit ?? 'in the register'} (see --unit)`,
-    ...Object.entries(OFFERS).map(([option, offer]) => concerns[option] > 0 && !choices[option] && offer(concerns[option])),
+    ...Object.entries(OFFERS).map(([option, offer]) => (
+      concerns[option] > 0 && !choices[option] && offer(concerns[option])
+    )),
     ...questionLines(preview, choices),
     centre && `The plots lie around latitude, longitude ${placeText(centre)} (see --swap-axes)`,
     summaryLine(preview, choices.into),

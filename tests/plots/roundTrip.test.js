@@ -34,7 +34,8 @@ const anyFields = fc.record({
   outline: fc.option(anyOutline, { freq: 2 }),
 });
 
-const anyFarms = fc.array(anyFields, { minLength: 1, maxLength: 6 }).map((list) => list.map((fields, index) => {
+const anyLists = fc.array(anyFields, { minLength: 1, maxLength: 6 });
+const anyFarms = anyLists.map((list) => list.map((fields, index) => {
   const point = [fields.point[0], fields.point[1] + index / 100];
   const polygon = fields.outline && inMetres(fields.outline.map(([x, y]) => [x * 90, y * 90]), point);
   return farmOf(`id-${index}`, {
@@ -42,7 +43,9 @@ const anyFarms = fc.array(anyFields, { minLength: 1, maxLength: 6 }).map((list) 
   });
 })).filter((farms) => farms.every((farm) => farm.farmerName));
 
-const exportAll = (site, format, delimiter) => site.export(format, { delimiter, ownHeaders: ownHeadersOf(site.farms) });
+const exportAll = (site, format, delimiter) => (
+  site.export(format, { delimiter, ownHeaders: ownHeadersOf(site.farms) })
+);
 
 function expectWholeCopy(farms, format, delimiter) {
   const site = new Register('site', farms);

@@ -62,7 +62,9 @@ export const withFieldsOf = (farm, other, fields) => (
 
 /** Release 0.1.0 kept these facts only as findings, or not at all. */
 function withFacts(farm) {
-  const had = (code) => Array.isArray(farm.findings) && farm.findings.some((finding) => finding?.code === code);
+  const had = (code) => (
+    Array.isArray(farm.findings) && farm.findings.some((finding) => finding?.code === code)
+  );
   return {
     ...farm,
     lowAccuracy: farm.lowAccuracy || had('low-accuracy'),

@@ -45,7 +45,9 @@ export const versionOf = (farm, siteCountry) => ({
 const SIZE = FIELDS.find(({ name }) => name === 'size');
 
 /** Whether a row's size is still the area that the export filled in, which nobody has declared. */
-export const isComputedSize = (plot, version) => digestInVersion(SIZE, version) === COMPUTED + sizeDigest(plot);
+export const isComputedSize = (plot, version) => (
+  digestInVersion(SIZE, version) === COMPUTED + sizeDigest(plot)
+);
 
 export function writeExportKey(farm, siteCountry) {
   // The row's `id` cell has the farm's own id.

@@ -63,7 +63,9 @@ export class FarmFinder {
    */
   exported(id, versions) {
     const ids = [id, ...versions.slice(1).map((version) => version.id)];
-    const basesFor = (commonId) => versions.filter((version, index) => index === 0 || version.id === commonId);
+    const basesFor = (commonId) => (
+      versions.filter((version, index) => index === 0 || version.id === commonId)
+    );
     for (const commonId of ids) {
       const known = this.withId(commonId);
       if (known) return { known, bases: basesFor(commonId) };
@@ -74,7 +76,9 @@ export class FarmFinder {
       }
     }
     const elsewhere = ids.find((commonId) => this.otherFarms.has(commonId));
-    return elsewhere ? { known: this.otherFarms.get(elsewhere), bases: basesFor(elsewhere), isElsewhere: true } : null;
+    return elsewhere
+      ? { known: this.otherFarms.get(elsewhere), bases: basesFor(elsewhere), isElsewhere: true }
+      : null;
   }
 
   /** Whether a row that matches no farm was exported from a site of this device. */

@@ -18,13 +18,16 @@ function sizeChange(before, after, words) {
   const textOf = (farm) => (givenSize(farm) === null
     ? farm.unreadSize?.text ?? NOTHING
     : `${words.number(farm.declaredSize)} ${words.unit(farm.sizeUnit)}`);
-  const sharesUnit = givenSize(before) !== null && givenSize(after) !== null && before.sizeUnit === after.sizeUnit;
+  const sharesUnit = givenSize(before) !== null && givenSize(after) !== null
+    && before.sizeUnit === after.sizeUnit;
   return `${sharesUnit ? words.number(before.declaredSize) : textOf(before)} → ${textOf(after)}`;
 }
 
 const TEXT_OF = {
   country: (farm) => farm.unreadCountry?.text ?? farm.country,
-  commodity: (farm, words) => farm.commodityOther ?? (givenCommodity(farm) && words.commodity(farm.commodity)),
+  commodity: (farm, words) => (
+    farm.commodityOther ?? (givenCommodity(farm) && words.commodity(farm.commodity))
+  ),
   capturedAt: (farm, words) => farm.capturedAt && words.date(farm.capturedAt),
   accepted: (farm, words) => words.number(farm.accepted?.length ?? 0),
 };

@@ -47,7 +47,9 @@ function withCaptureNotes(entry) {
   const { plot, captureNotes, versions } = entry;
   const { farm } = checkPlot(plot, keepsAll);
   const isUnedited = digestInFarm(GEOMETRY, farm) === digestInVersion(GEOMETRY, versions[0]);
-  return { ...entry, plot: { ...plot, ...(isUnedited ? captureNotes : { accuracyM: null, lowAccuracy: false }) } };
+  return {
+    ...entry, plot: { ...plot, ...(isUnedited ? captureNotes : { accuracyM: null, lowAccuracy: false }) },
+  };
 }
 
 function originOf({ id, versions }, farm) {
@@ -95,7 +97,9 @@ function repairedEntries(entry, plots, finder) {
 function plotToRepair({ plot, known }) {
   if (!known) return plot;
   const said = Object.entries(plot).filter(([, value]) => value);
-  const inherited = FIELDS.filter((field) => field !== GEOMETRY).map((field) => field.inputsOf(field.valueOf(known)));
+  const inherited = FIELDS.filter((field) => field !== GEOMETRY).map((field) => (
+    field.inputsOf(field.valueOf(known))
+  ));
   const ownColumns = { ...known.ownColumns, ...plot.ownColumns };
   return Object.assign({}, plot, ...inherited, Object.fromEntries(said), { ownColumns });
 }

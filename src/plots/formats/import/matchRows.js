@@ -40,7 +40,10 @@ export function* idsFromElsewhere(table, columns, siteFarms) {
   yield* eachInSteps(table.rows, ({ cells }) => {
     const id = cellText(cells[columns.id]);
     if (known.has(id) || id.length < UUID_LENGTH) return;
-    ids.push(id, ...readExportKey(cellText(cells[columns.export_key]), id).slice(1).map((version) => version.id));
+    ids.push(
+      id,
+      ...readExportKey(cellText(cells[columns.export_key]), id).slice(1).map((version) => version.id),
+    );
   });
   return ids;
 }
@@ -63,7 +66,9 @@ function readExportCells(entry, cells, columns) {
 export function* matchRows(table, choices, siteFarms, finder) {
   const idAt = ({ cells }) => cellText(cells[choices.columns.id]);
   const isKeyless = isKeylessExport(table);
-  const hasKnownIds = choices.columns.id !== undefined && table.rows.some((row) => finder.exported(idAt(row), NONE));
+  const hasKnownIds = choices.columns.id !== undefined && table.rows.some((row) => (
+    finder.exported(idAt(row), NONE)
+  ));
   const isExport = isKeyless || choices.columns.export_key !== undefined;
   // Any other `id` column is one of the user's own.
   const columns = isExport || hasKnownIds ? choices.columns : { ...choices.columns, id: undefined };
@@ -99,7 +104,8 @@ export function* matchRows(table, choices, siteFarms, finder) {
     const id = columns.id === undefined ? '' : idAt(source);
     const versions = id ? readExportKey(cellText(cells[columns.export_key]), id) : NONE;
     // An export's plot IDs are whole already.
-    const identity = readPlotId && (versions.length > 0 ? { plotId: textAt(cells[columns.plot_id]) } : readPlotId(source));
+    const identity = readPlotId
+      && (versions.length > 0 ? { plotId: textAt(cells[columns.plot_id]) } : readPlotId(source));
     let match = findFarm(id, versions, identity?.plotId);
     if (match?.isElsewhere) {
       match = { ...(choices.otherSites !== 'copy' && match), isFromOtherSite: true };

@@ -10,7 +10,9 @@ const MAX_HEADER_LENGTH = 200;
 /** The headers of the own columns that any of these farms has, in the order met. */
 export function ownHeadersOf(farms) {
   const headers = new Set();
-  farms.forEach(({ ownColumns }) => ownColumns && Object.keys(ownColumns).forEach((header) => headers.add(header)));
+  farms.forEach(({ ownColumns }) => (
+    ownColumns && Object.keys(ownColumns).forEach((header) => headers.add(header))
+  ));
   return Array.from(headers);
 }
 

@@ -34,7 +34,9 @@ function* compareRows(rows, otherFarms) {
 
 /** `counts` of what happens, and of the rows that each choice `concerns`, whichever way it is made. */
 function* countRows(rows) {
-  const [counts, concerns] = [COUNTS, CONCERNS].map((names) => Object.fromEntries(names.map((name) => [name, 0])));
+  const [counts, concerns] = [COUNTS, CONCERNS].map((names) => (
+    Object.fromEntries(names.map((name) => [name, 0]))
+  ));
   yield* eachInSteps(rows, (row, index) => {
     const { status, entry: { plot, known } } = row;
     const validation = isStored(row) ? validationOf(row.findings) : null;
@@ -51,7 +53,9 @@ function* countRows(rows) {
     if (plot.declaredSize > 0 && !plot.sizeUnit && plot.declaredSize !== known?.declaredSize) {
       concerns[known ? 'unitOfUpdates' : 'unit'] += 1;
     }
-    if (plot.point && plot.declaredSize === null && !plot.unreadSize && !known?.declaredSize) concerns.size += 1;
+    if (plot.point && plot.declaredSize === null && !plot.unreadSize && !known?.declaredSize) {
+      concerns.size += 1;
+    }
     if (row.couldKeep) concerns.keepRefused += 1;
     if (row.repairOf && row.row !== rows[index - 1]?.row) concerns.repair += 1;
     if (row.overBoundary) concerns.pointsReplaceBoundaries += 1;
@@ -96,7 +100,11 @@ export function* previewImport(table, chosen, siteFarms = [], world = {}) {
   };
 
   const read = yield* withinProgress(matchRows(table, choices, siteFarms, finder), 0.05, 0.3);
-  const { entries, skipped, joinable } = yield* withinProgress(settleRepeatedIds(read.entries, choices), 0.3, 0.32);
+  const { entries, skipped, joinable } = yield* withinProgress(
+    settleRepeatedIds(read.entries, choices),
+    0.3,
+    0.32,
+  );
   const rows = [];
   yield* eachInSteps(entries, (entry) => rows.push(...checkRow(entry, choices, context)), 0.32, 0.6);
 

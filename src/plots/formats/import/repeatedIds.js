@@ -23,7 +23,9 @@ function claimsOf({
 /** The one plot that a group's rows are the corners of, or null where they disagree in anything else. */
 function joinedPlot(group) {
   const plots = group.map((entry) => entry.plot);
-  if (!plots.every(({ point }) => point) || new Set(plots.map(({ point }) => String(point))).size < 3) return null;
+  if (!plots.every(({ point }) => point) || new Set(plots.map(({ point }) => String(point))).size < 3) {
+    return null;
+  }
   const valuesOf = (read) => plots.map(read).filter((value) => !isBlank(value));
   const joined = {};
   for (const key of Object.keys(plots[0])) {
@@ -49,7 +51,9 @@ function holdAll(group, couldJoin) {
   const named = group.slice(0, ROWS_NAMED).map(rowOf).join(', ');
   const params = { rows: group.length > ROWS_NAMED ? `${named}…` : named };
   const finding = { code: 'id-repeated', variant: couldJoin ? 'corners' : 'values', params };
-  group.forEach(({ findings }) => findings.some(({ code }) => code === finding.code) || findings.push(finding));
+  group.forEach(({ findings }) => (
+    findings.some(({ code }) => code === finding.code) || findings.push(finding)
+  ));
 }
 
 /**

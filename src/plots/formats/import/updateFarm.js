@@ -23,7 +23,9 @@ function sizeInputs(plot, known, choices) {
     const needsOne = choices.size && givenSize(known) === null && !known.polygon && !plot.polygon;
     return needsOne ? { declaredSize: choices.size, sizeUnit: choices.unit ?? choices.defaultUnit } : null;
   }
-  if (plot.declaredSize === known.declaredSize && (plot.sizeUnit ?? known.sizeUnit) === known.sizeUnit) return null;
+  if (plot.declaredSize === known.declaredSize && (plot.sizeUnit ?? known.sizeUnit) === known.sizeUnit) {
+    return null;
+  }
   const usualUnit = givenSize(known) === null ? choices.defaultUnit : known.sizeUnit;
   return { declaredSize: plot.declaredSize, sizeUnit: plot.sizeUnit ?? choices.unit ?? usualUnit };
 }
@@ -40,8 +42,11 @@ function inputsOf({ plot, known, bases }, choices, siteCountry) {
     const said = Object.entries(plot.ownColumns).filter(([, text]) => isSaid(text));
     inputs.ownColumns = { ...known.ownColumns, ...Object.fromEntries(said) };
   }
-  if (plot.commodity) Object.assign(inputs, { commodity: plot.commodity, commodityOther: plot.commodityOther });
-  else if (choices.commodity && !givenCommodity(known)) inputs.commodity = choices.commodity;
+  if (plot.commodity) {
+    Object.assign(inputs, {
+      commodity: plot.commodity, commodityOther: plot.commodityOther,
+    });
+  } else if (choices.commodity && !givenCommodity(known)) inputs.commodity = choices.commodity;
   // An export fills in the site's country, which is no change to the farm.
   const isInherited = !known.country && !known.unreadCountry && plot.country === siteCountry;
   if (plot.unreadCountry || (!isInherited && (plot.country || (bases && plot.country === null)))) {
@@ -99,7 +104,9 @@ function conflictOf(known, proposed, changes, rival) {
 /** Nothing usable gives way to what cannot be used, though a point does to a ring that only needs mending. */
 function spoils(known, farm) {
   if (farm.unreadSize && givenSize(known) !== null) return true;
-  return farm.unreadShape ? isMapped(known) : Boolean(known.computedAreaHa && farm.polygon && !farm.computedAreaHa);
+  return farm.unreadShape
+    ? isMapped(known)
+    : Boolean(known.computedAreaHa && farm.polygon && !farm.computedAreaHa);
 }
 
 /**
@@ -114,7 +121,9 @@ export function updateFarm(entry, choices, context) {
   const wanted = changedFields(known, proposed);
   if (wanted.length === 0) return { farm: known, findings: known.findings, changes: NONE };
 
-  const reasons = new Map(wanted.map((field) => [field, entry.bases && changedSince(field, entry, proposed, context)]));
+  const reasons = new Map(wanted.map((field) => (
+    [field, entry.bases && changedSince(field, entry, proposed, context)]
+  )));
   const wins = (field) => !reasons.get(field) || (reasons.get(field) === 'both' && choices.preferFile);
   const renamed = reasons.has(fieldNamed('plotId')) && wins(fieldNamed('plotId')) && proposed.plotId;
   const rival = renamed && context.finder.rivalFor(proposed.plotId, known);

@@ -9,11 +9,11 @@ import { settleEdits, settleUndo } from './storeEdits';
 // A job's long lists are attachments of its site, named `<kind> <job id>`, so that listing jobs reads none.
 const nameOf = (kind, jobId) => `${kind} ${jobId}`;
 // How many of the latest imports keep each kind. The rest are kept for good.
-const KEPT = { undo: 1, refused: 10 };
+const KEPT = Object.entries({ undo: 1, refused: 10 });
 const PIECE_LENGTH = 20000;
 
 /** Empty lists, which remove the attachments that a new import puts out of date. */
-const outdated = ({ attachments = {} }) => Object.fromEntries(Object.entries(KEPT).flatMap(([kind, count]) => (
+const outdated = ({ attachments = {} }) => Object.fromEntries(KEPT.flatMap(([kind, count]) => (
   Object.keys(attachments).filter((name) => name.startsWith(`${kind} `)).reverse().slice(count - 1)
     .map((name) => [name, []])
 )));

@@ -24,7 +24,8 @@ export const settleEdits = async (snapshot, summary, edits, signal) => {
     const before = liveFarm(snapshot, source.id);
     if (edit.after) {
       // A farm that was deleted and purged meanwhile has only itself to follow.
-      const previous = before ?? snapshot.farm(source.id) ?? (source.createdAt ? deletedFarm(source, now) : null);
+      const previous = before ?? snapshot.farm(source.id)
+        ?? (source.createdAt ? deletedFarm(source, now) : null);
       const fields = { remoteId: null, ...rebased(edit, before), siteId: before?.siteId ?? summary.site.id };
       const after = editedFarm(fields, previous, now);
       farms.push(after);
