@@ -14,7 +14,7 @@ import { isEdited } from '../plots/walk/sketch';
  * @property {?object} fix as captured
  * @property {?{latitude: string, longitude: string}} typed as text
  * @property {?object} sketch a boundary, see plots/walk/sketch.js
- * @property {{[field: string]: string}} seen a digest of each stored field from when the draft first changed it
+ * @property {{[field: string]: string}} seen a digest of each stored field when the draft first changed it
  */
 
 export const NO_PLACE = {
@@ -32,14 +32,19 @@ export const fieldOfInput = (input) => FIELDS.find(({ keys }) => keys.includes(i
 
 export const draftedFields = ({
   fields, fix, typed, sketch,
-}) => [...new Set(Object.keys(fields).map(fieldOfInput)), ...(fix || typed || isEdited(sketch) ? [GEOMETRY] : [])];
+}) => [
+  ...new Set(Object.keys(fields).map(fieldOfInput)),
+  ...(fix || typed || isEdited(sketch) ? [GEOMETRY] : []),
+];
 
 export const hasChanges = (draft) => draftedFields(draft).length > 0;
 
 /** What would take another visit to the plot. */
 export const hasMeasurements = ({ using, sketch }) => using === 'fix' || isEdited(sketch);
 
-const digestOf = (field, farm) => digest(field === GEOMETRY ? groundText(farm) : JSON.stringify(field.valueOf(farm)));
+const digestOf = (field, farm) => (
+  digest(field === GEOMETRY ? groundText(farm) : JSON.stringify(field.valueOf(farm)))
+);
 
 export const seenOf = (draft, farm) => Object.fromEntries(draftedFields(draft).map((field) => (
   [field.name, draft.seen[field.name] ?? (farm && digestOf(field, farm))]
@@ -59,5 +64,6 @@ export const renewing = ({ seen }, renewed) => ({
 export const dropping = (draft, dropped) => ({
   ...renewing(draft, dropped),
   ...(dropped.includes(GEOMETRY) && NO_PLACE),
-  fields: Object.fromEntries(Object.entries(draft.fields).filter(([input]) => !dropped.includes(fieldOfInput(input)))),
+  fields: Object.fromEntries(Object.entries(draft.fields)
+    .filter(([input]) => !dropped.includes(fieldOfInput(input)))),
 });

@@ -3,23 +3,12 @@ import {
 } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { givenCommodity } from '../plots/farm/fields';
 import { blankDraft, hasChanges, seenOf } from './draftChanges';
 import { selectDraftFailed, selectDrafts } from './draftSlice';
 import { changeDraft, followFarms, loadDrafts } from './draftThunks';
 import { useRecords } from './hooks';
 import { selectSummaries } from './sitesSlice';
 import useOpenSite from './useOpenSite';
-
-const farmerOf = (farm) => ({
-  farmerName: farm.farmerName,
-  memberId: farm.memberId ?? '',
-  village: farm.village ?? '',
-  district: farm.district ?? '',
-  country: farm.country ?? null,
-  commodity: givenCommodity(farm),
-  commodityOther: farm.commodityOther ?? '',
-});
 
 /** The site that a farm lies in, wherever it is moved. `isGone` once a stored farm is found in none. */
 const useFarmInSite = (firstSiteId, id, draftedName) => {
@@ -56,17 +45,17 @@ const useFarmInSite = (firstSiteId, id, draftedName) => {
 
 /**
  * One farm being written: its `draft`, the stored `farm` (undefined while it is new) and its site. A new
- * farm starts with the farmer of `sameFarmerAs`. Nothing may be changed before `ready`, or a waiting draft
+ * farm starts with `values`. Nothing may be changed before `ready`, or a waiting draft
  * would be overwritten.
  */
-export const useDraft = ({ siteId: firstSiteId, draftId: id, sameFarmerAs }) => {
+export const useDraft = ({ siteId: firstSiteId, draftId: id, values }) => {
   const dispatch = useDispatch();
   const waiting = useSelector((state) => selectDrafts(state)[id]);
   const unstored = useSelector((state) => selectDraftFailed(state, id));
   const {
     siteId, storedName, isFound, ...where
   } = useFarmInSite(firstSiteId, id, waiting?.storedName);
-  const { farm, survey, isGone } = where;
+  const { farm, isGone } = where;
   const [reading, setReading] = useState({ done: false, error: null });
 
   const read = useCallback(() => dispatch(loadDrafts(id)).then(
@@ -77,10 +66,9 @@ export const useDraft = ({ siteId: firstSiteId, draftId: id, sameFarmerAs }) => 
     read();
   }, [read]);
 
-  const sibling = survey?.get(sameFarmerAs);
   const blank = useMemo(
-    () => blankDraft(id, { siteId, storedName, preset: sibling && farmerOf(sibling) }),
-    [id, siteId, storedName, sibling],
+    () => blankDraft(id, { siteId, storedName, preset: values }),
+    [id, siteId, storedName, values],
   );
   const change = (changesOf) => dispatch(changeDraft(blank, (latest) => {
     const changes = changesOf(latest);
@@ -96,7 +84,7 @@ export const useDraft = ({ siteId: firstSiteId, draftId: id, sameFarmerAs }) => 
     ready: reading.done && isFound,
     error: reading.error ?? where.error,
     retry: () => Promise.all([read(), where.retry()]),
-    params: { siteId, draftId: id, sameFarmerAs },
+    params: { siteId, draftId: id, values },
     draft: waiting ?? blank,
     isWaiting,
     unstored: isWaiting && unstored,

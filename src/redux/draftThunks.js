@@ -16,7 +16,9 @@ const unlist = async (records, id) => {
 
 /** Release 0.1.0 kept no `seen`, and did not mark what a recording missed. */
 const upgraded = (draft) => (draft.seen ? draft : {
-  ...draft, seen: {}, sketch: draft.sketch && { ...draft.sketch, corners: withGapsFound(draft.sketch.corners) },
+  ...draft,
+  seen: {},
+  sketch: draft.sketch && { ...draft.sketch, corners: withGapsFound(draft.sketch.corners) },
 });
 
 /** Reads the waiting drafts. Rejects if the one named `neededId`, or the list of them, cannot be read. */
@@ -71,7 +73,8 @@ export const changeDraft = (blank, change) => async (dispatch, getState, { recor
 
 /** Takes each draft to the site where its farm now lies. Of a deleted farm, only a walk or a fix is kept. */
 export const followFarms = () => async (dispatch, getState, { records }) => {
-  const drafts = Object.values(selectDrafts(getState())).filter((draft) => draft.storedName && !draft.isOrphan);
+  const drafts = Object.values(selectDrafts(getState()))
+    .filter(({ storedName, isOrphan }) => storedName && !isOrphan);
   if (drafts.length === 0) return;
   const farms = await records.findFarms(drafts.map(({ id }) => id));
   for (const draft of drafts) {

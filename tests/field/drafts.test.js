@@ -1,4 +1,3 @@
-import './androidPicker';
 import { screen } from '@testing-library/react-native';
 import { createRecordStore } from '../../src/services/storage/recordStore';
 import { disk } from '../support/native/asyncStorage';

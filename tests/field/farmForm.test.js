@@ -1,9 +1,10 @@
-import './androidPicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { disk } from '../support/native/asyncStorage';
-import { importFile, press, type } from '../support/renderApp';
 import {
-  addCorners, choose, openCapture, saveFarm, SQUARE, startFarm, startOnAndroid, storedFarms, tapMap,
+  choose, importFile, press, type,
+} from '../support/renderApp';
+import {
+  addCorners, openCapture, saveFarm, SQUARE, startFarm, startOnAndroid, storedFarms, tapMap,
   typePoint,
 } from './fieldSteps';
 import { at } from './scriptedWalk';
@@ -92,12 +93,9 @@ test('editing changes only what was touched', async () => {
   const before = await editImportedFarm();
   await type('Village', 'Kibo');
   await saveFarm();
-  expect(await storedFarms()).toEqual([{
-    ...before,
-    village: 'Kibo',
-    updatedAt: expect.any(String),
-    changedAt: { rest: before.updatedAt, village: expect.any(String) },
-  }]);
+  const [after] = await storedFarms();
+  expect(after).toMatchObject({ ...before, village: 'Kibo', updatedAt: expect.any(String) });
+  expect(after.changedAt).toEqual({ rest: before.updatedAt, village: after.updatedAt });
 });
 
 test('saving after a change was typed and taken back writes nothing', async () => {

@@ -1,32 +1,20 @@
-import { AppState, Platform } from 'react-native';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createRecordStore } from '../../src/services/storage/recordStore';
 import { gps } from '../support/native/geolocation';
-import { foregroundService } from '../support/native/notifee';
+import { appState } from '../support/native/system';
 import { mapPage } from '../support/native/webview';
 import {
-  launchApp, press, resetPhone, startInSite, type,
+  choose, launchApp, press, resetPhone, startInSite, type,
 } from '../support/renderApp';
-import { at } from './scriptedWalk';
+import { at, walkThrough } from './scriptedWalk';
 
 export const SQUARE = [[0, 0], [100, 0], [100, 100], [0, 100]];
 
-const appStateListeners = new Set();
-
-export const setAppState = (state) => act(async () => {
-  appStateListeners.forEach((listener) => listener(state));
-});
+export const setAppState = (state) => act(async () => appState.set(state));
 
 /** A fresh Android phone, open at the farm list of a new site. */
 export const startOnAndroid = async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  AppState.addEventListener.mockImplementation((event, listener) => {
-    if (event === 'change') appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
   resetPhone();
-  gps.reset();
-  foregroundService.reset();
   await startInSite();
 };
 
@@ -38,13 +26,6 @@ export const killAndRelaunch = async (meanwhile) => {
   screen.unmount();
   await meanwhile?.();
   launchApp();
-};
-
-/** Picks a value in Android's picker, which is a native spinner rather than the combobox that iOS has. */
-export const choose = (label, value) => {
-  let [node] = screen.getAllByLabelText(label);
-  while (!node.props.items) node = node.parent;
-  return fireEventAsync(node, 'valueChange', value);
 };
 
 export const startFarm = async (name, hectares) => {
@@ -84,9 +65,28 @@ export const tapMap = (place, markerId = null) => act(async () => mapPage.tell({
 
 export const shapeOnMap = () => mapPage.received('shape').at(-1);
 
-/** The farms on the disk, read as a new launch would. */
-export const storedFarms = async () => {
+/** Walks through corners given in metres, with a fix every `stepM`. */
+export const walk = async (corners, accuracyM, stepM = 5) => {
+  const places = walkThrough(corners).filter((_, second) => second % stepM === 0);
+  for (const place of places) await standAt(place, accuracyM);
+};
+
+/** The disk, opened as a new launch or another tab would. */
+export const openRecords = async () => {
   const records = createRecordStore();
   await records.open();
-  return records.loadFarms(records.summaries()[0].site.id);
+  return records;
+};
+
+export const storedFarms = async (siteName) => {
+  const records = await openRecords();
+  const { site } = records.summaries().find((summary) => !siteName || summary.site.name === siteName);
+  return records.loadFarms(site.id);
+};
+
+/** From the boundary editor to the stored farm. */
+export const saveBoundary = async () => {
+  await press('Save');
+  await saveFarm();
+  return (await storedFarms()).at(-1);
 };

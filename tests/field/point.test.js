@@ -1,4 +1,3 @@
-import './androidPicker';
 import { Linking } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { gps } from '../support/native/geolocation';

@@ -2,6 +2,7 @@ import { checkBoundary } from '../../src/plots/checks/checkBoundary';
 import { addCorner, closeSketch } from '../../src/plots/walk/cornerEdits';
 import { recordFix } from '../../src/plots/walk/recordFix';
 import { pointsOf, sketchOf } from '../../src/plots/walk/sketch';
+import { gapsOf } from '../../src/plots/walk/unwalked';
 import {
   at, driftingFixes, walkThrough, withStandstill,
 } from './scriptedWalk';
@@ -12,7 +13,7 @@ const TWO_HECTARES = {
   'rectangle walked 40 m past its start': [[0, 0], [200, 0], [200, 100], [0, 100], [0, 0], [40, 0]],
 };
 
-const exactFixes = (path) => path.map(([x, y]) => ({ point: at(x, y), accuracyM: 5 }));
+const exactFixes = (path, accuracyM = 5) => path.map(([x, y]) => ({ point: at(x, y), accuracyM }));
 const record = (fixes, sketch = sketchOf(null)) => fixes.reduce(recordFix, sketch);
 const measure = (sketch) => checkBoundary(pointsOf(closeSketch(sketch).corners));
 const codesOf = ({ findings }) => findings.map(({ code }) => code);
@@ -32,6 +33,39 @@ test.each(Object.keys(TWO_HECTARES))(
     expect(errors[50]).toBeLessThan(0.05);
   },
 );
+
+const square = (side) => walkThrough([[0, 0], [side, 0], [side, side], [0, side], [0, 0]]);
+const seeds = Array.from({ length: 100 }, (_, index) => index + 1);
+
+test.each([3, 5, 12, 30])('error-free fixes at ±%d m give a square within 0.2%%, wherever the walk starts and ends', (accuracyM) => {
+  const laps = [...square(100), ...square(100)];
+  [0, 3, 47, 96].forEach((start) => [397, 400, 407, 430].forEach((seconds) => {
+    const { corners } = closeSketch(record(exactFixes(laps.slice(start, start + seconds), accuracyM)));
+    expect(Math.abs(checkBoundary(pointsOf(corners)).areaHa - 1)).toBeLessThan(0.002);
+    expect(gapsOf(corners)).toEqual([]);
+  }));
+});
+
+test('keeping the turns adds no error to noisy walks', () => {
+  const walks = seeds.map((seed) => driftingFixes(square(100), seed, 12));
+  const errorOf = (survey) => walks.reduce((sum, fixes) => sum + Math.abs(survey(fixes).areaHa - 1), 0);
+  const everyTenth = (fixes) => checkBoundary(pointsOf(fixes.filter((_, second) => second % 10 === 0)));
+  expect(errorOf((fixes) => measure(record(fixes)))).toBeLessThan(1.02 * errorOf(everyTenth));
+});
+
+test.each([5, 12])('99 of 100 noisy walks round 25 × 25 m at ±%d m survive passing the start by 7 m', (accuracyM) => {
+  const path = [...square(25), ...square(25).slice(0, 8)];
+  const results = seeds.map((seed) => measure(record(driftingFixes(path, seed, accuracyM))));
+  const areas = results.filter((result) => codesOf(result).length === 0).map(({ areaHa }) => areaHa);
+  expect(areas.length).toBeGreaterThanOrEqual(99);
+  expect(areas.sort((a, b) => a - b)[50]).toBeCloseTo(0.0625, 2);
+});
+
+test('a stray reading leaves no gap behind', () => {
+  const path = square(100);
+  path[50] = [50, -30];
+  expect(gapsOf(closeSketch(record(exactFixes(path))).corners)).toEqual([]);
+});
 
 test('a strip 10 m wide keeps both of its sides', () => {
   const strip = walkThrough([[0, 0], [300, 0], [300, 10], [0, 10], [0, 0]]);

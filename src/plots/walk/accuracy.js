@@ -20,7 +20,8 @@ export const withStoredAccuracy = (corners, farm) => {
 /** The inputs of checkPlot that say how well these corners were measured. */
 export const accuracyOf = (sketched, farm) => {
   const corners = withStoredAccuracy(sketched, farm);
-  const weak = corners.filter(({ lowAccuracy }) => lowAccuracy).map(({ point, accuracyM }) => ({ point, accuracyM }));
+  const weak = corners.filter(({ lowAccuracy }) => lowAccuracy)
+    .map(({ point, accuracyM }) => ({ point, accuracyM }));
   const othersM = worstOf(corners.map(({ lowAccuracy, accuracyM }) => (lowAccuracy ? null : accuracyM)));
   return {
     accuracyM: worstOf(corners.map(({ accuracyM }) => accuracyM)),

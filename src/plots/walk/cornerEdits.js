@@ -32,6 +32,13 @@ export const reopenSketch = (sketch) => (sketch.closed ? takeStep(sketch, { clos
 
 export const clearSketch = (sketch) => stepTo(sketch, [], false);
 
+export const moveCorner = (sketch, index, corner) => {
+  const before = sketch.corners[index];
+  const moved = withGap(corner, before.gap);
+  if (sameCorners([moved], [before])) return sketch;
+  return takeStep(sketch, { at: index, remove: 1, insert: [moved] });
+};
+
 const isFirstAgain = (corners, { point, accuracyM = 0 }) => {
   if (corners.length < MIN_CORNERS) return false;
   const awayM = distanceM(point, corners[0].point);
@@ -47,6 +54,8 @@ const isFirstAgain = (corners, { point, accuracyM = 0 }) => {
 /** Adds a corner at the end. The last corner again changes nothing; the first one again closes the shape. */
 export const addCorner = (sketch, corner) => {
   if (sketch.closed) return sketch;
+  const walk = cornersWithTrail(sketch);
+  if (isFirstAgain(walk, corner)) return closeSketch(sketch);
   const last = sketch.corners.at(-1);
   if (last && distanceM(corner.point, last.point) < SAME_CORNER_M) {
     // Unless it is measured better this time.
@@ -54,8 +63,6 @@ export const addCorner = (sketch, corner) => {
       ? moveCorner(sketch, sketch.corners.length - 1, corner)
       : sketch;
   }
-  const walk = cornersWithTrail(sketch);
-  if (isFirstAgain(walk, corner)) return closeSketch(sketch);
   if (!sketch.trail) return stepTo(sketch, [...walk, corner]);
 
   // It takes the place of the fix that the recording has just seen.
@@ -63,12 +70,6 @@ export const addCorner = (sketch, corner) => {
   const placed = withGap({ ...corner, walked: true, placed: true }, last && leavesGap(before.at(-1), corner));
   return { ...stepTo(sketch, [...before, placed]), trail: [] };
 };
-
-export function moveCorner(sketch, index, corner) {
-  const before = sketch.corners[index];
-  const moved = withGap(corner, before.gap);
-  return sameCorners([moved], [before]) ? sketch : takeStep(sketch, { at: index, remove: 1, insert: [moved] });
-}
 
 export const deleteCorner = (sketch, index) => {
   const next = (index + 1) % sketch.corners.length;
@@ -87,6 +88,7 @@ export const middleOfSide = (corners, index) => {
 
 export const splitSide = (sketch, index) => {
   const { corners } = sketch;
-  const middle = withGap(tappedCorner(middleOfSide(corners, index)), corners[(index + 1) % corners.length].gap);
+  const { gap } = corners[(index + 1) % corners.length];
+  const middle = withGap(tappedCorner(middleOfSide(corners, index)), gap);
   return takeStep(sketch, { at: index + 1, insert: [middle] });
 };

@@ -50,7 +50,8 @@ const extended = (corners, corner) => {
   const start = Math.max(0, recent.map(isAutomatic).lastIndexOf(false));
   const track = pointsOf(recent.slice(start)).map(localPlane(corner.point).toXY);
   const strays = endsInStray(track) ? 1 : 0;
-  const kept = corners.slice(0, corners.length - strays - cornersInLoop(track.slice(0, track.length - strays)));
+  const dropped = strays + cornersInLoop(track.slice(0, track.length - strays));
+  const kept = corners.slice(0, corners.length - dropped);
   const hasJumped = corner.gap || corners.slice(kept.length).some(({ gap }) => gap);
   return [...kept, withGap(corner, hasJumped && leavesGap(kept.at(-1), corner))];
 };

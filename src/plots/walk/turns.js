@@ -6,7 +6,7 @@ const TURN_PER_JITTER = 12;
 
 /** How far a fix usually lies off the line between its neighbours. A turn shows in only one or two. */
 const jitterOf = (path) => {
-  const offsets = path.slice(1, -1).map((place, index) => distanceToSide(place, path[index], path[index + 2]));
+  const offsets = path.slice(1, -1).map((place, at) => distanceToSide(place, path[at], path[at + 2]));
   return offsets.length < 3 ? 0 : offsets.sort((a, b) => a - b)[Math.floor((offsets.length - 1) / 2.5)];
 };
 
@@ -14,7 +14,8 @@ const jitterOf = (path) => {
 export const turnsOf = (path) => {
   const leastM = Math.max(LEAST_TURN_M, TURN_PER_JITTER * jitterOf(path));
   const between = (first, last) => {
-    const offsets = path.slice(first + 1, last).map((place) => distanceToSide(place, path[first], path[last]));
+    const offsets = path.slice(first + 1, last)
+      .map((place) => distanceToSide(place, path[first], path[last]));
     const furthest = Math.max(0, ...offsets);
     if (furthest < leastM) return [];
     const turn = first + 1 + offsets.indexOf(furthest);

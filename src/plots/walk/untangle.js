@@ -22,7 +22,7 @@ const offsetsFrom = (corners, others, toXY) => {
 const crossingOf = (corners) => checkBoundary(pointsOf(corners)).findings
   .find(({ code }) => code === 'self-intersection')?.at;
 
-/** Each way to cut a ring in two where it crosses: the corners after side `from`, up to `to`, and the rest. */
+/** Each way to cut a ring in two at a crossing: the corners between sides `from` and `to`, and the rest. */
 const cutsAt = (ring, crossing) => {
   const sides = distancesToSides(crossing, ring).flatMap((away, side) => (away < THROUGH_M ? [side] : []));
   return sides.flatMap((from) => sides.filter((to) => to > from).map((to) => {
@@ -64,9 +64,8 @@ const withoutLoops = (corners, toXY) => {
     if (!kept || kept.length < 3) return corners;
   }
   const stays = new Set(kept);
-  return offsetsFrom(kept, corners.filter((corner) => !stays.has(corner)), toXY).every((away) => away <= DRIFT_M)
-    ? kept
-    : corners;
+  const dropped = corners.filter((corner) => !stays.has(corner));
+  return offsetsFrom(kept, dropped, toXY).every((away) => away <= DRIFT_M) ? kept : corners;
 };
 
 /** Ends a walk where it came back to its start, if from there on it only went over its own steps. */

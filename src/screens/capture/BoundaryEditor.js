@@ -65,14 +65,15 @@ const BoundaryEditor = ({ work }) => {
     editor.startTapping();
     if (!region) setQuestion('start');
   };
+  const tools = { editor, location };
 
   return (
     <CapturePage
       title={t('boundary.title')}
       action={points.length > 0 && !recording && { label: t('boundary.clear'), onPress: () => setQuestion('clear') }}
       tools={selected === null
-        ? <MappingTools editor={editor} location={location} canSave={review.canSave} onTap={startTapping} onSave={save} />
-        : <CornerTools editor={editor} location={location} />}
+        ? <MappingTools {...tools} canSave={review.canSave} onTap={startTapping} onSave={save} />
+        : <CornerTools {...tools} />}
     >
       <CaptureMap
         region={region}

@@ -9,7 +9,7 @@ import {
 // Past this, large text would hide the map that it describes.
 export const MAX_TEXT_SCALE = 1.4;
 
-/** The figure that matters now, the GPS badge, a `problem` (`{ tone, text }`) and what to do next, with its `actions`. */
+/** The figure that matters now, the GPS badge, a `problem` (`{ tone, text }`) and what can be done next. */
 const Readout = ({
   figure, badge, problem, hint, actions = [], children,
 }) => (

@@ -8,7 +8,7 @@ export const readMarkerId = (id) => {
   return { isSide: part === 'side', index: Number(index) };
 };
 
-/** Undefined leaves it at a fingertip. While corners are being tapped, only the first one can be, to close. */
+/** Undefined is a fingertip. While corners are being tapped, only the first one takes a tap. */
 const reachOf = (index, count, { selected, isTapping, recording }) => {
   if (recording || index === selected) return 0;
   if (selected !== null) return ON_MARKER_PX;
@@ -16,7 +16,7 @@ const reachOf = (index, count, { selected, isTapping, recording }) => {
   return index === 0 && count >= MIN_CORNERS ? ON_MARKER_PX : 0;
 };
 
-/** A handle on each corner, and on a closed boundary at rest one in the middle of each side to add a corner. */
+/** A handle on each corner, and on a closed boundary at rest one on each side, to add a corner. */
 export const cornerMarkers = (corners, closed, use) => [
   ...corners.map(({ point, lowAccuracy }, index) => {
     const resting = lowAccuracy ? 'weak' : 'corner';

@@ -41,7 +41,9 @@ const CoordinateFields = ({ value, onChange, tried }) => {
     error: tried && finding && fieldOf(finding, value) === name && message(finding),
     keyboardType: KEYBOARD,
     autoCapitalize: 'none',
-    onChangeText: (text) => (isPaste(value[name], text) && split(text)) || onChange({ ...value, [name]: text }),
+    onChangeText: (text) => {
+      if (!(isPaste(value[name], text) && split(text))) onChange({ ...value, [name]: text });
+    },
     onBlur: () => split(value[name]),
   });
 

@@ -8,7 +8,7 @@ import { space } from '../../themes/theme';
 import DiscardSheet from './DiscardSheet';
 import DraftOffer from './DraftOffer';
 
-const nameOf = ({ fields, storedName, preset }) => fields.farmerName?.trim() || storedName || preset?.farmerName;
+const nameOf = (draft) => draft.fields.farmerName?.trim() || draft.storedName || draft.preset?.farmerName;
 
 /** Offers the unsaved farms of one site, or of all. One whose site was deleted can go on in any other. */
 const DraftBanner = ({ siteId, style }) => {
@@ -46,7 +46,7 @@ const DraftBanner = ({ siteId, style }) => {
         />
       )}
       <Sheet visible={listing && !discarding} title={t('draft.listTitle')} onClose={close}>{waiting.map(offer)}</Sheet>
-      {discarding && <DiscardSheet draft={discarding} onDiscarded={close} onClose={() => setDiscarding(null)} />}
+      {discarding && <DiscardSheet draft={discarding} onDiscarded={close} onClose={close} />}
     </View>
   );
 };

@@ -5,7 +5,7 @@ import useText from '../../i18n/useText';
 import { useDraft } from '../../redux/draftHooks';
 import { colors } from '../../themes/theme';
 
-/** Calls `children(work)` once the draft and its site are read; `work` is what useDraft gives for `params`. */
+/** Calls `children(work)` once the draft and its site are read; `work` is what useDraft gives. */
 const DraftLoader = ({ title, params, children }) => {
   const { t, failure } = useText();
   const work = useDraft(params);

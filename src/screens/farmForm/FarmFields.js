@@ -53,11 +53,18 @@ function* ownFieldsIn(farms) {
   return fields.size > MOST_EMPTY_COLUMNS ? [] : [...fields];
 }
 
+/** The user's own columns: those of the site's farms, then any others of this farm and its draft. */
+const useOwnFields = (survey, farm, draft) => {
+  const findInSite = useCallback(() => ownFieldsIn(survey.farms()), [survey]);
+  const { result: ofSite } = useSteps(findInSite);
+  const drafted = draftedFields(draft).filter(({ isOwn }) => isOwn);
+  return [...new Set([...ofSite ?? [], ...ownFieldsOf(farm), ...drafted])];
+};
+
 export const DetailFields = ({ work: { farm, survey }, form, onLayout }) => {
   const { t } = useText();
   const { text, choice } = useInputs(form);
-  const ofSite = useSteps(useCallback(() => ownFieldsIn(survey.farms()), [survey])).result ?? [];
-  const ownFields = new Set([...ofSite, ...ownFieldsOf(farm), ...draftedFields(form.draft).filter(({ isOwn }) => isOwn)]);
+  const ownFields = useOwnFields(survey, farm, form.draft);
   const taken = form.plotIdHolder && t('farmForm.plotIdTaken', { name: form.plotIdHolder.farmerName });
 
   return (
@@ -73,7 +80,9 @@ export const DetailFields = ({ work: { farm, survey }, form, onLayout }) => {
         />
       ))}
       <CountryField {...choice('country')} placeholder={t('farmForm.siteCountry')} />
-      {[...ownFields].map(({ name, column }) => <TextField key={name} {...text(name, column)} maxLength={MAX_TEXT_LENGTH} />)}
+      {ownFields.map(({ name, column }) => (
+        <TextField key={name} {...text(name, column)} maxLength={MAX_TEXT_LENGTH} />
+      ))}
     </View>
   );
 };

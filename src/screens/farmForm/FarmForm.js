@@ -8,6 +8,7 @@ import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
 import DiscardSheet from './DiscardSheet';
 import { DetailFields, MainFields } from './FarmFields';
+import { farmerOf } from './formValues';
 import { OutdatedFields } from './Outdated';
 import PlaceSection from './PlaceSection';
 import useFarmForm from './useFarmForm';
@@ -37,14 +38,14 @@ const FarmForm = ({ work, start }) => {
   }, [start]);
 
   const save = async (then) => {
-    const { farmId, refused } = await form.save();
-    if (farmId) then(farmId);
+    const { saved, refused } = await form.save();
+    if (saved) then(saved);
     if (!refused) return;
     const below = refused.includes('place') ? 'place' : 'details';
     scroll.current?.scrollTo({ y: tops.current[MAIN_INPUTS.some((input) => refused.includes(input)) ? 'main' : below] });
   };
-  const addAnother = (sameFarmerAs) => navigation.isFocused()
-    && navigation.replace('FarmForm', { siteId: work.params.siteId, sameFarmerAs });
+  const addAnother = (saved) => navigation.isFocused()
+    && navigation.replace('FarmForm', { siteId: work.params.siteId, values: farmerOf(saved) });
   const discarded = () => {
     setDiscarding(false);
     leave();
@@ -74,7 +75,11 @@ const FarmForm = ({ work, start }) => {
       <DetailFields work={work} form={form} onLayout={(event) => noteTop('details', event)} />
       <Button kind="secondary" icon="plus" label={t('farmForm.saveAndAnother')} disabled={form.saving} onPress={() => save(addAnother)} />
       {discarding && (
-        <DiscardSheet draft={{ ...draft, isOrphan: work.isGone }} onDiscarded={discarded} onClose={() => setDiscarding(false)} />
+        <DiscardSheet
+          draft={{ ...draft, isOrphan: work.isGone }}
+          onDiscarded={discarded}
+          onClose={() => setDiscarding(false)}
+        />
       )}
     </Page>
   );

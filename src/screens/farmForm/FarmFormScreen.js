@@ -6,7 +6,8 @@ import FarmForm from './FarmForm';
 
 /**
  * Opens a stored farm (`farmId`), a draft (`draftId`) or a new farm, which gets its id here so that its
- * draft can never be taken for another farm's. `start`, 'point' or 'boundary', goes on to that screen.
+ * draft can never be taken for another farm's, and may start with `values`. `start`, 'point' or 'boundary',
+ * goes on to that screen.
  */
 const FarmFormScreen = ({ route: { params } }) => {
   const { t } = useText();

@@ -46,7 +46,7 @@ export const OutdatedPlace = ({ work: { draft, farm, change }, blocksSave }) => 
         visible={asking}
         title={t('farmForm.discardBoundaryTitle')}
         message={t('draft.cornersLost', { count })}
-        confirmLabel={t('draft.discard')}
+        confirmLabel={t('farmForm.discardBoundary')}
         cancelLabel={t('draft.keep')}
         onConfirm={keepNewer}
         onClose={() => setAsking(false)}

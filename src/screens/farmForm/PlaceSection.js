@@ -41,7 +41,7 @@ const PlaceInputs = ({ work, form, onOpen }) => {
         <Button kind="secondary" compact icon="map-marker" label={t('farmForm.capturePoint')} onPress={() => (isBoundary ? setReplacing(true) : capture('Point'))} style={styles.way} />
         <Button kind="secondary" compact icon="vector-polygon" label={t('farmForm.mapBoundary')} onPress={() => capture('Boundary')} style={styles.way} />
       </View>
-      {showsFields && <CoordinateFields value={typedOf(draft, farm)} onChange={type} tried={Boolean(refusal)} />}
+      {showsFields && <CoordinateFields value={typedOf(draft, farm)} onChange={type} tried={form.tried} />}
       {refusal && !showsFields && (
         <Notice tone="error" message={refusal.code === 'position-missing' ? t('farmForm.placeMissing') : message(refusal)} />
       )}

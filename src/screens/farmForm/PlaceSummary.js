@@ -13,7 +13,9 @@ import { checkDraft, concernsPlace } from './formValues';
 const keepsAll = () => true;
 
 /** The place is judged as soon as it is known, whatever else is still to be typed. */
-const usePreview = ({ farm, survey }, { draft, values, starting, sizeQuestion }) => {
+const usePreview = ({ farm, survey }, {
+  draft, values, starting, sizeQuestion,
+}) => {
   const {
     id, sketch, using, fix, typed,
   } = draft;
@@ -29,7 +31,9 @@ const usePreview = ({ farm, survey }, { draft, values, starting, sizeQuestion })
     if (!plot || (!farm && !isMapped(plot))) return null;
     const compared = isMapped(plot) ? survey.probe({ ...plot, id }) : [];
     return { plot, findings: [...findings.filter(concernsPlace), ...compared] };
-  }, [id, sketch, using, fix, typed, commodity, commodityOther, declaredSize, sizeUnit, farm, starting, survey]);
+  }, [
+    id, sketch, using, fix, typed, commodity, commodityOther, declaredSize, sizeUnit, farm, starting, survey,
+  ]);
 };
 
 /** The point or boundary as it would be saved, with what the checks say about it. */

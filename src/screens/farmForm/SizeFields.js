@@ -14,12 +14,12 @@ const SizeFields = ({
     values, sizeQuestion, tried, type,
   }, sizeProps, unitProps,
 }) => {
-  const { t, size, area } = useText();
+  const { t, area } = useText();
   const areaUnit = useSelector(({ settings }) => settings.areaUnit);
   const { declaredSize, sizeUnit } = values;
   const typed = readTypedNumber(declaredSize);
   // With no thousands mark, since that mark is the thing in doubt.
-  const exact = (value) => `${String(value).replace('.', t('farmForm.decimalMark'))} ${size(value, sizeUnit).split(/\s/).at(-1)}`;
+  const exact = (value) => `${String(value).replace('.', t('farmForm.decimalMark'))} ${t(`unitSymbols.${sizeUnit}`)}`;
   const reading = typed > 0 && !sizeQuestion && [
     t('farmForm.readAs', { value: exact(typed) }),
     sizeUnit !== areaUnit && `(${area(toHectares(typed, sizeUnit))})`,

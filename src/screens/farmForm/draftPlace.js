@@ -9,7 +9,9 @@ import { NO_PLACE } from '../../redux/draftChanges';
 
 export const NOTHING_TYPED = { latitude: '', longitude: '' };
 
-const typedFrom = (point) => (point ? { latitude: point[1].toFixed(6), longitude: point[0].toFixed(6) } : NOTHING_TYPED);
+const typedFrom = (point) => (
+  point ? { latitude: point[1].toFixed(6), longitude: point[0].toFixed(6) } : NOTHING_TYPED
+);
 
 /** A boundary that was left without Save may be half a walk, so the farm cannot be saved with it. */
 export const isUnfinished = ({ sketch }) => isEdited(sketch) && !sketch.acceptedAt;

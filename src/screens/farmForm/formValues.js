@@ -24,10 +24,22 @@ const INPUT_OF_CODE = {
 
 export const ownFieldsOf = (farm) => fieldsOf(farm ?? {}).filter(({ isOwn }) => isOwn);
 
+/** The `values` with which the form starts another plot of this farm's farmer. */
+export const farmerOf = (farm) => ({
+  farmerName: farm.farmerName,
+  memberId: farm.memberId,
+  village: farm.village,
+  district: farm.district,
+  country: farm.country,
+  commodity: givenCommodity(farm),
+  commodityOther: farm.commodityOther,
+});
+
 /** What the form shows before anything is typed. */
 export const startingValues = (farm, areaUnit, { storedName, preset }) => {
   const size = farm ? givenSize(farm) : null;
   const texts = [...TYPED_FIELDS, ...ownFieldsOf(farm)].map((field) => [field.name, field.valueOf(farm ?? {}) ?? '']);
+  const known = Object.entries({ farmerName: storedName, ...preset }).filter(([, value]) => value);
   return {
     ...Object.fromEntries(texts),
     commodity: farm ? givenCommodity(farm) : null,
@@ -36,7 +48,7 @@ export const startingValues = (farm, areaUnit, { storedName, preset }) => {
     sizeUnit: size === null ? areaUnit : farm.sizeUnit,
     // Not null, so that choosing the site's country counts as a change.
     country: farm?.unreadCountry ? '' : farm?.country ?? null,
-    ...(!farm && { farmerName: storedName ?? '', ...preset }),
+    ...(!farm && Object.fromEntries(known)),
   };
 };
 

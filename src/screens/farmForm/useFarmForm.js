@@ -69,7 +69,7 @@ const useFarmForm = ({
     await dispatch(discardDraft(draft.id)).catch(() => {});
   };
 
-  /** Resolves to the `farmId` once it is stored, or to the inputs that are `refused`. */
+  /** Resolves to the farm once it is `saved`, or to the inputs that are `refused`. */
   const save = async () => {
     const checked = checkDraft(draft, farm, starting);
     const refused = [
@@ -90,7 +90,7 @@ const useFarmForm = ({
       if (!taken) await store(after);
     });
     if (taken) return { refused: ['plotId'] };
-    return isDone ? { farmId: after.id } : {};
+    return isDone ? { saved: after } : {};
   };
 
   return {
