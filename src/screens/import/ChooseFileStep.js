@@ -25,7 +25,7 @@ const ChooseFileStep = ({
         : <Button icon="file-table-outline" label={t('import.chooseFile')} onPress={onChoose} busy={reading.busy} />}
     >
       {reading.error && <Notice tone="error" title={t('import.refusedFile')} message={failure(reading.error)} />}
-      <SelectField label={t('import.targetSite')} options={siteOptions(summaries)} value={siteId} onChange={onSite} />
+      <SelectField label={t('import.targetSite')} options={siteOptions(summaries, t)} value={siteId} onChange={onSite} />
       <Card title={t('import.introTitle')}>
         <AppText variant="small">{t('import.intro')}</AppText>
         <AppText variant="small" tone="muted">

@@ -47,8 +47,8 @@ export const en = {
         other: '%{count} rows have a safe repair, such as a small loop or a hole. Each is drawn in its row.',
       },
       keepRefused: {
-        one: '%{count} row lacks only a usable position, boundary or size. It is kept with that error.',
-        other: '%{count} rows lack only a usable position, boundary or size. They are kept with that error.',
+        one: '%{count} row lacks only a usable position, boundary or size. It can be kept with that error, as a farm to visit.',
+        other: '%{count} rows lack only a usable position, boundary or size. They can be kept with that error, as farms to visit.',
       },
       mergeDoubles: {
         one: '%{count} row is a plot that its member has already. The boundary and the filled fields stay.',
@@ -166,8 +166,8 @@ export const fr = {
         other: '%{count} lignes se réparent sans risque (petite boucle, trou…). Chaque réparation est dessinée dans sa ligne.',
       },
       keepRefused: {
-        one: 'Il ne manque à %{count} ligne qu’une position, un contour ou une superficie utilisable. Elle est gardée avec cette erreur.',
-        other: 'Il ne manque à %{count} lignes qu’une position, un contour ou une superficie utilisable. Elles sont gardées avec cette erreur.',
+        one: 'Il ne manque à %{count} ligne qu’une position, un contour ou une superficie utilisable. Elle peut être gardée avec cette erreur, à visiter.',
+        other: 'Il ne manque à %{count} lignes qu’une position, un contour ou une superficie utilisable. Elles peuvent être gardées avec cette erreur, à visiter.',
       },
       mergeDoubles: {
         one: '%{count} ligne est une parcelle que son membre a déjà. Le contour et les champs remplis restent.',
