@@ -1,18 +1,14 @@
 import fc from 'fast-check';
 import {
-  chevrons, saw, star, strayCorners, strips,
+  chevrons, inDegrees, saw, star, strayCorners, strips,
 } from '../../bench/hardSites';
 import { surveyFarms } from '../../src/plots/checks/survey';
 import { footprintOf } from '../../src/plots/geometry/footprint';
 import { Meter } from '../../src/plots/geometry/Meter';
 import { sharedAreaM2 } from '../../src/plots/geometry/sharedArea';
 import { finish } from '../../src/plots/steps';
-import {
-  HOME, between, farmOf, holds,
-} from './support/shapes';
+import { between, farmOf, holds } from './support/shapes';
 
-// Straight lines stay straight, as they do not in a true projection.
-const inDegrees = (outline) => outline.map(([x, y]) => [HOME[0] + x / 110700, HOME[1] + y / 110600]);
 const farmsOf = (outlines) => outlines.map((outline, index) => farmOf(`${index}`, { polygon: inDegrees(outline) }));
 const surveyOf = (outlines) => finish(surveyFarms(farmsOf(outlines)));
 const flagged = (survey, code) => survey.farms().map(({ id }) => id)
