@@ -1,4 +1,5 @@
 import { PARTS } from './parts/all.js';
+import { fill } from './template.js';
 
 // Keyed by code, or by code_variant. The app takes its English from here.
 export const MESSAGES = {
@@ -79,15 +80,5 @@ export const MESSAGES = {
 
 export const messageKey = ({ code, variant }) => (variant ? `${code}_${variant}` : code);
 
-// Odd pieces are the names of parameters.
-const PIECES = new Map(Object.entries(MESSAGES).map(([key, text]) => [key, text.split(/%\{(\w+)\}/)]));
-
 /** The English sentence for a finding, a file problem or a reason for leaving a farm out. */
-export function describe(finding) {
-  const pieces = PIECES.get(messageKey(finding)) ?? [finding.code];
-  let sentence = pieces[0];
-  for (let index = 1; index < pieces.length; index += 2) {
-    sentence += `${finding.params?.[pieces[index]] ?? ''}${pieces[index + 1]}`;
-  }
-  return sentence;
-}
+export const describe = (finding) => fill(MESSAGES[messageKey(finding)] ?? finding.code, finding.params);
