@@ -64,7 +64,7 @@ const MoveSheet = ({ siteId, farms: selected, ...props }) => {
         placeholder={t('common.choose')}
         hint={others.length === 0 && t('selection.moveSheet.noOtherSite')}
         error={error && failure(error)}
-        options={siteOptions(others)}
+        options={siteOptions(others, t)}
         value={targetId}
         onChange={choose}
       />
