@@ -16,8 +16,8 @@ import { fold, wordsOf } from '../words.js';
 // Two fixes of one spot may lie this far apart.
 const CLOSE_M = ACCURACY_GATE_M;
 const CENTRED_M = 1;
-// Where more of one member's plots meet, nothing says which belong together.
-const MAX_MATCHES = 6;
+// Where more plots of one name or member meet, nothing says which belong together.
+const MAX_NEARBY = 20;
 
 const identities = new WeakMap();
 
@@ -79,7 +79,7 @@ function* indexByMember(farms) {
     if (!isMapped(farm) || (farm.polygon && !farm.computedAreaHa)) return;
     const identity = identityOf(farm);
     const entry = {
-      farm, order, identity, box: null, trees: [], matches: [],
+      farm, order, identity, box: null, trees: [], matches: [], isCrowded: false,
     };
     entries.push(entry);
     [identity.member && `#${identity.member}`, identity.name].filter(Boolean).forEach((key) => {
@@ -102,22 +102,27 @@ function* indexByMember(farms) {
 /** Notes on both entries each plot that a point could be, and adds the pair to `pairs`. */
 function matchPoint(point, pairs) {
   const box = widened(point.box);
-  const consider = (other) => {
-    if (other === point || point.matches.includes(other)) return false;
-    const gap = areToldApart(point, other) ? null : gapBetween(point, other);
-    if (gap === null) return false;
+  const nearby = new Set();
+  const isOneTooMany = (other) => nearby.add(other).size > MAX_NEARBY;
+  const isCrowded = point.trees.some((tree) => tree.some(box, isOneTooMany));
+  Object.assign(point, { isCrowded });
+  if (isCrowded) return;
+  nearby.forEach((other) => {
+    if (other === point || point.matches.includes(other) || areToldApart(point, other)) return;
+    const gap = gapBetween(point, other);
+    if (gap === null) return;
     point.matches.push(other);
-    if (other.matches.length <= MAX_MATCHES) other.matches.push(point);
+    other.matches.push(point);
     pairs.push({ point, other, gap });
-    return point.matches.length > MAX_MATCHES;
-  };
-  point.trees.some((tree) => point.matches.length > MAX_MATCHES || tree.some(box, consider));
+  });
 }
 
 /** Whether a plot could be either of two that are not each other. */
-const isInDoubt = ({ matches }) => matches.length > MAX_MATCHES || matches.some((a, index) => (
-  matches.slice(0, index).some((b) => areToldApart(a, b) || (a.box.ring && b.box.ring))
-));
+function isInDoubt({ matches, isCrowded }) {
+  if (isCrowded || matches.length > MAX_NEARBY) return true;
+  const areTwo = (a, b) => areToldApart(a, b) || (a.box.ring && b.box.ring);
+  return matches.some((a, index) => matches.slice(0, index).some((b) => areTwo(a, b)));
+}
 
 // The first record stays, since lots and files that were sent know the plot by it.
 function byAge(a, b) {

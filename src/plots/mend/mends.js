@@ -2,8 +2,8 @@ import { withFieldsOf, withValues } from '../checks/revise.js';
 import { fieldNamed, fieldsOf } from '../farm/fields.js';
 import { plotIdKey } from '../farm/plotIds.js';
 import { AXIS_MENDS } from '../geometry/axisMends.js';
-import { eachInSteps, withinProgress } from '../steps.js';
-import { findDoubles, lostFields, mergeFarms } from './doubles.js';
+import { eachInSteps } from '../steps.js';
+import { lostFields, mergeFarms } from './doubles.js';
 import { piecesOf } from './pieces.js';
 import { safeRepairs } from './safeRepairs.js';
 
@@ -94,10 +94,4 @@ export function* findRepairable(farms) {
   const repairable = [];
   yield* eachInSteps(farms, (farm) => hasSafeRepair(farm) && repairable.push(farm));
   return repairable;
-}
-
-/** What can be mended in bulk among some farms. */
-export function* findMendable(farms) {
-  const repairable = yield* withinProgress(findRepairable(farms), 0, 0.3);
-  return { repairable, doubles: yield* withinProgress(findDoubles(farms), 0.3, 1) };
 }

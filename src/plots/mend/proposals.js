@@ -22,9 +22,10 @@ function reordered(corners) {
   return isSound(checked) ? checked.ring : null;
 }
 
+/** Where the other loops are small there is a safe repair, and nothing to choose. */
 function largestLoop(corners) {
-  const [largest] = loopsOf(corners) ?? [];
-  return largest && isSound(largest) ? largest.ring : null;
+  const loops = loopsOf(corners) ?? [];
+  return loops.length > 0 && isSound(loops[0]) && !withoutScraps(loops) ? loops[0].ring : null;
 }
 
 const withoutCorner = (corners, [lon, lat]) => (
@@ -45,8 +46,7 @@ function outside(farm, other) {
 const CANDIDATES = {
   'self-intersection': (farm) => [
     { kind: 'reordered', farm, polygon: reordered(farm.polygon) },
-    // Where the other loops are small, this is the safe repair.
-    { kind: 'loop', farm, polygon: mainLoop(farm.polygon) ? null : largestLoop(farm.polygon) },
+    { kind: 'loop', farm, polygon: largestLoop(farm.polygon) },
   ],
   spike: (farm, { at }) => [{ kind: 'spike', farm, polygon: withoutCorner(farm.polygon, at) }],
   overlap: (farm, _, other) => [

@@ -9,6 +9,8 @@ import SiteLoading from '../../components/farm/SiteLoading';
 import useText from '../../i18n/useText';
 import useOpenSite from '../../redux/useOpenSite';
 import { space } from '../../themes/theme';
+import { farmerOf } from '../farmForm/formValues';
+import UnsavedNotice from '../farmForm/UnsavedNotice';
 import { DeleteSheet } from '../farms/bulkSheets';
 import { FarmLots } from '../lots/FarmLots';
 import { HoldSheet } from '../mend/decisionSheets';
@@ -61,6 +63,7 @@ const FarmDetailsScreen = ({ navigation, route: { params: { siteId, farmId, orde
             <FarmBadge findings={findings} style={styles.name} />
           </View>
           <FarmMap contents={contents} farmId={farmId} />
+          <UnsavedNotice farm={farm} />
           <Findings
             key={farmId}
             farm={farm}
@@ -71,6 +74,7 @@ const FarmDetailsScreen = ({ navigation, route: { params: { siteId, farmId, orde
           <FarmFacts farm={farm} site={site} />
           <FarmLots farm={farm} />
           <AppText variant="small" tone="muted">{t('common.scopeOfChecks')}</AppText>
+          <Button kind="secondary" icon="plus" label={t('farmForm.anotherPlot')} onPress={() => navigation.navigate('FarmForm', { siteId, values: farmerOf(farm) })} />
           {!farm.heldBack && <Button kind="secondary" icon="hand-back-right-outline" label={t('mend.hold.action')} onPress={() => setSheet('hold')} />}
           <Button kind="secondary" icon="delete-outline" label={t('details.delete')} onPress={() => setSheet('delete')} />
         </>

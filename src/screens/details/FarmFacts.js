@@ -3,7 +3,7 @@ import { commodityName } from '../../components/fields/choices';
 import Fact from '../../components/display/Fact';
 import useCountries from '../../components/fields/useCountries';
 import useText from '../../i18n/useText';
-import { givenCommodity, givenSize, isMapped } from '../../plots/farm/fields';
+import { givenSize, isMapped } from '../../plots/farm/fields';
 import { toHectares } from '../../plots/units';
 
 const UNREAD_SHOWN = 200;
@@ -36,7 +36,7 @@ const FarmFacts = ({ farm, site }) => {
       capturedAt: farm.capturedAt && dateTime(farm.capturedAt),
     },
     farm: {
-      commodity: givenCommodity(farm) ? commodityName(t, farm) : t('details.notGiven'),
+      commodity: commodityName(t, farm),
       memberId: farm.memberId,
       village: farm.village,
       district: farm.district,

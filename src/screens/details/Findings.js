@@ -12,7 +12,6 @@ import {
   hasSafeRepair, safeRepairOf, takenPlotIds, withAxesMended,
 } from '../../plots/mend/mends';
 import { proposalsFor } from '../../plots/mend/proposals';
-import { computedSizeIn } from '../../plots/units';
 import useOpenSite from '../../redux/useOpenSite';
 import { AcceptOneSheet } from '../mend/decisionSheets';
 import ProposalSheet from '../mend/ProposalSheet';
@@ -60,7 +59,7 @@ const Findings = ({
     removeSpike: propose,
     giveStrip: propose,
     axes: (finding) => change('axes', withAxesMended(farm, axisMendOf(finding))),
-    useComputedSize: () => change('size', reviseFarm(farm, { declaredSize: computedSizeIn(farm, farm.sizeUnit) }).farm),
+    useComputedSize: () => change('size', reviseFarm(farm, { declaredSize: null }).farm),
     release: () => change('release', releasing(farm)),
     accept: (finding) => setAsked({ finding }),
   };

@@ -4,12 +4,19 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Button from '../../components/controls/Button';
 import useSteps from '../../components/hooks/useSteps';
 import useText from '../../i18n/useText';
-import { findMendable } from '../../plots/mend/mends';
+import { findDoubles } from '../../plots/mend/doubles';
+import { findRepairable } from '../../plots/mend/mends';
 import useOpenSite from '../../redux/useOpenSite';
 import { space } from '../../themes/theme';
 import MendLine from './MendLine';
 import UndoLine from './UndoLine';
 import useLastMend from './useLastMend';
+
+function* countMendable(survey) {
+  const farms = survey.farms();
+  const repairs = (yield* findRepairable(farms)).length;
+  return { survey, repairs, doubles: (yield* findDoubles(farms)).length };
+}
 
 /** What can be mended in bulk in a site, and the last mend. Nothing where there is neither. */
 const MendOffers = ({ siteId, style }) => {
@@ -20,12 +27,14 @@ const MendOffers = ({ siteId, style }) => {
   const lastMend = useLastMend(siteId);
   const isCurrent = isFocused && progress === null;
   const { result } = useSteps(useMemo(
-    () => (isCurrent && contents ? () => findMendable(contents.survey.farms()) : null),
+    () => (isCurrent && contents ? () => countMendable(contents.survey) : null),
     [contents, isCurrent],
   ));
+  // A large change makes a new survey, of which the old counts say nothing.
+  const counts = progress === null && result?.survey === contents?.survey ? result : null;
   const offers = [
-    ['repair', 'Repairs', 'auto-fix', result?.repairable.length],
-    ['merge', 'Doubles', 'set-merge', result?.doubles.length],
+    ['repair', 'Repairs', 'auto-fix', counts?.repairs],
+    ['merge', 'Doubles', 'set-merge', counts?.doubles],
   ].filter(([, , , count]) => count > 0);
 
   return (offers.length > 0 || lastMend) && (

@@ -44,7 +44,6 @@ export const en = {
       polygon: '%{name} also has a boundary here. Merge the two, so that the plot counts once.',
     },
     unread: 'Not read: "%{text}"',
-    notGiven: 'Not given',
     cards: { own: 'Your columns' },
     facts: { plotId: 'Plot ID', unreadShape: 'In the file' },
     mends: {
@@ -237,7 +236,6 @@ export const fr = {
       polygon: '%{name} a aussi un contour ici. Fusionnez les deux, pour que la parcelle ne compte qu’une fois.',
     },
     unread: 'Non lu : « %{text} »',
-    notGiven: 'Non indiqué',
     cards: { own: 'Vos colonnes' },
     facts: { plotId: 'Code parcelle', unreadShape: 'Dans le fichier' },
     mends: {
