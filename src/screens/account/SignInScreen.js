@@ -51,9 +51,7 @@ const SignInScreen = ({ navigation }) => {
     setJoining({ user, answer });
   }).finally(() => setJoining(null));
 
-  const submit = async () => {
-    setSubmitted(true);
-    if (Object.values(problems).some(Boolean)) return;
+  const send = async () => {
     const accountBefore = records.accountId();
     const signedIn = await task.run(({ signal }) => dispatch(signIn({
       serverUrl: readServerAddress(form.address).url,
@@ -67,6 +65,11 @@ const SignInScreen = ({ navigation }) => {
     if (records.accountId() !== accountBefore || !navigation.isFocused()) return;
     const asker = navigation.getState().routes.findLast(({ name }) => ['Backup', 'Settings'].includes(name));
     navigation.reset({ routes: [{ name: 'Sites' }, ...(asker ? [{ name: asker.name }] : [])] });
+  };
+
+  const submit = () => {
+    setSubmitted(true);
+    if (!Object.values(problems).some(Boolean)) send();
   };
 
   const field = (name) => ({
