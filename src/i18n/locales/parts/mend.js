@@ -226,7 +226,7 @@ export const fr = {
     next: 'Suivante',
     place: '%{place} sur %{total}',
     readyAsAccepted: 'Il ne reste rien à corriger sur cette parcelle.',
-    keepsOut: 'L’exclut du fichier UE',
+    keepsOut: 'Exclut la parcelle du fichier UE',
     goesIn: 'Entre quand même dans le fichier UE',
     letsIn: 'Ce n’est pas ce qui l’exclut du fichier UE',
     accepted: 'Acceptée : %{warning}',
