@@ -42,9 +42,8 @@ const createText = (language, areaUnit) => {
   const writeInAreaUnit = (value, unit) => (unit && typeof value === 'number' && areaUnit !== 'ha'
     ? area(toHectares(value, UNIT_OF_SYMBOL[unit.trim()]))
     : write(value, unit));
-  const inLanguage = (place) => place?.replace(PLACE, (match, latitude, longitude) => (
-    t('formats.place', { latitude: degrees(latitude), longitude: degrees(longitude) })
-  ));
+  const place = ([lon, lat]) => t('formats.place', { latitude: degrees(lat), longitude: degrees(lon) });
+  const inLanguage = (text) => text?.replace(PLACE, (match, lat, lon) => place([lon, lat]));
   const message = (finding) => t(`messages.${messageKey(finding)}`, {
     ...finding.params, place: inLanguage(finding.params?.place), write: writeInAreaUnit,
   });
@@ -59,6 +58,7 @@ const createText = (language, areaUnit) => {
     t,
     number,
     degrees,
+    place,
     size,
     area,
     date: (iso) => moment(iso).locale(language).format(t('formats.date')),

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/controls/Button';
 import Column from '../../components/layout/Column';
@@ -15,7 +15,7 @@ import StorageProblems from '../../components/backup/StorageProblems';
 import SyncChip from '../../components/backup/SyncChip';
 import useText from '../../i18n/useText';
 import { selectSummaries } from '../../redux/sitesSlice';
-import { colors, space } from '../../themes/theme';
+import { colors, sizes, space } from '../../themes/theme';
 import DraftBanner from '../farmForm/DraftBanner';
 import { findSites } from './findSites';
 import HiddenFarms from './HiddenFarms';
@@ -42,7 +42,9 @@ const SitesScreen = ({ navigation: { navigate } }) => {
     <Screen>
       <Header sky title={t('sites.title')} leading={null} trailing={<SyncChip />}>
         <SearchBar label={t('sites.search')} value={query} onChangeText={setQuery}>
-          <Button kind="text" compact label={t('lots.title')} onPress={() => navigate('Lots')} style={styles.lots} />
+          <View style={styles.tile}>
+            <Button kind="text" compact label={t('lots.title')} onPress={() => navigate('Lots')} />
+          </View>
           <IconButton boxed icon="menu" label={t('common.menu')} onPress={() => setMenuOpen(true)} />
         </SearchBar>
       </Header>
@@ -74,7 +76,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
 
 const styles = StyleSheet.create({
   list: { paddingBottom: FLOATING_CLEARANCE },
-  lots: { backgroundColor: colors.surface },
+  tile: { borderRadius: sizes.radius, backgroundColor: colors.surface },
   notice: { margin: space.lg, marginBottom: 0 },
 });
 
