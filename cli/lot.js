@@ -4,7 +4,7 @@ import { siteFacts } from '../src/plots/formats/export/planExport.js';
 import { EU_PARTS_ADVICE } from '../src/plots/formats/export/writeEu.js';
 import { indexCodes } from '../src/plots/lots/codeIndex.js';
 import {
-  coverLot, farmerOf, findingOfLine, missingLines, siteIdsOf, surveySites, warnedFarms,
+  coverLot, farmerNameOf, findingOfLine, missingLines, siteIdsOf, surveySites, warnedFarms,
 } from '../src/plots/lots/coverage.js';
 import { EVERY_CELL } from '../src/plots/lots/listColumns.js';
 import { LOT_COMMODITIES, checkLot } from '../src/plots/lots/lot.js';
@@ -64,7 +64,7 @@ function readingLines({ columns, column, skipped }) {
 }
 
 function missingText(line, placeOf) {
-  const heading = [line.entries[0].code || line.entries[0].text, farmerOf(line)].filter(Boolean).join(', ');
+  const heading = [line.entries[0].code || line.entries[0].text, farmerNameOf(line)].filter(Boolean).join(', ');
   const details = line.status === 'blocked'
     ? line.plots.filter(({ reason }) => reason)
       .map(({ farm, reason }) => `${placeOf(farm)}: ${describe(reason)} [${reason.code}]`)

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { textFor } from '../../src/i18n/text';
+import { delimiterFor } from '../../src/screens/export/handOver';
 import { disk } from '../support/native/fs';
 import { shareSheet } from '../support/native/share';
 import { FIVE_ROWS } from '../support/plotFiles';
@@ -70,4 +72,46 @@ test('a failed write says why', async () => {
   await press('Share file');
   expect(await screen.findByText(/No space left on device/)).toBeVisible();
   expect(shareSheet.opened).toEqual([]);
+});
+
+const WITH_PHONES = `member_id,plot_id,farmer_name,Phone,National ID,country,commodity,latitude,longitude,size
+M1,M1-1,Esi Badu,0200000001,GHA-1,GH,cocoa,6.301234,-2.401234,1.5
+`;
+
+const toggle = async (name) => fireEventAsync(await screen.findByLabelText(name), 'valueChange', true);
+
+describe('with own columns', () => {
+  beforeEach(async () => {
+    await press('Back');
+    await createSite('Lakeside');
+    await openSite('Lakeside');
+    await importFile('phones.csv', WITH_PHONES);
+  });
+
+  test('only those that are ticked leave, and semicolons bring decimal commas', async () => {
+    expect((await exportedFiles('CSV'))[0].text).not.toMatch(/0200000001|GHA-1/);
+    await press('Phone', 'checkbox');
+    await toggle('Semicolons and decimal commas');
+    shareSheet.reset();
+    await press('Share file');
+    const [{ text }] = await waitForShare();
+    expect(text).toMatch(/;1,5;ha;6,301234;.*;0200000001\r\n$/);
+    expect(text).not.toContain('GHA-1');
+  });
+
+  test('the EU file takes none of them, and can take member IDs for names', async () => {
+    await press('Export');
+    await press('CSV', 'checkbox');
+    await press('Phone', 'checkbox');
+    await press('EU GeoJSON', 'checkbox');
+    await toggle('Member IDs in place of names');
+    await press('Share file');
+    expect(JSON.parse((await waitForShare())[0].text).features[0].properties).toEqual({
+      ProducerName: 'M1', ProducerCountry: 'GH', ProductionPlace: 'M1-1', Area: 1.5,
+    });
+  });
+});
+
+test.each([['en', ','], ['fr', ';']])('in %s the cells of a CSV are parted by "%s" at first', (language, delimiter) => {
+  expect(delimiterFor(textFor(language))).toBe(delimiter);
 });

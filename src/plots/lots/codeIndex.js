@@ -1,3 +1,4 @@
+import { plotIdKey, zerolessKey } from '../farm/plotIds.js';
 import { productionPlaceOf } from '../formats/export/euNames.js';
 import { eachInSteps } from '../steps.js';
 
@@ -10,20 +11,19 @@ import { eachInSteps } from '../steps.js';
  * @property {Farm[]} farms its plots, of every commodity
  */
 
-const BLANKS = /[\s\u200b-\u200f]+/g;
+const INVISIBLE = /[\u200b-\u200f]/g;
 const NUMBER = /^\d+(\.\d+)?$/;
 
 /** A code without its case and spaces. */
-export const plainCode = (code) => code.replace(BLANKS, '').toLowerCase();
+export const plainCode = (code) => plotIdKey(code.replace(INVISIBLE, ''));
 
 export const isNumeric = (code) => NUMBER.test(plainCode(code));
 
 /** Also without the zeros that a spreadsheet drops from what it takes for a number: 007, 1.10. */
 function looseCode(code) {
   const plain = plainCode(code);
-  if (!NUMBER.test(plain)) return plain;
-  const [whole, decimals = ''] = plain.split('.');
-  return `${whole.replace(/^0+/, '')}.${decimals.replace(/0+$/, '')}`;
+  if (!/^[\d.-]+$/.test(plain)) return plain;
+  return zerolessKey(plain.includes('.') && NUMBER.test(plain) ? plain.replace(/\.?0*$/, '') : plain);
 }
 
 const preferring = (holders, test) => (holders.some(test) ? holders.filter(test) : holders);

@@ -73,7 +73,7 @@ export const findingOfLine = ({ status, entries: [{ code, row }] }) => (
 );
 
 /** The farmer of a line that has one. */
-export const farmerOf = ({ holders }) => holders[0]?.farms[0].farmerName ?? null;
+export const farmerNameOf = ({ holders }) => holders[0]?.farms[0].farmerName ?? null;
 
 /** The sites that a lot takes plots from. */
 export const siteIdsOf = ({ farms }) => Array.from(new Set(farms.map((farm) => farm.siteId)));

@@ -1,5 +1,5 @@
 import { searchFarms } from '../search/searchFarms.js';
-import { farmerOf } from './coverage.js';
+import { farmerNameOf } from './coverage.js';
 
 /**
  * What a search in a lot looks through, each in the guise of a farm: its plots, its lines that have none, and
@@ -14,7 +14,7 @@ export function searchablesOf({ lines }, sentPlots, { farmsById }) {
       id: sent.id, plotId: sent.code, farmerName: sent.name, sent,
     }));
   const bare = lines.filter(({ plots }) => plots.length === 0).map((line) => ({
-    id: line.key, memberId: line.entries[0].code, farmerName: farmerOf(line), line,
+    id: line.key, memberId: line.entries[0].code, farmerName: farmerNameOf(line), line,
   }));
   return [...known, ...asSent, ...bare];
 }

@@ -5,8 +5,8 @@ export default {
     'eu-parts': 'One statement takes %{producers} producers per commodity and %{megabytes} MB, so this comes in numbered parts. Upload each part in a statement of its own.',
     'import-parts': 'One import takes %{rows} rows and %{megabytes} MB, so this comes in numbered parts. Import each in turn.',
 
-    'lot-name-missing': 'The lot has no name.',
-    'lot-commodity-missing': 'The lot needs a commodity that the EU regulation covers.',
+    'lot-name-missing': 'The lot needs a name.',
+    'lot-commodity-missing': 'The lot needs one of the seven commodities.',
     'lot-text-too-long': 'The text is over %{limit} characters.',
     'lot-day': 'Give both days of the harvest as year-month-day, such as 2026-10-01.',
     'lot-day_order': 'The harvest ends before it starts.',

@@ -9,6 +9,7 @@ import Notice from '../../components/display/Notice';
 import { commodityName } from '../../components/fields/choices';
 import TextField from '../../components/fields/TextField';
 import useTask from '../../components/hooks/useTask';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
 import { productionPlaceOf } from '../../plots/formats/export/euNames';
@@ -17,6 +18,7 @@ import { findingOfLine } from '../../plots/lots/coverage';
 import { withAnswer, withCode, withoutLine } from '../../plots/lots/entries';
 import { useRecords } from '../../redux/hooks';
 import { saveWithList } from '../../services/lots/storedLots';
+import { farmerOf } from '../farmForm/formValues';
 import { joined, titleOfLine } from './lotWords';
 
 const MOST_PLOTS_SHOWN = 50;
@@ -78,8 +80,9 @@ const Plots = ({ line, standing: { survey, siteNameOf }, open }) => {
       ? { icon: 'alert-outline', hint: `${t('lots.line.goesIn')} ${message(warning)}` }
       : { icon: 'check-circle-outline', hint: t('lots.line.goesIn') };
   };
+  const stoppedFirst = [...line.plots].sort((a, b) => !a.reason - !b.reason);
   const rows = [
-    ...line.plots.slice(0, MOST_PLOTS_SHOWN).map((plot) => ({ farm: plot.farm, ...lookOf(plot) })),
+    ...stoppedFirst.slice(0, MOST_PLOTS_SHOWN).map((plot) => ({ farm: plot.farm, ...lookOf(plot) })),
     ...line.otherFarms.slice(0, MOST_PLOTS_SHOWN).map((farm) => ({
       farm,
       icon: 'minus-circle-outline',
@@ -101,12 +104,13 @@ const LineSheet = ({
   lot, line, standing, onClose,
 }) => {
   const { t, message, failure } = useText();
-  const { navigate } = useNavigation();
+  const { push } = useNavigation();
   const records = useRecords();
   const saving = useTask();
+  const [removing, setRemoving] = useState(false);
   const open = (...route) => {
     onClose();
-    navigate(...route);
+    push(...route);
   };
   const change = (changeEntries) => saving.run(async () => {
     await saveWithList(records, { id: lot.id }, changeEntries);
@@ -118,10 +122,22 @@ const LineSheet = ({
   const newFarmSites = standing.sites.filter(({ id }) => (
     status === 'no-plot' ? id === known.siteId : status === 'unknown' && entry.code && !entry.farmId
   ));
-  const values = known
-    ? { memberId: known.memberId, farmerName: known.farmerName, village: known.village }
-    : { [`${entry.kind ?? 'member'}Id`]: entry.code };
+  const values = known ? farmerOf(known) : { [`${entry.kind ?? 'member'}Id`]: entry.code };
 
+  if (removing) {
+    return (
+      <ConfirmSheet
+        visible
+        title={titleOfLine(t, line)}
+        message={t('lots.line.removeHint')}
+        confirmLabel={t('lots.line.remove')}
+        onConfirm={() => change((entries) => withoutLine(entries, line))}
+        busy={saving.busy}
+        error={saving.error && failure(saving.error)}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet visible title={titleOfLine(t, line)} onClose={onClose}>
       {line.plots.length === 0 && <AppText>{message(findingOfLine(line))}</AppText>}
@@ -139,7 +155,7 @@ const LineSheet = ({
         ))}
       </View>
       {saving.error && <Notice tone="error" message={failure(saving.error)} />}
-      <Button kind="secondary" label={t('lots.line.remove')} busy={saving.busy} onPress={() => change((entries) => withoutLine(entries, line))} />
+      <Button kind="text" label={t('lots.line.remove')} onPress={() => setRemoving(true)} />
     </Sheet>
   );
 };

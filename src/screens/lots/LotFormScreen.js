@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { usePreventRemove } from '@react-navigation/native';
 import Button from '../../components/controls/Button';
 import ChipGroup from '../../components/controls/ChipGroup';
 import SwitchRow from '../../components/controls/SwitchRow';
@@ -10,6 +9,7 @@ import TextField from '../../components/fields/TextField';
 import useTask from '../../components/hooks/useTask';
 import Page from '../../components/layout/Page';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import DiscardQuestion from '../../components/sheets/DiscardQuestion';
 import useText from '../../i18n/useText';
 import { withEntries } from '../../plots/lots/entries';
 import { LOT_COMMODITIES, checkLot } from '../../plots/lots/lot';
@@ -35,7 +35,6 @@ const LotFormScreen = ({ navigation, route: { params: { lotId, farmIds } = {} } 
   const [replaces, setReplaces] = useState(false);
   const [checked, setChecked] = useState(false);
   const [deleting, setDeleting] = useState(false);
-  const [leaving, setLeaving] = useState(null);
   const [exit, setExit] = useState(null);
   const scrollRef = useRef(null);
   const saving = useTask();
@@ -51,8 +50,7 @@ const LotFormScreen = ({ navigation, route: { params: { lotId, farmIds } = {} } 
   const lacksList = !lotId && !input.hasText && input.selected.length === 0;
   const isWrong = Object.keys(problems).length > 0 || lacksList || input.isUnusable;
 
-  const isEdited = Object.keys(edits).length > 0 || input.hasText;
-  usePreventRemove(isEdited && !exit, ({ data }) => setLeaving(data.action));
+  // Only after a render, by which the question about leaving has been lifted.
   useEffect(() => {
     exit?.go();
   }, [exit]);
@@ -69,6 +67,7 @@ const LotFormScreen = ({ navigation, route: { params: { lotId, farmIds } = {} } 
   const save = () => {
     setChecked(true);
     if (problems.name || problems.commodity) scrollRef.current.scrollTo({ y: 0 });
+    else if (Object.keys(problems).length > 0) scrollRef.current.scrollToEnd();
     if (!isWrong) saving.run(store);
   };
   const remove = () => removal.run(async () => {
@@ -135,17 +134,7 @@ const LotFormScreen = ({ navigation, route: { params: { lotId, farmIds } = {} } 
         error={removal.error && failure(removal.error)}
         onClose={() => setDeleting(false)}
       />
-      <ConfirmSheet
-        visible={leaving !== null}
-        title={t('siteForm.discardTitle')}
-        confirmLabel={t('siteForm.discard')}
-        cancelLabel={t('siteForm.keepEditing')}
-        onConfirm={() => {
-          setLeaving(null);
-          navigation.dispatch(leaving);
-        }}
-        onClose={() => setLeaving(null)}
-      />
+      <DiscardQuestion isEdited={!exit && (Object.keys(edits).length > 0 || input.hasText)} />
     </Page>
   );
 };

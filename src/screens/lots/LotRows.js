@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Badge from '../../components/display/Badge';
 import Icon from '../../components/display/Icon';
 import FarmBadge, { verdictOf } from '../../components/farm/FarmBadge';
@@ -48,14 +47,13 @@ export const LineRow = ({ line, commodity, onPress }) => {
 };
 
 /**
- * One plot, which opens its farm. With `kind` it is a change since the lot was sent, as it is without
+ * One plot. With `kind` it is a change since the lot was sent, as it is without
  * `farm`.
  */
 export const PlotRow = ({
-  farm, sent, kind = farm ? null : 'deleted', fields = [], standing: { survey, siteNameOf },
+  farm, sent, kind = farm ? null : 'deleted', fields = [], standing: { survey, siteNameOf }, onPress,
 }) => {
   const { t } = useText();
-  const { navigate } = useNavigation();
   const title = sent
     ? joined(sent.code, sent.name)
     : joined(productionPlaceOf(farm, siteNameOf(farm)), farm.farmerName);
@@ -66,7 +64,7 @@ export const PlotRow = ({
     <ListRow
       aria-label={[title, verdict, subtitle].filter(Boolean).join(', ')}
       disabled={!farm}
-      onPress={() => navigate('FarmDetails', { siteId: farm.siteId, farmId: farm.id })}
+      onPress={onPress}
       lead={farm ? <PlotOutline farm={farm} /> : <Icon name="delete-outline" />}
       title={title}
       subtitle={subtitle}

@@ -59,6 +59,15 @@ const LotDetails = ({ lot, navigation }) => {
     setFilter(next);
     if (next) listRef.current.scrollToOffset({ offset: listTop.current });
   };
+  const showOverview = () => {
+    setQuery('');
+    setFilter(null);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  };
+  // A farm's details can step through the other plots of its site that are on show.
+  const openFarm = ({ id, siteId }) => navigation.push('FarmDetails', {
+    siteId, farmId: id, order: items.filter(({ farm }) => farm?.siteId === siteId).map(({ farm }) => farm.id),
+  });
   const header = (
     <Column>
       {!found && (
@@ -93,7 +102,7 @@ const LotDetails = ({ lot, navigation }) => {
       title={lot.name}
       action={{ label: t('common.edit'), onPress: () => navigation.navigate('LotForm', { lotId: lot.id }) }}
       scroll={false}
-      footer={<SendLot lot={lot} standing={standing} />}
+      footer={<SendLot lot={lot} standing={standing} onKept={showOverview} />}
     >
       <Column style={styles.searchBar}>
         <SearchField label={t('lots.searchLot')} value={query} onChangeText={setQuery} style={styles.search} />
@@ -104,7 +113,7 @@ const LotDetails = ({ lot, navigation }) => {
         keyExtractor={keyOf}
         renderItem={({ item }) => (item.line
           ? <LineRow line={item.line} commodity={lot.commodity} onPress={() => setOpenKey(item.line.key)} />
-          : <PlotRow {...item} standing={standing} />)}
+          : <PlotRow {...item} standing={standing} onPress={() => openFarm(item.farm)} />)}
         ListHeaderComponent={header}
         ListFooterComponent={(
           <Column style={styles.note}><AppText variant="small" tone="muted">{t('lots.notFiled')}</AppText></Column>

@@ -33,7 +33,7 @@ const Missing = ({ lines, commodity }) => {
 };
 
 /** The foot of a lot's screen: it keeps a revision, then hands its files over. */
-const SendLot = ({ lot, standing }) => {
+const SendLot = ({ lot, standing, onKept }) => {
   const text = useText();
   const { t, failure } = text;
   const records = useRecords();
@@ -48,8 +48,10 @@ const SendLot = ({ lot, standing }) => {
     setAsking(false);
     sending.run(async (control) => {
       const wording = { describe: text.message, delimiter: delimiterFor(text) };
-      await shareFiles(await keepRevision(records, { ...job, ...wording }, control));
+      const files = await keepRevision(records, { ...job, ...wording }, control);
+      onKept();
       showToast(t('lots.send.kept'));
+      await shareFiles(files);
     });
   };
 

@@ -1,4 +1,4 @@
-import { farmerOf } from '../../plots/lots/coverage';
+import { farmerNameOf } from '../../plots/lots/coverage';
 
 export const STATUS_TONES = {
   covered: 'ok', blocked: 'error', 'no-plot': 'warning', unknown: 'error', ambiguous: 'warning',
@@ -10,9 +10,9 @@ export const statusName = (t, status, commodity) => (
   t(`lots.statuses.${status}`, { commodity: t(`commodities.${commodity}`).toLowerCase() })
 );
 
-export const codeOfLine = (t, { entries: [{ code, row }] }) => code || t('lots.row', { row });
+const codeOfLine = (t, { holders, entries: [{ code, row }] }) => holders[0]?.codes[0] ?? (code || t('lots.row', { row }));
 
-export const titleOfLine = (t, line) => joined(codeOfLine(t, line), farmerOf(line));
+export const titleOfLine = (t, line) => joined(codeOfLine(t, line), farmerNameOf(line));
 
 /** Of a lot or a revision. */
 export const harvestText = ({ t, date }, { harvestFrom, harvestTo }) => (

@@ -118,6 +118,7 @@ export const en = {
       otherCrop: '%{commodity}: not in this lot.',
       addFarm: 'Add a farm to %{site}',
       remove: 'Take off the list',
+      removeHint: 'Do this only if nothing of theirs is in the shipment. Their farms stay in the register.',
     },
     send: {
       first: 'Send lot',
@@ -274,6 +275,7 @@ export const fr = {
       otherCrop: '%{commodity} : hors de ce lot.',
       addFarm: 'Ajouter une parcelle à %{site}',
       remove: 'Retirer de la liste',
+      removeHint: 'Seulement si l’expédition ne contient rien de leur part. Leurs parcelles restent dans le registre.',
     },
     send: {
       first: 'Envoyer le lot',
@@ -309,8 +311,8 @@ export const fr = {
     'not-cut-at-180': 'Le contour est trop étroit là où il traverse le 180e méridien pour y être coupé. Déplacez ou retirez les sommets de cette bande.',
     'eu-parts': 'Une déclaration accepte %{producers} producteurs par produit et %{megabytes} Mo : le fichier est découpé en parties numérotées. Déposez chaque partie dans sa propre déclaration.',
     'import-parts': 'Un import accepte %{rows} lignes et %{megabytes} Mo : le fichier est découpé en parties numérotées. Importez-les l’une après l’autre.',
-    'lot-name-missing': 'Le lot n’a pas de nom.',
-    'lot-commodity-missing': 'Le lot doit avoir un produit visé par le règlement de l’UE.',
+    'lot-name-missing': 'Il faut un nom au lot.',
+    'lot-commodity-missing': 'Il faut au lot l’un des sept produits.',
     'lot-text-too-long': 'Le texte dépasse %{limit} caractères.',
     'lot-day': 'Indiquez les deux dates de la récolte en année-mois-jour, par exemple 2026-10-01.',
     'lot-day_order': 'La récolte se termine avant de commencer.',
