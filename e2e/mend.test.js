@@ -5,7 +5,7 @@ import { startRig } from './support/browser.js';
 import { countValid } from './support/gdal.js';
 import { restoreSite } from './support/restoredSite.js';
 import {
-  button, download, openSite, press, see, tick,
+  button, download, openSite, press, see, tick, type,
 } from './support/steps.js';
 
 let rig;
@@ -34,7 +34,7 @@ test('500 doubles are merged and 100 crossings repaired in under 15 taps, and un
   await tick(page, 'EU GeoJSON');
   const files = await download(page, /^Download/);
   const types = JSON.parse(files[0].text).features.map(({ geometry }) => geometry.type);
-  assert.deepEqual([types.length, types.filter((type) => type === 'Polygon').length], [600, 350]);
+  assert.deepEqual([types.length, types.filter((name) => name === 'Polygon').length], [600, 350]);
   assert.equal(countValid(files), 600);
 
   await page.reload();
@@ -54,6 +54,32 @@ test('a double that is unticked stays', async () => {
   await press(page, 'Review doubles');
   await see(page, 'Doubled 0');
   await see(page, '1 of 1 ticked');
+});
+
+test('warnings are accepted, and plots held back, in bulk and back again', async () => {
+  const { page, errors } = await openSiteWith(oddFarms());
+  const withAll = async (action) => {
+    for (const name of ['Select', 'Select all shown', 'More', action]) await press(page, name);
+  };
+  await page.getByRole('searchbox').fill('Strip');
+  await see(page, '2 of 11 farms');
+  await withAll('Accept warnings');
+  await see(page, 'Overlap (2)');
+  await type(page, 'Note', 'A shared hedge');
+  await press(page, 'Accept on 2 plots');
+  await button(page, /^Strip West,.*Ready/).waitFor();
+  await withAll('Take back accepted warnings');
+  await press(page, 'Take back on 2 plots');
+  await button(page, /^Strip West,.*Overlap/).waitFor();
+
+  await withAll('Hold back from EU files');
+  await type(page, 'Reason', 'Flagged by the buyer');
+  await press(page, 'Hold back 2 plots');
+  await button(page, /^Strip West,.*Held back/).waitFor();
+  await withAll('Release held plots');
+  await press(page, 'Release 2 plots');
+  await button(page, /^Strip West,.*Overlap/).waitFor();
+  assert.deepEqual(errors, []);
 });
 
 test('next and previous keep to the list while its farms are mended', async () => {

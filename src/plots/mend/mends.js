@@ -64,7 +64,10 @@ export function safeRepairOf(farm, isTaken) {
     ]);
     return index === 0 ? part : withFieldsOf({}, part, fieldsOf(part));
   });
-  return { kind: parts[0].repaired, before: [farm], after };
+  const marks = farm.findings.map(({ at }) => at).filter(Boolean);
+  return {
+    kind: parts[0].repaired, before: [farm], after, marks,
+  };
 }
 
 /** Makes the `isTaken` of a site, which reads its farms only when it is first asked. */

@@ -2,11 +2,12 @@ import { useEffect, useState } from 'react';
 import ChipGroup from '../../components/controls/ChipGroup';
 import useText from '../../i18n/useText';
 import useOpenSite from '../../redux/useOpenSite';
-import MendPreview from './MendPreview';
 import MendSheet from './MendSheet';
+import MendWords from './MendWords';
+import RepairPicture from './RepairPicture';
 import useMend from './useMend';
 
-const PICTURE_HEIGHT = 150;
+const PICTURE_HEIGHT = 130;
 
 /** One of a few `proposals` (`{ label, mend }`) is chosen, looked at and made. */
 const ProposalSheet = ({
@@ -39,7 +40,8 @@ const ProposalSheet = ({
           onChange={setChosen}
         />
       )}
-      <MendPreview mend={mend} height={PICTURE_HEIGHT} />
+      <RepairPicture {...mend} height={PICTURE_HEIGHT} />
+      <MendWords mend={mend} />
     </MendSheet>
   );
 };

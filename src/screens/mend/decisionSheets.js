@@ -20,7 +20,7 @@ const MAX_NOTE_LENGTH = 200;
 
 /** Stores `decide(farm, note)` for `farms`, with the texts under `mend.<action>`. */
 const DecisionSheet = ({
-  siteId, action, farms, decide, asksNote = false, onDone, onClose, children,
+  siteId, action, farms, decide, asksNote = false, isCounting = false, onDone, onClose, children,
 }) => {
   const { t } = useText();
   const mending = useMend(siteId);
@@ -43,7 +43,7 @@ const DecisionSheet = ({
       onClose={onClose}
     >
       {children}
-      <AppText variant="small" tone="muted">{say(farms.length > 0 ? 'effect' : 'none')}</AppText>
+      <AppText variant="small" tone="muted">{say(farms.length > 0 || isCounting ? 'effect' : 'none')}</AppText>
       {asksNote && farms.length > 0 && (
         <TextField
           label={say('note')}
@@ -77,7 +77,12 @@ const KindSheet = ({
   const groups = kinds.result ?? [];
   const [kind, ofKind = []] = groups.find(([name]) => name === chosen) ?? groups[0] ?? [];
   return (
-    <DecisionSheet {...props} farms={ofKind} decide={(farm, note) => decide(farm, kind, note)}>
+    <DecisionSheet
+      {...props}
+      farms={ofKind}
+      isCounting={!kinds.result}
+      decide={(farm, note) => decide(farm, kind, note)}
+    >
       {!kinds.result && <ProgressBar label={t('mend.looking')} progress={kinds.progress} />}
       {kind && (
         <ChipGroup

@@ -6,16 +6,15 @@ import useText from '../../i18n/useText';
 import { hasFinding } from '../../plots/checks/catalogue';
 import { toHectares } from '../../plots/units';
 import { space } from '../../themes/theme';
-import RepairPicture from './RepairPicture';
 
 const NEW_FINDINGS_SHOWN = 3;
 
-/** A mend in a picture and in words: what it does, the values that it drops, the findings that it brings. */
-const MendPreview = ({ mend, height }) => {
+/** A mend in words: what it does, the values that it drops, the findings that it brings. */
+const MendWords = ({ mend }) => {
   const { t, area, message } = useText();
   const { nameOf } = useCountries();
   const {
-    kind, before, after, beside, marks, losses = [],
+    kind, before, after, beside, losses = [],
   } = mend;
 
   const valueText = (field, farm) => {
@@ -35,7 +34,6 @@ const MendPreview = ({ mend, height }) => {
 
   return (
     <View style={styles.frame}>
-      <RepairPicture before={before} after={after} beside={beside} marks={marks} height={height} />
       <AppText variant="small">
         {t(`mend.kinds.${kind === 'merge' && after[0].polygon ? 'mergeWithBoundary' : kind}`, {
           count: after.length, name: before[0].farmerName, other: beside?.farmerName,
@@ -51,4 +49,4 @@ const styles = StyleSheet.create({
   frame: { gap: space.xs },
 });
 
-export default MendPreview;
+export default MendWords;
