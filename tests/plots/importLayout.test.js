@@ -28,6 +28,7 @@ test.each([
   ['a repeated header', [HEADER, ROWS[0], HEADER.toUpperCase(), ...ROWS.slice(1)].join('\n')],
   ['a total', `${CLEAN}\nTotal,,,,6.75,`],
   ['a total of every column', `${CLEAN}\nTOTAL,,18.623595,-7.445343,6.75,`],
+  ['a total with a remark', `${CLEAN}\nTotal,,,,6.75,all villages`],
   ['comments and rules', `# plots\n${HEADER}\n---,---\n${ROWS.join('\n# checked, twice\n')}`],
   ['a row of units', [HEADER, ',,deg,deg,(ha),', ...ROWS].join('\n')],
   ['a separator after each row', [HEADER, ...ROWS.map((row) => `${row},`)].join('\n')],

@@ -28,6 +28,7 @@ test.each([
   latFirst(' 210.0 4.5').join(';'),
   `${latFirst(' 0 0').join('; ')};`,
   RING.map((corner) => `${corner},0`).join(' '),
+  RING.map((corner) => `${corner.join(', ')}, 210.5`).join('\n'),
   `<Polygon><outerBoundaryIs><LinearRing><coordinates>\n${RING.join(' ')}\n</coordinates></LinearRing></outerBoundaryIs></Polygon>`,
   JSON.stringify(RING.map(([lng, lat]) => ({ lat, lng }))),
   RING.map(([lon, lat]) => `${-lon}W ${lat}N`).join('; '),
@@ -63,7 +64,9 @@ test.each([
 });
 
 describe('a shape that cannot be used is kept', () => {
-  const keptText = (cell, choices) => farmsOf(inCell(cell), { keepRefused: true, ...choices })[0].unreadShape.text;
+  const keptText = (cell, choices) => (
+    farmsOf(inCell(cell), { keepRefused: true, ...choices })[0].unreadShape.text
+  );
 
   test.each([
     [`POLYGON ((${wkt()}), (${wkt()}))`, { type: 'Polygon', coordinates: [RING, RING] }],
@@ -92,7 +95,9 @@ describe('a plot that was cut at 180°', () => {
   }).farm;
 
   test('is one plot again, with the corners that it had', () => {
-    const farm = farmOf([[179.999123, -16.801234], [-179.999345, -16.801567], [-179.999456, -16.800123], [179.999234, -16.800345]]);
+    const farm = farmOf([
+      [179.999123, -16.8012], [-179.999345, -16.801567], [-179.999456, -16.800123], [179.999234, -16.8003],
+    ]);
     const [again] = farmsOf(euTextOf(farm));
     expect(new Set(again.polygon.map(String))).toEqual(new Set(farm.polygon.map(String)));
   });
@@ -102,7 +107,8 @@ describe('a plot that was cut at 180°', () => {
     holds(fc.property(reaches, fc.integer({ min: -900, max: 900 }), (lengths, offset) => {
       const farm = farmOf(lengths.map((length, index) => {
         const angle = (2 * Math.PI * index) / lengths.length;
-        return [wrapLongitude(180 + (offset + length * Math.cos(angle)) / 1e6), -16.8 + (length * Math.sin(angle)) / 1e6];
+        const [east, north] = [offset + length * Math.cos(angle), length * Math.sin(angle)];
+        return [wrapLongitude(180 + east / 1e6), north / 1e6 - 16.8];
       }));
       const text = farm && euTextOf(farm);
       fc.pre(Boolean(text));

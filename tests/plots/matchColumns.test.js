@@ -92,7 +92,7 @@ describe('plot IDs and own columns', () => {
   const headersOf = (text) => {
     const table = tableOf(text);
     const { columns } = matchColumns(table);
-    return Object.fromEntries(Object.entries(columns).map(([field, column]) => [field, table.headers[column]]));
+    return Object.fromEntries(Object.keys(columns).map((field) => [field, table.headers[columns[field]]]));
   };
   const withPoints = (header, ...cells) => (
     [`name,lat,lon,size,${header}`, ...cells.map((cell, index) => `Grower ${index},6.2${index}4517,-2.487631,2,${cell}`)].join('\n')

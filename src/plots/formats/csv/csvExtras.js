@@ -43,14 +43,15 @@ function totalTest(rows) {
   return (cells, first) => {
     const kind = labelKind(cells[first]);
     const isWord = (cell, column) => column > first && WORD.test(cell.trim()) && !unitNamed(cell);
-    if (!kind || cells.some(isWord)) return false;
+    const hasWords = kind && cells.some(isWord);
+    if (!kind || (kind === 'sum' && hasWords)) return false;
     rows.slice(summed).forEach((row) => row.cells.forEach((cell, column) => {
       sums[column] = (sums[column] ?? 0) + (readDecimal(cell.trim()) || 0);
     }));
     summed = rows.length;
     // A farm may be called Total, so figures that could be its position have to add up.
     const isTotal = cells.every((cell, column) => !looksLikeCoordinate(cell) || addsUp(cell, column))
-      && (cells.some(addsUp) || (kind === 'total' && cells.filter(isFilled).length < 4));
+      && (cells.some(addsUp) || (kind === 'total' && !hasWords && cells.filter(isFilled).length < 4));
     if (isTotal) lastTotal = { sums: sums.slice(), summed };
     return isTotal;
   };

@@ -22,7 +22,7 @@ const letterFinding = (text) => ({ code: 'position-unreadable', variant: 'letter
 
 /**
  * Reads one axis as a number, as null when blank, or as a finding. A header such as "Longitude (W)" gives
- * the sign.
+ * the sign where a cell has no letter of its own.
  */
 function axisReader(table, choices, questions, axis) {
   const column = choices.columns[axis];
@@ -45,7 +45,7 @@ function axisReader(table, choices, questions, axis) {
   return (cells) => {
     const cell = cells[column];
     const degrees = typeof cell === 'number' ? cell : readText(valueText(cell));
-    if (!side || typeof degrees !== 'number') return degrees;
+    if (!side || typeof degrees !== 'number' || /[a-z]/i.test(cell)) return degrees;
     const spelt = spell(side);
     if (spelt === null) return letterFinding(header);
     return hemisphereSign(spelt, axis) < 0 ? -Math.abs(degrees) : degrees;

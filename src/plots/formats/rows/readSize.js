@@ -116,7 +116,7 @@ export function sizeReader(table, choices, questions) {
     const size = chooseReading(readings, text, unit ?? choices.unit ?? choices.defaultUnit, known);
     if (size === null) {
       const [small, large] = [readings.point, readings.comma].sort((a, b) => a - b);
-      return unusable({ code: 'number-ambiguous', params: { text: excerpt(text), small, large } });
+      return unusable({ code: 'number-ambiguous', params: { text: excerpt(text), small, large: String(large) } });
     }
     const isRespelt = known && Math.abs(size / known.declaredSize - 1) < RESPELT_WITHIN;
     return { size: isRespelt ? known.declaredSize : size, unit };

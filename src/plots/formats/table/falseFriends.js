@@ -19,9 +19,12 @@ function holdsOnlyOther(table, column, test) {
   return texts.length > 0 && !texts.some(test);
 }
 
+/** "Plot" may as well hold names, and "ProductionPlace" a place with many plots. */
 function holdsCodes(table, column) {
   const texts = textsOf(table, column);
-  return 2 * new Set(texts.filter((text) => /\d/.test(text) && !text.includes(' '))).size > texts.length;
+  const codes = texts.filter((text) => /\d/.test(text) && !text.includes(' '));
+  const isPlace = fold(table.headers[column]) === 'productionplace';
+  return 2 * (isPlace ? new Set(codes).size : codes.length) > texts.length;
 }
 
 /** Whether plots are counted from 1 under each name. Without member IDs, such numbers tell no plot apart. */
@@ -40,14 +43,8 @@ function countsUnderNames(table, column, nameColumn) {
 function isNoPlotId({ column, rank }, table, matchOf) {
   const isFromWhisp = WHISP_HEADERS.every((header) => table.headers.includes(header));
   if (isFromWhisp && table.headers[column] === WHISP_HEADERS[0]) return true;
-  const hasMembers = Boolean(matchOf('member_id'));
-  // "Plot" and "ProductionPlace" may as well hold names.
-  if (rank === RANKS.lastResort) {
-    const numbersMembersPlots = hasMembers && fold(table.headers[column]) !== 'productionplace'
-      && textsOf(table, column).every((text) => /^\d\d?$/.test(text));
-    if (!numbersMembersPlots && !holdsCodes(table, column)) return true;
-  }
-  return !hasMembers && countsUnderNames(table, column, matchOf('farmer_name')?.column);
+  if (rank === RANKS.lastResort && !holdsCodes(table, column)) return true;
+  return !matchOf('member_id') && countsUnderNames(table, column, matchOf('farmer_name')?.column);
 }
 
 // "location" may hold the names of places, and "has_polygon" yes or no.

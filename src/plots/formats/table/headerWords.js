@@ -113,7 +113,9 @@ export const HEADER_WORDS = {
   },
   country: {
     usual: 'producer country, country code, code pays, código de país, kode negara, country iso',
-    vague: 'country, country name, country of production, pays, país, negara, iso2',
+    vague: `country, country name, country of production, country of origin, origin country, pays, pays d'origine,
+      pays de production, país, país de origen, país de producción, país de origem, país de produção, negara,
+      negara asal, iso2`,
   },
   id: { vague: 'id, uuid' },
   captured_at: {

@@ -41,7 +41,7 @@ const CUTS = [
   { by: 'semicolon', cut: (text) => (text.includes(';') ? text.split(';') : []) },
   { by: 'nothing', cut: (text) => [text] },
   { by: 'brackets', cut: splitBracketed },
-  { by: 'space', cut: (text) => (text.includes('.') ? text.split(/\s+/) : []) },
+  { by: 'space', cut: (text) => (text.includes('.') ? text.replace(/, +/g, ',').split(/\s+/) : []) },
   { by: 'line', cut: (text) => text.split(/[|\n]/) },
   { by: 'comma', cut: (text) => (text.includes('.') ? text.split(',') : []) },
 ];

@@ -9,7 +9,7 @@ import PlaceOnMap from './PlaceOnMap';
 const placeInWords = ([longitude, latitude], { t, number }) => [
   t(`import.place.${latitude < 0 ? 'south' : 'north'}`, { degrees: number(Math.abs(latitude), 2) }),
   t(`import.place.${longitude < 0 ? 'west' : 'east'}`, { degrees: number(Math.abs(longitude), 2) }),
-].join(', ');
+].join(',\n');
 
 // At noon where the user is, so that no time zone shows the day before.
 const dayInWords = (time, { date }) => date(`${new Date(time).toISOString().slice(0, 10)}T12:00`);

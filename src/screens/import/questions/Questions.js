@@ -28,6 +28,14 @@ const Questions = ({ preview: { questions, concerns }, choices, onChoose }) => {
           />
         </Card>
       )}
+      {concerns.size > 0 && (
+        <SizeQuestion
+          count={concerns.size}
+          size={choices.size}
+          unit={choices.unit ?? choices.defaultUnit}
+          onAnswer={(size) => onChoose({ size })}
+        />
+      )}
       {WORD_CHOICES.map((choice) => (
         <WordsQuestion
           key={choice}
@@ -37,14 +45,6 @@ const Questions = ({ preview: { questions, concerns }, choices, onChoose }) => {
           onAnswer={(answers) => onChoose({ [choice]: answers })}
         />
       ))}
-      {concerns.size > 0 && (
-        <SizeQuestion
-          count={concerns.size}
-          size={choices.size}
-          unit={choices.unit ?? choices.defaultUnit}
-          onAnswer={(size) => onChoose({ size })}
-        />
-      )}
     </>
   );
 };
