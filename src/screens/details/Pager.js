@@ -24,8 +24,8 @@ const Pager = ({ ids, farmId, onStep }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  button: { flex: 3 },
-  place: { flex: 2 },
+  button: { flexGrow: 3 },
+  place: { flexGrow: 2, flexShrink: 1 },
 });
 
 export default Pager;

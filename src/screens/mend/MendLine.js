@@ -7,8 +7,8 @@ import { colors, sizes, space } from '../../themes/theme';
 const MendLine = ({ icon, text, children }) => (
   <View style={styles.line}>
     <Icon name={icon} size={20} />
-    <AppText variant="small" numberOfLines={3} style={styles.text}>{text}</AppText>
-    <View style={styles.buttons}>{children}</View>
+    <AppText variant="small" style={styles.text}>{text}</AppText>
+    {children}
   </View>
 );
 
@@ -16,13 +16,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
     paddingLeft: space.md,
     borderRadius: sizes.radius,
     backgroundColor: colors.card,
   },
-  text: { flex: 1, paddingVertical: space.xs },
-  buttons: { flexDirection: 'row', flexShrink: 1 },
+  text: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xs },
 });
 
 export default MendLine;
