@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { at, walkThrough } from '../tests/field/scriptedWalk.js';
+import { walkThrough } from '../tests/field/scriptedWalk.js';
 import { startRig } from './support/browser.js';
 import {
-  button, choose, press, see, startInSite, type,
+  addCorners, mapOf, saveFarm, SQUARE, standAt, startFarm,
+} from './support/capture.js';
+import {
+  button, press, see, type,
 } from './support/steps.js';
-
-const SQUARE = [[0, 0], [100, 0], [100, 100], [0, 100]];
 
 let rig;
 before(async () => {
@@ -14,42 +15,8 @@ before(async () => {
 });
 after(() => rig.close());
 
-const startFarm = async (hectares, permissions = ['geolocation']) => {
-  const device = await rig.openDevice({ permissions });
-  const { page } = device;
-  await startInSite(page);
-  await press(page, 'Add farm');
-  await type(page, 'Farmer or farm name', 'Asha Mwangi');
-  await choose(page, 'Commodity', 'Cocoa');
-  await type(page, 'Declared size', hectares);
-  return device;
-};
-
-// Each reading has another accuracy than the last, which shows when it has reached the screen.
-let readings = 0;
-const standAt = async (page, place, accuracy = 3 + (readings % 3)) => {
-  readings += 1;
-  const [longitude, latitude] = at(...place);
-  await page.context().setGeolocation({ longitude, latitude, accuracy });
-  await see(page, `GPS ±${accuracy} m`);
-};
-
-const addCorners = async (page, places) => {
-  for (const place of places) {
-    await standAt(page, place);
-    await press(page, 'Add current position');
-  }
-};
-
-const saveFarm = async (page, row) => {
-  await press(page, 'Save farm');
-  await button(page, row).waitFor();
-};
-
-const mapOf = (page) => page.locator('iframe').last().contentFrame();
-
 test('acceptance 3: a point captured at 12 m accuracy gives a valid point farm', async () => {
-  const { page, errors } = await startFarm('2');
+  const { page, errors } = await startFarm(rig, '2');
   await press(page, 'Capture point');
   await standAt(page, [0, 0], 12);
   await mapOf(page).locator('.pin').waitFor();
@@ -60,7 +27,7 @@ test('acceptance 3: a point captured at 12 m accuracy gives a valid point farm',
 });
 
 test('acceptance 4: a point for 6 ha is saved with the badge "Polygon required over 4 ha"', async () => {
-  const { page } = await startFarm('6');
+  const { page } = await startFarm(rig, '6');
   await press(page, 'Type coordinates');
   await type(page, 'Latitude', '6.701234, -1.612345');
   await saveFarm(page, /^Asha Mwangi, Cocoa · 6 ha, .*Point$/);
@@ -68,7 +35,7 @@ test('acceptance 4: a point for 6 ha is saved with the badge "Polygon required o
 });
 
 test('acceptance 5: four corners of a 100 m square give 1.00 ha', async () => {
-  const { page, errors } = await startFarm('1,1');
+  const { page, errors } = await startFarm(rig, '1,1');
   await press(page, 'Map boundary');
   await addCorners(page, SQUARE);
   await press(page, 'Save');
@@ -77,7 +44,7 @@ test('acceptance 5: four corners of a 100 m square give 1.00 ha', async () => {
 });
 
 test('acceptance 6: a bow-tie disables Save with "Boundary crosses itself", until it is mended', async () => {
-  const { page } = await startFarm('1');
+  const { page } = await startFarm(rig, '1');
   await press(page, 'Map boundary');
   await standAt(page, [0, 0]);
   await press(page, 'Tap on map');
@@ -102,7 +69,7 @@ test('acceptance 6: a bow-tie disables Save with "Boundary crosses itself", unti
 });
 
 test('acceptance 11: with location denied, Capture point offers typed entry and the settings', async () => {
-  const { page, errors } = await startFarm('2', []);
+  const { page, errors } = await startFarm(rig, '2', []);
   await press(page, 'Capture point');
   await see(page, 'Location is not allowed');
   await press(page, 'Open settings');
@@ -116,7 +83,7 @@ test('acceptance 11: with location denied, Capture point offers typed entry and 
 });
 
 test('a recorded walk survives a rotation, the browser\'s Back and a reload', async () => {
-  const { page } = await startFarm('1');
+  const { page } = await startFarm(rig, '1');
   const walk = async (corners) => {
     await standAt(page, corners[0]);
     await press(page, 'Record my walk');
@@ -142,7 +109,7 @@ test('a recorded walk survives a rotation, the browser\'s Back and a reload', as
 });
 
 test('a double tap, on the button or on the map, adds one corner', async () => {
-  const { page } = await startFarm('1');
+  const { page } = await startFarm(rig, '1');
   await press(page, 'Map boundary');
   await standAt(page, [0, 0]);
   await button(page, 'Add current position').dblclick();
@@ -155,7 +122,7 @@ test('a double tap, on the button or on the map, adds one corner', async () => {
 });
 
 test('no location watch outlives its screen', async () => {
-  const { page } = await startFarm('1');
+  const { page } = await startFarm(rig, '1');
   await page.evaluate(() => {
     const { geolocation } = navigator;
     const [watch, clear] = [geolocation.watchPosition, geolocation.clearWatch];

@@ -125,7 +125,7 @@ test('with Acres set, the form and the editor show acres only', async () => {
   await press('Back');
   await press('Menu');
   await press('Settings');
-  await choose('Area unit', 'acre');
+  await choose('Default area unit', 'acre');
   await press('Back');
   await openSite('North Ridge');
   await startFarm('Asha Mwangi', '5');

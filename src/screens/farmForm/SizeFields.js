@@ -19,7 +19,9 @@ const SizeFields = ({
   const { declaredSize, sizeUnit } = values;
   const typed = readTypedNumber(declaredSize);
   // With no thousands mark, since that mark is the thing in doubt.
-  const exact = (value) => `${String(value).replace('.', t('farmForm.decimalMark'))} ${t(`unitSymbols.${sizeUnit}`)}`;
+  const exact = (count) => t(`sizes.${sizeUnit}`, {
+    count, write: (value, unit) => `${String(value).replace('.', t('farmForm.decimalMark'))}${unit}`,
+  });
   const reading = typed > 0 && !sizeQuestion && [
     t('farmForm.readAs', { value: exact(typed) }),
     sizeUnit !== areaUnit && `(${area(toHectares(typed, sizeUnit))})`,
