@@ -36,7 +36,7 @@ function farmOfRow({ farm, entry: { id, versions } }, site, taken) {
   const isOurs = versions[0]?.site === site.id || earlier.some((version) => version.id === id);
   const origin = isOurs ? earlier : farm.origin;
   const placed = {
-    ...farm, id: keepsId ? id : idFor(farm, taken), siteId: site.id, origin,
+    id: keepsId ? id : idFor(farm, taken), ...farm, siteId: site.id, origin,
   };
   taken.add(placed.id);
   return placed;

@@ -1,6 +1,7 @@
 import { groundText, sizeText } from '../farm/digest.js';
 import { givenCommodity, isMapped } from '../farm/fields.js';
 import { BoxTree } from '../geometry/BoxTree.js';
+import { pointFootprint } from '../geometry/footprint.js';
 import { atSamePlace, samePlaceBox } from './comparisons.js';
 
 export function nameKey(name) {
@@ -13,16 +14,7 @@ export const duplicateFinding = (row) => (
   row === null ? { code: 'duplicate', variant: 'site' } : { code: 'duplicate', variant: 'file', params: { row: String(row) } }
 );
 
-function entryFor(farm, row) {
-  const { longitude, latitude } = farm;
-  return {
-    farm,
-    row,
-    box: {
-      west: longitude, south: latitude, east: longitude, north: latitude,
-    },
-  };
-}
+const entryFor = (farm, row) => ({ farm, row, box: pointFootprint(farm) });
 
 const cropOf = (farm) => farm.commodityOther ?? givenCommodity(farm);
 
@@ -36,17 +28,26 @@ const unmappedKey = (farm) => (
 
 /** Finds the farm of the same name within 1 m, unless their plot IDs or commodities tell them apart. */
 export class DuplicateIndex {
-  // A tree for each name, since one producer may have thousands of plots.
+  // Each name's `{ farm, row, tree }`. A second farm brings the tree, since one producer may have thousands.
   byName = new Map();
 
   // The site's alone: a member may well have two unmapped plots of one size, so each matches one row.
   unmapped = new Map();
 
+  treeOf(key) {
+    const first = this.byName.get(key);
+    if (first && !first.tree) {
+      first.tree = new BoxTree();
+      first.tree.add(entryFor(first.farm, first.row));
+    }
+    return first?.tree;
+  }
+
   /** `row` is null for a farm of the site. */
   add(farm, row, key = nameKey(farm.farmerName)) {
     if (isMapped(farm)) {
-      if (!this.byName.has(key)) this.byName.set(key, new BoxTree());
-      this.byName.get(key).add(entryFor(farm, row));
+      if (this.byName.has(key)) this.treeOf(key).add(entryFor(farm, row));
+      else this.byName.set(key, { farm, row, tree: null });
     } else if (row === null && !farm.plotId) {
       const alike = unmappedKey(farm);
       if (!this.unmapped.has(alike)) this.unmapped.set(alike, []);
@@ -59,7 +60,7 @@ export class DuplicateIndex {
     if (!isMapped(farm)) return this.unmapped.get(unmappedKey(farm))?.shift() ?? null;
     const key = nameKey(farm.farmerName);
     let twin = null;
-    this.byName.get(key)?.some(samePlaceBox(farm), (entry) => {
+    this.treeOf(key)?.some(samePlaceBox(farm), (entry) => {
       twin = mayRepeat(farm, entry.farm) && atSamePlace(farm, entry.farm) ? entry : null;
       return twin !== null;
     });

@@ -10,10 +10,10 @@ const FIELD_KEYS = new Set([...FIELDS.flatMap((field) => field.keys), 'ownColumn
 
 /** A farm as the inputs of checkPlot that give it again. */
 const plotOf = (farm) => ({
+  point: isMapped(farm) && !farm.polygon ? positionOf(farm) : null,
   ...farm,
   commodity: givenCommodity(farm),
   declaredSize: givenSize(farm),
-  point: isMapped(farm) && !farm.polygon ? positionOf(farm) : null,
   capturedAt: farm.capturedAt ?? null,
 });
 

@@ -194,10 +194,18 @@ export function sameValue(value, other) {
   ));
 }
 
+// Far quicker than making both values.
+function sameKeys({ keys }, farm, other) {
+  for (let index = 0; index < keys.length; index += 1) {
+    if (farm[keys[index]] !== other[keys[index]]) return false;
+  }
+  return keys.length > 0;
+}
+
 /** The fields in which two versions of a farm differ. */
-export const changedFields = (farm, other) => (
-  fieldsOf(farm, other).filter((field) => !sameValue(field.valueOf(farm), field.valueOf(other)))
-);
+export const changedFields = (farm, other) => fieldsOf(farm, other).filter((field) => (
+  !sameKeys(field, farm, other) && !sameValue(field.valueOf(farm), field.valueOf(other))
+));
 
 /** When a stored farm's field, or its 'siteId', last changed. */
 export const changeTimeOf = (farm, name) => farm.changedAt?.[name] ?? farm.changedAt?.rest ?? farm.updatedAt;

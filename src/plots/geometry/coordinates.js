@@ -27,8 +27,14 @@ export const positionOf = (farm) => [farm.longitude, farm.latitude];
 export const swapPosition = (position) => [position[1], position[0]];
 
 /** Either may be null. */
-export const sameRing = (ring, other) => ring === other || (ring?.length === other?.length
-  && ring.every((corner, index) => corner[0] === other[index][0] && corner[1] === other[index][1]));
+export function sameRing(ring, other) {
+  if (ring === other) return true;
+  if (!ring || ring.length !== other?.length) return false;
+  for (let index = 0; index < ring.length; index += 1) {
+    if (ring[index][0] !== other[index][0] || ring[index][1] !== other[index][1]) return false;
+  }
+  return true;
+}
 
 export const inRange = (lon, lat) => lon >= -180 && lon <= 180 && lat >= -90 && lat <= 90;
 

@@ -21,16 +21,17 @@ export function ringFootprint(ring) {
   };
 }
 
+export const pointFootprint = ({ longitude, latitude }) => ({
+  west: longitude, south: latitude, east: longitude, north: latitude, ring: null, band: null,
+});
+
 /**
  * The box round a farm, in degrees, and its `ring` (null for a point). A boundary that crosses 180°
  * is kept in one piece, so its longitudes may pass that line. The survey gives some a `band` (band.js).
  */
-export function footprintOf({ polygon, longitude, latitude }) {
-  if (!polygon) {
-    return {
-      west: longitude, south: latitude, east: longitude, north: latitude, ring: null, band: null,
-    };
-  }
+export function footprintOf(farm) {
+  const { polygon } = farm;
+  if (!polygon) return pointFootprint(farm);
   const footprint = ringFootprint(polygon);
   if (footprint.east - footprint.west <= 180) return footprint;
   const start = polygon[0][0];

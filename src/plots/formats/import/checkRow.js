@@ -29,7 +29,9 @@ const keepsAll = () => true;
 
 function newFarm({ plot, fallbackName }, choices) {
   const needsSize = plot.declaredSize === null && !plot.unreadSize && !plot.polygon;
+  // A literal that starts with a spread gets a hidden class of its own on Node 20, which slows every check.
   const checked = checkPlot({
+    source: plot.source,
     ...plot,
     farmerName: fallbackName,
     commodity: plot.commodity ?? choices.commodity,
@@ -56,27 +58,31 @@ function originOf({ id, versions }, farm) {
   return (versions.length > 0 ? versions : [{ ...versionOf(farm), id }]).slice(0, ORIGINS_KEPT);
 }
 
-function rowOf(entry, status, findings, more) {
-  const name = entry.plot.farmerName || entry.known?.farmerName || entry.fallbackName;
-  const row = {
-    row: entry.sources[0].row, status, name, findings, validation: null, farm: null, entry,
-  };
-  return more ? Object.assign(row, more) : row;
-}
+const rowOf = (entry, status, findings, more) => ({
+  row: entry.sources[0].row,
+  status,
+  name: entry.plot.farmerName || entry.known?.farmerName || entry.fallbackName,
+  validation: null,
+  createsError: false,
+  farm: null,
+  entry,
+  ...more,
+  findings,
+});
 
 function checkedRow(entry, choices, context) {
   const { known } = entry;
   const siteCountry = entry.isElsewhere ? context.countryOfSite(known.siteId) : context.siteCountry;
-  const { findings, ...checked } = known
-    ? updateFarm(entry, choices, { ...context, siteCountry })
-    : newFarm(entry, choices);
+  const checked = known ? updateFarm(entry, choices, context, siteCountry) : newFarm(entry, choices);
+  const { findings } = checked;
   if (!checked.farm) return rowOf(entry, 'invalid', findings, checked);
   if (entry.id && (!known || (entry.isCopy && checked.changes.length > 0))) {
     checked.farm.origin = originOf(entry, checked.farm);
   }
   const all = entry.findings.length > 0 ? findings.concat(entry.findings) : findings;
   if (!known) return rowOf(entry, 'valid', all, checked);
-  return rowOf(entry, checked.changes.length > 0 ? 'update' : 'unchanged', all, { ...checked, before: known });
+  checked.before = known;
+  return rowOf(entry, checked.changes.length > 0 ? 'update' : 'unchanged', all, checked);
 }
 
 /** The entries of a repair's plots. A part is matched by its own ID, or else is a new farm like the whole. */

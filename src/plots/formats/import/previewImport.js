@@ -37,11 +37,13 @@ function* countRows(rows) {
   const [counts, concerns] = [COUNTS, CONCERNS].map((names) => (
     Object.fromEntries(names.map((name) => [name, 0]))
   ));
-  yield* eachInSteps(rows, (row, index) => {
+  yield* eachInSteps(rows, (counted, index) => {
+    const row = counted;
     const { status, entry: { plot, known } } = row;
     const validation = isStored(row) ? validationOf(row.findings) : null;
     const createsError = status === 'update' && validation === 'error' && row.before.validation !== 'error';
-    Object.assign(row, { validation, createsError });
+    row.validation = validation;
+    row.createsError = createsError;
     counts[status] += 1;
     if (status === 'valid' && validation === 'error') counts.needFixing += 1;
     if (status === 'valid' && validation === 'warning') counts.warned += 1;
@@ -68,6 +70,7 @@ function* countRows(rows) {
 
 /** The site's farms that no row speaks of, where the file speaks of any. */
 function absentFarms(rows, siteFarms) {
+  if (siteFarms.length === 0) return [];
   const named = new Set(rows.map((row) => (row.before ?? row.entry.known)?.id));
   const absent = siteFarms.filter(({ id }) => !named.has(id));
   return absent.length < siteFarms.length ? absent : [];

@@ -4,11 +4,15 @@ import { changedFields } from '../../farm/fields.js';
 import { findDoubles, lostFields, mergeFarms } from '../../mend/doubles.js';
 import { eachInSteps } from '../../steps.js';
 
+const hasPlotId = ({ plotId }) => Boolean(plotId);
+
 /**
  * Skips duplicates. A row that brings a plot ID to its twin in the site is an update, which `update`
  * checks.
  */
 export function* settleDuplicates(rows, siteFarms, update) {
+  // Two plot IDs tell any two farms apart.
+  if (siteFarms.every(hasPlotId) && rows.every(({ farm }) => !farm || hasPlotId(farm))) return;
   const index = new DuplicateIndex();
   const claimed = new Set(rows.map((row) => row.before).filter(Boolean));
   yield* eachInSteps(siteFarms, (farm) => index.add(farm, null), 0, 0.5);
@@ -32,7 +36,7 @@ export function* settleDuplicates(rows, siteFarms, update) {
 export function* settleDoubles(rows, siteFarms, merges) {
   const rowOf = new Map(rows.filter((row) => row.status === 'valid').map((row) => [row.farm, row]));
   const farms = [...siteFarms, ...rowOf.keys()];
-  if (farms.every(({ plotId }) => plotId)) return 0;
+  if (farms.every(hasPlotId)) return 0;
   const pairs = yield* findDoubles(farms, (one, other) => rowOf.has(one) || rowOf.has(other));
   if (!merges) return pairs.length;
 

@@ -33,7 +33,7 @@ function sizeInputs(plot, known, choices) {
 /** The inputs that a row would change. Only in our own export does an empty cell mean "remove this". */
 function inputsOf({ plot, known, bases }, choices, siteCountry) {
   const isSaid = (value) => value || (bases && value === '');
-  const inputs = { ...sizeInputs(plot, known, choices) };
+  const inputs = sizeInputs(plot, known, choices) ?? {};
   TEXT_FIELDS.forEach(({ name }) => {
     if (isSaid(plot[name])) inputs[name] = plot[name];
   });
@@ -56,6 +56,11 @@ function inputsOf({ plot, known, bases }, choices, siteCountry) {
   return inputs;
 }
 
+// Most rows of a later file change nothing, and need no second check.
+const holdsAlready = (known, inputs) => Object.keys(inputs).every((key) => (
+  (inputs[key] || null) === (key === 'commodity' ? givenCommodity(known) : known[key] ?? null)
+));
+
 /** The farm as it would be if the row had its way. How it was captured stays while its geometry stays. */
 function proposedFarm(entry, choices, siteCountry) {
   const { plot, known } = entry;
@@ -69,13 +74,13 @@ function proposedFarm(entry, choices, siteCountry) {
     const { farm } = reviseFarm(known, { capturedAt: null, ...inputs, ...geometry }, keepsAll);
     if (groundText(farm) !== groundText(known)) return farm;
   }
-  return reviseFarm(known, inputs, keepsAll).farm;
+  return holdsAlready(known, inputs) ? known : reviseFarm(known, inputs, keepsAll).farm;
 }
 
 /**
  * 'app' or 'both' when a field has changed here since the row was exported, and who changed it; else null.
  */
-function changedSince(field, { known, bases }, proposed, { siteCountry, isKeyless }) {
+function changedSince(field, { known, bases }, proposed, siteCountry, isKeyless) {
   const byLastImport = changeTimeOf(known, field.name) === known.importedAt;
   if (bases.length === 0) return isKeyless && known.changedAt?.[field.name] && !byLastImport ? 'both' : null;
   const holds = (farm, version) => digestInFarm(field, farm, siteCountry) === digestInVersion(field, version);
@@ -115,18 +120,18 @@ function spoils(known, farm) {
  *   Each of `stays` is a `{ field, reason }` that the row would change but does not, for the reason 'app',
  *   'both' or 'boundary'. `couldKeep` says that `keepRefused` decides.
  */
-export function updateFarm(entry, choices, context) {
+export function updateFarm(entry, choices, { finder, isKeyless }, siteCountry) {
   const { known } = entry;
-  const proposed = proposedFarm(entry, choices, context.siteCountry);
-  const wanted = changedFields(known, proposed);
+  const proposed = proposedFarm(entry, choices, siteCountry);
+  const wanted = proposed === known ? NONE : changedFields(known, proposed);
   if (wanted.length === 0) return { farm: known, findings: known.findings, changes: NONE };
 
   const reasons = new Map(wanted.map((field) => (
-    [field, entry.bases && changedSince(field, entry, proposed, context)]
+    [field, entry.bases && changedSince(field, entry, proposed, siteCountry, isKeyless)]
   )));
   const wins = (field) => !reasons.get(field) || (reasons.get(field) === 'both' && choices.preferFile);
   const renamed = reasons.has(fieldNamed('plotId')) && wins(fieldNamed('plotId')) && proposed.plotId;
-  const rival = renamed && context.finder.rivalFor(proposed.plotId, known);
+  const rival = renamed && finder.rivalFor(proposed.plotId, known);
   const conflict = conflictOf(known, proposed, wanted.filter(wins), rival);
   if (conflict) return { farm: null, findings: [conflict] };
 
