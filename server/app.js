@@ -27,7 +27,7 @@ function logMethod(args, write) {
 }
 
 export const createApp = ({
-  db, https, behindProxy, isPublic, appDir, tilesFile,
+  db, https, behindProxy, isPublic, appDir, tilesFile, quotaMb,
 }) => {
   const app = fastify({
     https,
@@ -52,7 +52,7 @@ export const createApp = ({
 
   app.get('/health', (request, reply) => reply.code(204).send());
   app.register(authRoutes, { db, isPublic });
-  app.register(syncRoutes, { db });
+  app.register(syncRoutes, { db, quotaMb });
   if (tilesFile) app.register(tileRoutes, { tilesFile });
   if (appDir) app.register(browserAppRoutes, { appDir });
   return app;

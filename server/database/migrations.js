@@ -1,3 +1,4 @@
+import { lotsAndMarks } from './lotsAndMarks.js';
 import { tokenUse } from './tokenUse.js';
 
 // A released migration is never edited: add the next one.
@@ -44,4 +45,5 @@ export const migrations = {
     },
   },
   '002-token-use': tokenUse,
+  '003-lots-and-marks': lotsAndMarks,
 };

@@ -5,37 +5,59 @@ import { sql } from 'kysely';
 const recordsOf = (db, userId) => db.selectFrom('records').where('user_id', '=', userId);
 
 /**
- * Holds the user's row until the transaction ends, and gives the last sequence number used.
+ * Holds the user's row until the transaction ends, and gives `{ lastSequence, storedBytes }`.
  * One user's pushes therefore commit in sequence order, and a cursor can pass nothing by.
  */
-export const lockSequence = async (trx, userId) => {
+export const lockAccount = async (trx, userId) => {
   const user = await trx.updateTable('users').set({ last_sequence: sql.ref('last_sequence') })
     .where('id', '=', userId)
-    .returning('last_sequence')
+    .returning(['last_sequence', 'stored_bytes'])
     .executeTakeFirstOrThrow();
+  return { lastSequence: Number(user.last_sequence), storedBytes: Number(user.stored_bytes) };
+};
+
+export const findLastSequence = async (db, userId) => {
+  const user = await db.selectFrom('users').select('last_sequence').where('id', '=', userId).executeTakeFirstOrThrow();
   return Number(user.last_sequence);
 };
 
-/** A Map from id to the stored `{ updatedAt, body }`. */
+export const setStoredBytes = (trx, userId, bytes) => (
+  trx.updateTable('users').set({ stored_bytes: bytes }).where('id', '=', userId).execute()
+);
+
+export const hasMark = async (db, userId, sequence) => Boolean(
+  await db.selectFrom('marks').select('sequence').where('user_id', '=', userId).where('sequence', '=', sequence)
+    .executeTakeFirst(),
+);
+
+const findColumns = (db, userId, kind, ids, columns) => (ids.length === 0
+  ? []
+  : recordsOf(db, userId).select(columns).where('kind', '=', kind).where('id', 'in', ids)
+    .execute());
+
+/** A Map from id to the stored `{ id, updatedAt, bytes }`. */
 export const findVersions = async (db, userId, kind, ids) => {
-  if (ids.length === 0) return new Map();
-  const rows = await recordsOf(db, userId).select(['id', 'updated_at', 'body'])
-    .where('kind', '=', kind)
-    .where('id', 'in', ids)
-    .execute();
-  return new Map(rows.map((row) => [row.id, { updatedAt: Number(row.updated_at), body: row.body }]));
+  const rows = await findColumns(db, userId, kind, ids, ['id', 'updated_at', 'bytes']);
+  return new Map(rows.map(({ id, bytes, updated_at: time }) => [id, { id, bytes, updatedAt: Number(time) }]));
 };
 
+export const findBodies = (db, userId, kind, ids) => findColumns(db, userId, kind, ids, ['id', 'body']);
+
+/** Gives the last sequence number that it used. The one before these stays known as a mark. */
 export const storeVersions = async (trx, userId, versions, firstSequence) => {
-  if (versions.length === 0) return;
-  const rows = versions.map(({ updatedAt, ...columns }, index) => ({
+  const rows = versions.map(({ updatedAt, record, ...columns }, index) => ({
     ...columns, user_id: userId, updated_at: updatedAt, sequence: firstSequence + index,
   }));
   const replaced = Object.fromEntries(['sequence', 'updated_at', 'bytes', 'body'].map((name) => [name, sql.ref(`excluded.${name}`)]));
   await trx.insertInto('records').values(rows)
     .onConflict((conflict) => conflict.columns(['user_id', 'kind', 'id']).doUpdateSet(replaced))
     .execute();
-  await trx.updateTable('users').set({ last_sequence: rows.at(-1).sequence }).where('id', '=', userId).execute();
+  await trx.insertInto('marks').columns(['user_id', 'sequence'])
+    .expression(trx.selectFrom('users').select(['id', 'last_sequence']).where('id', '=', userId))
+    .execute();
+  const { sequence } = rows.at(-1);
+  await trx.updateTable('users').set({ last_sequence: sequence }).where('id', '=', userId).execute();
+  return sequence;
 };
 
 export const listSizesAfter = async (db, userId, after, limit) => {

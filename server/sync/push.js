@@ -1,58 +1,138 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { KIND_NAMES } from '../../src/models/kinds.js';
+import { hasSeen } from '../../src/models/seen.js';
 import { ServerProblem } from '../errors.js';
-import { MAX_PUSH_RECORDS } from '../limits.js';
-import { findVersions, lockSequence, storeVersions } from '../queries/records.js';
-import { KINDS, toVersion } from './recordShape.js';
-import { nextSequence } from './sequence.js';
+import { MAX_PAGE_BYTES, MAX_PUSH_READ_BYTES, MAX_PUSH_RECORDS } from '../limits.js';
+import { listPieces } from '../queries/pieces.js';
+import {
+  findBodies, findVersions, lockAccount, setStoredBytes, storeVersions,
+} from '../queries/records.js';
+import { deleteUnusedPieces, requirePieces } from './pieces.js';
+import { Quota } from './Quota.js';
+import { toVersion } from './recordShape.js';
+import { replyText } from './replyText.js';
+import { kindsFor, nextSequence, requireMark } from './sequence.js';
+import { afterWholeRecord } from './wholeRecord.js';
 
-const sortOut = (batch) => {
-  const versions = [];
-  const rejected = [];
-  for (const kind of KINDS) {
-    for (const record of batch[kind]) {
+/** Returns a function that says of each size in turn whether it still fits. */
+const budgetOf = (bytes) => {
+  let left = bytes;
+  return (size) => {
+    if (size > left) return false;
+    left -= size;
+    return true;
+  };
+};
+
+/** One push, inside its transaction. */
+class Push {
+  constructor(trx, userId, quota, isWhole) {
+    Object.assign(this, {
+      trx, userId, quota, isWhole,
+    });
+    this.accepted = new Set();
+    this.rejected = [];
+    this.winners = new Map();
+    this.newer = {};
+    this.newerLeftOut = false;
+    this.mayRead = budgetOf(MAX_PUSH_READ_BYTES);
+    this.mayAnswer = budgetOf(MAX_PAGE_BYTES);
+  }
+
+  reject(record, error) {
+    if (!(error instanceof ServerProblem)) throw error;
+    this.rejected.push({ id: typeof record?.id === 'string' ? record.id : null, ...error.toJSON() });
+  }
+
+  /** The stored versions by id. Those past the budget have no `body`. */
+  async read(kind, ids) {
+    const held = await findVersions(this.trx, this.userId, kind, ids);
+    const readable = [...held.values()].filter(({ bytes }) => this.mayRead(bytes)).map(({ id }) => id);
+    (await findBodies(this.trx, this.userId, kind, readable)).forEach(({ id, body }) => {
+      Object.assign(held.get(id), { body, record: JSON.parse(body) });
+    });
+    return held;
+  }
+
+  /** The version to store in place of `held`, or null when that stays. */
+  successor(version, held) {
+    if (!held) return version;
+    if (this.isWhole && version.updatedAt <= held.updatedAt) return null;
+    if (!held.body) throw new ServerProblem('send-again');
+    const { kind, record } = version;
+    if (this.isWhole) return toVersion(kind, afterWholeRecord(kind, held.record, record));
+    return hasSeen(record, held.record) && !hasSeen(held.record, record) ? version : null;
+  }
+
+  async store(version, held) {
+    const pieces = version.kind === 'lots' && await listPieces(this.trx, this.userId, version.id);
+    if (pieces) requirePieces(version.record, pieces);
+    this.quota.replace(held, version);
+    if (pieces) await deleteUnusedPieces(this.trx, this.userId, version.record, pieces, this.quota);
+    this.winners.set(`${version.kind} ${version.id}`, version);
+  }
+
+  async take(kind, records) {
+    const versions = [];
+    records.forEach((record) => {
       try {
         versions.push(toVersion(kind, record));
       } catch (error) {
-        if (!(error instanceof ServerProblem)) throw error;
-        rejected.push({ id: typeof record?.id === 'string' ? record.id : null, ...error.toJSON() });
+        this.reject(record, error);
+      }
+    });
+
+    const held = await this.read(kind, versions.map(({ id }) => id));
+    const beaten = new Set();
+    for (const version of versions) {
+      const before = held.get(version.id);
+      try {
+        const after = this.successor(version, before);
+        if (after) {
+          await this.store(after, before);
+          held.set(version.id, after);
+        } else if (!isDeepStrictEqual(JSON.parse(version.body), before.body && JSON.parse(before.body))) {
+          beaten.add(version.id);
+          if (!this.isWhole) throw new ServerProblem('changed-since');
+        }
+        this.accepted.add(version.id);
+      } catch (error) {
+        this.reject(version, error);
       }
     }
+
+    this.newer[kind] = [...beaten].map((id) => held.get(id))
+      .filter(({ body, bytes }) => body && this.mayAnswer(bytes))
+      .map(({ body }) => body);
+    this.newerLeftOut ||= this.newer[kind].length < beaten.size;
   }
-  return { versions, rejected };
-};
+}
 
-const sameContent = (a, b) => a.body === b.body || isDeepStrictEqual(JSON.parse(a.body), JSON.parse(b.body));
+/**
+ * Stores a batch in one transaction, and gives the reply's JSON. Sending the same batch again changes
+ * nothing. With a `mark`, a record never replaces one that it has not seen: the sender merges the two.
+ */
+export const pushRecords = async (db, userId, { mark, ...batch }, quotaMb) => {
+  const count = KIND_NAMES.reduce((sum, kind) => sum + (batch[kind]?.length ?? 0), 0);
+  if (count > MAX_PUSH_RECORDS) throw new ServerProblem('body-too-large');
 
-// The later updatedAt wins, and on a tie the version that came first.
-const contest = (sent, stored) => {
-  const winners = new Map();
-  const beaten = new Set();
-  const current = (id) => winners.get(id) ?? stored.get(id);
-  for (const version of sent) {
-    const held = current(version.id);
-    if (!held || version.updatedAt > held.updatedAt) winners.set(version.id, version);
-    else if (!sameContent(version, held)) beaten.add(version.id);
-  }
-  return { winners: [...winners.values()], newer: [...beaten].map((id) => JSON.parse(current(id).body)) };
-};
+  return db.transaction().execute(async (trx) => {
+    const { lastSequence, storedBytes } = await lockAccount(trx, userId);
+    await requireMark(trx, userId, mark, lastSequence);
+    const push = new Push(trx, userId, new Quota(storedBytes, quotaMb), mark === undefined);
+    for (const kind of kindsFor(mark)) await push.take(kind, batch[kind]);
 
-/** Stores a batch in one transaction. Sending the same batch again changes nothing. */
-export const pushRecords = async (db, userId, batch) => {
-  if (batch.sites.length + batch.farms.length > MAX_PUSH_RECORDS) throw new ServerProblem('body-too-large');
-  const { versions, rejected } = sortOut(batch);
-
-  const newer = {};
-  await db.transaction().execute(async (trx) => {
-    const lastSequence = await lockSequence(trx, userId);
-    const winners = [];
-    for (const kind of KINDS) {
-      const sent = versions.filter((version) => version.kind === kind);
-      const outcome = contest(sent, await findVersions(trx, userId, kind, sent.map(({ id }) => id)));
-      winners.push(...outcome.winners);
-      newer[kind] = outcome.newer;
+    let sequence = lastSequence;
+    if (push.winners.size > 0) {
+      sequence = await storeVersions(trx, userId, [...push.winners.values()], nextSequence(lastSequence));
+      await setStoredBytes(trx, userId, push.quota.storedBytes);
     }
-    await storeVersions(trx, userId, winners, nextSequence(lastSequence));
+    return replyText({
+      accepted: [...push.accepted],
+      rejected: push.rejected,
+      ...(push.newerLeftOut && { more: true }),
+      ...(!push.isWhole && { previousMark: String(lastSequence), mark: String(sequence) }),
+    }, { newer: push.newer });
   });
-  return { accepted: [...new Set(versions.map(({ id }) => id))], rejected, newer };
 };

@@ -1,3 +1,4 @@
+import { isTooDeep } from '../../src/models/depth.js';
 import { ServerProblem } from '../errors.js';
 import { MAX_CLOCK_LEAD_MS, MAX_RECORD_BYTES } from '../limits.js';
 
@@ -27,16 +28,7 @@ const SHAPES = {
       ...FARM_DELETION, farmerName: ['text or null', (value) => value === null || isText(value)], latitude: DEGREES, longitude: DEGREES, polygon: RING,
     },
   },
-};
-
-export const KINDS = Object.keys(SHAPES);
-
-const bodyOf = (record) => {
-  try {
-    return JSON.stringify({ ...record, syncState: undefined });
-  } catch {
-    throw new ServerProblem('bad-record', 'it is nested too deeply');
-  }
+  lots: { deleted: DELETION, live: DELETION },
 };
 
 /** A pushed record in the form that is stored. Throws a ServerProblem for one that we reject. */
@@ -48,10 +40,11 @@ export const toVersion = (kind, record) => {
   const updatedAt = Date.parse(record.updatedAt);
   if (updatedAt > Date.now() + MAX_CLOCK_LEAD_MS) throw new ServerProblem('clock-ahead');
 
-  const body = bodyOf(record);
+  if (isTooDeep(record)) throw new ServerProblem('bad-record', 'it is nested too deeply');
+  const body = JSON.stringify({ ...record, syncState: undefined });
   const bytes = Buffer.byteLength(body);
   if (bytes > MAX_RECORD_BYTES) throw new ServerProblem('bad-record', `it is over ${MAX_RECORD_BYTES / 1024} KB`);
   return {
-    kind, id: record.id, updatedAt, body, bytes,
+    kind, id: record.id, updatedAt, record, body, bytes,
   };
 };

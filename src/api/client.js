@@ -38,29 +38,41 @@ export const createClient = ({ serverUrl, token }, signal) => {
       throw failureOf(error);
     });
     if (!isExpected(response.data)) throw new ApiError('bad-reply');
-    return response;
+    return response.data;
   };
 
-  const beginSession = async (url, data) => (
-    (await send({ url, data }, (reply) => reply?.token && reply.user?.id)).data
-  );
+  const beginSession = (url, data) => send({ url, data }, (reply) => reply?.token && reply.user?.id);
 
   return {
     login: (credentials) => beginSession('/auth/login', credentials),
     register: (details) => beginSession('/auth/register', details),
     logout: () => send({ url: '/auth/logout', data: {} }, () => true),
 
-    async push(records) {
-      const { data, headers } = await send(
-        { url: '/sync/push', data: records },
-        (reply) => Array.isArray(reply?.accepted) && Array.isArray(reply.rejected) && hasRecords(reply.newer),
-      );
-      return { ...data, serverTime: Date.parse(headers.date) };
+    push(records) {
+      const isExpected = (reply) => Array.isArray(reply?.accepted) && Array.isArray(reply.rejected)
+        && hasRecords(reply.newer) && Array.isArray(reply.newer.lots);
+      return send({ url: '/sync/push', data: records }, isExpected);
     },
 
-    async pull(cursor) {
-      const request = { method: 'get', url: '/sync/pull', params: { cursor, limit: PULL_LIMIT } };
-      return (await send(request, hasRecords)).data;
+    /** `position` is `{ cursor, mark, limit }`. */
+    async pull(position) {
+      const request = { method: 'get', url: '/sync/pull', params: { limit: PULL_LIMIT, ...position } };
+      const page = await send(request, hasRecords);
+      if (!page.mark) throw new ApiError('server-outdated');
+      return page;
+    },
+
+    listPieces: async (lotId) => (
+      (await send({ method: 'get', url: `/sync/pieces/${lotId}` }, (reply) => Array.isArray(reply?.ids))).ids
+    ),
+
+    pushPiece: (lotId, id, text) => (
+      send({ url: `/sync/pieces/${lotId}/${id}`, data: { text } }, (reply) => reply?.id === id)
+    ),
+
+    async pullPiece(lotId, id) {
+      const request = { method: 'get', url: `/sync/pieces/${lotId}/${id}` };
+      return (await send(request, (reply) => typeof reply?.text === 'string')).text;
     },
   };
 };

@@ -3,10 +3,11 @@ import { customAlphabet } from 'nanoid';
 const UUID_DIGITS = 32;
 const randomHex = customAlphabet('0123456789abcdef');
 
-// Random bytes cost a native call on a phone, so they are drawn for many ids at once.
+// Random bytes cost a native call on a phone, so they are drawn for many ids at once. nanoid asks for
+// 128 times as many, and the most that one call gives is 65,536.
 let pool = '';
 const takeDigits = (count) => {
-  if (pool.length < count) pool = randomHex(UUID_DIGITS * 64);
+  if (pool.length < count) pool = randomHex(UUID_DIGITS * 15);
   const digits = pool.slice(0, count);
   pool = pool.slice(count);
   return digits;

@@ -1,6 +1,6 @@
 import { withValues } from '../plots/checks/revise.js';
-import { fieldsOf, sameValue } from '../plots/farm/fields.js';
-import { lotFieldsOf, withLotValues } from './lot.js';
+import { fieldNamed, fieldsOf, sameValue } from '../plots/farm/fields.js';
+import { lotFieldNamed, lotFieldsOf, withLotValues } from './lot.js';
 import { tidySite } from './site.js';
 
 const plainField = (name) => ({ name, valueOf: (record) => record[name] ?? null });
@@ -22,15 +22,27 @@ const withFarmValues = (farm, values) => withPlainValues(
  * fields that either has, and `withValues(record, [[field, value]])` sets some.
  */
 export const KINDS = {
-  sites: { fieldsOf: () => SITE_FIELDS, withValues: withPlainValues },
-  farms: { fieldsOf: (farm, other) => [...fieldsOf(farm, other), FARM_SITE], withValues: withFarmValues },
-  lots: { fieldsOf: lotFieldsOf, withValues: withLotValues },
+  sites: {
+    fieldsOf: () => SITE_FIELDS,
+    fieldNamed: (name) => SITE_FIELDS.find((field) => field.name === name),
+    withValues: withPlainValues,
+  },
+  farms: {
+    fieldsOf: (farm, other) => [...fieldsOf(farm, other), FARM_SITE],
+    fieldNamed: (name) => (name === FARM_SITE.name ? FARM_SITE : fieldNamed(name)),
+    withValues: withFarmValues,
+  },
+  lots: { fieldsOf: lotFieldsOf, fieldNamed: lotFieldNamed, withValues: withLotValues },
 };
 
 export const KIND_NAMES = Object.keys(KINDS);
 
 /** `{ sites, farms, lots }`, each made by `make(kind)`. */
 export const byKind = (make) => Object.fromEntries(KIND_NAMES.map((kind) => [kind, make(kind)]));
+
+export const mapsById = (lists) => byKind((kind) => new Map(lists[kind].map((each) => [each.id, each])));
+
+export const recordsOf = (lists) => KIND_NAMES.flatMap((kind) => lists[kind]);
 
 export const differingFields = (kind, record, other) => KINDS[kind].fieldsOf(record, other)
   .filter((field) => !sameValue(field.valueOf(record), field.valueOf(other)));

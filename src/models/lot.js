@@ -36,6 +36,12 @@ const revisionField = (id) => ({
   }),
 });
 
+export const lotFieldNamed = (name) => {
+  const [, kind, key] = /^(?:(text|revision):)?(.*)$/s.exec(name);
+  if (kind) return (kind === 'text' ? textField : revisionField)(key);
+  return NOT_FIELDS.has(name) ? undefined : plainField(name);
+};
+
 const revisionIdsOf = ({ revisions = [] }) => revisions.map(({ id }) => id);
 
 export const lotFieldsOf = (lot, other) => [
@@ -56,9 +62,9 @@ export const pieceIdsOfText = ({ id, pieces }) => Array.from({ length: pieces },
 const listOf = (value) => (Array.isArray(value) ? value : []);
 
 /** Every text that a lot needs, whoever wrote it: those of its revisions and kept values too. */
-export const textRefsOf = (lot) => [
+export const textRefsOf = (lot) => [...new Map([
   ...[lot, ...listOf(lot.revisions)].flatMap((holder) => Object.values(holder?.texts ?? {})),
   ...listOf(lot.kept).map((entry) => entry?.value),
-].filter(isTextRef);
+].filter(isTextRef).map((ref) => [ref.id, ref])).values()];
 
 export const pieceIdsOf = (lot) => textRefsOf(lot).flatMap(pieceIdsOfText);

@@ -3,8 +3,12 @@
 // as old as `changedAt.rest`: the record's first version, or the last that a program wrote whole.
 // The server uses this too, on records of any shape.
 
+export const isTime = (value) => (
+  typeof value === 'string' && /^\d{4}-\d\d-\d\d/.test(value) && !Number.isNaN(Date.parse(value))
+);
+
 export const editIdsOf = (record, name) => (
-  Array.isArray(record.editIds?.[name]) ? record.editIds[name] : []
+  Array.isArray(record.editIds?.[name]) ? record.editIds[name].filter((id) => typeof id === 'string') : []
 );
 
 export const editedNamesOf = (record) => Object.keys(record.editIds ?? {})
@@ -12,7 +16,7 @@ export const editedNamesOf = (record) => Object.keys(record.editIds ?? {})
 
 export const restTimeOf = (record) => {
   const rest = record.changedAt?.rest;
-  return typeof rest === 'string' && !Number.isNaN(Date.parse(rest)) ? rest : record.updatedAt;
+  return isTime(rest) ? rest : record.updatedAt;
 };
 
 const hasSeenRest = (record, other) => Date.parse(restTimeOf(record)) >= Date.parse(restTimeOf(other));
@@ -24,6 +28,10 @@ export const hasSeenField = (record, other, name) => {
   const ours = new Set(editIdsOf(record, name));
   return theirs.every((id) => ours.has(id));
 };
+
+export const hasMissedEdit = (record, other, name) => (
+  editIdsOf(other, name).length > 0 && !hasSeenField(record, other, name)
+);
 
 /** Whether `record` can take the place of `other` with nothing lost. */
 export const hasSeen = (record, other) => (

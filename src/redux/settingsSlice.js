@@ -7,7 +7,6 @@ const settingsSlice = createSlice({
     areaUnit: 'ha',
     minAccuracyM: ACCURACY_GATE_M,
     wifiOnly: false,
-    lastBackupAt: null,
     // Null follows the device's language, or the build's server.
     language: null,
     serverUrl: null,

@@ -15,6 +15,14 @@ const syncSlice = createSlice({
     /** The server ended the session. */
     expired: false,
     log: [],
+    lastBackupAt: null,
+    /** The number of records with a value to take back. */
+    kept: 0,
+    /** Milliseconds by which the device's clock is behind the server's; 0 when it is about right. */
+    clockSkew: 0,
+    /** The account holds work that this device has not restored. */
+    offersRestore: false,
+    offerPutOff: false,
   },
   reducers: {
     syncChanged: (state, { payload }) => Object.assign(state, payload),
@@ -24,6 +32,8 @@ const syncSlice = createSlice({
 export const { syncChanged } = syncSlice.actions;
 
 export const selectWaitsForWifi = ({ settings, sync }) => settings.wifiOnly && !sync.wifi;
+
+export const selectOffersRestore = ({ session, sync }) => Boolean(session.user) && sync.offersRestore;
 
 export const selectMayBackUp = (state) => (
   Boolean(state.session.user) && state.sync.online && !selectWaitsForWifi(state)

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { textFor } from '../i18n/text';
 import { watchConnection } from '../services/connectivity';
 import { selectServerUrl, userChanged } from './sessionSlice';
@@ -11,31 +12,34 @@ const whileReconsidering = (action) => (dispatch, getState, { sync }) => {
   if (selectMayBackUp(getState()) !== before) sync.schedule.reset();
 };
 
-/** Follows the records and the connection from now on. Returns a function that stops it. */
+/**
+ * Follows the records, the connection and the app's coming and going from now on. Returns a function that
+ * stops it.
+ */
 export const startSync = () => (dispatch, getState, { records, auth, sync }) => {
   let stopped = false;
   sync.connect({
-    onChange({ lastBackupAt, ...changes }) {
-      if (lastBackupAt !== undefined && lastBackupAt !== getState().settings.lastBackupAt) {
-        dispatch(settingsChanged({ lastBackupAt }));
-      }
-      dispatch(syncChanged(changes));
-    },
+    onChange: (changes) => dispatch(syncChanged(changes)),
     titleOf: (direction) => textFor(getState().settings.language).t(`sync.running.${direction}`),
-    isDue: () => !stopped && selectMayBackUp(getState()) && records.pendingCount() > 0,
+    mayStart: () => !stopped && selectMayBackUp(getState()),
   });
 
   let shownToken;
   const follow = ({ byUser }) => {
-    dispatch(syncChanged({ pending: records.pendingCount() }));
+    dispatch(syncChanged({ pending: records.pendingCount(), kept: records.keptCount() }));
     const { token = null, user = null, serverUrl } = auth.getSession() ?? {};
     if (token !== shownToken) {
+      const isSignIn = Boolean(token) && shownToken !== undefined;
       shownToken = token;
       if (token && serverUrl !== selectServerUrl(getState())) dispatch(settingsChanged({ serverUrl }));
       dispatch(userChanged(user));
-      dispatch(syncChanged({ expired: false }));
+      dispatch(syncChanged({
+        expired: false, offersRestore: false, offerPutOff: false, clockSkew: 0,
+      }));
       sync.schedule.reset();
-      sync.engine.showLog();
+      sync.engine.showState();
+      // Also on mobile data. If it fails, the first backup asks again.
+      if (isSignIn) sync.engine.meet().catch(() => {});
     } else if (byUser) {
       sync.schedule.edited();
     }
@@ -43,9 +47,14 @@ export const startSync = () => (dispatch, getState, { records, auth, sync }) => 
   follow({});
   const stopFollowing = records.subscribe((event) => event.type === 'summaries' && follow(event));
   const stopWatching = watchConnection((connection) => dispatch(whileReconsidering(syncChanged(connection))));
+  const visibility = AppState.addEventListener('change', (state) => {
+    if (state === 'background') sync.schedule.left();
+    if (state === 'active') sync.schedule.returned();
+  });
 
   return () => {
     stopped = true;
+    visibility.remove();
     stopFollowing();
     stopWatching();
     sync.schedule.reset();
@@ -55,13 +64,13 @@ export const startSync = () => (dispatch, getState, { records, auth, sync }) => 
 export const setWifiOnly = (wifiOnly) => whileReconsidering(settingsChanged({ wifiOnly }));
 
 /** Another tab may have added to the log. */
-export const refreshSyncLog = () => (dispatch, getState, { sync }) => sync.engine.showLog();
+export const refreshSyncState = () => (dispatch, getState, { sync }) => sync.engine.showState();
 
 export const backUpNow = () => (dispatch, getState, { sync }) => sync.schedule.now();
 
 export const downloadBackup = (signal) => (dispatch, getState, { sync }) => sync.engine.download(signal);
 
-export const restoreBackup = (backup, mode) => async (dispatch, getState, { sync }) => {
-  await sync.engine.restore(backup, mode);
+export const restoreBackup = (backup, mode, signal) => async (dispatch, getState, { sync }) => {
+  await sync.engine.restore(backup, mode, signal);
   sync.schedule.reset();
 };

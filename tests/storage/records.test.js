@@ -99,8 +99,9 @@ test('saving into a site that is gone is refused', async () => {
 
 test('import jobs are listed newest first, even one that added nothing', async () => {
   const { site } = await siteWith(records, 0);
-  await records.saveFarms(site.id, manyFarms(2), { importJob: { fileName: 'first.csv' } });
-  await records.saveFarms(site.id, [], { importJob: { fileName: 'second.csv' } });
+  const edits = manyFarms(2).map((after) => ({ before: null, after }));
+  await records.saveImport(site.id, { edits, job: { fileName: 'first.csv' } });
+  await records.saveImport(site.id, { edits: [], job: { fileName: 'second.csv' } });
 
   expect(await (await launch()).listImportJobs(site.id)).toMatchObject([
     { fileName: 'second.csv', siteId: site.id, id: expect.stringMatching(UUID) }, { fileName: 'first.csv' },

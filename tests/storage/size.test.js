@@ -47,8 +47,8 @@ test('boundaries of 5,000 corners come back whole', async () => {
 test('an import job with 20,000 errors comes back whole, in any script', async () => {
   const errors = Array.from({ length: 20000 }, (_, row) => ({ row, message: `緯度 ${'🌱'.repeat(40)} ${row}` }));
   const { site } = await siteWith(records, 0);
-  await records.saveFarms(site.id, [], { importJob: { errors } });
-  expect((await (await launch()).listImportJobs(site.id))[0].errors).toEqual(errors);
+  const job = await records.saveImport(site.id, { edits: [], job: {}, errors });
+  expect(await (await launch()).readImportErrors(job)).toEqual(errors);
 });
 
 test('6,000 sites can be restored in one commit, and opened', async () => {
@@ -57,7 +57,8 @@ test('6,000 sites can be restored in one commit, and opened', async () => {
   const sites = Array.from({ length: 6000 }, (_, index) => ({
     id: newId(), name: `Site ${index}`, updatedAt: '2026-01-01T00:00:00.000Z', deleted: false,
   }));
-  await records.restore(session, { sites: new Map(sites.map((site) => [site.id, site])), farms: new Map() }, 'merge');
+  const remote = { sites: new Map(sites.map((site) => [site.id, site])), farms: new Map(), lots: new Map() };
+  await records.takeAll(session, remote, { mode: 'merge', follows: true });
   await records.saveSite({ name: 'One more' });
 
   expect((await launch()).summaries()).toHaveLength(6001);

@@ -27,17 +27,18 @@ const startAgain = () => {
   return launch();
 };
 
-const importFile = (records, options) => records.saveFarms(
-  site.id,
-  [{ ...farms[0], village: 'Uru' }, ...manyFarms(3000, 250)],
-  { importJob: { fileName: 'plots.csv' }, ...options },
-);
+const importFile = (records, options) => records.saveImport(site.id, {
+  edits: [{ ...farms[0], village: 'Uru' }, ...manyFarms(3000, 250)].map((after) => ({ before: null, after })),
+  job: { fileName: 'plots.csv' },
+}, options);
 
 const restoreBy = (mode) => (records) => {
   const byId = (list) => new Map(list.map((record) => [record.id, { ...record, updatedAt: LATER }]));
   const added = manyFarms(3000, 250).map((farm) => ({ ...farm, id: newId(), siteId: site.id }));
-  const remote = { sites: byId(before.sites), farms: byId([...before.farms, ...added]) };
-  return records.restore(SESSION, remote, mode);
+  const remote = {
+    sites: byId(before.sites), farms: byId([...before.farms, ...added]), lots: byId([]), clock: { skew: 0 },
+  };
+  return records.takeAll(SESSION, remote, { mode, follows: true });
 };
 
 describe.each([

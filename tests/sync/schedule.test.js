@@ -2,6 +2,7 @@ import { createAppStore } from '../../src/redux/store';
 import { backUpNow, setWifiOnly, startSync } from '../../src/redux/syncThunks';
 import { disk } from '../support/native/asyncStorage';
 import { network } from '../support/native/netinfo';
+import { appState } from '../support/native/system';
 import { register } from './support/device';
 import { startTestServer } from './support/server';
 
@@ -18,7 +19,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 beforeEach(async () => {
-  [disk, network, server].forEach((part) => part.reset());
+  [disk, network, server, appState].forEach((part) => part.reset());
   const app = createAppStore();
   ({ store, services: { records } } = app);
   await app.rehydrated;
@@ -42,6 +43,10 @@ const pushesAfter = async (delay) => {
   await new Promise(setImmediate);
   return server.pushes().length;
 };
+const attemptsAfter = async (delay) => {
+  await pushesAfter(delay);
+  return server.calls.filter(({ path }) => path === '/sync/pull').length;
+};
 const edit = () => records.saveSite({ name: 'North Ridge' });
 const syncState = () => store.getState().sync;
 
@@ -50,22 +55,22 @@ test('edits are backed up by themselves, together', async () => {
   await edit();
   expect(await pushesAfter(2 * SECOND)).toBe(1);
   expect(syncState()).toMatchObject({ pending: 0, log: [{ status: 'done', itemCount: 2 }] });
-  expect(store.getState().settings.lastBackupAt).toBe(syncState().log[0].finishedAt);
+  expect(syncState().lastBackupAt).toBe(syncState().log[0].finishedAt);
   expect(await pushesAfter(60 * MINUTE)).toBe(1);
 });
 
 test('a failure is retried after 30 s, 2 min and 10 min, and then by hand', async () => {
   server.intercept = () => ({ status: 500, text: '' });
   await edit();
-  expect(await pushesAfter(2 * SECOND)).toBe(1);
+  expect(await attemptsAfter(2 * SECOND)).toBe(1);
   expect(records.summaries()[0].site.syncState).toBe('error');
 
   for (const [index, delay] of [30 * SECOND, 2 * MINUTE, 10 * MINUTE].entries()) {
     expect(syncState().retryAt).toBe(new Date(Date.now() + delay).toISOString());
-    expect(await pushesAfter(delay - 1)).toBe(index + 1);
-    expect(await pushesAfter(1)).toBe(index + 2);
+    expect(await attemptsAfter(delay - 1)).toBe(index + 1);
+    expect(await attemptsAfter(1)).toBe(index + 2);
   }
-  expect(await pushesAfter(120 * MINUTE)).toBe(4);
+  expect(await attemptsAfter(120 * MINUTE)).toBe(4);
   expect(syncState()).toMatchObject({ failure: 'sync.failures.server-failed', retryAt: null });
 
   server.intercept = null;
@@ -102,12 +107,27 @@ test('a backup stops when Wi-Fi is lost, and goes on when mobile data is allowed
 test('a 401 is not retried, and returns the app to offline mode', async () => {
   server.intercept = () => ({ status: 401, text: '{"code":"unauthorized"}' });
   await edit();
-  await pushesAfter(2 * SECOND);
-  expect(await pushesAfter(60 * MINUTE)).toBe(1);
+  await attemptsAfter(2 * SECOND);
+  expect(await attemptsAfter(60 * MINUTE)).toBe(1);
   expect(store.getState()).toMatchObject({ session: { user: null }, sync: { expired: true, pending: 1 } });
 });
 
+test('a backup that is due starts as the app is left, where its timer would stop', async () => {
+  await edit();
+  appState.set('background');
+  expect(await pushesAfter(0)).toBe(1);
+});
+
+test('with nothing to send it asks the server once, at launch and on return, and logs nothing', async () => {
+  expect(await attemptsAfter(2 * SECOND)).toBe(1);
+  expect(await attemptsAfter(60 * MINUTE)).toBe(1);
+  ['background', 'active'].forEach(appState.set);
+  expect(await attemptsAfter(2 * SECOND)).toBe(2);
+  expect(syncState().log).toEqual([]);
+});
+
 test('finding out about the connection asks no server', async () => {
+  await records.endSession(records.session().token);
   const requests = jest.spyOn(global, 'fetch');
   ['none', 'cellular', 'wifi'].forEach(network.set);
   await jest.advanceTimersByTimeAsync(5 * MINUTE);

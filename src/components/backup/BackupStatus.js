@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import useText from '../../i18n/useText';
+import { useRecords } from '../../redux/hooks';
 import { selectUser } from '../../redux/sessionSlice';
 import { selectWaitsForWifi } from '../../redux/syncSlice';
-import { backUpNow, refreshSyncLog } from '../../redux/syncThunks';
+import { backUpNow, refreshSyncState } from '../../redux/syncThunks';
 import AppText from '../display/AppText';
 import Button from '../controls/Button';
 import Card from '../layout/Card';
@@ -11,6 +12,15 @@ import Fact from '../display/Fact';
 import Notice from '../display/Notice';
 import ProgressBar from '../display/ProgressBar';
 import { showToast } from '../display/toast';
+
+const SPANS = [['years', 365 * 24 * 60], ['days', 24 * 60], ['hours', 60], ['minutes', 1]];
+
+export const clockNotice = (skew, t) => {
+  const minutes = Math.round(Math.abs(skew) / 60000);
+  const [unit, length] = SPANS.find(([, each]) => minutes >= each);
+  const span = t(`sync.spans.${unit}`, { count: Math.round(minutes / length) });
+  return { tone: 'warning', message: t(skew > 0 ? 'sync.clockBehind' : 'sync.clockAhead', { span }) };
+};
 
 /** The one thing, if any, that stands between the user and a backup. */
 const obstacleOf = (sync, { user, waitsForWifi }, { t, dateTime }) => {
@@ -30,17 +40,18 @@ const BackupStatus = ({ onSignIn }) => {
   const { t } = text;
   const dispatch = useDispatch();
   const sync = useSelector((state) => state.sync);
-  const lastBackupAt = useSelector((state) => state.settings.lastBackupAt);
+  const { lastBackupAt } = sync;
+  const records = useRecords();
   const user = useSelector(selectUser);
   const waitsForWifi = useSelector(selectWaitsForWifi);
   const obstacle = obstacleOf(sync, { user, waitsForWifi }, text);
 
   useEffect(() => {
-    dispatch(refreshSyncLog());
+    dispatch(refreshSyncState());
   }, [dispatch]);
 
   const backUp = async () => {
-    if (await dispatch(backUpNow())) showToast(t('sync.backedUp'));
+    if (await dispatch(backUpNow()) && records.pendingCount() === 0) showToast(t('sync.backedUp'));
   };
 
   return (
@@ -51,6 +62,8 @@ const BackupStatus = ({ onSignIn }) => {
         <Fact label={t('sync.pendingChanges')} value={text.number(sync.pending)} />
       </Card>
       {obstacle && <Notice {...obstacle} />}
+      {user && sync.offersRestore && <Notice message={t('sync.notFollowing')} />}
+      {sync.clockSkew !== 0 && <Notice {...clockNotice(sync.clockSkew, t)} />}
       {sync.running && (
         <ProgressBar label={t(`sync.running.${sync.running.direction}`)} progress={sync.running.progress} />
       )}

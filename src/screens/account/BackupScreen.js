@@ -5,6 +5,7 @@ import Button from '../../components/controls/Button';
 import Page from '../../components/layout/Page';
 import useText from '../../i18n/useText';
 import { selectUser } from '../../redux/sessionSlice';
+import KeptList from './KeptList';
 import RestoreSheet from './RestoreSheet';
 import SyncLog from './SyncLog';
 
@@ -15,9 +16,14 @@ const BackupScreen = ({ navigation, route }) => {
   const canRestore = Boolean(user) && online;
   const [restoring, setRestoring] = useState(Boolean(route.params?.restore) && canRestore);
 
+  const signIn = () => {
+    setRestoring(false);
+    navigation.navigate('SignIn');
+  };
+
   return (
     <Page title={t('backup.title')}>
-      <BackupStatus onSignIn={() => navigation.navigate('SignIn')} />
+      <BackupStatus onSignIn={signIn} />
       <Button
         kind="secondary"
         icon="cloud-download-outline"
@@ -25,8 +31,9 @@ const BackupScreen = ({ navigation, route }) => {
         disabled={!canRestore}
         onPress={() => setRestoring(true)}
       />
+      <KeptList />
       <SyncLog />
-      {restoring && <RestoreSheet onClose={() => setRestoring(false)} />}
+      {restoring && <RestoreSheet onClose={() => setRestoring(false)} onSignIn={signIn} />}
     </Page>
   );
 };

@@ -6,10 +6,14 @@ import useText from '../../i18n/useText';
 const SHOWN_SITES = 20;
 
 /** What the account has on the server. */
-const RemoteSites = ({ sites }) => {
+const RemoteSites = ({ sites, lotCount }) => {
   const { t } = useText();
   const farmCount = sites.reduce((sum, site) => sum + site.farmCount, 0);
-  const totals = `${t('restore.sites', { count: sites.length })} · ${t('farms.count', { count: farmCount })}`;
+  const totals = [
+    t('restore.sites', { count: sites.length }),
+    t('farms.count', { count: farmCount }),
+    ...(lotCount > 0 ? [t('restore.lots', { count: lotCount })] : []),
+  ].join(' · ');
   return (
     <Card title={t('restore.found')}>
       <AppText>{totals}</AppText>

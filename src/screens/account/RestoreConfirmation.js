@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import Notice from '../../components/display/Notice';
@@ -10,9 +10,12 @@ import useText from '../../i18n/useText';
 import { restoreBackup } from '../../redux/syncThunks';
 import { failureKey } from '../../services/sync/failureKey';
 
+// After these, trying again with the same download cannot work.
+const OUTDATING = new Set(['unauthorized', 'signed-out', 'rolled-back']);
+
 /** `mode` is 'merge' or 'replace'. */
 const RestoreConfirmation = ({
-  backup, mode, onBack, onDone,
+  backup, mode, onBack, onOutdated, onDone,
 }) => {
   const { t } = useText();
   const dispatch = useDispatch();
@@ -23,8 +26,12 @@ const RestoreConfirmation = ({
   const dropped = pending + backup.lacking;
   const replaces = mode === 'replace';
 
+  useEffect(() => {
+    if (OUTDATING.has(task.error?.code)) onOutdated(task.error);
+  }, [task.error, onOutdated]);
+
   const restore = async () => {
-    if (!await task.run(() => dispatch(restoreBackup(backup, mode)))) return;
+    if (!await task.run(({ signal }) => dispatch(restoreBackup(backup, mode, signal)))) return;
     showToast(t('restore.done'));
     onDone();
   };
@@ -39,7 +46,10 @@ const RestoreConfirmation = ({
       busy={task.busy}
       error={task.error && t(failureKey(task.error))}
       onConfirm={restore}
-      onClose={() => task.busy || onBack()}
+      onClose={() => {
+        task.cancel();
+        onBack();
+      }}
     >
       {replaces && (
         <>

@@ -7,13 +7,13 @@ import ProgressBar from '../../components/display/ProgressBar';
 import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
 import { downloadBackup } from '../../redux/syncThunks';
-import { listRemoteSites } from '../../services/sync/download';
+import { listRemote } from '../../services/sync/download';
 import { failureKey } from '../../services/sync/failureKey';
 import RemoteSites from './RemoteSites';
 import RestoreConfirmation from './RestoreConfirmation';
 
 /** Downloads the backup and shows what is in it. Nothing on the device changes before the confirmation. */
-const RestoreSheet = ({ onClose }) => {
+const RestoreSheet = ({ onClose, onSignIn }) => {
   const { t } = useText();
   const dispatch = useDispatch();
   const running = useSelector((state) => state.sync.running);
@@ -24,15 +24,26 @@ const RestoreSheet = ({ onClose }) => {
     if (result) return undefined;
     const stopper = new AbortController();
     dispatch(downloadBackup(stopper.signal)).then(
-      (backup) => setResult({ backup, sites: listRemoteSites(backup.remote) }),
+      (backup) => setResult({ backup, ...listRemote(backup.remote) }),
       (error) => stopper.signal.aborted || setResult({ error }),
     );
     return () => stopper.abort();
   }, [dispatch, result]);
 
+  const giveUp = (error) => {
+    setMode(null);
+    setResult({ error });
+  };
+
   if (mode) {
     return (
-      <RestoreConfirmation backup={result.backup} mode={mode} onBack={() => setMode(null)} onDone={onClose} />
+      <RestoreConfirmation
+        backup={result.backup}
+        mode={mode}
+        onBack={() => setMode(null)}
+        onOutdated={giveUp}
+        onDone={onClose}
+      />
     );
   }
 
@@ -47,12 +58,16 @@ const RestoreSheet = ({ onClose }) => {
       {result?.error && (
         <>
           <Notice tone="error" message={t(failureKey(result.error))} />
-          <Button label={t('common.retry')} onPress={() => setResult(null)} />
+          {result.error.code === 'unauthorized'
+            ? <Button label={t('account.signIn')} onPress={onSignIn} />
+            : <Button label={t('common.retry')} onPress={() => setResult(null)} />}
         </>
       )}
       {result?.sites && (
         <>
-          {result.sites.length > 0 ? <RemoteSites sites={result.sites} /> : <Notice message={t('restore.empty')} />}
+          {result.sites.length + result.lotCount > 0
+            ? <RemoteSites sites={result.sites} lotCount={result.lotCount} />
+            : <Notice message={t('restore.empty')} />}
           <AppText variant="small">{t('restore.mergeHint')}</AppText>
           <Button label={t('restore.merge')} onPress={() => setMode('merge')} />
           <Button kind="secondary" label={t('restore.replace')} onPress={() => setMode('replace')} />

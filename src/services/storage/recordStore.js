@@ -1,6 +1,8 @@
 import { accountRecords } from './records/accountRecords';
 import { Database } from './engine/Database';
 import { farmRecords } from './records/farmRecords';
+import { importRecords } from './records/importRecords';
+import { keptRecords } from './records/keptRecords';
 import { lotRecords } from './records/lotRecords';
 import { mendRecords } from './records/mendRecords';
 import { noteRecords } from './records/noteRecords';
@@ -28,10 +30,12 @@ export const createRecordStore = (databaseName = 'records') => {
     },
     ...siteRecords(database),
     ...farmRecords(database),
+    ...importRecords(database),
     ...mendRecords(database),
     ...lotRecords(database),
     ...noteRecords(database),
     ...accountRecords(database),
+    ...keptRecords(database),
     ...syncRecords(database),
   };
 };

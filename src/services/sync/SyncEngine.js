@@ -1,13 +1,17 @@
 import { ApiError } from '../../api/ApiError';
 import { createClient } from '../../api/client';
+import { byKind, recordsOf } from '../../models/kinds';
 import { startForegroundWork, stopForegroundWork } from '../notification';
 import { createLock } from '../storage/engine/tabs';
-import { download } from './download';
+import { StorageError } from '../storage/StorageError';
+import {
+  download, fetchChanges, fetchPieces, meetServer,
+} from './download';
 import { failureKey } from './failureKey';
 import {
   newEntry, readSyncLog, withEntry, writeSyncLog,
 } from './syncLog';
-import { upload } from './upload';
+import { failFirstBatch, upload } from './upload';
 
 const FOREGROUND_ID = 'sync';
 
@@ -21,12 +25,37 @@ export class SyncEngine {
     this.lock = createLock('sync');
   }
 
-  showLog() {
-    return this.lock(async () => this.onChange(await readSyncLog(this.records)));
+  /** Tells the log, and whether the account has a backup that this device has not restored. */
+  showState() {
+    return this.lock(async () => {
+      this.onChange({ ...await readSyncLog(this.records), ...await this.readOffer() });
+    });
   }
 
-  backUp(signal) {
-    return this.run('backup', signal, upload);
+  async readOffer() {
+    const link = await this.records.readLink().catch(() => null);
+    return { offersRestore: link?.follows === false };
+  }
+
+  /** Finds out whether to offer Restore, at the cost of one small request. */
+  meet() {
+    return this.run('backup', { isQuiet: true }, async (run) => {
+      if (await this.records.isNewToServer(run.session)) await meetServer(run);
+    });
+  }
+
+  /** Fetches the others' changes, then sends this device's. A quiet one is logged only if it moves any. */
+  backUp(signal, isQuiet = false) {
+    return this.run('backup', { signal, isQuiet }, async (run) => {
+      const clock = await fetchChanges(run).catch(async (error) => {
+        await failFirstBatch(run, error);
+        throw error;
+      });
+      this.onChange({ clockSkew: clock.skew, ...await this.readOffer() });
+      const refusal = await upload(run, clock);
+      await fetchPieces(run, await this.records.listLots());
+      if (refusal) throw refusal;
+    });
   }
 
   /**
@@ -34,23 +63,30 @@ export class SyncEngine {
    * the server turns out not to have. It changes nothing, so only a failure is logged.
    */
   download(signal) {
-    return this.run('restore', signal, async ({ session, client, onProgress }) => {
+    return this.run('restore', { signal, isQuiet: true }, async ({ session, client, onProgress }) => {
       const remote = await download(client, { onProgress });
       return { session, remote, lacking: await this.records.countLacking(session, remote) };
-    }, false);
-  }
-
-  /** Applies a download, once it has caught up with what reached the server while the user was deciding. */
-  restore({ session, remote: earlier }, mode) {
-    return this.run('restore', undefined, async (run) => {
-      const remote = await download(run.client, { earlier });
-      await this.records.restore(session, remote, mode, { onProgress: run.onProgress });
-      const restored = [...remote.sites.values(), ...remote.farms.values()];
-      run.onItems(restored.filter(({ deleted }) => !deleted).length);
     });
   }
 
-  run(direction, signal, work, logsSuccess = true) {
+  /**
+   * Applies a download, once it has caught up with what reached the server while the user was deciding.
+   * Until its one commit, `signal` stops it with nothing changed.
+   */
+  restore({ session, remote: earlier }, mode, signal) {
+    return this.run('restore', { signal }, async (run) => {
+      if (run.session.token !== session.token) throw new StorageError('signed-out');
+      const remote = await download(run.client, { earlier });
+      const live = byKind((kind) => [...remote[kind].values()].filter(({ deleted }) => !deleted));
+      await fetchPieces(run, live.lots, true);
+      await this.records.takeAll(session, remote, {
+        mode, follows: true, signal, onProgress: run.onProgress,
+      });
+      run.onItems(recordsOf(live).length);
+    });
+  }
+
+  run(direction, { signal, isQuiet }, work) {
     return this.lock(async () => {
       const { records } = this;
       const session = records.session();
@@ -68,20 +104,24 @@ export class SyncEngine {
       const onItems = (count) => {
         entry.itemCount += count;
       };
+      // A mere look at the server, as at each launch, is worth no notification and no line in the log.
+      const isNoticed = !isQuiet || direction === 'restore';
 
       onProgress(0);
-      // Android refuses the service to an app in the background. The run goes on without it.
-      startForegroundWork({ id: FOREGROUND_ID, kind: 'dataSync', title: this.titleOf(direction) }).catch(() => {});
+      if (isNoticed) {
+        // Android may refuse the service to an app in the background. The run goes on without it.
+        startForegroundWork({ id: FOREGROUND_ID, kind: 'dataSync', title: this.titleOf(direction) }).catch(() => {});
+      }
       try {
-        if (logsSuccess) await log({});
+        if (!isQuiet) await log({});
         const client = createClient(session, signal);
         const result = await work({
           records, session, client, onProgress, onItems,
         });
-        if (logsSuccess) await log({ status: 'done', finishedAt: new Date().toISOString() });
+        if (!isQuiet || entry.itemCount > 0) await log({ status: 'done', finishedAt: new Date().toISOString() });
         return result;
       } catch (error) {
-        if (logsSuccess || error.name !== 'AbortError') {
+        if (!isQuiet || (isNoticed && error.name !== 'AbortError')) {
           await log({ status: 'failed', finishedAt: new Date().toISOString(), message: failureKey(error) });
         }
         if (error.code === 'unauthorized') {
@@ -90,8 +130,8 @@ export class SyncEngine {
         }
         throw error;
       } finally {
-        stopForegroundWork(FOREGROUND_ID);
-        this.onChange({ running: null });
+        if (isNoticed) stopForegroundWork(FOREGROUND_ID);
+        this.onChange({ running: null, ...await this.readOffer() });
       }
     });
   }

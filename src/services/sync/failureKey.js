@@ -1,7 +1,7 @@
 const EXPLAINED = new Set([
   'address-missing', 'address-invalid', 'address-insecure', 'unreachable', 'server-failed', 'bad-reply',
-  'wrong-credentials', 'email-taken', 'sign-up-closed', 'weak-password', 'too-many-attempts', 'unauthorized',
-  'bad-record', 'clock-ahead',
+  'wrong-credentials', 'email-taken', 'sign-up-closed', 'weak-password', 'unauthorized',
+  'bad-record', 'clock-ahead', 'quota-exceeded', 'server-outdated', 'rolled-back', 'pieces-missing',
 ]);
 
 /** The key of the sentence that explains why a sign-in, backup or restore failed. */

@@ -7,9 +7,14 @@ export const createSyncServices = ({ records }) => {
   const sync = {
     engine: null,
     schedule: null,
-    connect({ onChange, titleOf, isDue }) {
+    connect({ onChange, titleOf, mayStart }) {
       sync.engine = new SyncEngine({ records, onChange, titleOf });
-      sync.schedule = new BackupSchedule({ backUp: (signal) => sync.engine.backUp(signal), isDue, onChange });
+      sync.schedule = new BackupSchedule({
+        backUp: (signal, isQuiet) => sync.engine.backUp(signal, isQuiet),
+        hasPending: () => records.pendingCount() > 0,
+        mayStart,
+        onChange,
+      });
     },
   };
   return { auth: new AuthProvider(records), sync };

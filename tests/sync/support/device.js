@@ -45,3 +45,14 @@ export const onServer = async (account) => {
 };
 
 export const synced = ({ unsent, ...record }) => ({ ...record, syncState: 'synced' });
+
+/** A program that knows only the API of release 0.1.0, with a device's token. */
+export const asOldProgram = (device) => {
+  const { serverUrl, token } = device.auth.getSession();
+  const call = async (path, body) => (await fetch(serverUrl + path, {
+    method: body ? 'POST' : 'GET',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: body && JSON.stringify(body),
+  })).json();
+  return { push: (batch) => call('/sync/push', batch), pull: () => call('/sync/pull') };
+};

@@ -1,10 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { sqlite } from './databases';
 
 const PASSED_ON = ['authorization', 'content-type'];
 
@@ -22,8 +21,8 @@ const forward = async (origin, request, body) => {
  * The real server behind a line that tests can spoil. `intercept(pass, call)` stands between the two:
  * `pass()` gets the server's reply, and returning nothing cuts the connection. `calls` lists what came by.
  */
-export const startTestServer = async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'farmtrace-sync-'));
+export const startTestServer = async ({ database = sqlite(), ...options } = {}) => {
+  await database.empty();
   let child;
   let origin;
 
@@ -31,18 +30,22 @@ export const startTestServer = async () => {
     calls: [],
     intercept: null,
     async start() {
-      child = fork(join(__dirname, 'serverProcess.js'), [dataDir], { execArgv: [] });
+      const settings = JSON.stringify({ ...options, ...database.options });
+      child = fork(join(__dirname, 'serverProcess.js'), [settings], { execArgv: [] });
       [origin] = await once(child, 'message');
     },
     async kill() {
       if (child.kill('SIGKILL')) await once(child, 'exit');
     },
-    /** Starts again with an empty database. */
-    async rebuild() {
+    async whileStopped(work) {
       await server.kill();
-      rmSync(dataDir, { recursive: true });
+      await work();
       await server.start();
     },
+    /** Starts again with an empty database. */
+    rebuild: () => server.whileStopped(database.empty),
+    takeCopy: () => server.whileStopped(database.copy),
+    putBackCopy: () => server.whileStopped(database.putBack),
     /** Applies `intercept` to the nth call to `path` from now on. */
     onCall(path, nth, intercept) {
       let seen = 0;
@@ -78,7 +81,7 @@ export const startTestServer = async () => {
       line.closeAllConnections();
       line.close();
       await server.kill();
-      rmSync(dataDir, { recursive: true });
+      await database.remove();
     },
   });
 };

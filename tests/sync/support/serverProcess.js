@@ -2,4 +2,4 @@
 import { startServer } from '../../../server/start.js';
 
 process.on('disconnect', () => process.exit());
-process.send((await startServer({ dataDir: process.argv[2] })).url);
+process.send((await startServer(JSON.parse(process.argv[2]))).url);

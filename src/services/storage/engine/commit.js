@@ -1,8 +1,10 @@
 import { newKeySuffix } from '../../../models/ids';
 import { withCurrentAccount } from '../../../models/manifest';
-import { edited, isSyncedDeletion } from '../../../models/record';
+import { edited, isSyncedDeletion, withSyncState } from '../../../models/record';
 import { standInSite } from '../../../models/site';
-import { emptySummary, farmCountOf, pendingCountOf } from '../../../models/summary';
+import {
+  countFarms, emptySummary, farmCountOf, keptCountOf, pendingCountOf,
+} from '../../../models/summary';
 import { Batch } from './Batch';
 import { editsBySite } from './editsBySite';
 import {
@@ -33,22 +35,22 @@ const nextAttachments = async (batch, folder, before, lists) => {
 
 /** A site's summary after its edits, or null when nothing of it need be kept. */
 const nextSummary = async (snapshot, batch, siteId, edits, {
-  job, attach, uncountDamaged, onWritten,
+  job, attach, uncountDamaged, isRedating, onWritten,
 }) => {
   const before = snapshot.summarySuffixes.has(siteId)
     ? await snapshot.requireSummary(siteId)
-    : emptySummary(edits.site ?? standInSite(edits.added[0]));
+    : emptySummary(edits.site ?? withSyncState(standInSite(edits.added[0]), 'pending'));
   const site = edits.site ?? before.site;
   const summary = {
     ...before,
     ...await rewriteBuckets(snapshot, batch, before, edits, onWritten),
     site,
-    editedAt: [before.editedAt, site.updatedAt, edits.editedAt].sort().pop(),
+    editedAt: [isRedating ? '' : before.editedAt, site.updatedAt, edits.editedAt].sort().pop(),
   };
 
   if (uncountDamaged) {
     summary.buckets = summary.buckets.map((bucket) => (
-      snapshot.problems.get(bucket.id) === 'damaged' ? { ...bucket, live: 0, pending: 0 } : bucket
+      snapshot.problems.get(bucket.id) === 'damaged' ? { ...bucket, ...countFarms([]) } : bucket
     ));
   }
   if (job?.siteId === siteId) {
@@ -64,7 +66,7 @@ const nextSummary = async (snapshot, batch, siteId, edits, {
   if (!site.deleted) return summary;
   // Another phone added a farm to it: the site comes back, so that the farm stays in view.
   if (farmCountOf(summary) > 0) return { ...summary, site: edited('sites', site, site, new Date().toISOString()) };
-  return pendingCountOf(summary) > 0 ? summary : null;
+  return pendingCountOf(summary) + keptCountOf(summary) > 0 ? summary : null;
 };
 
 /** Writes lots and their new pieces under new keys, and returns the manifest's list of lots. */
@@ -92,8 +94,9 @@ const nextLots = async (snapshot, batch, { lots = [], pieces = [] }, onProgress)
  * @param {object} snapshot
  * @param {object} changes `sites`, `farms` and `lots` as they are to be stored, the lots' new `pieces`, an
  *   import `job`, long lists to `attach` to a site that is among `sites`, as `{ siteId, lists }`,
- *   `uncountDamaged` to stop counting the farms of damaged buckets, and `rewriteManifest` where the
- *   snapshot's is not the stored one
+ *   `uncountDamaged` to stop counting the farms of damaged buckets, `rewriteManifest` where the
+ *   snapshot's is not the stored one, `isRedating` where times may go back, and other `values` as
+ *   `[key, json]`: the `early` ones may land even if the commit fails, the `last` only with it
  * @param {{onProgress?: (fraction: number) => void, signal?: AbortSignal}} [options]
  */
 export const commit = async (snapshot, changes, { onProgress, signal } = {}) => {
@@ -109,7 +112,9 @@ export const commit = async (snapshot, changes, { onProgress, signal } = {}) => 
   const batch = new Batch(snapshot.values, signal);
   const suffixes = new Map(snapshot.summarySuffixes);
   const summaries = new Map();
-  const lastEntries = [];
+  const { early = [], last = [] } = changes.values ?? {};
+  for (const [key, json] of early) await batch.add(key, json);
+  const lastEntries = last.flatMap(([key, json]) => entriesFor(key, json));
   let relisted = Boolean(changes.rewriteManifest) || changes.lots?.length > 0;
 
   for (const [siteId, siteEdits] of edits) {

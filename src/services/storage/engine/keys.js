@@ -21,4 +21,8 @@ export const lotKey = (accountId, suffix) => `${lotFolder(accountId)}lot-${suffi
 
 export const pieceKey = (accountId, pieceId) => `${lotFolder(accountId)}piece-${pieceId}`;
 
+export const linkKey = (accountId) => `backup/${accountId}/link`;
+
+export const deletionsFolder = (accountId) => `backup/${accountId}/deleted-`;
+
 export const noteKey = (accountId, name) => `notes/${accountId}/${encodeURIComponent(name)}`;

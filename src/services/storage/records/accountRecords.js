@@ -12,8 +12,11 @@ const allAsPending = async (snapshot) => {
     const synced = await snapshot.holdFarms(summary, (farm) => !isPending(farm));
     await runForEach(synced, (farm) => farms.push(withSyncState(farm, 'pending')));
   }
+  const lots = (await snapshot.readLots()).filter((lot) => !isPending(lot));
   snapshot.requireCertainty();
-  return { sites: summaries.map(({ site }) => withSyncState(site, 'pending')), farms };
+  const sites = summaries.map(({ site }) => site).filter((site) => !isPending(site));
+  const asPending = (record) => withSyncState(record, 'pending');
+  return { sites: sites.map(asPending), farms, lots: lots.map(asPending) };
 };
 
 /** The token is stored in the write that switches accounts, so it never meets another account's records. */

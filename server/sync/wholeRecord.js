@@ -1,0 +1,98 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { newKeySuffix } from '../../src/models/ids.js';
+import { KINDS } from '../../src/models/kinds.js';
+import { keeping, keptValue } from '../../src/models/merge.js';
+import { isBareDeletion } from '../../src/models/record.js';
+import { editIdsOf, hasMissedEdit, traceOfEdit } from '../../src/models/seen.js';
+import { changeTimeOf } from '../../src/plots/farm/fields.js';
+
+// A program that pushes without a mark sends whole records, and may not know every field.
+
+const FIELDS_SINCE_FIRST_RELEASE = /^(plotId|heldBack|accepted|own:.*)$/s;
+// What the app knows about a value is not true of the value that such a program puts in its place.
+const FACTS = new Set([
+  'unreadCountry', 'commodityMissing', 'unreadSize', 'sizeIsComputed', 'unreadShape', 'lowAccuracy',
+  'unwalkedSides', 'repaired',
+]);
+
+const differs = (value, other) => !isDeepStrictEqual(value ?? null, other ?? null);
+
+const keysOf = (field) => field.keys ?? [field.name];
+
+// The field table remembers every header that it meets, which a server must not.
+const ownCell = (header) => ({ name: `own:${header}`, header, valueOf: (farm) => farm.ownColumns?.[header] ?? null });
+
+/** A record that an app wrote is followed edit by edit. Any other comes back with nothing added. */
+const isFollowed = (record) => ['editIds', 'findings', 'ownerId'].some((key) => key in record);
+
+/** Whether a value is only what the program once pulled, in a field that it cannot have set. */
+const isStaleCopy = (sent, stored, { name }) => (
+  'rules' in sent && FIELDS_SINCE_FIRST_RELEASE.test(name) && hasMissedEdit(sent, stored, name)
+);
+
+/** Lays `sent` over `stored`, and names the fields that this changes. */
+const overlay = (kind, stored, sent) => {
+  const record = { ...stored, ...sent };
+  const changed = [];
+  for (const field of KINDS[kind].fieldsOf({}, {})) {
+    const keys = keysOf(field);
+    if (isStaleCopy(sent, stored, field)) {
+      record[field.name] = stored[field.name];
+    } else if (keys.some((key) => !FACTS.has(key) && differs(record[key], stored[key]))) {
+      keys.filter((key) => FACTS.has(key) || !(key in sent)).forEach((key) => delete record[key]);
+      changed.push(field);
+    } else {
+      keys.filter((key) => FACTS.has(key)).forEach((key) => {
+        record[key] = stored[key];
+      });
+    }
+  }
+  if (kind === 'farms') {
+    const given = Object.keys(sent.ownColumns ?? {}).map(ownCell).filter((field) => (
+      differs(field.valueOf(sent), field.valueOf(stored)) && !isStaleCopy(sent, stored, field)
+    ));
+    const cells = Object.fromEntries(given.map((field) => [field.header, field.valueOf(sent)]));
+    record.ownColumns = given.length > 0 ? { ...stored.ownColumns, ...cells } : stored.ownColumns;
+    changed.push(...given);
+  }
+  return { record, changed };
+};
+
+const traceOf = (stored, names, time) => traceOfEdit(stored, names, newKeySuffix(), time);
+
+const afterDeletion = (stored, sent) => {
+  const deletion = { ...sent, kept: undefined, ...traceOf(stored, ['deleted'], sent.updatedAt) };
+  if (stored.deleted) return { ...stored, ...deletion, kept: stored.kept };
+  // If it names a site that the farm has left, whoever sent it was out of date.
+  if (sent.siteId === stored.siteId || editIdsOf(stored, 'siteId').length === 0) return deletion;
+  const whole = {
+    ...stored, ...deletion, siteId: stored.siteId, kept: stored.kept,
+  };
+  return keeping(whole, [keptValue('deleted', false, stored.updatedAt)]);
+};
+
+/** Whether the program may have been unaware of the value that it replaces. */
+const mayHaveMissed = (sent, stored, { name }) => (
+  (name === 'geometry' && stored.polygon && !('polygon' in sent)) || hasMissedEdit(sent, stored, name)
+);
+
+/**
+ * What to store when a whole record is later than the stored one: one more edit, of the fields that it has.
+ */
+export const afterWholeRecord = (kind, stored, sent) => {
+  if (sent.deleted) return isFollowed(stored) ? afterDeletion(stored, sent) : sent;
+  if (isBareDeletion(stored)) {
+    const names = [...KINDS[kind].fieldsOf({}, {}).map(({ name }) => name), 'deleted'];
+    const trace = isFollowed(stored) && { kept: undefined, ...traceOf(stored, names, sent.updatedAt) };
+    return { ...sent, ...trace };
+  }
+
+  const { record, changed } = overlay(kind, stored, sent);
+  if (stored.deleted) record.deleted = false;
+  if (!isFollowed(stored)) return record;
+  const names = [...changed.map(({ name }) => name), ...(stored.deleted ? ['deleted'] : [])];
+  const lost = changed.filter((field) => mayHaveMissed(sent, stored, field))
+    .map((field) => keptValue(field.name, field.valueOf(stored), changeTimeOf(stored, field.name)));
+  return keeping({ ...record, kept: stored.kept, ...traceOf(stored, names, sent.updatedAt) }, lost);
+};

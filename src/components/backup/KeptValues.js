@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import useText from '../../i18n/useText';
+import { withKeptValue } from '../../models/merge';
+import { useRecords } from '../../redux/hooks';
+import { selectSummaries } from '../../redux/sitesSlice';
+import { sizes, space, tints } from '../../themes/theme';
+import Button from '../controls/Button';
+import AppText from '../display/AppText';
+import Notice from '../display/Notice';
+import { showToast } from '../display/toast';
+import PlotOutline from '../farm/PlotOutline';
+import useCountries from '../fields/useCountries';
+import useTask from '../hooks/useTask';
+import { fieldLabel, valueText } from './keptText';
+
+/** One version of a field. */
+const Version = ({
+  kind, record, name, label,
+}) => {
+  const text = useText();
+  const { nameOf } = useCountries();
+  const summaries = useSelector(selectSummaries);
+  const siteName = (id) => summaries.find(({ site }) => site.id === id)?.site.name;
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <AppText variant="small">{label}</AppText>
+        <AppText variant="strong" selectable>
+          {valueText(kind, record, name, { ...text, siteName, countryName: nameOf })}
+        </AppText>
+      </View>
+      {kind === 'farms' && name === 'geometry' && <PlotOutline farm={record} size={48} />}
+    </View>
+  );
+};
+
+const KeptValue = ({
+  kind, record, entry, title,
+}) => {
+  const { t, dateTime, failure } = useText();
+  const records = useRecords();
+  const task = useTask();
+  const { field: name } = entry;
+  const deletion = name === 'deleted' && (record.deleted ? 'deleted' : 'spared');
+  const words = `kept.${deletion || 'value'}`;
+  const field = !deletion && fieldLabel(kind, name, t);
+
+  const choose = async (takesBack) => {
+    const choice = { kind, id: record.id, entryIds: [entry.id] };
+    if (await task.run(() => records.chooseKept([choice], takesBack)) && takesBack) showToast(t(`${words}.done`));
+  };
+
+  return (
+    <View role="group" aria-label={[title, field].filter(Boolean).join(', ') || undefined} style={styles.card}>
+      {title ? <AppText variant="heading">{title}</AppText> : null}
+      <AppText variant="small">{t(`${words}.message`, { field })}</AppText>
+      {deletion === 'deleted' && kind === 'farms' && (
+        <Version kind={kind} record={record} name="geometry" label={t('fields.geometry')} />
+      )}
+      {!deletion && (
+        <>
+          <Version kind={kind} record={record} name={name} label={t('kept.current')} />
+          <Version
+            kind={kind}
+            record={withKeptValue(kind, record, entry)}
+            name={name}
+            label={t('kept.other', { time: dateTime(entry.changedAt) })}
+          />
+        </>
+      )}
+      {task.error && <Notice tone="error" message={failure(task.error)} />}
+      <View style={styles.actions}>
+        <Button kind="secondary" compact style={styles.action} label={t(`${words}.takeBack`)} onPress={() => choose(true)} />
+        <Button kind="secondary" compact style={styles.action} label={t(`${words}.dismiss`)} onPress={() => choose(false)} />
+      </View>
+    </View>
+  );
+};
+
+/** The values of a record that lost to another device's change, each to take back or dismiss. */
+const KeptValues = ({ kind = 'farms', record, title }) => (record.kept ?? [])
+  .filter(({ field }) => !record.deleted || field === 'deleted')
+  .map((entry) => <KeptValue key={entry.id} kind={kind} record={record} entry={entry} title={title} />);
+
+const styles = StyleSheet.create({
+  card: {
+    padding: space.md, gap: space.sm, borderRadius: sizes.radius, backgroundColor: tints.warning,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+});
+
+export default KeptValues;
