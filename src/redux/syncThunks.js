@@ -24,13 +24,13 @@ export const startSync = () => (dispatch, getState, { records, auth, sync }) => 
     mayStart: () => !stopped && selectMayBackUp(getState()),
   });
 
-  let shownToken;
+  let shown;
   const follow = ({ byUser }) => {
     dispatch(syncChanged({ pending: records.pendingCount(), kept: records.keptCount() }));
     const { token = null, user = null, serverUrl } = auth.getSession() ?? {};
-    if (token !== shownToken) {
-      const isSignIn = Boolean(token) && shownToken !== undefined;
-      shownToken = token;
+    if (token !== shown?.token || records.accountId() !== shown.accountId) {
+      const isSignIn = Boolean(token && shown);
+      shown = { token, accountId: records.accountId() };
       if (token && serverUrl !== selectServerUrl(getState())) dispatch(settingsChanged({ serverUrl }));
       dispatch(userChanged(user));
       dispatch(syncChanged({

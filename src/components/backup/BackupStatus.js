@@ -23,9 +23,9 @@ export const clockNotice = (skew, t) => {
 };
 
 /** The one thing, if any, that stands between the user and a backup. */
-const obstacleOf = (sync, { user, waitsForWifi }, { t, dateTime }) => {
+const obstacleOf = (sync, { user, owner, waitsForWifi }, { t, dateTime }) => {
   if (!sync.online) return { tone: 'warning', title: t('sync.needsInternet'), message: t('sync.needsInternetHint') };
-  if (!user && sync.expired) return { tone: 'warning', message: t('sync.failures.unauthorized') };
+  if (!user && owner) return { tone: 'warning', message: t('sync.failures.unauthorized') };
   if (!user) return { message: t('sync.needsAccount') };
   if (sync.failure) {
     const next = sync.retryAt ? t('sync.retryAt', { time: dateTime(sync.retryAt) }) : t('sync.retryByHand');
@@ -44,7 +44,7 @@ const BackupStatus = ({ onSignIn }) => {
   const records = useRecords();
   const user = useSelector(selectUser);
   const waitsForWifi = useSelector(selectWaitsForWifi);
-  const obstacle = obstacleOf(sync, { user, waitsForWifi }, text);
+  const obstacle = obstacleOf(sync, { user, owner: records.owner(), waitsForWifi }, text);
 
   useEffect(() => {
     dispatch(refreshSyncState());

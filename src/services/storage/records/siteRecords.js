@@ -19,7 +19,7 @@ export const siteRecords = (database) => ({
   pendingCount: () => [...database.summaries.values()].reduce((sum, each) => sum + pendingCountOf(each), 0)
     + [...database.lots.values()].filter(isPending).length,
 
-  /** Without an `id` the site is new. */
+  /** Writes the given fields over the site as it is stored. Without an `id` the site is new. */
   saveSite: (fields) => database.run(async (snapshot) => {
     const previous = fields.id ? (await snapshot.requireSummary(fields.id)).site : null;
     const site = edited('sites', {
@@ -32,7 +32,7 @@ export const siteRecords = (database) => ({
     return site;
   }),
 
-  deleteSite: (siteId) => database.run(async (snapshot) => {
+  deleteSite: (siteId, control) => database.run(async (snapshot) => {
     const summary = await snapshot.requireSummary(siteId);
     const farms = await snapshot.holdFarms(summary, (farm) => !farm.deleted);
     snapshot.requireCertainty();
@@ -41,6 +41,6 @@ export const siteRecords = (database) => ({
       sites: [deleted('sites', summary.site, now)],
       farms: await runMap(farms, (farm) => deletedFarm(farm, now)),
       uncountDamaged: true,
-    });
+    }, control);
   }),
 });
