@@ -43,7 +43,7 @@ const ListingMap = ({
   const { result: drawing } = useSteps(useMemo(
     () => survey && listing && (() => drawListing(survey, listing, withOthers)),
     [survey, listing, withOthers],
-  ));
+  ), { quiet: true });
   const marks = useMemo(() => {
     const farm = contents?.survey.get(farmId);
     return farm && markFarm(contents.survey, farm);

@@ -15,6 +15,8 @@ import BulkSheet from './BulkSheet';
 
 const COMMODITY = fieldNamed('commodity');
 
+const idsOf = (farms) => farms.map(({ id }) => id);
+
 /** Those of the `farms` that are `hidden` from the list are deleted only if the user says so. */
 export const DeleteSheet = ({
   siteId, farms, hidden = [], ...props
@@ -22,13 +24,13 @@ export const DeleteSheet = ({
   const { t } = useText();
   const records = useRecords();
   const [{ all, shown }] = useState(() => {
-    const unseen = new Set(hidden);
-    return { all: farms, shown: farms.filter((farm) => !unseen.has(farm)) };
+    const unseen = new Set(idsOf(hidden));
+    return { all: farms, shown: farms.filter(({ id }) => !unseen.has(id)) };
   });
   const [withHidden, setWithHidden] = useState(false);
   const doomed = withHidden ? all : shown;
   const work = async (control) => {
-    await records.deleteFarms(siteId, doomed.map(({ id }) => id), control);
+    await records.deleteFarms(siteId, idsOf(doomed), control);
     return () => records.saveFarms(siteId, doomed);
   };
   return (

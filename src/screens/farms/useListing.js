@@ -14,7 +14,7 @@ const useListing = (contents) => {
   const { result, error } = useSteps(useMemo(
     () => contents && (() => listFarms(contents, criteria, t)),
     [contents, criteria, t],
-  ));
+  ), { quiet: true });
   const change = useCallback((changesTo) => setCriteria((last) => ({ ...last, ...changesTo(last) })), []);
   const actions = useMemo(() => ({
     search: (query) => change(() => ({ query })),

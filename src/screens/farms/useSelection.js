@@ -1,4 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import {
+  startTransition, useCallback, useMemo, useState,
+} from 'react';
 import { usePreventRemove } from '@react-navigation/native';
 
 /**
@@ -25,6 +27,8 @@ const useSelection = (navigation, contents, listing) => {
   );
   const hidden = useMemo(() => farms?.filter(({ id }) => !listing?.indexOf.has(id)) ?? [], [farms, listing]);
   const shownCount = (farms?.length ?? 0) - hidden.length;
+  const hiddenIds = () => hidden.map(({ id }) => id);
+  const set = (list) => setIds(new Set(list));
 
   return {
     ids,
@@ -33,9 +37,9 @@ const useSelection = (navigation, contents, listing) => {
     holdsAllShown: shownCount > 0 && shownCount === listing.ids.length,
     toggle,
     end,
-    set: (list) => setIds(new Set(list)),
-    tickShown: () => setIds(new Set([...ids ?? [], ...listing.ids])),
-    untickShown: () => setIds(new Set(hidden.map(({ id }) => id))),
+    set,
+    tickShown: () => startTransition(() => set(listing.ids.concat(hiddenIds()))),
+    untickShown: () => set(hiddenIds()),
   };
 };
 

@@ -91,7 +91,7 @@ const FarmDesk = ({
     <>
       <DeskBar site={site} list={list} actions={actions} hasFarms={hasFarms} />
       <View style={styles.body}>
-        {hasFarms && <QueueRail list={list} />}
+        {hasFarms && <QueueRail listing={listing} filters={list.filters} filter={list.filter} />}
         <View style={styles.fill}>
           <ListNotices openSite={openSite} list={list} />
           {hasFarms && (

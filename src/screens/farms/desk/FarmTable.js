@@ -139,7 +139,8 @@ const FarmTable = ({
         ref={rows}
         role="rowgroup"
         data={listing.rows}
-        keyExtractor={({ id }) => id}
+        // A new order then changes the rows' texts, which is far quicker than making them anew.
+        keyExtractor={(_, index) => String(index)}
         getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
         renderItem={({ item, index }) => (
           <TableRow

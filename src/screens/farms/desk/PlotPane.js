@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/controls/Button';
@@ -7,6 +8,7 @@ import useText from '../../../i18n/useText';
 import { colors, space } from '../../../themes/theme';
 import FarmFacts from '../../details/FarmFacts';
 import Findings from '../../details/Findings';
+import { HoldSheet } from '../../mend/decisionSheets';
 
 /** The table's open farm, beneath the map: what is wrong with it, how to mend that, and the next one. */
 const PlotPane = ({
@@ -14,6 +16,8 @@ const PlotPane = ({
 }) => {
   const { t } = useText();
   const { navigate } = useNavigation();
+  const [holding, setHolding] = useState(false);
+  const stopHolding = () => setHolding(false);
   const { id } = cursor.place;
   const farm = survey.get(id);
   const index = listing.indexOf.get(id);
@@ -37,11 +41,15 @@ const PlotPane = ({
         <ScrollView key={id} contentContainerStyle={styles.body}>
           <Findings farm={farm} findings={survey.findingsOf(id)} onOpenFarm={cursor.visit} />
           <View style={styles.links}>
-            <Button kind="text" icon="pencil-outline" label={t('common.edit')} onPress={() => navigate('FarmForm', { siteId: site.id, farmId: id })} />
-            <Button kind="text" icon="open-in-new" label={t('details.title')} onPress={() => onOpenDetails(farm)} />
+            <Button kind="text" label={t('common.edit')} onPress={() => navigate('FarmForm', { siteId: site.id, farmId: id })} />
+            {!farm.heldBack && <Button kind="text" label={t('mend.hold.action')} onPress={() => setHolding(true)} />}
+            <Button kind="text" label={t('details.title')} onPress={() => onOpenDetails(farm)} />
           </View>
           <FarmFacts farm={farm} site={site} />
         </ScrollView>
+      )}
+      {farm && holding && (
+        <HoldSheet siteId={site.id} farms={[farm]} onDone={stopHolding} onClose={stopHolding} />
       )}
     </View>
   );

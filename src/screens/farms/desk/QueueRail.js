@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/display/AppText';
 import useText from '../../../i18n/useText';
@@ -7,8 +8,8 @@ import { countChoices } from '../countChoices';
 
 export const RAIL_WIDTH = 204;
 
-/** The counts down the side of the table. */
-const QueueRail = ({ list }) => {
+/** The counts down the side of the table. Takes the `listing`, `filters` and `filter` of `useListing`. */
+const QueueRail = (list) => {
   const { t, area } = useText();
   const { validations, kinds, commodities } = countChoices(t, list);
   const groups = Object.entries({ validation: validations, finding: kinds, commodity: commodities });
@@ -34,4 +35,4 @@ const styles = StyleSheet.create({
   title: { marginLeft: 10, marginBottom: space.xs },
 });
 
-export default QueueRail;
+export default memo(QueueRail);
