@@ -1,5 +1,5 @@
 import {
-  act, fireEventAsync, screen, waitFor,
+  act, fireEvent, screen, waitFor,
 } from '@testing-library/react-native';
 import { disk } from '../support/native/asyncStorage';
 import { mapPage } from '../support/native/webview';
@@ -164,14 +164,16 @@ describe('a selection', () => {
     await press('Select all shown');
     await screen.findByRole('heading', { name: '2 selected · 1 hidden' });
   };
-  const confirm = async (name) => fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
+  const confirm = (name) => {
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  };
 
   test('Delete names its farms, and leaves the hidden ones', async () => {
     await selectTwoAndHideOne();
     await press('Delete');
     expect(await screen.findByRole('heading', { name: 'Delete this farm?' })).toBeVisible();
     expect(screen.queryByText(/Awa Koné/)).toBeNull();
-    await confirm('Delete');
+    confirm('Delete');
     await press('Show all farms');
     expect(await screen.findByRole('heading', { name: '6 farms' })).toBeVisible();
     expect(screen.getByRole('button', { name: /^Awa Koné,/ })).toBeVisible();
@@ -180,9 +182,9 @@ describe('a selection', () => {
   test('the hidden ones are deleted once that is asked for', async () => {
     await selectTwoAndHideOne();
     await press('Delete');
-    await fireEventAsync(screen.getByRole('switch', { name: /^Also delete/ }), 'valueChange', true);
+    fireEvent(screen.getByRole('switch', { name: /^Also delete/ }), 'valueChange', true);
     expect(screen.getByText('Awa Koné, Grand Point')).toBeVisible();
-    await confirm('Delete');
+    confirm('Delete');
     expect(await screen.findByRole('heading', { name: '0 of 5 farms' })).toBeVisible();
   });
 
@@ -211,11 +213,10 @@ describe('a selection', () => {
           resume = resolve;
         });
       };
-      const confirming = confirm(confirmLabel);
+      confirm(confirmLabel);
       await waitFor(() => expect(resume).toBeDefined());
       await press('Cancel');
       resume();
-      await confirming;
       await screen.findByText('Cancelled. Nothing was changed.');
       expect(await screen.findByRole('heading', { name: '7 farms' })).toBeVisible();
       expect(await figure(/^Cocoa: 5 farms/)).toBeVisible();
