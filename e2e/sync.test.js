@@ -17,7 +17,7 @@ before(async () => {
 after(() => rig.close());
 
 /** From any "Sign in" button. With a `name` it creates the account. */
-const signIn = async (page, email, name) => {
+const signIn = async (page, email, name, answer) => {
   await press(page, 'Sign in');
   if (name) {
     await press(page, 'New here? Create an account');
@@ -26,6 +26,7 @@ const signIn = async (page, email, name) => {
   await type(page, 'E-mail', email);
   await page.getByLabel('Password', { exact: true }).fill('correct horse');
   await press(page, name ? 'Create account' : 'Sign in');
+  if (answer) await press(page, answer);
   await see(page, /^Signed in as/);
 };
 
@@ -73,11 +74,13 @@ test('acceptance 10: a new device restores all sites and farms', async () => {
   await importFile(old.page, 'farms.csv', FARMS);
   await press(old.page, 'Back');
   await press(old.page, 'Pending 5');
-  await signIn(old.page, 'juma@example.org', 'Juma');
+  await signIn(old.page, 'juma@example.org', 'Juma', 'Add to my account');
   await see(old.page, 'Synced');
 
   const { page, errors } = await rig.openDevice();
   await signIn(page, 'juma@example.org');
+  await see(page, 'Not restored');
+  await see(page, 'This account has a backup');
   await restoreByMerge(page, '2 sites · 3 farms');
   await page.reload();
   await see(page, 'South Ridge');
@@ -102,4 +105,46 @@ test('when another account signs in, every tab stops showing the first one’s s
   await see(otherTab, 'No sites yet');
   await openMenu(otherTab, 'Settings');
   await see(otherTab, 'baraka@example.org');
+});
+
+test('two devices that change one farm keep both changes, and the value that lost can be taken back', async () => {
+  const [first, second] = [await rig.openDevice(), await rig.openDevice()];
+  await signIn(first.page, 'zawadi@example.org', 'Zawadi');
+  await createSite(first.page, 'North Ridge');
+  await openSite(first.page, 'North Ridge');
+  await importFile(first.page, 'farms.csv', FARMS);
+  await see(first.page, 'Synced');
+  await press(first.page, 'Back');
+  await signIn(second.page, 'zawadi@example.org');
+  await restoreByMerge(second.page, '1 site · 3 farms');
+
+  const editOffline = async ({ page, context }, fields) => {
+    await context.setOffline(true);
+    await openSite(page, 'North Ridge');
+    await press(page, /^Asha Mwangi/);
+    await press(page, 'Edit');
+    for (const [label, text] of Object.entries(fields)) await type(page, label, text);
+    await press(page, 'Save farm');
+    await see(page, fields.Village);
+    await press(page, 'Back');
+    await press(page, 'Back');
+    await button(page, 'Offline, Pending 1').waitFor();
+  };
+  await editOffline(first, { Village: 'Uru', 'Member ID': 'M-7' });
+  await editOffline(second, { Village: 'Mwika' });
+  for (const { page, context } of [first, second]) {
+    await context.setOffline(false);
+    await see(page, 'Synced');
+  }
+
+  const { page } = second;
+  await press(page, 'Check them');
+  await see(page, 'Village: changed on two devices. The later change is in use.');
+  await press(page, 'Take back the other');
+  await see(page, 'Taken back');
+  await press(page, 'Back');
+  await openSite(page, 'North Ridge');
+  await press(page, /^Asha Mwangi/);
+  for (const text of ['Uru', 'M-7']) await see(page, text);
+  assert.deepEqual([...first.errors, ...second.errors], []);
 });

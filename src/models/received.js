@@ -1,6 +1,7 @@
 // The server checks little more than a record's shape, and other programs may write to it. Whatever is not
 // of the type that the app expects is left out here, so that no screen need doubt a stored record.
 import { recheckFarm } from '../plots/checks/revise.js';
+import { COMMODITIES } from '../plots/commodities.js';
 import { TEXT_FIELDS } from '../plots/farm/fields.js';
 import { UNITS } from '../plots/units.js';
 import { isTooDeep } from './depth.js';
@@ -32,7 +33,6 @@ const table = (read) => (value) => (isObject(value)
     .filter(([, each]) => each !== undefined))
   : undefined);
 const unread = only((value) => isText(value.text) && isFinding(value.finding));
-const textRefs = table(only(isTextRef));
 
 const COMMON_READERS = {
   createdAt: only(isTime),
@@ -42,6 +42,36 @@ const COMMON_READERS = {
 };
 
 const readersOfTexts = (names) => Object.fromEntries(names.map((name) => [name, text]));
+
+const withTypes = (readers, record) => {
+  const typed = {};
+  Object.keys(record).forEach((key) => {
+    const value = record[key];
+    if (key === '__proto__' || isTooDeep(value)) return;
+    const next = value !== null && Object.hasOwn(readers, key) ? readers[key](value) : value;
+    if (next !== undefined) typed[key] = next;
+  });
+  return typed;
+};
+
+const SHIPMENT_READERS = {
+  ...readersOfTexts(['name', 'buyer', 'country']),
+  commodity: only((commodity) => COMMODITIES.includes(commodity)),
+  harvestFrom: only(isTime),
+  harvestTo: only(isTime),
+  texts: table(only(isTextRef)),
+};
+
+const REVISION_READERS = {
+  ...SHIPMENT_READERS,
+  ...Object.fromEntries(['listedCount', 'coveredCount', 'plotCount', 'hectares'].map((name) => [name, number])),
+  files: list(hasTexts('name', 'mimeType')),
+};
+
+const revision = (sent) => {
+  const typed = withTypes(REVISION_READERS, sent);
+  return { ...typed, texts: typed.texts ?? {}, files: typed.files ?? [] };
+};
 
 const READERS = {
   sites: { ...COMMON_READERS, ...readersOfTexts(Object.keys(tidySite({}))) },
@@ -69,23 +99,9 @@ const READERS = {
   },
   lots: {
     ...COMMON_READERS,
-    name: text,
-    texts: textRefs,
-    revisions: (value) => list((each) => isId(each?.id) && isTime(each.createdAt))(value)
-      ?.map((revision) => ({ ...revision, texts: textRefs(revision.texts) ?? {} })),
+    ...SHIPMENT_READERS,
+    revisions: (value) => list((each) => isId(each?.id) && isTime(each.createdAt))(value)?.map(revision),
   },
-};
-
-const withTypes = (kind, record) => {
-  const typed = {};
-  Object.keys(record).forEach((key) => {
-    const read = Object.hasOwn(READERS[kind], key) && READERS[kind][key];
-    const value = record[key];
-    if (key === '__proto__' || isTooDeep(value)) return;
-    const next = read && value !== null ? read(value) : value;
-    if (next !== undefined) typed[key] = next;
-  });
-  return typed;
 };
 
 /** A size in a unit that the app lacks is kept as written, and never taken for hectares. */
@@ -114,7 +130,7 @@ const checkedKept = (kind, record, entry) => {
   if (entry.field === 'deleted') return entry.value === !record.deleted ? [entry] : [];
   if (entry.field === 'siteId' && !isId(entry.value)) return [];
   try {
-    const taken = COMPLETE[kind](withTypes(kind, withKeptValue(kind, record, entry)));
+    const taken = COMPLETE[kind](withTypes(READERS[kind], withKeptValue(kind, record, entry)));
     return [{ ...entry, value: KINDS[kind].fieldNamed(entry.field).valueOf(taken) }];
   } catch {
     return [];
@@ -123,7 +139,7 @@ const checkedKept = (kind, record, entry) => {
 
 /** A record from the server, as the app can store and show it. */
 export const received = (kind, sent) => {
-  const { kept, ...typed } = withTypes(kind, sent);
+  const { kept, ...typed } = withTypes(READERS[kind], sent);
   typed.deleted = typed.deleted === true;
   const holdsEdit = kept?.some(({ field, value }) => field === 'deleted' && value === false);
   if (kind !== 'sites' && typed.deleted && !holdsEdit) return typed;

@@ -311,9 +311,9 @@ describe('a lot', () => {
   );
 
   test('keeps the revisions of both devices, byte for byte, also on a restored one', async () => {
-    await asha.records.addRevision(lot.id, {}, { file: FILE });
+    await asha.records.addRevision(lot.id, { files: [] }, { file: FILE });
     await pause();
-    await juma.records.addRevision(lot.id, {}, { file: 'Of Juma' });
+    await juma.records.addRevision(lot.id, { files: [] }, { file: 'Of Juma' });
     await juma.records.saveLot({ id: lot.id, buyer: 'Nord' });
     await meet();
     const fresh = await startDevice(account);
@@ -324,7 +324,7 @@ describe('a lot', () => {
   });
 
   test('is deleted everywhere, unless a revision was sent meanwhile', async () => {
-    await asha.records.addRevision(lot.id, {}, { file: FILE });
+    await asha.records.addRevision(lot.id, { files: [] }, { file: FILE });
     await juma.records.deleteLot(lot.id);
     await meet(juma, asha);
     expect(await filesOn(juma)).toEqual([FILE]);
@@ -335,7 +335,7 @@ describe('a lot', () => {
   });
 
   test('resumes its upload at the piece that failed', async () => {
-    await asha.records.addRevision(lot.id, {}, { file: FILE });
+    await asha.records.addRevision(lot.id, { files: [] }, { file: FILE });
     const sent = () => server.calls.filter(({ path, body }) => path.includes('pieces') && body.length > 0);
     server.reset();
     server.intercept = (pass) => (sent().length === 4 ? undefined : pass());

@@ -121,7 +121,7 @@ describe.each(DATABASES)('on %s', (_, newDatabase) => {
       } else if (choice < 4) {
         witness.saved('lots', lot, await records.saveLot({ id: lot.id, [pick(WATCHED.lots)]: `Value ${step}` }));
       } else if (choice < 7) {
-        const { revisions } = await records.addRevision(lot.id, {}, { file: `File ${step}` });
+        const { revisions } = await records.addRevision(lot.id, { files: [] }, { file: `File ${step}` });
         witness.sent.set(revisions.at(-1).id, `File ${step}`);
       } else {
         await records.deleteLot(lot.id);

@@ -43,5 +43,6 @@ export const fieldLabel = (kind, name, t) => {
   const field = KINDS[kind].fieldNamed(name);
   if (field.isOwn) return field.column;
   if (kind === 'farms') return t(name === 'siteId' ? 'kept.site' : `fields.${name}`);
-  return t(`kept.lotFields.${name}`, { defaultValue: t('kept.lotFields.other') });
+  if (name === 'text:members') return t('kept.members');
+  return t(`${['commodity', 'country'].includes(name) ? '' : 'lots.'}fields.${name}`, { defaultValue: t('kept.lotDetail') });
 };

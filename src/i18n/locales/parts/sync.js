@@ -50,9 +50,8 @@ export const en = {
     otherSite: 'A site that is not on this device',
     boundary: { one: 'Boundary of %{count} corner', other: 'Boundary of %{count} corners' },
     text: { one: 'A list of %{count} character', other: 'A list of %{count} characters' },
-    lotFields: {
-      name: 'Name', commodity: 'Commodity', buyer: 'Buyer', 'text:members': 'Members', other: 'A detail of the lot',
-    },
+    members: 'Delivery list',
+    lotDetail: 'A detail of the lot',
     value: {
       message: '%{field}: changed on two devices. The later change is in use.',
       takeBack: 'Take back the other',
@@ -133,9 +132,8 @@ export const fr = {
     otherSite: 'Un site absent de cet appareil',
     boundary: { one: 'Contour de %{count} sommet', other: 'Contour de %{count} sommets' },
     text: { one: 'Une liste de %{count} caractère', other: 'Une liste de %{count} caractères' },
-    lotFields: {
-      name: 'Nom', commodity: 'Produit', buyer: 'Acheteur', 'text:members': 'Membres', other: 'Un détail du lot',
-    },
+    members: 'Liste des livraisons',
+    lotDetail: 'Un détail du lot',
     value: {
       message: '%{field} : modifié sur deux appareils. La dernière modification est retenue.',
       takeBack: 'Reprendre l’autre',
