@@ -49,6 +49,18 @@ test('nothing is guessed where a plot could be either of two', () => {
   expect(pairsOf(Array.from({ length: 3000 }, (_, index) => pointAt(`p${index}`, 0, 0)))).toEqual([]);
 });
 
+test('a farm waits until the values that a backup kept for it are settled', () => {
+  expect(pairsOf([{ ...pointAt('point', 9, 9), kept: [{ field: 'village' }] }, boundary('boundary')])).toEqual([]);
+});
+
+test('a point on the centroid of a boundary is its double, though it lies outside', () => {
+  const horseshoe = boundary('horseshoe', {
+    polygon: inMetres([[0, 0], [90, 0], [90, 90], [80, 90], [80, 10], [10, 10], [10, 90], [0, 90]]),
+  });
+  const centred = pointAt('point', 0, 0, { point: [horseshoe.longitude, horseshoe.latitude] });
+  expect(pairsOf([centred, horseshoe])).toEqual(['point+horseshoe']);
+});
+
 test('the older record is kept, and a stored one before a row of a file', () => {
   const stored = { ...pointAt('stored', 50, 50), createdAt: '2026-03-01T00:00:00.000Z' };
   expect(pairsOf([boundary(undefined), stored])).toEqual(['stored+undefined']);

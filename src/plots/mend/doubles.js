@@ -1,12 +1,12 @@
 import { isAccepted } from '../checks/accepted.js';
 import { hasFinding } from '../checks/catalogue.js';
+import { atSamePlace } from '../checks/comparisons.js';
 import { withFieldsOf } from '../checks/revise.js';
 import { changedFields, givenCommodity, isMapped } from '../farm/fields.js';
 import { plotIdKey, zerolessKey } from '../farm/plotIds.js';
 import { BoxTree } from '../geometry/BoxTree.js';
 import { positionOf } from '../geometry/coordinates.js';
-import { distanceM } from '../geometry/distance.js';
-import { metresPerDegree } from '../geometry/ellipsoid.js';
+import { boxAround, distanceM } from '../geometry/distance.js';
 import { containsPoint, footprintOf } from '../geometry/footprint.js';
 import { ACCURACY_GATE_M } from '../limits.js';
 import { eachInSteps } from '../steps.js';
@@ -15,7 +15,6 @@ import { fold, wordsOf } from '../words.js';
 
 // Two fixes of one spot may lie this far apart.
 const CLOSE_M = ACCURACY_GATE_M;
-const CENTRED_M = 1;
 // Where more plots of one name or member meet, nothing says which belong together.
 const MAX_NEARBY = 20;
 
@@ -48,25 +47,19 @@ const areToldApart = (a, b) => contradict(a.identity, b.identity) || areListedAp
 
 /** How far a point is from being the other plot, in metres; null when it is not that plot. */
 function gapBetween(point, other) {
+  if (other.box.ring) {
+    return containsPoint(other.box, point.box) || atSamePlace(point.farm, other.farm) ? 0 : null;
+  }
   const gap = distanceM(positionOf(point.farm), positionOf(other.farm));
-  if (other.box.ring) return gap <= CENTRED_M || containsPoint(other.box, point.box) ? 0 : null;
   // Gardens lie closer together than two fixes do.
   const widthM = Math.sqrt(1e4 * Math.min(hectaresOf(point.farm) || 1, hectaresOf(other.farm) || 1));
   return gap <= Math.min(CLOSE_M, widthM) ? gap : null;
 }
 
-function widened(box) {
-  const { east, north } = metresPerDegree(box.south);
-  const [wide, tall] = [Math.min(1, CLOSE_M / east), CLOSE_M / north];
-  return {
-    west: box.west - wide, south: box.south - tall, east: box.east + wide, north: box.north + tall,
-  };
-}
-
 /** A farm of a survey, and those that touch it or are close to it. */
 export function farmsAround(survey, farm) {
   if (!isMapped(farm)) return [];
-  const box = widened(footprintOf(farm));
+  const box = farm.polygon ? footprintOf(farm) : boxAround(positionOf(farm), CLOSE_M);
   return survey.within([box.west, box.south, box.east, box.north]);
 }
 
@@ -75,8 +68,8 @@ function* indexByMember(farms) {
   const groups = new Map();
   const entries = [];
   yield* eachInSteps(farms, (farm, order) => {
-    // A crossed ring has no inside until it is repaired.
-    if (!isMapped(farm) || (farm.polygon && !farm.computedAreaHa)) return;
+    // A crossed ring has no inside until it is repaired, and values that a backup kept must be settled first.
+    if (!isMapped(farm) || (farm.polygon && !farm.computedAreaHa) || farm.kept) return;
     const identity = identityOf(farm);
     const entry = {
       farm, order, identity, box: null, trees: [], matches: [], isCrowded: false,
@@ -101,7 +94,7 @@ function* indexByMember(farms) {
 
 /** Notes on both entries each plot that a point could be, and adds the pair to `pairs`. */
 function matchPoint(point, pairs) {
-  const box = widened(point.box);
+  const box = boxAround(positionOf(point.farm), CLOSE_M);
   const nearby = new Set();
   const isOneTooMany = (other) => nearby.add(other).size > MAX_NEARBY;
   const isCrowded = point.trees.some((tree) => tree.some(box, isOneTooMany));

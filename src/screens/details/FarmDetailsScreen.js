@@ -4,6 +4,7 @@ import AppText from '../../components/display/AppText';
 import Button from '../../components/controls/Button';
 import EmptyState from '../../components/layout/EmptyState';
 import FarmBadge from '../../components/farm/FarmBadge';
+import KeptValues from '../../components/backup/KeptValues';
 import Page from '../../components/layout/Page';
 import SiteLoading from '../../components/farm/SiteLoading';
 import useText from '../../i18n/useText';
@@ -64,6 +65,7 @@ const FarmDetailsScreen = ({ navigation, route: { params: { siteId, farmId, orde
           </View>
           <FarmMap contents={contents} farmId={farmId} />
           <UnsavedNotice farm={farm} />
+          <KeptValues record={farm} />
           <Findings
             key={farmId}
             farm={farm}

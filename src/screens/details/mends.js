@@ -24,14 +24,14 @@ const MENDS_BY_CODE = {
   overlap: ['giveStrip', 'openOther', 'editBoundary'],
   'same-place': ['openOther', 'editFarm'],
   'held-back': ['release'],
-  'not-compared': [],
   repaired: [],
 };
 
 /** The name in AXIS_MENDS of what would put a finding right, if any. */
 export const axisMendOf = ({ mend, swapMends }) => mend ?? (swapMends ? 'swap' : null);
 
-function ownMends(farm, { code }) {
+function ownMends(farm, { code, otherId }) {
+  if (code === 'not-compared') return otherId ? ['openOther', 'editBoundary'] : [];
   if (code === 'low-accuracy') return [farm.polygon ? 'editBoundary' : 'capturePoint'];
   const mends = MENDS_BY_CODE[code] ?? ['editFarm'];
   return code === farm.unreadShape?.finding.code && hasSafeRepair(farm) ? ['repair', ...mends] : mends;

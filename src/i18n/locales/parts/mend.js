@@ -26,7 +26,6 @@ export const en = {
     'side-not-walked': 'Side not walked',
     repaired: 'Repaired',
     'commodity-not-covered': 'Commodity not covered',
-    'not-compared': 'Not compared',
   },
   details: {
     plotNamed: 'Plot %{plotId}',
@@ -218,7 +217,6 @@ export const fr = {
     'side-not-walked': 'Côté non parcouru',
     repaired: 'Réparée',
     'commodity-not-covered': 'Produit non visé',
-    'not-compared': 'Non comparée',
   },
   details: {
     plotNamed: 'Parcelle %{plotId}',
