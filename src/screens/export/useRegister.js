@@ -25,18 +25,25 @@ const useRegister = (siteId) => {
     .filter(({ site }) => !siteId || site.id === siteId)
     .map(({ site: { id, name, country } }) => ({ id, name, country }))));
   const sites = useMemo(() => JSON.parse(sitesText), [sitesText]);
-  const [state, setState] = useState({ progress: 0 });
+  const [state, setState] = useState({});
+  const [progress, setProgress] = useState(0);
   const current = state.sites === sites && state.version === version;
 
   useEffect(() => {
     if (!focused || current) return undefined;
     const controller = new AbortController();
     const { signal } = controller;
-    const report = (next) => signal.aborted || setState({ progress: 0, ...next });
+    const report = (outcome) => {
+      if (signal.aborted) return;
+      setState(outcome);
+      setProgress(0);
+    };
     const read = async () => {
       const lists = [];
       for (const { id } of sites) {
-        const onProgress = (share) => report({ progress: (lists.length + share) / sites.length });
+        // In tenths, since each new figure draws the screen again.
+        const onProgress = (share) => signal.aborted
+          || setProgress(Math.ceil((10 * (lists.length + share)) / sites.length) / 10);
         lists.push(await cache.farmsOf(id, { signal, onProgress }));
       }
       return [].concat(...lists);
@@ -46,7 +53,7 @@ const useRegister = (siteId) => {
   }, [focused, current, sites, version, cache]);
 
   return {
-    sites, farms: current ? state.farms : null, progress: state.progress, error: state.error,
+    sites, farms: current ? state.farms : null, progress, error: state.error,
   };
 };
 

@@ -1,3 +1,4 @@
+import KeptValues from '../../components/backup/KeptValues';
 import StorageProblems from '../../components/backup/StorageProblems';
 import Fact from '../../components/display/Fact';
 import Figures from '../../components/display/Figures';
@@ -57,6 +58,7 @@ const LotOverview = ({
   return (
     <>
       <StorageProblems />
+      <KeptValues kind="lots" record={lot} />
       {error && <Notice tone="error" message={failure(error)} />}
       {(withoutCountry > 0 || Boolean(lot.country)) && (
         <CountryField

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Badge from '../../components/display/Badge';
 import Icon from '../../components/display/Icon';
 import FarmBadge, { verdictOf } from '../../components/farm/FarmBadge';
@@ -28,7 +29,7 @@ function subtitleOf({ t, area }, {
 }
 
 /** One listed member or plot. */
-export const LineRow = ({ line, commodity, onPress }) => {
+export const LineRow = memo(({ line, commodity, onOpen }) => {
   const text = useText();
   const title = titleOfLine(text.t, line);
   const subtitle = subtitleOf(text, line);
@@ -37,14 +38,14 @@ export const LineRow = ({ line, commodity, onPress }) => {
   return (
     <ListRow
       aria-label={[title, status, subtitle].join(', ')}
-      onPress={onPress}
+      onPress={() => onOpen(line.key)}
       lead={farm ? <PlotOutline farm={farm} /> : <Icon name={line.holders.length > 0 ? 'account-outline' : 'help'} />}
       title={title}
       subtitle={subtitle}
       trailing={<Badge tone={STATUS_TONES[line.status]} label={status} />}
     />
   );
-};
+});
 
 /**
  * One plot. With `kind` it is a change since the lot was sent, as it is without

@@ -112,7 +112,7 @@ const LotDetails = ({ lot, navigation }) => {
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item }) => (item.line
-          ? <LineRow line={item.line} commodity={lot.commodity} onPress={() => setOpenKey(item.line.key)} />
+          ? <LineRow line={item.line} commodity={lot.commodity} onOpen={setOpenKey} />
           : <PlotRow {...item} standing={standing} onPress={() => openFarm(item.farm)} />)}
         ListHeaderComponent={header}
         ListFooterComponent={(
