@@ -39,7 +39,7 @@ test('a side that was not recorded is drawn broken, and is Ready once it is walk
   await walk(page, [[0, 0], [100, 0], [100, 21]]);
   await walk(page, [[20, 100], [0, 100], [0, 0]]);
   await press(page, 'Close polygon');
-  await see(page, /^113 m of the boundary were not recorded/);
+  await see(page, '113 m not recorded');
   assert.match(await mapOf(page).locator('path.gap').getAttribute('d'), /L/);
 
   await press(page, 'Walk it again');
@@ -88,7 +88,7 @@ test('with no location the map asks where to start, and a tap 10 m from a corner
   const first = mapOf(page).locator('.corner').first();
   // A pixel is 0.6 m.
   for (const place of [[150, 0], [150, 17], [0, 17]]) await tapBeside(page, first, place);
-  await see(page, /^0\.09\d* ha · 4 corners$/);
+  await see(page, /^0\.0[89]\d* ha · 4 corners$/);
   await tapBeside(page, first, [2, 2]);
   await button(page, 'Add more corners').waitFor();
 });

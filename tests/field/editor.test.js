@@ -146,3 +146,10 @@ test.each(['Capture point', 'Map boundary'])('%s shows the way to the known plac
     expect(screen.getByText(`Plot’s known place: ${way}`)).toBeOnTheScreen();
   }
 });
+
+test('the map leaves a wrong known place for where the walk begins', async () => {
+  await typePoint('7.701234', '-1.612345');
+  await openCapture('Map boundary');
+  await addCorners(SQUARE.slice(0, 2));
+  expect(mapPage.received('region').at(-1).region).toEqual([...at(0, 0), ...at(0, 0)]);
+});

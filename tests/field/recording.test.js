@@ -44,7 +44,7 @@ test('160 m at ±35 m: the phone buzzes once, and the side is marked and saved a
 
   const side = [at(100, 20), at(20, 100)];
   expect(gapsOnMap()).toEqual([side]);
-  expect(screen.getByText(/^113 m of the boundary were not recorded/)).toBeOnTheScreen();
+  expect(screen.getByText('113 m not recorded')).toBeOnTheScreen();
   expect(await saveBoundary()).toMatchObject({ ...NOT_WALKED, unwalkedSides: [side] });
 });
 

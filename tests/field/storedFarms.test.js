@@ -136,3 +136,15 @@ test('with Acres set, the form and the editor show acres only', async () => {
   await screen.findByText(/^The boundary measures/);
   expect(screen.queryAllByText(/\d ha\b/)).toEqual([]);
 });
+
+test('the details start another plot for their farmer, and leaving it untouched leaves no draft', async () => {
+  await store({ memberId: '007', plotId: 'NR-1' });
+  await press(/^Kofi Boadu,/);
+  await press('Another plot for this farmer');
+  expect(await screen.findByLabelText('Member ID')).toHaveDisplayValue('007');
+  expect(screen.getByLabelText('Plot ID')).toHaveDisplayValue('');
+  await press('Back');
+  await press('Back');
+  await screen.findByRole('button', { name: 'Add farm' });
+  expect(screen.queryByText(/^Unsaved/)).toBeNull();
+});

@@ -45,7 +45,10 @@ const BoundaryEditor = ({ work }) => {
   const polygon = useMemo(() => (sketch.closed ? [...points, points[0]] : points), [sketch, points]);
   const [known] = useState(() => ({ point: pointOfDraft(draft, farm), place: knownPlaceOf(draft, farm) }));
   const ownPoints = points.length === 0 && known.place ? [known.place] : points;
-  const { plots, region } = useNeighbours(work, ownPoints, startPoint ?? fix?.point);
+  const { plots, region } = useNeighbours(work, ownPoints, fix?.point, startPoint);
+  // The known place may be wrong, so the map goes to where the walk begins.
+  const [isFresh] = useState(points.length === 0);
+  if (isFresh && known.place && !startPoint && sketch.corners[0]?.accuracyM) setStartPoint(points[0]);
   const markers = useMemo(() => [
     ...cornerMarkers(corners, sketch.closed, { selected, isTapping, recording }),
     ...findingMarkers(review),

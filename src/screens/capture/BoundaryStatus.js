@@ -7,6 +7,9 @@ import LocationNotice, { isBlocked, needsNotice } from './LocationNotice';
 import Readout from './Readout';
 import Way from './Way';
 
+// The map marks these, so a few words will do, and leave it in view.
+const SHORT_TEXTS = { 'self-intersection': 'boundary.crossing', 'side-not-walked': 'boundary.unwalked' };
+
 // What the user must not miss comes first; beside a finding's own advice, routine hints are left out.
 const hintOf = ({
   sketch, mode, recording, selected,
@@ -14,6 +17,7 @@ const hintOf = ({
   if (selected !== null) return 'selected';
   if (recording && !gate.passes) return 'waiting';
   if (mode === 'return') return 'return';
+  if (finding?.code === 'side-not-walked' && recording) return 'gap';
   if (finding) return finding.code === 'self-intersection' && !recording ? 'crossing' : null;
   if (sketch.closed) return hasWeakCorner ? 'weak' : 'closed';
   return mode;
@@ -29,8 +33,7 @@ const BoundaryStatus = ({
   const lacksLocation = editor.isWalking && needsNotice(location);
   const hint = !lacksLocation && hintOf(editor, finding, gate, hasWeakCorner);
   const corners = t('boundary.corners', { count: sketch.corners.length });
-  // The map marks a crossing, so its sentence needs no coordinates here.
-  const isCrossing = finding?.code === 'self-intersection';
+  const short = SHORT_TEXTS[finding?.code];
   const isReturning = editor.mode === 'return';
   const canMend = finding?.code === 'side-not-walked' && !recording && selected === null;
   const gapEnd = fix && isReturning && nearestGapEnd(toMend, fix.point);
@@ -42,8 +45,8 @@ const BoundaryStatus = ({
         badge={<AccuracyBadge location={location} gate={gate} />}
         problem={finding && !isReturning && {
           tone: levelOf(finding.code) === 'warning' ? 'warning' : 'error',
-          text: isCrossing ? t('boundary.crossing') : message(finding),
-          isShort: isCrossing,
+          text: short ? t(short, finding.params) : message(finding),
+          isShort: Boolean(short),
         }}
         hint={hint && t(`boundary.hints.${hint}`, { corner: selected + 1, limit: gate.limitM })}
         actions={canMend ? [

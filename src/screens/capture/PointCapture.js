@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import Button from '../../components/controls/Button';
 import useText from '../../i18n/useText';
-import { placeText } from '../../plots/geometry/coordinates';
 import { NO_PLACE } from '../../redux/draftChanges';
 import { knownPlaceOf } from '../farmForm/draftPlace';
 import useLeave from '../farmForm/useLeave';
@@ -17,7 +16,7 @@ import useNeighbours from './useNeighbours';
 import Way from './Way';
 
 const PointCapture = ({ work }) => {
-  const { t } = useText();
+  const { t, place } = useText();
   const leave = useLeave();
   const location = useLocation();
   const { fix } = location;
@@ -60,7 +59,7 @@ const PointCapture = ({ work }) => {
     >
       <CaptureMap region={region} plots={plots} markers={markers} position={fix} follow>
         <Readout
-          figure={fix && placeText(fix.point)}
+          figure={fix && place(fix.point)}
           badge={<AccuracyBadge location={location} gate={gate} />}
           hint={fix && !gate.passes ? t('point.waiting', { limit: gate.limitM }) : t('point.hint')}
         >

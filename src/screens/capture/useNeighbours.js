@@ -6,10 +6,10 @@ const ENOUGH_TO_AIM = 200;
 
 /**
  * What a capture map starts with: the site's other plots, and a region, which is null while nothing is
- * known. It shows the farm's own `points`, else the site until the first `place` comes. It never moves
- * again, lest the map shift under a finger.
+ * known. It shows the farm's own `points`, else the site until the first fix comes. Then it moves
+ * only to a `chosen` point, lest the map shift under a finger.
  */
-const useNeighbours = ({ survey, draft }, points, place) => {
+const useNeighbours = ({ survey, draft }, points, fixPoint, chosen) => {
   const mapped = useMemo(() => survey.farms().filter(isMapped), [survey]);
   const plots = useMemo(
     () => mapped.filter(({ id }) => id !== draft.id).map((farm) => shapeOf(farm, 'neighbour')),
@@ -19,9 +19,9 @@ const useNeighbours = ({ survey, draft }, points, place) => {
     own: regionOfPoints(points), site: regionAround(mapped.slice(-ENOUGH_TO_AIM)),
   }));
   const [first, setFirst] = useState(null);
-  if (place && !first && points.length === 0) setFirst(regionOfPoints([place]));
+  if (fixPoint && !first && points.length === 0) setFirst(regionOfPoints([fixPoint]));
 
-  return { plots, region: start.own ?? first ?? start.site };
+  return { plots, region: chosen ? regionOfPoints([chosen]) : start.own ?? first ?? start.site };
 };
 
 export default useNeighbours;

@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 import TextField from '../../components/fields/TextField';
 import useText from '../../i18n/useText';
 import { readTypedPoint, splitPastedPoint } from '../../plots/formats/values/typed';
-import { placeText } from '../../plots/geometry/coordinates';
 
 // The decimal keypads have no minus sign, and Android's numeric one would filter a pasted pair.
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', android: 'visible-password' });
@@ -28,7 +27,7 @@ const fieldOf = ({ variant }, { latitude }) => {
  * "lat, lon" pair in either field fills both, when it is pasted or the field is left.
  */
 const CoordinateFields = ({ value, onChange, tried }) => {
-  const { t, message } = useText();
+  const { t, message, place } = useText();
   const { point, finding } = readTypedPoint(value.latitude, value.longitude);
   const split = (text) => {
     const pair = splitPastedPoint(text);
@@ -52,7 +51,7 @@ const CoordinateFields = ({ value, onChange, tried }) => {
       <TextField {...field('latitude')} />
       <TextField
         {...field('longitude')}
-        hint={point ? t('farmForm.readAs', { value: placeText(point) }) : t('farmForm.coordinatesHint')}
+        hint={point ? t('farmForm.readAs', { value: place(point) }) : t('farmForm.coordinatesHint')}
       />
     </>
   );

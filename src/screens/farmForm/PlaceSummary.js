@@ -3,10 +3,10 @@ import Card from '../../components/layout/Card';
 import Fact from '../../components/display/Fact';
 import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
-import { levelOf } from '../../plots/checks/catalogue';
+import { hasFinding, levelOf } from '../../plots/checks/catalogue';
 import { givenSize, isMapped } from '../../plots/farm/fields';
 import { readTypedNumber } from '../../plots/formats/values/typed';
-import { placeText, positionOf } from '../../plots/geometry/coordinates';
+import { positionOf } from '../../plots/geometry/coordinates';
 import { toHectares } from '../../plots/units';
 import { checkDraft, concernsPlace } from './formValues';
 
@@ -30,7 +30,10 @@ const usePreview = ({ farm, survey }, {
     }, farm, starting, keepsAll);
     if (!plot || (!farm && !isMapped(plot))) return null;
     const compared = isMapped(plot) ? survey.probe({ ...plot, id }) : [];
-    return { plot, findings: [...findings.filter(concernsPlace), ...compared] };
+    // A boundary that was not walked whole says nothing against the declared size.
+    const isShown = (finding) => concernsPlace(finding)
+      && !(finding.code === 'size-mismatch' && hasFinding(plot, 'side-not-walked'));
+    return { plot, findings: [...findings.filter(isShown), ...compared] };
   }, [
     id, sketch, using, fix, typed, commodity, commodityOther, declaredSize, sizeUnit, farm, starting, survey,
   ]);
@@ -38,7 +41,9 @@ const usePreview = ({ farm, survey }, {
 
 /** The point or boundary as it would be saved, with what the checks say about it. */
 const PlaceSummary = ({ work, form }) => {
-  const { t, area, message } = useText();
+  const {
+    t, area, message, place,
+  } = useText();
   const preview = usePreview(work, form);
   if (!preview) return null;
   const { plot, findings } = preview;
@@ -66,7 +71,7 @@ const PlaceSummary = ({ work, form }) => {
                 value={givenSize(plot) ? area(toHectares(plot.declaredSize, plot.sizeUnit)) : t('farmForm.sizeFollows')}
               />
             </>
-          ) : <Fact label={t('geometry.point')} value={placeText(positionOf(plot))} />}
+          ) : <Fact label={t('geometry.point')} value={place(positionOf(plot))} />}
           <Fact label={t('farmForm.accuracy')} value={plot.accuracyM && t('farmForm.metres', { accuracy: plot.accuracyM })} />
         </Card>
       )}

@@ -36,9 +36,11 @@ export const en = {
   },
   boundary: {
     hints: {
+      gap: 'Recording. Pause or close to mend the broken line.',
       weak: 'Low accuracy at a dotted corner. Go there, tap it, then “Move to my position”.',
       return: 'Go to either end of the broken line. Recording starts there; close the polygon at the other end.',
     },
+    unwalked: '%{length} m not recorded',
     walkGap: 'Walk it again',
     confirmGap: 'Confirm %{length} m',
     startTitle: 'Where is the plot?',
@@ -97,9 +99,11 @@ export const fr = {
   },
   boundary: {
     hints: {
+      gap: 'Tracé en cours. Suspendez-le pour corriger la ligne en tirets.',
       weak: 'Un sommet en pointillé est peu précis. Allez-y, touchez-le, puis « Placer à ma position ».',
       return: 'Rejoignez un bout de la ligne en tirets. Le tracé y reprend ; bouclez à l’autre bout.',
     },
+    unwalked: '%{length} m non enregistrés',
     walkGap: 'Refaire à pied',
     confirmGap: 'Confirmer %{length} m',
     startTitle: 'Où est la parcelle ?',
