@@ -21,11 +21,10 @@ const openSiteWith = async (farms) => {
   return device;
 };
 
-test('500 doubles are merged and 100 crossings repaired in under 15 taps, and undone after a restart', async () => {
+test('500 doubles are merged and 100 crossings repaired in four taps, and undone after a restart', async () => {
   const { page, errors } = await openSiteWith([...doubledFarms(500), ...crossedFarms(100)]);
-  const taps = ['Review doubles', 'Merge 500 doubles', 'Review safe repairs', 'Repair 100 plots'];
   await see(page, '1,100 farms');
-  for (const name of taps) await press(page, name);
+  for (const name of ['Review doubles', 'Merge 500 doubles', 'Review safe repairs', 'Repair 100 plots']) await press(page, name);
   await see(page, '600 farms');
   await button(page, 'Review safe repairs').waitFor({ state: 'detached' });
   assert.equal(await button(page, 'Review doubles').count(), 0);
@@ -37,10 +36,14 @@ test('500 doubles are merged and 100 crossings repaired in under 15 taps, and un
   assert.deepEqual([types.length, types.filter((name) => name === 'Polygon').length], [600, 350]);
   assert.equal(countValid(files), 600);
 
+  // Once they are backed up, the device holds nothing of the merged farms but their undo.
   await page.reload();
+  await see(page, 'Synced');
   await openSite(page, 'North Ridge');
   await press(page, 'Undo: 100 plots repaired');
   await press(page, 'Undo: 500 doubles merged');
+  await see(page, '1,100 farms');
+  await see(page, 'Synced');
   for (const text of ['1,100 farms', '500 doubles can be merged', '100 plots can be repaired safely']) await see(page, text);
   assert.deepEqual(errors, []);
 });
