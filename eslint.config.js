@@ -76,7 +76,7 @@ export default [
     files: ['cli/**', 'server/**', 'src/plots/**', 'src/models/**'],
     rules: {
       'import-x/extensions': ['error', 'ignorePackages'],
-      'import-x/no-extraneous-dependencies': ['error', { devDependencies: ['src/models/**'] }],
+      'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }],
     },
   },
   { files: RUN_BY_NODE, languageOptions: { globals: globals.node } },

@@ -237,7 +237,7 @@ test('the language is kept across a restart', async () => {
   }));
   app.unmount();
   launchApp();
-  await see('À jour');
+  await see('Non connecté');
 });
 
 test('the user is told of a site that cannot be read', async () => {

@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 
-import { devDependencies } from '../../package.json';
+import { devDependencies, files } from '../../package.json';
 
 const manifestOf = (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`;
 const permissionsIn = (manifest) => readFileSync(manifest, 'utf8').match(/android\.permission\.\w+/g) ?? [];
@@ -34,6 +35,18 @@ describe('the installed geolocation library', () => {
   test('does not report a loss of signal as location switched off', () => {
     expect(between('void onStatusChanged', 'void onProviderEnabled')).toMatch(/^[^;]+$/);
   });
+});
+
+test('the package holds every file that the command and the server import', () => {
+  const folders = files.filter((name) => /^(cli|server|src)/.test(name));
+  const importsOf = (path) => [...readFileSync(path, 'utf8').matchAll(/(?:from |import\()'(\.[^']+)'/g)]
+    .map(([, target]) => join(dirname(path), target));
+  const imported = folders
+    .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name)))
+    .filter((path) => path.endsWith('.js'))
+    .flatMap(importsOf);
+  expect(imported).toContain('server/start.js');
+  expect(imported.filter((path) => ![...folders, 'package.json'].some((name) => path.startsWith(name)))).toEqual([]);
 });
 
 test('the lock file names no registry', () => {

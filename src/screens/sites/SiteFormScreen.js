@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { usePreventRemove } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/controls/Button';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import CountryField from '../../components/fields/CountryField';
+import DiscardQuestion from '../../components/sheets/DiscardQuestion';
 import Notice from '../../components/display/Notice';
 import Page from '../../components/layout/Page';
 import TextField from '../../components/fields/TextField';
@@ -34,7 +34,6 @@ const SiteFormScreen = ({ navigation, route }) => {
   const [checked, setChecked] = useState(false);
   const [done, setDone] = useState(null);
   const [deleting, setDeleting] = useState(false);
-  const [heldBack, setHeldBack] = useState(null);
   const scrollRef = useRef(null);
   const saving = useTask();
   const removal = useTask();
@@ -42,7 +41,6 @@ const SiteFormScreen = ({ navigation, route }) => {
   const values = { ...(summary?.site ?? site), ...edits };
   const errors = checkSite(values);
 
-  usePreventRemove(Object.keys(edits).length > 0 && !done, ({ data }) => setHeldBack(data.action));
   useEffect(() => {
     if (done === 'saved') navigation.goBack();
     if (done === 'deleted') navigation.popTo('Sites');
@@ -100,17 +98,7 @@ const SiteFormScreen = ({ navigation, route }) => {
           setDeleting(false);
         }}
       />
-      <ConfirmSheet
-        visible={heldBack !== null}
-        title={t('siteForm.discardTitle')}
-        confirmLabel={t('siteForm.discard')}
-        cancelLabel={t('siteForm.keepEditing')}
-        onConfirm={() => {
-          setHeldBack(null);
-          navigation.dispatch(heldBack);
-        }}
-        onClose={() => setHeldBack(null)}
-      />
+      <DiscardQuestion isEdited={Object.keys(edits).length > 0 && !done} />
     </Page>
   );
 };

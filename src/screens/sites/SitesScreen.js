@@ -11,6 +11,7 @@ import LongList from '../../components/layout/LongList';
 import MenuSheet from '../../components/sheets/MenuSheet';
 import Screen from '../../components/layout/Screen';
 import SearchBar from '../../components/fields/SearchBar';
+import BackupNotices from '../../components/backup/BackupNotices';
 import StorageProblems from '../../components/backup/StorageProblems';
 import SyncChip from '../../components/backup/SyncChip';
 import useText from '../../i18n/useText';
@@ -56,6 +57,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
         ListHeaderComponent={(
           <Column>
             <StorageProblems style={styles.notice} />
+            <BackupNotices style={styles.notice} />
             <HiddenFarms style={styles.notice} />
             <DraftBanner style={styles.notice} />
           </Column>
