@@ -81,7 +81,7 @@ test('import, correct and import again equals importing the corrected file', () 
 
 test('rows that are refused twice keep their numbers, whatever was done to the columns', () => {
   const once = importOf('lat,lon,size\n6.204517,-2.487631,1\n96.214517,-2.487631,1', { numberPlots: true, unit: 'acre' }).refused;
-  const twice = rowsOf(importOf(once).refused).map((cells, index) => cells.toSpliced(3, 0, index ? 'seen' : 'Note'));
+  const twice = rowsOf(importOf(once).refused).map((cells, index) => cells.toSpliced(0, 0, index ? 'seen' : 'Note'));
   expect(importOf(Papa.unparse(twice).replace(',96.', ',6.')).farms)
     .toMatchObject([{ farmerName: 'Plot 2', latitude: 6.214517, sizeUnit: 'acre' }]);
 });

@@ -79,7 +79,8 @@ export class CsvRecords {
   continueFrom(firstLine) {
     const { lines, position } = this;
     if (position + 1 < this.openUntil) return null;
-    const isFullRow = (line) => line.split(this.delimiter).length >= this.width
+    // A line of figures alone is a corner in a list.
+    const isFullRow = (line) => line.split(this.delimiter).length >= this.width && /[a-z]/i.test(line)
       && line.split(this.delimiter).some(looksLikeCoordinate);
     const startsFull = isFullRow(firstLine);
     const last = Math.min(lines.length, position + MAX_CELL_LINES);

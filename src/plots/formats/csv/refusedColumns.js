@@ -63,7 +63,7 @@ export function addedHeaders(table, choices) {
 }
 
 /** The separator of a file of refused rows, from its first line; undefined for any other file. */
-export const refusedDelimiter = (line) => new RegExp(`^"?${ROW}"?([,;\\t|])`).exec(line)?.[1];
+export const refusedDelimiter = (line) => new RegExp(`${ROW}"?([,;\\t|])`).exec(line)?.[1];
 
 function readSaved(header) {
   try {
@@ -78,14 +78,13 @@ function readSaved(header) {
  * it is.
  */
 export function withoutAddedColumns(table) {
-  const added = table.headers.findIndex((header) => (
-    header !== ROW && header !== REASON && !header.startsWith(READING)
-  ));
-  if (added < 1) return table;
-  const headers = table.headers.slice(added);
-  const reading = table.headers.slice(0, added).findIndex((header) => header.startsWith(READING));
+  const isAdded = table.headers.map((header) => [ROW, REASON, READING].includes(header.split(' ')[0]));
+  if (!isAdded.includes(true)) return table;
+  const withoutAdded = (cells) => cells.filter((_, column) => !isAdded[column]);
+  const headers = withoutAdded(table.headers);
+  const reading = table.headers.findIndex((header) => header.startsWith(READING));
   const rows = table.rows.map((row) => (
-    { ...row, cells: row.cells.slice(added), ordinal: parseInt(row.cells[reading], 10) || undefined }
+    { ...row, cells: withoutAdded(row.cells), ordinal: parseInt(row.cells[reading], 10) || undefined }
   ));
   const saved = reading === -1 ? {} : readSaved(table.headers[reading]);
   if (!saved.columns) return { ...table, headers, rows };
