@@ -16,9 +16,6 @@ export const hectaresOf = (farm) => (
   farm.computedAreaHa ?? (toHectares(farm.declaredSize, farm.sizeUnit) || 0)
 );
 
-/** A boundary's computed area as the size to declare in `unit`. */
-export const computedSizeIn = (farm, unit) => Number(fromHectares(farm.computedAreaHa, unit).toFixed(4));
-
 /** To the square metre, but never down to nothing. */
 export const roundHectares = (hectares) => (
   hectares < 0.01 ? Number(hectares.toPrecision(3)) : Math.round(hectares * 1e4) / 1e4

@@ -1,7 +1,9 @@
 import { HEADER_WORDS } from '../../src/plots/formats/table/headerWords';
 import { matchColumns, missingFields } from '../../src/plots/formats/table/matchColumns';
 import { readHeader } from '../../src/plots/formats/table/readHeader';
-import { collectionOf, farmsOf, tableOf } from './support/files';
+import {
+  collectionOf, farmsOf, previewOf, tableOf,
+} from './support/files';
 
 const SHAPE = '6.204517 -2.487631 0 0;6.204517 -2.486727 0 0;6.205421 -2.486727 0 0';
 const WKT = 'POLYGON ((-2.487631 6.204517, -2.486727 6.204517, -2.486727 6.205421, -2.487631 6.204517))';
@@ -127,6 +129,13 @@ describe('plot IDs and own columns', () => {
 
   test('an update leaves columns that only sound like fields to the user', () => {
     expect(headersOf('Plot ID;Date;Area;Unit;Precision;Held back\nM1-1;14/03/2026;North;Unit 3;high;no')).toEqual({ plot_id: 'Plot ID' });
+  });
+
+  test.each(['Plot ID,Plot name', 'ProductionPlace,Note'])('under "%s" a place names a new farm, but renames none', (headers) => {
+    const site = farmsOf(withPoints('Plot ID', 'P-1')).map((farm) => ({ ...farm, id: 'known' }));
+    const text = `${headers},lat,lon,size\nP-1,Hill,6.204517,-2.487631,3\nP-2,P-2,6.304517,-2.487631,3`;
+    expect(previewOf(text, {}, site).rows.map(({ status, farm }) => [status, farm.farmerName]))
+      .toEqual([['update', 'Grower 0'], ['valid', 'P-2']]);
   });
 
   test("in our own export, the columns after the key are the user's", () => {

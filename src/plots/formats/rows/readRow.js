@@ -46,7 +46,7 @@ export function rowReader(table, choices, siteFarms) {
   const textAt = textReader(table);
   const textFields = TEXT_FIELDS.filter((field) => columns[field.column] !== undefined);
   const nameColumns = NAME_PARTS.map((field) => columns[field]).filter((column) => column !== undefined);
-  const placeColumn = placeColumnOf(table);
+  const placeColumn = placeColumnOf(table, choices);
 
   function readWords(cell, stored) {
     const text = textAt(cell);

@@ -5,6 +5,7 @@
 //           with one of NUMBER_WORDS
 //   vague:  names it only as the whole header, and only when no usual header does
 //   lastResort: names it only when nothing else does
+//   place:  names the plot, which stands in for a farmer's name but never replaces one
 //   ending: names it at the end of a longer header ("_GPS position_latitude")
 export const HEADER_WORDS = {
   farmer_name: {
@@ -16,10 +17,11 @@ export const HEADER_WORDS = {
       produtor, nome do agricultor, farm operator name, operator name, nama petani, petani, nama pekebun, pekebun, nama pemilik`,
     vague: `name, full name, owner, nom, nom complet, propriétaire, nombre, nombre completo, propietario, nome,
       nome completo, proprietário, nama, nama lengkap, pemilik`,
-    lastResort: `farm name, farm, plot name, field name, nom de la parcelle,
-      nom de l'exploitation, nombre de la finca, finca, nome da fazenda, fazenda, nome da propriedade, nama kebun,
-      first name, first names, given name, given names, other names, farmer first name, nom de famille, nombres,
-      primeiro nome, nama depan, primer nombre, operator first name, farm operator first name`,
+    lastResort: `first name, first names, given name, given names, other names, farmer first name,
+      operator first name, farm operator first name, nom de famille, nombres, primer nombre, primeiro nome,
+      nama depan`,
+    place: `farm name, farm, plot name, field name, nom de la parcelle, nom de l'exploitation, nombre de la finca,
+      finca, nome da fazenda, fazenda, nome da propriedade, nama kebun`,
     ending: 'farmer name, producer name',
   },
   // The further columns of a name, in the order in which each language writes them.

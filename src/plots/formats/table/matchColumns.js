@@ -3,7 +3,7 @@ import { readShape } from '../values/readShape.js';
 import { cellText, sampleOf, valueText } from './cells.js';
 import { isFalseFriend } from './falseFriends.js';
 import { GEOMETRY_COLUMN } from './geoJsonTable.js';
-import { IMPORT_FIELDS, readHeader } from './readHeader.js';
+import { IMPORT_FIELDS, RANKS, readHeader } from './readHeader.js';
 
 export { IMPORT_FIELDS };
 
@@ -57,6 +57,9 @@ export function matchColumns(table) {
     if (hasGeometry) settle(field, [GEOMETRY_COLUMN]);
     else if (named.length > 0) settle(field, bestColumns(table, named));
   });
+  // A file with plot IDs may update farms, and the plot's name is not to replace their farmer's.
+  const nameRank = matches.find(({ column }) => column === columns.farmer_name)?.rank;
+  if (nameRank === RANKS.place && columns.plot_id !== undefined) delete columns.farmer_name;
   // Beside the ID of a plot, that of a farm is the member's.
   const farmId = matches.find(({ field, column, header }) => field === 'plot_id' && column !== columns.plot_id
     && /^farm(id|code)$|finca$|propriedade$/.test(fold(header)));
@@ -68,8 +71,13 @@ export function matchColumns(table) {
   return { columns, contested };
 }
 
-/** EU files may name the place where they name no producer. -1 in any other file. */
-export const placeColumnOf = (table) => table.headers.findIndex((header) => fold(header) === 'productionplace');
+/** The column that names a new farm whose row names no farmer, as EU files may. Else -1. */
+export function placeColumnOf(table, { columns, numberPlots }) {
+  const isNameless = !numberPlots && !Number.isInteger(columns.farmer_name);
+  const namesPlace = (header) => readHeader(header).rank === RANKS.place;
+  const column = isNameless && Number.isInteger(columns.plot_id) ? table.headers.findIndex(namesPlace) : -1;
+  return column === -1 ? table.headers.findIndex((header) => fold(header) === 'productionplace') : column;
+}
 
 /**
  * Which of 'farmer_name', 'position' and 'size' the matched columns do not give. `asksSize` says that the
@@ -86,7 +94,8 @@ export function missingFields(table, columns, {
     return shape?.corners || (field === 'polygon' && shape?.finding);
   }));
   const given = {
-    farmer_name: has('farmer_name') || has('name_rest') || numberPlots || placeColumnOf(table) !== -1,
+    farmer_name: has('farmer_name') || has('name_rest') || numberPlots
+      || placeColumnOf(table, { columns }) !== -1,
     position: keepRefused || has('polygon') || has('point') || (has('latitude') && has('longitude')),
     size: keepRefused || size || asksSize || has('size') || hasBoundaries(),
   };

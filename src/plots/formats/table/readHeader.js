@@ -8,7 +8,7 @@ export const IMPORT_FIELDS = Object.keys(HEADER_WORDS);
 
 // The lower the rank, the surer the match.
 export const RANKS = {
-  own: 0, usual: 1, numbered: 2, grouped: 3, vague: 4, ending: 5, lastResort: 6,
+  own: 0, usual: 1, numbered: 2, grouped: 3, vague: 4, ending: 5, lastResort: 6, place: 7,
 };
 const MAX_HEADER_LENGTH = 300;
 const MAX_UNIT_WORDS = 2;
@@ -22,10 +22,10 @@ const fieldsBy = (kind) => new Map(IMPORT_FIELDS.flatMap((field) => (
 )));
 const FIELDS = {
   own: new Map(IMPORT_FIELDS.map((field) => [fold(field), field])),
-  ...Object.fromEntries(['usual', 'coded', 'vague', 'ending', 'lastResort'].map((kind) => [kind, fieldsBy(kind)])),
+  ...Object.fromEntries(['usual', 'coded', 'vague', 'ending', 'lastResort', 'place'].map((kind) => [kind, fieldsBy(kind)])),
 };
 
-function matchWhole(words, kinds = ['own', 'usual', 'vague', 'lastResort']) {
+function matchWhole(words, kinds = ['own', 'usual', 'vague', 'lastResort', 'place']) {
   const key = keyOf(words);
   const kind = kinds.find((name) => FIELDS[name].has(key));
   return kind && { field: FIELDS[kind].get(key), rank: RANKS[kind] };

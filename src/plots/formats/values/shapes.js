@@ -57,9 +57,12 @@ function positionOf(value) {
 }
 
 /** 1 for a position, 2 for a ring, 3 for a polygon, 4 for several; 5 stands for anything deeper. */
-const depthOf = (value, above = 0) => (
-  Array.isArray(value) && above <= MAX_DEPTH ? depthOf(value[0], above + 1) : above
-);
+function depthOf(value, above = 0) {
+  if (!Array.isArray(value) || above > MAX_DEPTH) return above;
+  // Where one `value[0]` meets both lists and positions, V8 boxes the numbers of every corner after it.
+  const [first] = value;
+  return depthOf(first, above + 1);
+}
 
 function isPlain(corners) {
   for (let index = 0, { length } = corners; index < length; index += 1) {
