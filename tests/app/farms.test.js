@@ -182,7 +182,7 @@ describe('a selection', () => {
   test('the hidden ones are deleted once that is asked for', async () => {
     await selectTwoAndHideOne();
     await press('Delete');
-    fireEvent(screen.getByRole('switch', { name: /^Also delete/ }), 'valueChange', true);
+    fireEvent(screen.getByLabelText(/^Also delete/), 'valueChange', true);
     expect(screen.getByText('Awa Koné, Grand Point')).toBeVisible();
     confirm('Delete');
     expect(await screen.findByRole('heading', { name: '0 of 5 farms' })).toBeVisible();
