@@ -183,7 +183,7 @@ describe('a selection', () => {
     await selectTwoAndHideOne();
     await press('Delete');
     fireEvent(screen.getByLabelText(/^Also delete/), 'valueChange', true);
-    expect(screen.getByText('Awa Koné, Grand Point')).toBeVisible();
+    expect(screen.getByText('Grand Point, Awa Koné')).toBeVisible();
     confirm('Delete');
     expect(await screen.findByRole('heading', { name: '0 of 5 farms' })).toBeVisible();
   });

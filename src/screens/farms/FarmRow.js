@@ -34,7 +34,7 @@ const FarmRow = ({
       lead={selected ? <Icon name="check" tone="surface" /> : <PlotOutline farm={farm} />}
       title={farm.farmerName}
       caption={caption}
-      subtitle={subtitle}
+      subtitle={subtitle.replace(/ (?=\S+$)/, '\u00a0')}
       trailing={<FarmBadge findings={findings} />}
     />
   );

@@ -12,9 +12,9 @@ const FilterSheet = ({ list, onClose }) => {
   const { validations, kinds } = countChoices(t, list);
   const groups = [
     ['validation', 'status', validations.map(({ key, label }) => ({ value: key, label }))],
-    ['finding', 'status', kinds.map(({ key, label, count }) => ({ value: key, label: `${label} (${number(count)})` }))],
     ['geometryType', 'geometryType', ['point', 'polygon', 'unmapped'].map((value) => ({ value, label: t(`geometry.${value}`) }))],
     ['commodity', 'commodity', commodityOptions(t)],
+    ['finding', 'status', kinds.map(({ key, label, count }) => ({ value: key, label: `${label} (${number(count)})` }))],
   ];
   return (
     <Sheet visible title={t('farms.filter')} onClose={onClose}>

@@ -53,14 +53,19 @@ const rowOf = (survey, farm) => {
 
 const tables = new WeakMap();
 
-/** Every row of a site, kept until its `contents` change, and the columns that no farm fills. */
+/** Every row of a site, kept until its `contents` change, and the `longest` of some texts. */
 function* tableOf(contents) {
   if (!tables.has(contents)) {
     const farms = contents.survey.farms();
     const rows = [];
-    yield* eachInSteps(farms, (farm) => rows.push(rowOf(contents.survey, farm)));
-    const emptyColumns = ['plotId', 'memberId', 'village'].filter((name) => !farms.some((farm) => farm[name]));
-    tables.set(contents, { farms, rows, emptyColumns });
+    const longest = { plotId: 0, memberId: 0, village: 0 };
+    yield* eachInSteps(farms, (farm) => {
+      rows.push(rowOf(contents.survey, farm));
+      Object.keys(longest).forEach((name) => {
+        longest[name] = Math.max(longest[name], farm[name]?.length ?? 0);
+      });
+    });
+    tables.set(contents, { farms, rows, longest });
   }
   return tables.get(contents);
 }

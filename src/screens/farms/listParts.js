@@ -9,7 +9,7 @@ import useText from '../../i18n/useText';
 import { excerpt } from '../../plots/words';
 import { space } from '../../themes/theme';
 import DraftBanner from '../farmForm/DraftBanner';
-import { NO_FILTERS } from './listFarms';
+import { ACCEPTED, NO_FILTERS } from './listFarms';
 
 const MOST_CODES_NAMED = 50;
 
@@ -68,8 +68,11 @@ export const NoRows = ({ openSite, list: { listing, showAll }, actions }) => {
   const { t } = useText();
   if (!listing || openSite.progress !== null) return null;
   if (listing.table.rows.length > 0) {
+    const { status } = listing.criteria.filters;
+    const isCleared = status && !['ok', ACCEPTED].includes(status) && listing.found > 0
+      && !listing.table.rows.some(({ statuses }) => statuses.includes(status));
     return (
-      <EmptyState icon="magnify" title={t('farms.noMatch')}>
+      <EmptyState icon={isCleared ? 'check-all' : 'magnify'} title={t(isCleared ? 'farms.noneLeft' : 'farms.noMatch')}>
         <Button kind="secondary" label={t('farms.showAll')} onPress={showAll} />
       </EmptyState>
     );

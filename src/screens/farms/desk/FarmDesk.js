@@ -101,7 +101,7 @@ const FarmDesk = ({
               {selection.farms ? <Button kind="text" label={t('selection.end')} onPress={selection.end} /> : (
                 <>
                   <KindMend siteId={site.id} listing={listing} kind="text" icon="check-all" onDone={finish} />
-                  <Button kind="text" {...actions.add} />
+                  {list.filters.status ? <IconButton tone="action" {...actions.add} /> : <Button kind="text" {...actions.add} />}
                 </>
               )}
             </View>

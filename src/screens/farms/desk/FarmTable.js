@@ -7,35 +7,13 @@ import AppText from '../../../components/display/AppText';
 import Icon from '../../../components/display/Icon';
 import LongList from '../../../components/layout/LongList';
 import useText from '../../../i18n/useText';
-import { colors, space } from '../../../themes/theme';
+import { colors } from '../../../themes/theme';
 import { sortName } from '../listParts';
-import TableRow, { BOX_WIDTH, rowIdOf, TickBox } from './TableRow';
+import { columnsFor } from './columns';
+import TableRow, { rowIdOf, TickBox } from './TableRow';
 import useKeys from './useKeys';
 
 const ROW_HEIGHT = 31;
-const SCROLL_BAR_WIDTH = 16;
-
-// Each column's least width, and its share of what is left over. Where room is short, the last `rank` goes.
-const COLUMNS = [
-  ['plotId', 96, 0.15, 1], ['farmerName', 130, 0.3, 0], ['memberId', 84, 0.05, 4], ['village', 84, 0.1, 3],
-  ['commodity', 84, 0.05, 2], ['size', 84, 0, 0], ['findings', 140, 0.35, 0],
-].map(([name, least, share, rank]) => ({
-  name, least, share, rank,
-}));
-
-/** Widths are set rather than flexed, so that the rows' scroll bar does not shift them under the headings. */
-const columnsFor = (width, empty) => {
-  let room = width - BOX_WIDTH - SCROLL_BAR_WIDTH;
-  const fitting = [];
-  for (const column of COLUMNS.filter(({ name }) => !empty.includes(name)).sort((a, b) => a.rank - b.rank)) {
-    if (column.least > room) break;
-    room -= column.least;
-    fitting.push(column);
-  }
-  return COLUMNS.filter((column) => fitting.includes(column)).map(({ name, least, share }) => ({
-    name, style: name === 'findings' ? { flex: 1, marginLeft: space.xs } : { width: least + Math.floor(share * room) },
-  }));
-};
 
 const Heading = ({ column: { name, style }, sort, onPress }) => {
   const label = sortName(useText().t, name);
@@ -62,8 +40,11 @@ const FarmTable = ({
 }) => {
   const { t } = useText();
   const height = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
-  const empty = listing.table.emptyColumns.join();
-  const columns = useMemo(() => columnsFor(width, empty.split(',')), [width, empty]);
+  const { plotId, memberId, village } = listing.table.longest;
+  const columns = useMemo(
+    () => columnsFor(width, { plotId, memberId, village }),
+    [width, plotId, memberId, village],
+  );
   const grid = useRef(null);
   const rows = useRef(null);
   const view = useRef({ top: 0, height: 0 });

@@ -41,9 +41,11 @@ const PlotPane = ({
         <ScrollView key={id} contentContainerStyle={styles.body}>
           <Findings farm={farm} findings={survey.findingsOf(id)} onOpenFarm={cursor.visit} />
           <View style={styles.links}>
-            <Button kind="text" label={t('common.edit')} onPress={() => navigate('FarmForm', { siteId: site.id, farmId: id })} />
-            {!farm.heldBack && <Button kind="text" label={t('mend.hold.action')} onPress={() => setHolding(true)} />}
-            <Button kind="text" label={t('details.title')} onPress={() => onOpenDetails(farm)} />
+            <View style={styles.hold}>
+              {!farm.heldBack && <Button kind="text" label={t('mend.hold.action')} onPress={() => setHolding(true)} />}
+            </View>
+            <IconButton icon="pencil-outline" tone="action" label={t('common.edit')} onPress={() => navigate('FarmForm', { siteId: site.id, farmId: id })} />
+            <IconButton icon="open-in-new" tone="action" label={t('details.title')} onPress={() => onOpenDetails(farm)} />
           </View>
           <FarmFacts farm={farm} site={site} />
         </ScrollView>
@@ -62,7 +64,8 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, paddingVertical: space.xs },
   body: { padding: space.md, gap: space.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  links: { flexDirection: 'row', alignItems: 'center' },
+  hold: { flex: 1, alignItems: 'flex-start' },
 });
 
 export default PlotPane;

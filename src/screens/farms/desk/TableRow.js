@@ -9,8 +9,7 @@ import useText from '../../../i18n/useText';
 import { validationOf } from '../../../plots/checks/catalogue';
 import { colors, space } from '../../../themes/theme';
 import { sameRow, sizeOf } from '../FarmRow';
-
-export const BOX_WIDTH = 36;
+import { BOX_WIDTH } from './columns';
 
 const CELLS = {
   commodity: ({ t }, farm) => commodityName(t, farm),
