@@ -94,6 +94,10 @@ describe('reading a list', () => {
     expect(codesOf('7,31\n12,48', NUMBERED)).toEqual(['7', '12']);
   });
 
+  test('neither a piece of a weight nor a total passes for a member', () => {
+    expect(codesOf('Name,kg,Member ID\nAma,3,150\nYaw,3,7,200\nTOTAL,6,12', NUMBERED)).toEqual(['150', '']);
+  });
+
   test('a list with both IDs is read by its plots, unless those only number a member\'s', () => {
     expect(codesOf('Member ID,Plot ID\nM1,M1-1\nM2,M2-1', LETTERED)).toEqual(['M1-1', 'M2-1']);
     expect(codesOf('Member ID,Plot ID\nM1,1\nM2,1\n,M3-1', LETTERED)).toEqual(['M1', 'M2', 'M3-1']);

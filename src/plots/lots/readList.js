@@ -2,6 +2,7 @@ import { FileProblem } from '../FileProblem.js';
 import { MAX_TEXT_LENGTH } from '../limits.js';
 import { eachInSteps, withinProgress } from '../steps.js';
 import { excerpt, meansNothing } from '../words.js';
+import { isNumeric } from './codeIndex.js';
 import { withEntries } from './entries.js';
 import { EVERY_CELL, findListColumns } from './listColumns.js';
 import { listRows } from './listRows.js';
@@ -29,21 +30,27 @@ export function* readList(text, index, chosen) {
   const main = columns.find(({ value }) => value === column);
   // A row that leaves its plot ID empty may still give its member ID.
   const sources = main ? [main, ...columns.filter((other) => main.kind && other.kind && other !== main)] : [];
-  const entriesOf = ({ cells }) => (column === EVERY_CELL
-    ? cells.map((code) => ({ code }))
-    : sources.map(({ value, kind }) => ({ code: cells[value] ?? '', kind })))
-    .filter(({ code }) => index.has(code) || !meansNothing(code))
-    .slice(0, column === EVERY_CELL ? undefined : 1);
+  const isCode = ({ code }) => index.has(code) || !meansNothing(code);
+  const headerWidth = rows.find(({ row }) => row === headerRow)?.cells.length ?? Infinity;
+  const entriesOf = (cells) => {
+    if (column === EVERY_CELL) return cells.map((code) => ({ code })).filter(isCode);
+    const found = sources.map(({ value, kind }) => ({ code: cells[value] ?? '', kind })).find(isCode);
+    // An unquoted "12,5" shifts the cells after it, and a piece of a weight must not pass for a member.
+    const isShifted = column > 0 && cells.slice(headerWidth).some(Boolean);
+    return found && !(isShifted && isNumeric(found.code)) ? [found] : [];
+  };
 
   const entries = [];
-  yield* eachInSteps(rows, (record) => {
-    const { row, cells } = record;
+  yield* eachInSteps(rows, ({ row, cells }) => {
     if (row === headerRow) return;
-    const found = entriesOf(record);
-    const code = found[0]?.code ?? cells.find(Boolean);
-    const isExtra = (row < headerRow || code === main?.header || TOTAL.test(code)) && !index.has(code);
+    const found = entriesOf(cells);
+    const first = cells.find(Boolean);
+    const code = found[0]?.code ?? first;
+    const isHeading = (row < headerRow || code === main?.header) && !index.has(code);
+    // A total may count the deliveries in the column of the codes.
+    const isTotal = TOTAL.test(first) && (isNumeric(code) || (code === first && !index.has(code)));
     const said = () => excerpt(cells.filter(Boolean).join(', '));
-    if (isExtra) list.skipped.push({ row, text: said() });
+    if (isHeading || isTotal) list.skipped.push({ row, text: said() });
     else if (found.length === 0) entries.push({ code: '', row, text: said() });
     else found.forEach((entry) => entries.push({ ...entry, code: entry.code.slice(0, MAX_TEXT_LENGTH) }));
   }, 0.5, 1);

@@ -11,7 +11,7 @@ export default {
     'lot-day': 'Give both days of the harvest as year-month-day, such as 2026-10-01.',
     'lot-day_order': 'The harvest ends before it starts.',
     'lot-unknown': 'No member or plot has this ID. Correct it, or add the farm.',
-    'lot-unknown_row': 'Row %{row} of the list has no ID. Find out who delivered.',
+    'lot-unknown_row': 'Row %{row} of the list gives no clear ID. Find out who delivered.',
     'lot-ambiguous': 'It is not clear which member or plot this ID means.',
     'lot-no-plot': "No plot of the lot's commodity is registered. Add it, or correct a plot's commodity.",
     'list-empty': 'The list holds no member ID or plot ID.',

@@ -17,7 +17,7 @@ import { HAND_OVER } from '../export/handOver';
 import { harvestText, joined, revisionName } from './lotWords';
 
 // One of its files is the summary.
-const hasParts = ({ files }) => files.length > 2;
+const hasParts = ({ files }) => files?.length > 2;
 
 const coveredText = (t, { coveredCount, listedCount }) => t('lots.coveredOf', { count: coveredCount, listed: listedCount });
 
@@ -26,6 +26,7 @@ const RevisionSheet = ({ lot, revision, onClose }) => {
   const { t } = text;
   const records = useRecords();
   const sharing = useTask();
+  const { files = [] } = revision;
   return (
     <Sheet visible title={revisionName(t, lot, revision)} onClose={onClose}>
       <Card>
@@ -36,12 +37,12 @@ const RevisionSheet = ({ lot, revision, onClose }) => {
         <Fact label={t('lots.coverage')} value={coveredText(t, revision)} />
         <Fact label={t('export.goesIn')} value={joined(t('lots.plots', { count: revision.plotCount }), text.area(revision.hectares))} />
       </Card>
-      <AppText variant="small" tone="muted">{revision.files.map(({ name }) => name).join('\n')}</AppText>
+      <AppText variant="small" tone="muted">{files.map(({ name }) => name).join('\n')}</AppText>
       <AppText variant="small">{t('lots.asSent')}</AppText>
       {sharing.error && <Notice tone="error" message={text.failure(sharing.error)} />}
       <Button
         icon={HAND_OVER.icon}
-        label={t(HAND_OVER.label, { count: revision.files.length })}
+        label={t(HAND_OVER.label, { count: files.length })}
         busy={sharing.busy}
         onPress={() => sharing.run(async () => shareFiles(await filesOfRevision(records, revision)))}
       />

@@ -317,7 +317,7 @@ export const fr = {
     'lot-day': 'Indiquez les deux dates de la récolte en année-mois-jour, par exemple 2026-10-01.',
     'lot-day_order': 'La récolte se termine avant de commencer.',
     'lot-unknown': 'Aucun membre ni aucune parcelle n’a ce code. Corrigez-le, ou ajoutez la parcelle.',
-    'lot-unknown_row': 'La ligne %{row} de la liste n’a pas de code. Cherchez qui a livré.',
+    'lot-unknown_row': 'La ligne %{row} de la liste n’a pas de code clair. Cherchez qui a livré.',
     'lot-ambiguous': 'On ne sait pas quel membre ou quelle parcelle ce code désigne.',
     'lot-no-plot': 'Aucune parcelle de ce produit n’est enregistrée. Ajoutez-la, ou corrigez le produit d’une parcelle.',
     'list-empty': 'La liste ne contient aucun n° de membre ni code parcelle.',
