@@ -3,8 +3,8 @@ import { gps } from '../support/native/geolocation';
 import { mapPage } from '../support/native/webview';
 import { press, type } from '../support/renderApp';
 import {
-  addCorners, openCapture, saveBoundary, saveFarm, SQUARE, standAt, startFarm, startOnAndroid, storedFarms,
-  tapMap, typePoint,
+  addCorners, openCapture, saveBoundary, saveFarm, shapeOnMap, SQUARE, standAt, startFarm, startOnAndroid,
+  storedFarms, tapMap, typePoint,
 } from './fieldSteps';
 import { at } from './scriptedWalk';
 
@@ -152,4 +152,17 @@ test('the map leaves a wrong known place for where the walk begins', async () =>
   await openCapture('Map boundary');
   await addCorners(SQUARE.slice(0, 2));
   expect(mapPage.received('region').at(-1).region).toEqual([...at(0, 0), ...at(0, 0)]);
+});
+
+test('markers leave the taps to the map while corners are tapped or moved', async () => {
+  const reaches = () => shapeOnMap().markers.map(({ reach = 'fingertip' }) => reach);
+  await openCapture('Map boundary');
+  await standAt([0, 0]);
+  await press('Tap on map');
+  await tapSquare(100);
+  expect(reaches()).toEqual([10, 0, 0, 0]);
+  await tapMap([0, 0], 'corner-0');
+  expect(reaches()).toEqual(Array(8).fill('fingertip'));
+  await tapMap([100, 0], 'corner-1');
+  expect(reaches()).toEqual([10, 0, 10, 10]);
 });

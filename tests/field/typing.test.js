@@ -44,6 +44,13 @@ test('a pair is not split by a key in mid-text, nor is one mistyped angle taken 
   expect(screen.getByText(/^Longitude "-1 36.741" cannot be read/)).toBeOnTheScreen();
 });
 
+test('a pair that is typed into one field is saved without leaving it', async () => {
+  await typePoint('6.70', '');
+  for (const key of '1234, -1.612345') await type('Latitude', field('Latitude').props.value + key);
+  await saveFarm();
+  expect(await storedFarms()).toMatchObject([{ latitude: 6.701234, longitude: -1.612345 }]);
+});
+
 test('each error is under its own coordinate', async () => {
   await typePoint('95', '120');
   await press('Save farm');

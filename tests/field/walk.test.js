@@ -1,6 +1,6 @@
 import { checkBoundary } from '../../src/plots/checks/checkBoundary';
 import { addCorner, closeSketch } from '../../src/plots/walk/cornerEdits';
-import { recordFix } from '../../src/plots/walk/recordFix';
+import { missFix, recordFix } from '../../src/plots/walk/recordFix';
 import { pointsOf, sketchOf } from '../../src/plots/walk/sketch';
 import { gapsOf } from '../../src/plots/walk/unwalked';
 import {
@@ -59,6 +59,12 @@ test.each([5, 12])('99 of 100 noisy walks round 25 × 25 m at ±%d m survive pas
   const areas = results.filter((result) => codesOf(result).length === 0).map(({ areaHa }) => areaHa);
   expect(areas.length).toBeGreaterThanOrEqual(99);
   expect(areas.sort((a, b) => a - b)[50]).toBeCloseTo(0.0625, 2);
+});
+
+test('a corner of a small plot that was passed without a signal is a gap', () => {
+  const fixes = exactFixes(square(25));
+  const { corners } = closeSketch(record(fixes.slice(40), missFix(record(fixes.slice(0, 11)))));
+  expect(gapsOf(corners).map(({ ends }) => ends)).toEqual([[at(10, 0), at(25, 15)]]);
 });
 
 test('a stray reading leaves no gap behind', () => {

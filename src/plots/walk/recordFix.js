@@ -15,6 +15,10 @@ const DRIFT_M = 40;
 const DRIFT_M2 = { least: 50, most: 300 };
 const RECENT_CORNERS = 40;
 
+// The trail after fixes were seen to fail. Then a shorter jump is a gap already.
+const MISSED = [];
+const MISSED_GAP_M = 15;
+
 const HERE = [0, 0];
 const lengthOf = (xy) => Math.hypot(...xy);
 const sideOf = ([ax, ay], [bx, by], [x, y]) => Math.sign((bx - ax) * (y - ay) - (by - ay) * (x - ax));
@@ -51,6 +55,7 @@ const extended = (corners, corner) => {
   const track = pointsOf(recent.slice(start)).map(localPlane(corner.point).toXY);
   const strays = endsInStray(track) ? 1 : 0;
   const dropped = strays + cornersInLoop(track.slice(0, track.length - strays));
+  if (dropped === 0) return [...corners, corner];
   const kept = corners.slice(0, corners.length - dropped);
   const hasJumped = corner.gap || corners.slice(kept.length).some(({ gap }) => gap);
   return [...kept, withGap(corner, hasJumped && leavesGap(kept.at(-1), corner))];
@@ -70,7 +75,7 @@ export const endRecording = ({ trail, ...sketch }) => (
 );
 
 /** Notes that a recording runs without a usable fix, so that the way gone meanwhile counts as not walked. */
-export const missFix = (sketch) => ({ ...endRecording(sketch), trail: [] });
+export const missFix = (sketch) => ({ ...endRecording(sketch), trail: MISSED });
 
 /** Extends an open sketch with a fix from a walk. Most fixes only join its `trail`. */
 export const recordFix = (sketch, { point, accuracyM }) => {
@@ -82,9 +87,11 @@ export const recordFix = (sketch, { point, accuracyM }) => {
 
   const last = corners.at(-1);
   const stepM = distanceM((trail.at(-1) ?? last).point, point);
-  // From a corner that the user placed, the line to where a recording starts is meant to be straight.
-  if (stepM > GAP_M && !last.walked && !sketch.trail) return goOn([...corners, corner]);
-  if (stepM > GAP_M) return goOn(extended(cornersWithTrail(sketch), withGap(corner, true)));
+  if (stepM > (trail === MISSED ? MISSED_GAP_M : GAP_M)) {
+    // From a corner that the user placed, the line to where a recording starts is meant to be straight.
+    const isMeant = !last.walked && !sketch.trail;
+    return goOn(extended(cornersWithTrail(sketch), withGap(corner, !isMeant)));
+  }
 
   const longer = stepM < TRAIL.leastStepM ? trail : [...trail, corner].slice(-TRAIL.length);
   const spacing = Math.min(Math.max(accuracyM * SPACING_M.perAccuracy, SPACING_M.least), SPACING_M.most);

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText';
 import { commodityOptions } from '../../components/fields/choices';
 import CountryField from '../../components/fields/CountryField';
@@ -10,7 +9,6 @@ import useText from '../../i18n/useText';
 import { MAX_TEXT_LENGTH } from '../../plots/limits';
 import { eachInSteps } from '../../plots/steps';
 import { draftedFields } from '../../redux/draftChanges';
-import { space } from '../../themes/theme';
 import { ownFieldsOf, TYPED_FIELDS } from './formValues';
 import SizeFields from './SizeFields';
 
@@ -61,14 +59,14 @@ const useOwnFields = (survey, farm, draft) => {
   return [...new Set([...ofSite ?? [], ...ownFieldsOf(farm), ...drafted])];
 };
 
-export const DetailFields = ({ work: { farm, survey }, form, onLayout }) => {
+export const DetailFields = ({ work: { farm, survey }, form }) => {
   const { t } = useText();
   const { text, choice } = useInputs(form);
   const ownFields = useOwnFields(survey, farm, form.draft);
   const taken = form.plotIdHolder && t('farmForm.plotIdTaken', { name: form.plotIdHolder.farmerName });
 
   return (
-    <View style={styles.section} onLayout={onLayout}>
+    <>
       <AppText role="heading" aria-level={2} variant="heading">{t('farmForm.details')}</AppText>
       {TYPED_FIELDS.filter(({ name }) => name !== 'farmerName').map(({ name }) => (
         <TextField
@@ -83,10 +81,6 @@ export const DetailFields = ({ work: { farm, survey }, form, onLayout }) => {
       {ownFields.map(({ name, column }) => (
         <TextField key={name} {...text(name, column)} maxLength={MAX_TEXT_LENGTH} />
       ))}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  section: { gap: space.lg },
-});

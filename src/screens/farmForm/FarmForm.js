@@ -26,7 +26,7 @@ const FarmForm = ({ work, start }) => {
   const [opened] = useState({ isEdit: Boolean(farm), isRestored: isWaiting });
   const [discarding, setDiscarding] = useState(false);
   const scroll = useRef(null);
-  const tops = useRef({ main: 0 });
+  const tops = useRef({});
 
   const open = (screen) => navigation.navigate(screen, work.params);
   const goOn = useEffectEvent(() => {
@@ -50,8 +50,8 @@ const FarmForm = ({ work, start }) => {
     setDiscarding(false);
     leave();
   };
-  const noteTop = (section, { nativeEvent }) => {
-    tops.current[section] = nativeEvent.layout.y;
+  const noteTops = ({ nativeEvent: { layout: { y, height } } }) => {
+    tops.current = { main: 0, place: y, details: y + height };
   };
 
   return (
@@ -71,8 +71,8 @@ const FarmForm = ({ work, start }) => {
       {opened.isEdit && opened.isRestored && isWaiting && <Notice message={t('farmForm.restored')} />}
       <OutdatedFields work={work} fields={form.outdated} />
       <MainFields form={form} />
-      <PlaceSection work={work} form={form} onOpen={open} onLayout={(event) => noteTop('place', event)} />
-      <DetailFields work={work} form={form} onLayout={(event) => noteTop('details', event)} />
+      <PlaceSection work={work} form={form} onOpen={open} onLayout={noteTops} />
+      <DetailFields work={work} form={form} />
       <Button kind="secondary" icon="plus" label={t('farmForm.saveAndAnother')} disabled={form.saving} onPress={() => save(addAnother)} />
       {discarding && (
         <DiscardSheet

@@ -25,16 +25,6 @@ export function axisFinding(text, axis) {
   return { code: 'position-unreadable', variant: axis, params: { text: excerpt(text) } };
 }
 
-/** @returns {{point: number[]}|{finding: object}} */
-export function readTypedPoint(latText, lonText) {
-  const [lat, lon] = [latText.trim(), lonText.trim()];
-  if (lat === '' && lon === '') return { finding: { code: 'position-missing' } };
-  const point = [readDegrees(lon, 'longitude'), readDegrees(lat, 'latitude')];
-  if (Number.isNaN(point[1])) return { finding: axisFinding(lat, 'latitude') };
-  if (Number.isNaN(point[0])) return { finding: axisFinding(lon, 'longitude') };
-  return checkPoint(point);
-}
-
 const readsAsOne = (text) => ['latitude', 'longitude'].some((axis) => !Number.isNaN(readDegrees(text, axis)));
 
 /** [latText, lonText] when a text holds both, as in "6.2045, -2.4876", else null. */
@@ -45,4 +35,18 @@ export function splitPastedPoint(text) {
   // Whole degrees, or halves in two notations, are the parts of one mistyped angle, such as "1 36.741".
   const [latIsDecimal, lonIsDecimal] = halves.map((half) => !Number.isNaN(readDecimal(half)));
   return latIsDecimal === lonIsDecimal && halves.every((half) => /\d\D+\d/.test(half)) ? halves : null;
+}
+
+/**
+ * One field may hold both while the other is empty: on a phone, Save does not leave the field.
+ * @returns {{point: number[]}|{finding: object}}
+ */
+export function readTypedPoint(latText, lonText) {
+  const texts = [latText.trim(), lonText.trim()];
+  const [lat, lon] = (texts.includes('') && splitPastedPoint(texts.join(''))) || texts;
+  if (lat === '' && lon === '') return { finding: { code: 'position-missing' } };
+  const point = [readDegrees(lon, 'longitude'), readDegrees(lat, 'latitude')];
+  if (Number.isNaN(point[1])) return { finding: axisFinding(lat, 'latitude') };
+  if (Number.isNaN(point[0])) return { finding: axisFinding(lon, 'longitude') };
+  return checkPoint(point);
 }
