@@ -37,7 +37,7 @@ export const LineRow = memo(({ line, commodity, onOpen }) => {
   const farm = line.plots[0]?.farm;
   return (
     <ListRow
-      aria-label={[title, status, subtitle].join(', ')}
+      aria-label={[title, subtitle, status].join(', ')}
       onPress={() => onOpen(line.key)}
       lead={farm ? <PlotOutline farm={farm} /> : <Icon name={line.holders.length > 0 ? 'account-outline' : 'help'} />}
       title={title}
@@ -63,7 +63,7 @@ export const PlotRow = ({
   const verdict = kind ? t(`lots.changes.${kind}`) : verdictOf(t, findings);
   return (
     <ListRow
-      aria-label={[title, verdict, subtitle].filter(Boolean).join(', ')}
+      aria-label={[title, subtitle, verdict].filter(Boolean).join(', ')}
       disabled={!farm}
       onPress={onPress}
       lead={farm ? <PlotOutline farm={farm} /> : <Icon name="delete-outline" />}

@@ -51,6 +51,16 @@ export const filesOfRevision = (records, { files, texts }) => Promise.all(
   files.map(async (file) => ({ ...file, text: await records.readText(texts[file.name]) })),
 );
 
+// Every farm's details ask for these, and a revision never changes.
+const farmIdsByRevision = new Map();
+
+const farmIdsIn = async (records, { id, texts }) => {
+  if (!farmIdsByRevision.has(id)) {
+    farmIdsByRevision.set(id, (await readItems(records, texts.plots)).map((plot) => plot.id));
+  }
+  return farmIdsByRevision.get(id);
+};
+
 /**
  * The lots that have sent any of these farms, each with the `count` of those and the last such `revision`.
  */
@@ -61,8 +71,8 @@ export const sentLotsOf = async (records, lots, farms) => {
     const sentIds = new Set();
     let last = null;
     for (const revision of lot.revisions) {
-      const sent = (await readItems(records, revision.texts.plots)).filter(({ id }) => ids.has(id));
-      sent.forEach(({ id }) => sentIds.add(id));
+      const sent = (await farmIdsIn(records, revision)).filter((id) => ids.has(id));
+      sent.forEach((id) => sentIds.add(id));
       if (sent.length > 0) last = revision;
     }
     if (last) found.push({ lot, revision: last, count: sentIds.size });
