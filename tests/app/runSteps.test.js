@@ -13,13 +13,13 @@ function* slowSteps(count, log) {
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setTimeout'] }));
 afterEach(() => jest.useRealTimers());
 
-test('gives way between steps, reports progress and returns the result', async () => {
+test('gives way between steps, reports progress five times a second and returns the result', async () => {
   const log = [];
   const progress = [];
-  const running = runSteps(slowSteps(4, log), { onProgress: (share) => progress.push(share) });
+  const running = runSteps(slowSteps(16, log), { onProgress: (share) => progress.push(share) });
   expect(log).toEqual([1, 2]);
   await expect(running).resolves.toBe('result');
-  expect(progress).toEqual([0.5, 1]);
+  expect(progress).toEqual([2 / 16, 12 / 16]);
 });
 
 test('takes no further step once cancelled', async () => {
