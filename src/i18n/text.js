@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js';
-import * as pluralForms from 'make-plural/cardinals';
+import * as pluralForms from 'make-plural';
 import moment from 'moment';
 import { messageKey, MESSAGES } from '../plots/messages';
 import { fill } from '../plots/template';

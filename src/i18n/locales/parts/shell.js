@@ -1,4 +1,4 @@
-import 'moment/locale/fr';
+import 'moment/locale/fr.js';
 
 export const en = {
   language: 'English',
