@@ -2,6 +2,7 @@ import { colors } from '../../../themes/theme';
 
 export const DOT_RADIUS = 6;
 const SMALLEST_OUTLINE = 8;
+const SORT_COST = 0.02;
 const SKIP_COST = 0.05;
 const CORNER_COST = 0.05;
 
@@ -72,10 +73,14 @@ const paintOutline = (pen, path, { scale, left, top }, tone) => {
  * hide each other are painted once.
  */
 export function* paintPlots(pen, found, { scale, left, top }, highlighted) {
+  const byTone = new Map(Object.keys(TONES).map((name) => [name, []]));
+  for (const hit of found) {
+    byTone.get(highlighted.has(hit.plot.id) ? 'focus' : hit.plot.tone).push(hit);
+    yield SORT_COST;
+  }
   for (const [name, tone] of Object.entries(TONES)) {
     const painted = new Set();
-    for (const { plot, shift } of found) {
-      if ((highlighted.has(plot.id) ? 'focus' : plot.tone) !== name) continue;
+    for (const { plot, shift } of byTone.get(name)) {
       const x = ((plot.left + plot.right) / 2 + shift) * scale;
       const y = ((plot.top + plot.bottom) / 2) * scale;
       const span = Math.max(plot.right - plot.left, plot.bottom - plot.top) * scale;
