@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { disk } from '../support/native/asyncStorage';
 import {
   choose, importFile, press, type,
@@ -26,7 +26,8 @@ test('acceptance 4: a point for 6 ha is saved with the badge "Polygon required o
   await startFarm('Asha Mwangi', '6');
   await typePoint('6.701234', '-1.612345');
   await saveFarm();
-  expect(await screen.findByText('Polygon required over 4 ha')).toBeOnTheScreen();
+  const row = await screen.findByRole('button', { name: /^Asha Mwangi,/ });
+  expect(within(row).getByText('Polygon required over 4 ha')).toBeOnTheScreen();
   expect(await storedFarms()).toMatchObject([{ validation: 'error', validationNotes: ['Polygon required over 4 ha'] }]);
 });
 
