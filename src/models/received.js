@@ -55,7 +55,7 @@ const withTypes = (readers, record) => {
 };
 
 const SHIPMENT_READERS = {
-  ...readersOfTexts(['name', 'buyer', 'country']),
+  ...readersOfTexts(['name', 'buyer', 'country', 'producerNames']),
   commodity: only((commodity) => COMMODITIES.includes(commodity)),
   harvestFrom: only(isTime),
   harvestTo: only(isTime),

@@ -38,11 +38,14 @@ export const valueText = (kind, record, name, words) => {
   return text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text;
 };
 
+const LOT_LABELS = new Map([
+  ['commodity', 'fields.commodity'], ['country', 'fields.country'], ['text:members', 'kept.members'],
+]);
+
 export const fieldLabel = (kind, name, t) => {
   if (kind === 'sites') return t(`siteForm.fields.${name}`);
   const field = KINDS[kind].fieldNamed(name);
   if (field.isOwn) return field.column;
   if (kind === 'farms') return t(name === 'siteId' ? 'kept.site' : `fields.${name}`);
-  if (name === 'text:members') return t('kept.members');
-  return t(`${['commodity', 'country'].includes(name) ? '' : 'lots.'}fields.${name}`, { defaultValue: t('kept.lotDetail') });
+  return t(LOT_LABELS.get(name) ?? `lots.fields.${name}`, { defaultValue: t('kept.lotDetail') });
 };

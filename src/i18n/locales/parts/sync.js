@@ -22,7 +22,7 @@ export const en = {
       'quota-exceeded': 'Your account on the server is full, so some changes are only on this device. Delete old lots or sites, or ask whoever runs the server for more room.',
       'server-outdated': 'The server runs an older FarmTrace. Ask whoever runs it to update it. Your work stays on this device.',
       'rolled-back': 'The server has just been put back to an earlier state. Nothing on this device was changed. Start again.',
-      'pieces-missing': 'A lot could not be backed up, because part of it is neither here nor on the server. Back up on the device that made it.',
+      'pieces-missing': 'A lot could not be backed up, because part of it is neither here nor on the server. Back up on the device that made it, or delete the lot.',
     },
   },
   restore: {
@@ -104,7 +104,7 @@ export const fr = {
       'quota-exceeded': 'Votre compte sur le serveur est plein : des modifications ne sont que sur cet appareil. Supprimez d’anciens lots ou sites, ou demandez plus de place au responsable du serveur.',
       'server-outdated': 'Le serveur utilise un ancien FarmTrace. Demandez à son responsable de le mettre à jour. Votre travail reste sur cet appareil.',
       'rolled-back': 'Le serveur vient d’être remis à un état antérieur. Rien n’a été modifié sur cet appareil. Recommencez.',
-      'pieces-missing': 'Un lot n’a pas pu être sauvegardé : une partie n’est ni ici ni sur le serveur. Sauvegardez sur l’appareil qui l’a créé.',
+      'pieces-missing': 'Un lot n’a pas pu être sauvegardé : une partie n’est ni ici ni sur le serveur. Sauvegardez sur l’appareil qui l’a créé, ou supprimez le lot.',
     },
   },
   restore: {
