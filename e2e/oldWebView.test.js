@@ -18,13 +18,16 @@ const NEWER = {
   window: 'globalThis structuredClone queueMicrotask ResizeObserver AbortController PointerEvent',
 };
 
-const removeFromMapPage = (newer) => {
-  if (window === window.top) return;
-  Object.entries(newer).forEach(([path, names]) => {
-    const owner = path.split('.').reduce((object, name) => object[name], window);
-    names.split(' ').forEach((name) => delete owner[name]);
-  });
-  document.addEventListener('DOMContentLoaded', () => document.body.setAttribute('data-old', ''));
+const REMOVALS = Object.entries(NEWER)
+  .flatMap(([owner, names]) => names.split(' ').map((name) => `delete ${owner}.${name};`)).join('');
+
+// Written into the page itself: an init script may reach a sandboxed frame after its own script has run.
+const startMapPagesWith = (script) => {
+  const { setAttribute } = Element.prototype;
+  HTMLIFrameElement.prototype.setAttribute = function set(name, value) {
+    const text = /^srcdoc$/i.test(name) ? value.replace('<body>', `<body data-old><script>${script}</script>`) : value;
+    setAttribute.call(this, name, text);
+  };
 };
 
 test('the map page is ES2015, the most that Chrome 51 parses', () => {
@@ -35,8 +38,8 @@ test('the map page is ES2015, the most that Chrome 51 parses', () => {
 test('the map draws plots and takes a tap without what Chrome 51 lacks', async (context) => {
   const rig = await startRig();
   context.after(() => rig.close());
-  const { page, errors } = await rig.openDevice();
-  await page.addInitScript(removeFromMapPage, NEWER);
+  const { page, errors } = await rig.openDevice({ bypassCSP: true });
+  await page.evaluate(startMapPagesWith, REMOVALS);
   await startInSite(page);
   await importFile(page, 'messy.csv', MESSY);
   await press(page, 'Map');
