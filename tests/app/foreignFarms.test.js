@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { receivedFarm } from '../../src/models/received';
+import { received } from '../../src/models/received';
 import { createRecordStore } from '../../src/services/storage/recordStore';
 import {
   choose, exportedFiles, launchApp, openSite, press, resetPhone,
@@ -19,14 +19,14 @@ beforeEach(async () => {
   const records = createRecordStore();
   await records.open();
   const site = await records.saveSite({ name: 'North Ridge', country: 'GH' });
-  await records.saveFarms(site.id, [receivedFarm(BOW_TIE)]);
+  await records.saveFarms(site.id, [received('farms', BOW_TIE)]);
   launchApp();
   await press('Continue offline');
   await openSite('North Ridge');
 });
 
 test('a restored farm that the checks refuse shows as an error, with the way to mend it', async () => {
-  await press(/^Bow Tie,.*, Error,/);
+  await press(/^Bow Tie,.*, Crosses itself,/);
   expect(await screen.findByText(/^Boundary crosses itself/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Edit boundary' })).toBeEnabled();
 });

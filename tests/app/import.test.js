@@ -3,7 +3,7 @@ import { disk } from '../support/native/asyncStorage';
 import { shareSheet } from '../support/native/share';
 import { FIVE_ROWS, UNKNOWN_HEADERS } from '../support/plotFiles';
 import {
-  choose, exportedFiles, importFile, pickFile, press, resetPhone, startInSite, waitForShare,
+  choose, exportedFiles, importFile, openSite, pickFile, press, resetPhone, startInSite, waitForShare,
 } from '../support/renderApp';
 
 const count = (name) => screen.findByRole('checkbox', { name });
@@ -100,4 +100,28 @@ test('a failed write keeps the preview and leaves the site as it was', async () 
   await press('Back');
   await press('Back');
   expect(await screen.findByText('No farms in this site')).toBeVisible();
+});
+
+test('assigned words and unticked columns hold for the site\'s next file', async () => {
+  const fileOf = (row) => `plot_id,name,crop,size,lat,lon,National ID\n${row},Kaffee,1,6.204517,-2.487631,GHA-1`;
+  await pickFile('first.csv', fileOf('GH-101,Ama'));
+  await choose(/Kaffee/, 'coffee');
+  await press('National ID', 'checkbox');
+  await press('Import 1 farm');
+  await press('Show farms');
+
+  await pickFile('second.csv', fileOf('GH-101,Ama'));
+  expect(await count('Unchanged: 1')).toBeVisible();
+  expect(screen.getByRole('checkbox', { name: 'National ID' })).not.toBeChecked();
+});
+
+test('the preview starts on the default unit, and a known farm keeps its own', async () => {
+  await importFile('first.csv', 'plot_id,name,crop,size,unit,lat,lon\nGH-101,Ama,cocoa,1,ha,6.204517,-2.487631');
+  for (const name of ['Back', 'Menu', 'Settings']) await press(name);
+  await choose(/area unit/i, 'acre');
+  await press('Back');
+  await openSite('North Ridge');
+  await pickFile('second.csv', 'plot_id,name,crop,size,lat,lon\nGH-101,,,2,,\nGH-102,Kofi,cocoa,3,6.214517,-2.487631');
+  expect(await screen.findByText('Size: 1 → 2 ha')).toBeVisible();
+  expect(screen.getByText('GH-102 · Cocoa · 3 acres')).toBeVisible();
 });

@@ -10,7 +10,9 @@ import { runSteps } from '../../services/runSteps';
 import ChooseFileStep from './ChooseFileStep';
 import ColumnsStep from './ColumnsStep';
 import PreviewStep from './PreviewStep';
-import { recallColumns, rememberColumns } from './rememberedColumns';
+import {
+  recallAnswers, recallColumns, rememberAnswers, rememberColumns,
+} from './rememberedChoices';
 import SummaryStep from './SummaryStep';
 
 /** Leads through the steps: choose a file, match its columns if need be, preview, summary. */
@@ -42,7 +44,7 @@ const ImportScreen = ({ route }) => {
     const matching = earlier ?? { columns };
     const settled = missingFrom(table, matching).length === 0
       && (earlier !== null || Object.keys(contested).length === 0);
-    setChosen(matching);
+    setChosen({ ...await recallAnswers(records, siteId, table), ...matching });
     setFile({
       name: picked.name, table, contested, settled,
     });
@@ -53,6 +55,10 @@ const ImportScreen = ({ route }) => {
     choose(matching);
     setFile({ ...file, contested: {}, settled: true });
     setRematching(false);
+  };
+  const finish = (outcome) => {
+    rememberAnswers(records, siteId, file.table, choices);
+    setImported(outcome);
   };
   const startAgain = () => {
     setImported(null);
@@ -81,7 +87,7 @@ const ImportScreen = ({ route }) => {
       choices={choices}
       onChoose={choose}
       onMatchColumns={() => setRematching(true)}
-      onImported={setImported}
+      onImported={finish}
       onBack={() => setFile(null)}
     />
   );

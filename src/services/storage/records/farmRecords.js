@@ -1,11 +1,9 @@
 import { undoStepOf } from '../../../models/edits';
-import { newId } from '../../../models/ids';
 import { deletedFarm, editedFarm } from '../../../models/record';
 import { farmCountOf } from '../../../models/summary';
 import { withCurrentRules } from '../../../plots/checks/revise';
 import { runForEach, runMap } from '../../runSteps';
 import { findFarms } from '../engine/findFarms';
-import { importRecords } from './importRecords';
 import { liveFarm, settleEdits, settleUndo } from './storeEdits';
 
 /** Stores `change(farm, now)` for each of these farms that is still there. */
@@ -35,18 +33,11 @@ export const farmRecords = (database) => ({
   }),
 
   /** Replaces each farm whole; one without an `id` is new. Returns the farms as stored. */
-  saveFarms: (siteId, farms, { importJob, ...control } = {}) => database.run(async (snapshot) => {
-    const summary = await snapshot.requireSummary(siteId);
+  saveFarms: (siteId, farms, control = {}) => database.run(async (snapshot) => {
     const edits = farms.map((after) => ({ before: null, after }));
-    const changes = { farms: (await settleEdits(snapshot, summary, edits, control.signal)).farms };
-    if (importJob) {
-      changes.sites = [summary.site];
-      changes.job = {
-        ...importJob, id: newId(), siteId, createdAt: new Date().toISOString(),
-      };
-    }
-    await database.save(snapshot, changes, control);
-    return changes.farms;
+    const settled = await settleEdits(snapshot, await snapshot.requireSummary(siteId), edits, control.signal);
+    await database.save(snapshot, { farms: settled.farms }, control);
+    return settled.farms;
   }),
 
   /**
@@ -87,6 +78,4 @@ export const farmRecords = (database) => ({
     await findFarms(snapshot, ids, snapshot.siteIds[0]);
     return (await runMap(ids, (id) => liveFarm(snapshot, id))).filter(Boolean);
   }),
-
-  ...importRecords(database),
 });

@@ -2,7 +2,8 @@ import { undoStepOf } from '../../../models/edits';
 import { newId } from '../../../models/ids';
 import { cutText } from '../../cutText';
 import { runMap } from '../../runSteps';
-import { attachmentKey, jobKey } from '../engine/keys';
+import { jobKey } from '../engine/keys';
+import { readAttachment } from '../engine/readAttachment';
 import { StorageError } from '../StorageError';
 import { settleEdits, settleUndo } from './storeEdits';
 
@@ -18,22 +19,13 @@ const outdated = ({ attachments = {} }) => Object.fromEntries(KEPT.flatMap(([kin
     .map((name) => [name, []])
 )));
 
-const readList = async (snapshot, { site, attachments }, name) => {
-  const items = [];
-  for (const suffix of attachments?.[name] ?? []) {
-    const key = attachmentKey(snapshot.folder(site.id), suffix);
-    const [{ data, problem }] = await snapshot.values.read([key], 'attachment');
-    if (problem) throw new StorageError('history-unreadable');
-    items.push(...data);
-  }
-  return items;
-};
-
 export const importRecords = (database) => {
   const withSite = (siteId, task) => database.run(async (snapshot) => (
     task(snapshot, await snapshot.requireSummary(siteId))
   ));
-  const read = (siteId, name) => withSite(siteId, (snapshot, summary) => readList(snapshot, summary, name));
+  const read = (siteId, name) => (
+    withSite(siteId, (snapshot, summary) => readAttachment(snapshot, summary, name))
+  );
 
   return {
     /**
@@ -65,7 +57,7 @@ export const importRecords = (database) => {
 
     /** Takes the last import back. Returns the names of the farms that it leaves, as edited since. */
     undoImport: (siteId, jobId, control = {}) => withSite(siteId, async (snapshot, summary) => {
-      const steps = await readList(snapshot, summary, nameOf('undo', jobId));
+      const steps = await readAttachment(snapshot, summary, nameOf('undo', jobId));
       if (steps.length === 0) throw new StorageError('undo-gone');
       const settled = await settleUndo(snapshot, summary, steps, control.signal);
       const left = settled.left.map(({ id, plotId, farmerName }) => ({ id, plotId, farmerName }));

@@ -1,23 +1,12 @@
 import { undoStepOf } from '../../../models/edits';
 import { newKeySuffix } from '../../../models/ids';
 import { runMap } from '../../runSteps';
-import { attachmentKey } from '../engine/keys';
-import { StorageError } from '../StorageError';
+import { readAttachment } from '../engine/readAttachment';
 import { settleEdits, settleUndo } from './storeEdits';
 
 const MAX_MENDS = 20;
 const HISTORY = 'mends';
 const STEPS = 'mend-';
-
-const readAttachment = async (snapshot, { site, attachments }, name) => {
-  const pieces = [];
-  for (const suffix of attachments?.[name] ?? []) {
-    const [{ data, problem }] = await snapshot.values.read([attachmentKey(snapshot.folder(site.id), suffix)], 'attachment');
-    if (problem) throw new StorageError(problem);
-    pieces.push(data);
-  }
-  return pieces.flat();
-};
 
 // A damaged history must not stop new mends.
 const readHistory = (snapshot, summary) => readAttachment(snapshot, summary, HISTORY).catch((error) => {

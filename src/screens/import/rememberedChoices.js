@@ -1,3 +1,5 @@
+import { WORD_CHOICES } from './questions/WordsQuestion';
+
 // A survey can have thousands of headers, so the key is a digest of them.
 const keyOf = ({ headers }) => {
   const text = JSON.stringify(headers);
@@ -22,3 +24,30 @@ export const recallColumns = async (records, table, matched) => {
 export const rememberColumns = (records, table, { columns, numberPlots }) => (
   records.writeNote(keyOf(table), { columns: { plot_id: null, ...columns }, numberPlots }).catch(() => {})
 );
+
+const answersKey = (siteId) => `import-answers/${siteId}`;
+
+const readAnswers = async (records, siteId) => (
+  await records.readNote(answersKey(siteId)).catch(() => null) ?? {}
+);
+
+/** What the site's earlier imports said that words mean, and the columns of this table that they left out. */
+export const recallAnswers = async (records, siteId, { headers }) => {
+  const { droppedHeaders = [], ...words } = await readAnswers(records, siteId);
+  const droppedColumns = headers.flatMap(
+    (header, column) => (droppedHeaders.includes(header) ? [column] : []),
+  );
+  return { ...words, droppedColumns };
+};
+
+/** So that next season's "Kaffee" is still coffee, and an unticked column of national IDs stays out. */
+export const rememberAnswers = async (records, siteId, { headers }, choices) => {
+  const { droppedHeaders = [] } = await readAnswers(records, siteId);
+  await records.writeNote(answersKey(siteId), {
+    ...Object.fromEntries(WORD_CHOICES.map((name) => [name, choices[name]])),
+    droppedHeaders: [
+      ...droppedHeaders.filter((header) => !headers.includes(header)),
+      ...choices.droppedColumns.map((column) => headers[column]),
+    ],
+  }).catch(() => {});
+};
