@@ -114,7 +114,7 @@ test('a pasted message gives exactly its plots, which can start a lot', async (t
 
 test('a search on a phone starts at the top of its results', async (t) => {
   const page = await openRegister(t, PHONE);
-  await page.mouse.move(180, 500);
+  await page.mouse.move(40, 300);
   await page.mouse.wheel(0, 1500);
   await page.waitForFunction(() => document.querySelector('[aria-label^="Ready:"]').getBoundingClientRect().top < 0);
   await page.getByRole('searchbox').fill('farmer 2');

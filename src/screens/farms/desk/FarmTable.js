@@ -51,7 +51,8 @@ const FarmTable = ({
   const { place } = cursor;
 
   useEffect(() => {
-    rows.current.scrollToOffset({ offset: 0, animated: false });
+    // Scrolling forces a layout, which the first draw can do without.
+    if (view.current.top > 0) rows.current.scrollToOffset({ offset: 0, animated: false });
   }, [listing.criteria]);
   useEffect(() => {
     if (!place || place.index < 0) return;
