@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {
-  chevrons, inDegrees, saw, star, strayCorners, strips,
+  chevrons, inDegrees, saw, star, strayCorners, strips, walkedSquares,
 } from '../../bench/hardSites';
 import { surveyFarms } from '../../src/plots/checks/survey';
 import { footprintOf } from '../../src/plots/geometry/footprint';
@@ -33,6 +33,12 @@ test('with stray corners it finds what measuring every pair finds', () => {
   expect(counts.filter(Boolean).length).toBeGreaterThan(50);
   expect(farms.map(({ id }) => survey.comparisonsOf(id).length))
     .toEqual(counts.map((count) => Math.min(3, count)));
+});
+
+test('a plot of 4,000 noisy fixes that is declared twice is measured, not estimated', () => {
+  const [walk] = walkedSquares(1, 1000);
+  const [finding] = surveyOf([walk, walk]).comparisonsOf('0');
+  expect([finding.code, finding.variant, finding.params.percent]).toEqual(['overlap', undefined, 100]);
 });
 
 test('saws of any slant are measured exactly', () => {

@@ -12,6 +12,7 @@ const pointAt = (id, east, north, origin = HOME) => (
   farmOf(id, { point: inMetres([[east, north]], origin)[0] })
 );
 const squareAt = (id, east, north, side = 100) => farmOf(id, { polygon: rectangle(east, north, side, side) });
+const validationsIn = (survey) => survey.farms().map(({ id }) => survey.validationOf(id));
 const namedBy = (survey, id) => survey.comparisonsOf(id).map(({ code, otherId }) => `${code} ${otherId}`).sort();
 
 test('a point is at the same place within 1 m of a point, or inside a boundary', () => {
@@ -47,7 +48,7 @@ test('two commodities on one member’s ground are no clash, until one of them c
     farmOf('b', { ...ama, polygon: square, commodity: 'coffee' }),
     farmOf('c', { farmerName: 'AMA', commodity: 'rubber' }),
   ]);
-  expect(survey.readiness()).toMatchObject({ ok: 3 });
+  expect(validationsIn(survey)).toEqual(['ok', 'ok', 'ok']);
   expect(survey.probe({ id: 'b', polygon: rectangle(0, 0, 100, 100) })).toEqual([]);
   survey.put({ ...survey.get('b'), memberId: 'M2' });
   expect(namedBy(survey, 'a')).toEqual(['overlap b']);
@@ -66,7 +67,7 @@ test('unmapped farms clash with nothing, and a crossed ring overlaps nothing', (
   expect(namedBy(survey, 'a')).toEqual(['same-place d']);
   survey.put(kept('a'));
   survey.remove('b');
-  expect(survey.readiness()).toMatchObject({ ok: 1, error: 2 });
+  expect(validationsIn(survey)).toEqual(['error', 'error', 'ok']);
 });
 
 test('accepted clashes hide no others, and return when the ground or the size changes', () => {
@@ -90,18 +91,6 @@ test('a probe finds what an unsaved shape would overlap, but not its own saved s
   expect(survey.validationOf('b')).toBe('ok');
 });
 
-test('readiness counts farms by state, and farms and hectares by commodity', () => {
-  const survey = surveyOf([
-    farmOf('a', { declaredSize: 6 }), pointAt('b', 0, 0), { ...pointAt('c', 90, 0), commodity: 'coffee' },
-  ]);
-  expect(survey.readiness()).toEqual({
-    ok: 1,
-    warning: 1,
-    error: 1,
-    commodities: [{ commodity: 'cocoa', farms: 2, hectares: 7 }, { commodity: 'coffee', farms: 1, hectares: 1 }],
-  });
-});
-
 test('after any changes it agrees with comparing every pair afresh', () => {
   const change = fc.tuple(fc.nat(40), fc.constantFrom(pointAt, squareAt, null), fc.nat(12), fc.nat(12));
   holds(fc.property(fc.array(change, { minLength: 80, maxLength: 80 }), (changes) => {
@@ -109,7 +98,7 @@ test('after any changes it agrees with comparing every pair afresh', () => {
     changes.forEach(([number, make, east, north], index) => {
       if (make) survey.put(make(`f${number}`, east * 45, north * 45));
       else survey.remove(`f${number}`);
-      if (index % 3 === 0) survey.readiness();
+      if (index % 3 === 0) validationsIn(survey);
     });
     const farms = survey.farms();
     farms.forEach((farm) => {

@@ -11,9 +11,10 @@ const MAX_CLASHES = 3;
 // A boundary gets a band when it fills under an eighth of its box.
 const BANDED_HECTARES_PER_DEGREE = 1.23e6 / 8;
 
-// Each farm may do the first amount of work. Those that need more take turns at
-// the second for as long as the third lasts, or after a change the fourth.
-const FIRST_WORK = 6e3;
+// Limits of work, as Meter counts it. Every farm may do this much, which is ample for an ordinary plot.
+const FIRST_WORK = 4e3;
+const FIRST_WORK_PER_CORNER = 400;
+// One that needs more may do this much, for as long as the site's allowance, or a change's, lasts.
 const FARM_WORK = 8e6;
 const SITE_WORK = 3e8;
 const CHANGE_WORK = 3e7;
@@ -37,6 +38,8 @@ function boxOf(farm) {
 export const entryFor = (farm) => ({
   farm, box: isMapped(farm) ? boxOf(farm) : null, clashes: null, knowsAll: false, isGone: false,
 });
+
+const firstWorkOf = ({ box }) => FIRST_WORK + FIRST_WORK_PER_CORNER * (box.ring?.length ?? 0);
 
 const isWithGone = ({ other }) => other?.isGone;
 
@@ -66,7 +69,7 @@ export class Neighbourhood {
     yield* eachInSteps(mapped, (entry) => this.treeOf(entry.box).add(entry), 0, 0.25);
     const unsettled = [];
     yield* eachInSteps(mapped, (entry) => {
-      if (!this.settle(entry, FIRST_WORK)) unsettled.push(entry);
+      if (!this.settle(entry, firstWorkOf(entry))) unsettled.push(entry);
     }, 0.25, 0.9);
     // By now a large plot's small neighbours have the answers that it needs.
     this.workLimit = this.meter.work + SITE_WORK;
@@ -97,7 +100,7 @@ export class Neighbourhood {
   clashesOf(entry) {
     if (!entry.box) return NONE;
     if (entry.clashes === null || entry.clashes.some(isWithGone)) {
-      this.settle(entry, this.hasWorkLeft() ? FARM_WORK : FIRST_WORK);
+      this.settle(entry, this.hasWorkLeft() ? FARM_WORK : firstWorkOf(entry));
     }
     return entry.clashes;
   }

@@ -14,8 +14,9 @@ const OVERLAP_M2 = 10;
 const SAME_PLACE_M = 1;
 // An estimate must be this many times the least overlap to be believed.
 const ESTIMATE_MARGIN = 3;
-// What any two boundaries take to compare, in pairs of strips.
+// What any two plots take to compare, and their owners and acceptances, as Meter counts it.
 const PAIR_WORK = 30;
+const CLASH_WORK = 300;
 
 const SAME_POINT = { code: 'same-place', variant: 'point' };
 const INSIDE = { code: 'same-place', variant: 'inside' };
@@ -44,7 +45,6 @@ export const canOverlap = (entry) => entry.farm.computedAreaHa * 1e4 > OVERLAP_M
 function overlapOf(entry, other, meter) {
   const smallerM2 = Math.min(entry.farm.computedAreaHa, other.farm.computedAreaHa) * 1e4;
   const leastM2 = Math.max(OVERLAP_M2, OVERLAP_SHARE * smallerM2);
-  meter.add(PAIR_WORK);
   const measuredM2 = sharedAreaM2(entry.box, other.box, leastM2, meter);
   const sharedM2 = Math.min(smallerM2, measuredM2 ?? estimateSharedM2(entry.box, other.box, meter));
   const share = sharedM2 / smallerM2;
@@ -56,8 +56,9 @@ function overlapOf(entry, other, meter) {
 
 function groundClash(entry, other, meter) {
   const { box } = entry;
-  if (!other.box.ring) return atSamePlace(entry.farm, other.farm) ? SAME_POINT : null;
   if (turnBetween(box, other.box) === 0 && passEachOther(box, other.box)) return null;
+  meter.add(PAIR_WORK);
+  if (!other.box.ring) return atSamePlace(entry.farm, other.farm) ? SAME_POINT : null;
   if (box.ring) return canOverlap(other) ? overlapOf(entry, other, meter) : null;
   meter.add(other.box.ring.length);
   return containsPoint(other.box, box) ? INSIDE : null;
@@ -68,7 +69,9 @@ function groundClash(entry, other, meter) {
  */
 export function clashBetween(entry, other, meter) {
   const clash = groundClash(entry, other, meter);
-  return clash && !areTwoCrops(entry.farm, other.farm) ? clash : null;
+  if (!clash) return null;
+  meter.add(CLASH_WORK);
+  return areTwoCrops(entry.farm, other.farm) ? null : clash;
 }
 
 /** The finding for a clash. `other` is null when it is with nobody in particular. */

@@ -19,8 +19,11 @@ const entryFor = (farm, row) => ({ farm, row, box: pointFootprint(farm) });
 const cropOf = (farm) => farm.commodityOther ?? givenCommodity(farm);
 
 /** A boundary that is centred on a point says more than that point does, so it is no duplicate of it. */
-const mayRepeat = (farm, other) => !(farm.plotId && other.plotId) && !(farm.polygon && !other.polygon)
+const mayRepeat = (farm, other) => !(farm.polygon && !other.polygon)
   && (cropOf(farm) === cropOf(other) || !cropOf(farm) || !cropOf(other));
+
+// Two plot IDs tell two farms apart, so farms that have one are kept apart, where others of them never look.
+const numbered = (name) => `${name}\n`;
 
 const unmappedKey = (farm) => (
   [nameKey(farm.farmerName), farm.memberId, cropOf(farm), sizeText(farm), groundText(farm)].join('\n')
@@ -43,9 +46,19 @@ export class DuplicateIndex {
     return first?.tree;
   }
 
+  twinUnder(key, farm) {
+    let twin = null;
+    this.treeOf(key)?.some(samePlaceBox(farm), (entry) => {
+      twin = mayRepeat(farm, entry.farm) && atSamePlace(farm, entry.farm) ? entry : null;
+      return twin !== null;
+    });
+    return twin;
+  }
+
   /** `row` is null for a farm of the site. */
-  add(farm, row, key = nameKey(farm.farmerName)) {
+  add(farm, row, name = nameKey(farm.farmerName)) {
     if (isMapped(farm)) {
+      const key = farm.plotId ? numbered(name) : name;
       if (this.byName.has(key)) this.treeOf(key).add(entryFor(farm, row));
       else this.byName.set(key, { farm, row, tree: null });
     } else if (row === null && !farm.plotId) {
@@ -58,13 +71,9 @@ export class DuplicateIndex {
   /** Adds a row's farm and returns null, or returns the `{ farm, row }` that it repeats. */
   admit(farm, row) {
     if (!isMapped(farm)) return this.unmapped.get(unmappedKey(farm))?.shift() ?? null;
-    const key = nameKey(farm.farmerName);
-    let twin = null;
-    this.treeOf(key)?.some(samePlaceBox(farm), (entry) => {
-      twin = mayRepeat(farm, entry.farm) && atSamePlace(farm, entry.farm) ? entry : null;
-      return twin !== null;
-    });
-    if (!twin) this.add(farm, row, key);
+    const name = nameKey(farm.farmerName);
+    const twin = this.twinUnder(name, farm) ?? (farm.plotId ? null : this.twinUnder(numbered(name), farm));
+    if (!twin) this.add(farm, row, name);
     return twin;
   }
 }

@@ -77,7 +77,8 @@ function companyOf(tree, group, other, reachM) {
 function isMirrorOf({ tree, count }, group, { cell, metres }) {
   const reachM = Math.min(COMPANY_M, distanceM(group.heart.place, cell.place) / 2);
   const atHome = companyOf(tree, cell.group, group, reachM);
-  return (metres <= CLOSE_FIT_M || atHome > count / 2) && companyOf(tree, group, cell.group, reachM) <= atHome;
+  const fits = metres <= CLOSE_FIT_M || atHome > count / 2;
+  return fits && companyOf(tree, group, cell.group, reachM) <= atHome;
 }
 
 /**

@@ -1,8 +1,6 @@
-import { COMMODITIES } from '../commodities.js';
 import { isMapped } from '../farm/fields.js';
 import { sameRing } from '../geometry/coordinates.js';
 import { eachInSteps, withinProgress } from '../steps.js';
-import { hectaresOf } from '../units.js';
 import { remembering } from '../words.js';
 import { isAccepted } from './accepted.js';
 import { checkBoundary } from './checkBoundary.js';
@@ -86,9 +84,11 @@ class Survey {
     return codes.length < 2 ? codes : Array.from(new Set(codes));
   }
 
+  // Every comparison is a warning.
   validationOf(id) {
     const entry = this.entries.get(id);
-    return entry ? this.validationOfEntry(entry) : 'ok';
+    if (entry?.farm.validation !== 'ok') return entry?.farm.validation ?? 'ok';
+    return this.neighbourhood.clashesOf(entry).length > 0 || this.farOf(entry) ? 'warning' : 'ok';
   }
 
   /** Whether one of the farms lies far from its site, even if that was accepted. */
@@ -143,25 +143,6 @@ class Survey {
       west, south, east: east < west ? east + 360 : east, north,
     };
     return this.neighbourhood.within(box).map((entry) => entry.farm);
-  }
-
-  readiness() {
-    const counts = { ok: 0, warning: 0, error: 0 };
-    const totals = new Map(COMMODITIES.map((commodity) => [commodity, { commodity, farms: 0, hectares: 0 }]));
-    this.entries.forEach((entry) => {
-      counts[this.validationOfEntry(entry)] += 1;
-      const total = totals.get(entry.farm.commodity) ?? totals.get('other');
-      total.farms += 1;
-      total.hectares += hectaresOf(entry.farm);
-    });
-    return { ...counts, commodities: Array.from(totals.values()).filter((total) => total.farms > 0) };
-  }
-
-  // Every comparison is a warning.
-  validationOfEntry(entry) {
-    const { validation } = entry.farm;
-    if (validation !== 'ok') return validation;
-    return this.neighbourhood.clashesOf(entry).length > 0 || this.farOf(entry) ? 'warning' : 'ok';
   }
 
   farOf({ farm, box }) {

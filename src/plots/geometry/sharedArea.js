@@ -3,7 +3,7 @@
 import { metresPerDegree } from './ellipsoid.js';
 import { commonBox, ringFootprint, turnBetween } from './footprint.js';
 
-// Pairs of strips. With fewer than the first, a better direction is not worth seeking.
+// Pairs of strips. Past the first, a better direction is sought; past the second, none is good enough.
 const FEW_PAIRS = 100000;
 const MAX_PAIRS = 1000000;
 const SAMPLED_EDGES = 48;
@@ -80,12 +80,13 @@ function areaWithLater(first, others, start, meter) {
 
 const westFirst = (a, b) => a.left - b.left;
 
-/** Null when it takes over MAX_PAIRS. */
-function areaOfStrips(ours, theirs, meter) {
-  ours.sort(westFirst);
-  theirs.sort(westFirst);
+/** What two footprints share, in square degrees; null when that takes over `maxPairs`. */
+function areaOfStrips(a, b, turn, maxPairs, meter) {
+  const { west, south, width } = commonBox(a, b, turn);
+  const ours = stripsOf(a.ring, west, south, width).sort(westFirst);
+  const theirs = stripsOf(b.ring, west - turn, south, width).sort(westFirst);
   meter.add(STRIP_WORK * (ours.length + theirs.length));
-  const limit = meter.work + MAX_PAIRS;
+  const limit = meter.work + maxPairs;
   let area = 0;
   let our = 0;
   let their = 0;
@@ -133,8 +134,7 @@ function areaWhenTurned(ring, other, meter) {
   meter.add(FEW_PAIRS);
   if (best.pairs > MAX_PAIRS) return null;
   const [a, b] = [ring, other].map((corners) => ringFootprint(corners.map(best.turned)));
-  const { west, south, width } = commonBox(a, b, 0);
-  return areaOfStrips(stripsOf(a.ring, west, south, width), stripsOf(b.ring, west, south, width), meter);
+  return areaOfStrips(a, b, 0, MAX_PAIRS, meter);
 }
 
 /**
@@ -152,10 +152,7 @@ export function sharedAreaM2(a, b, leastM2, meter) {
   const isLarger = (a.east - a.west) * (a.north - a.south) > (b.east - b.west) * (b.north - b.south);
   if (missesBox((isLarger ? a : b).ring, isLarger ? west : west - turn, south, width, height)) return 0;
 
-  const ours = stripsOf(a.ring, west, south, width);
-  const theirs = stripsOf(b.ring, west - turn, south, width);
-  const area = ours.length * theirs.length <= FEW_PAIRS
-    ? areaOfStrips(ours, theirs, meter)
-    : areaWhenTurned(a.ring, turn === 0 ? b.ring : b.ring.map(([lon, lat]) => [lon + turn, lat]), meter);
+  const area = areaOfStrips(a, b, turn, FEW_PAIRS, meter)
+    ?? areaWhenTurned(a.ring, b.ring.map(([lon, lat]) => [lon + turn, lat]), meter);
   return area && area * east * north;
 }

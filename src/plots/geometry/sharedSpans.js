@@ -6,7 +6,7 @@ import { commonBox, passesAt, turnBetween } from './footprint.js';
 const SPOT_LINES = 64;
 const ESTIMATE_LINES = 12;
 // Sorting makes a pass as slow as this many pairs of strips.
-const PASS_WORK = 8;
+const PASS_WORK = 4;
 
 /** Each [west, east] of a parallel that is inside both boundaries. */
 function sharedSpans(a, b, turn, lat) {
