@@ -142,16 +142,17 @@ describe('work done while signed out, for an account that is on the device alrea
 });
 
 test('a token of a session that ended offline is revoked later, also after a restart', async () => {
-  const session = phone.auth.getSession();
+  const headers = { authorization: `Bearer ${phone.auth.getSession().token}` };
+  const pullStatus = async () => (await fetch(`${server.url}/sync/pull`, { headers })).status;
   server.intercept = dropRequest;
   await phone.auth.signOut();
   await phone.auth.revokeTokens();
   server.intercept = null;
-  await expect(createClient(session).pull()).resolves.toBeDefined();
+  expect(await pullStatus()).toBe(200);
 
   phone = await startDevice(null, phone.name);
   await phone.auth.revokeTokens();
-  await expect(createClient(session).pull()).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await pullStatus()).toBe(401);
   expect(phone.records.tokensToRevoke()).toEqual([]);
 });
 
