@@ -109,6 +109,11 @@ describe('plots numbered within each member', () => {
   });
 });
 
+test('"N/A" and "-" are no plot IDs', () => {
+  site.import(FIRST.replace('M1-1', 'N/A').replace('M1-2', 'N/A').replace('M2-1', '-'), { keepRefused: true });
+  expect(plotIdsOf(site)).toEqual([null, null, null]);
+});
+
 test('zeros that a spreadsheet dropped from a plot ID still find it', () => {
   site.import('plot_id,name,size,lat,lon\n00417,Ama,1,6.204517,-2.487631');
   site.import('plot_id,size\n417,2');

@@ -1,4 +1,5 @@
 import { plotIdKey } from '../../farm/plotIds.js';
+import { meansNothing } from '../../words.js';
 import { textReader } from '../rows/readRow.js';
 
 // "2", "02", "P2", "Parcelle 2" or "B".
@@ -34,9 +35,13 @@ const siteLeaning = (farms) => farms.reduce((sum, { plotId, memberId }) => {
  */
 export function plotIdReader(table, { columns, plotNumbers }, siteFarms, farmWithPlotId) {
   const textAt = textReader(table);
+  const codeAt = (cell) => {
+    const text = textAt(cell);
+    return meansNothing(text) ? '' : text;
+  };
   const pairOf = ({ cells }) => {
-    const code = textAt(cells[columns.plot_id]);
-    const memberId = textAt(cells[columns.member_id]);
+    const code = codeAt(cells[columns.plot_id]);
+    const memberId = codeAt(cells[columns.member_id]);
     return { code, memberId, number: numberOf(code, memberId) };
   };
   // A file of refused rows says how the whole file was numbered.
