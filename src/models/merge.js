@@ -117,6 +117,11 @@ export const merged = (kind, local, remote) => {
   return withSyncState(hasSeen(local, remote) ? local : mergeUnaware(kind, local, remote), 'pending');
 };
 
+/** The kept values that a user can decide on: of a deleted record, first whether it comes back. */
+export const openChoicesOf = ({ kept = [], deleted: isDeleted }) => (
+  kept.filter(({ field }) => !isDeleted || field === 'deleted')
+);
+
 /** A record with a kept value in place of the current one. */
 export const withKeptValue = (kind, record, { field: name, value }) => (
   KINDS[kind].withValues(record, [[KINDS[kind].fieldNamed(name), value]])

@@ -1,4 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act, fireEvent, screen, waitFor,
+} from '@testing-library/react-native';
 import { setClock, siteWith } from '../storage/support';
 import { buildConfig } from '../support/native/config';
 import { network } from '../support/native/netinfo';
@@ -94,11 +96,11 @@ test('Restore with an ended session leads to sign-in', async () => {
   expect(screen.getAllByRole('button', { name: 'Sign in' })).not.toEqual([]);
 });
 
-test('a farm that was deleted over an unseen change is listed, and can be taken back', async () => {
+test('farms that were deleted over unseen changes are listed, and can be taken back or let go', async () => {
   const first = await deviceWithBackup();
   const second = await startDevice(account);
   await second.restore();
-  await first.edit(first.farms[0], { village: 'Uru' });
+  for (const farm of first.farms) await first.edit(farm, { village: 'Uru' });
   await first.backUp();
   await second.records.deleteSite(first.site.id);
   await second.backUp();
@@ -108,9 +110,13 @@ test('a farm that was deleted over an unseen change is listed, and can be taken 
   await press('Merge');
   await press('Merge');
   await see('Farmer 0');
-  await press('Take it back');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Leave it deleted' })[0]);
+  await press('Confirm');
+  await waitFor(() => expect(screen.queryByText('Farmer 0')).toBeNull());
+  await press('Take all back');
+  await press('Confirm');
   await press('Back');
-  expect(await screen.findByRole('button', { name: /^North Ridge,.*1 farm/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^North Ridge,.*2 farms/ })).toBeOnTheScreen();
 });
 
 test('a wrong clock is reported', async () => {

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useText from '../../i18n/useText';
-import { withKeptValue } from '../../models/merge';
+import { openChoicesOf, withKeptValue } from '../../models/merge';
 import { useRecords } from '../../redux/hooks';
 import { selectSummaries } from '../../redux/sitesSlice';
 import { sizes, space, tints } from '../../themes/theme';
@@ -12,6 +13,7 @@ import { showToast } from '../display/toast';
 import PlotOutline from '../farm/PlotOutline';
 import useCountries from '../fields/useCountries';
 import useTask from '../hooks/useTask';
+import ConfirmSheet from '../sheets/ConfirmSheet';
 import { fieldLabel, valueText } from './keptText';
 
 /** One version of a field. */
@@ -35,18 +37,28 @@ const Version = ({
   );
 };
 
+/** Whether a choice drops a whole record or a boundary, which cannot simply be typed again. */
+const dropsMuch = (record, { field, value }, takesBack) => {
+  if (field === 'deleted') return value === takesBack;
+  return field === 'geometry' && Boolean((takesBack ? record : value)?.polygon);
+};
+
 const KeptValue = ({
   kind, record, entry, title,
 }) => {
   const { t, dateTime, failure } = useText();
   const records = useRecords();
   const task = useTask();
+  const [asked, setAsked] = useState(null);
   const { field: name } = entry;
   const deletion = name === 'deleted' && (record.deleted ? 'deleted' : 'spared');
   const words = `kept.${deletion || 'value'}`;
   const field = !deletion && fieldLabel(kind, name, t);
 
+  const labelOf = (takesBack) => t(`${words}.${takesBack ? 'takeBack' : 'dismiss'}`);
+
   const choose = async (takesBack) => {
+    setAsked(null);
     const choice = { kind, id: record.id, entryIds: [entry.id] };
     if (await task.run(() => records.chooseKept([choice], takesBack)) && takesBack) showToast(t(`${words}.done`));
   };
@@ -71,16 +83,31 @@ const KeptValue = ({
       )}
       {task.error && <Notice tone="error" message={failure(task.error)} />}
       <View style={styles.actions}>
-        <Button kind="secondary" compact style={styles.action} label={t(`${words}.takeBack`)} onPress={() => choose(true)} />
-        <Button kind="secondary" compact style={styles.action} label={t(`${words}.dismiss`)} onPress={() => choose(false)} />
+        {[true, false].map((takesBack) => (
+          <Button
+            key={takesBack}
+            kind="secondary"
+            compact
+            style={styles.action}
+            label={labelOf(takesBack)}
+            onPress={() => (dropsMuch(record, entry, takesBack) ? setAsked : choose)(takesBack)}
+          />
+        ))}
       </View>
+      <ConfirmSheet
+        visible={asked !== null}
+        title={labelOf(asked)}
+        message={t(deletion ? 'kept.dropsRecord' : 'kept.dropsBoundary')}
+        confirmLabel={t('kept.confirm')}
+        onConfirm={() => choose(asked)}
+        onClose={() => setAsked(null)}
+      />
     </View>
   );
 };
 
 /** The values of a record that lost to another device's change, each to take back or dismiss. */
-const KeptValues = ({ kind = 'farms', record, title }) => (record.kept ?? [])
-  .filter(({ field }) => !record.deleted || field === 'deleted')
+const KeptValues = ({ kind = 'farms', record, title }) => openChoicesOf(record)
   .map((entry) => <KeptValue key={entry.id} kind={kind} record={record} entry={entry} title={title} />);
 
 const styles = StyleSheet.create({

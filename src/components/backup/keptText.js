@@ -10,7 +10,7 @@ const placeText = (farm, { t, area, degrees }) => {
     const corners = t('kept.boundary', { count: farm.polygon.length - 1 });
     return farm.computedAreaHa ? `${corners}, ${area(farm.computedAreaHa)}` : corners;
   }
-  return isMapped(farm) ? `${degrees(farm.latitude)}, ${degrees(farm.longitude)}` : farm.unreadShape?.text;
+  return isMapped(farm) ? `${degrees(farm.latitude)} · ${degrees(farm.longitude)}` : farm.unreadShape?.text;
 };
 
 const FARM_TEXTS = {

@@ -7,6 +7,7 @@ import Notice from '../../components/display/Notice';
 import useTask from '../../components/hooks/useTask';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import useText from '../../i18n/useText';
+import { openChoicesOf } from '../../models/merge';
 import { useRecords } from '../../redux/hooks';
 import { selectSummaries } from '../../redux/sitesSlice';
 
@@ -27,18 +28,22 @@ const KeptList = () => {
   const summaries = useSelector(selectSummaries);
   const hasAny = useSelector((state) => state.sync.kept > 0);
   const [{ found = [], error }, setResult] = useState({});
-  const [dismissing, setDismissing] = useState(null);
+  // What the user saw when asked, so that a backup meanwhile adds nothing to the choice.
+  const [asked, setAsked] = useState(null);
 
   useEffect(() => {
     if (!hasAny) return;
     records.listKept().then((list) => setResult({ found: list }), (cause) => setResult({ error: cause }));
   }, [records, hasAny, summaries]);
 
-  const dismissAll = async () => {
-    const choices = dismissing.map(({ kind, record }) => (
-      { kind, id: record.id, entryIds: record.kept.map(({ id }) => id) }
+  const chooseAll = async () => {
+    const takesBack = asked.choice === 'takeBackAll';
+    // Taking back in bulk deletes no farm.
+    const isMeant = ({ field, value }) => !(takesBack && field === 'deleted' && value);
+    const choices = asked.found.map(({ kind, record }) => (
+      { kind, id: record.id, entryIds: openChoicesOf(record).filter(isMeant).map(({ id }) => id) }
     ));
-    if (await task.run((control) => records.chooseKept(choices, false, control))) setDismissing(null);
+    if (await task.run((control) => records.chooseKept(choices, takesBack, control))) setAsked(null);
   };
 
   if (!hasAny) return null;
@@ -51,20 +56,24 @@ const KeptList = () => {
         <KeptValues key={each.record.id} {...each} title={titleOf(each, summaries, t)} />
       ))}
       {found.length > SHOWN && <AppText tone="muted">{t('kept.more', { count: found.length - SHOWN })}</AppText>}
-      {found.length > 1 && <Button kind="secondary" label={t('kept.dismissAll')} onPress={() => setDismissing(found)} />}
-      <ConfirmSheet
-        visible={dismissing !== null}
-        title={t('kept.dismissAll')}
-        message={t('kept.dismissAllMessage', { count: dismissing?.length ?? 0 })}
-        confirmLabel={t('kept.dismissAllConfirm')}
-        busy={task.busy}
-        error={task.error && failure(task.error)}
-        onConfirm={dismissAll}
-        onClose={() => {
-          task.cancel();
-          setDismissing(null);
-        }}
-      />
+      {found.length > 1 && ['takeBackAll', 'dismissAll'].map((choice) => (
+        <Button key={choice} kind="secondary" label={t(`kept.${choice}`)} onPress={() => setAsked({ choice, found })} />
+      ))}
+      {asked && (
+        <ConfirmSheet
+          visible
+          title={t(`kept.${asked.choice}`)}
+          message={t(`kept.${asked.choice}Message`, { count: asked.found.length })}
+          confirmLabel={t('kept.confirm')}
+          busy={task.busy}
+          error={task.error && failure(task.error)}
+          onConfirm={chooseAll}
+          onClose={() => {
+            task.cancel();
+            setAsked(null);
+          }}
+        />
+      )}
     </>
   );
 };

@@ -76,7 +76,14 @@ export const en = {
       one: 'The other version of %{count} record is dropped for good, on every device.',
       other: 'The other versions of %{count} records are dropped for good, on every device.',
     },
-    dismissAllConfirm: 'Drop the other versions',
+    takeBackAll: 'Take all back',
+    takeBackAllMessage: {
+      one: 'The other version of %{count} record replaces the one in use, on every device. No farm is deleted.',
+      other: 'The other versions of %{count} records replace those in use, on every device. No farm is deleted.',
+    },
+    dropsRecord: 'It is then deleted for good, on every device.',
+    dropsBoundary: 'The boundary that you do not choose is dropped for good, on every device.',
+    confirm: 'Confirm',
   },
 };
 
@@ -158,6 +165,13 @@ export const fr = {
       one: 'L’autre version de %{count} fiche est abandonnée pour de bon, sur tous les appareils.',
       other: 'Les autres versions de %{count} fiches sont abandonnées pour de bon, sur tous les appareils.',
     },
-    dismissAllConfirm: 'Abandonner les autres versions',
+    takeBackAll: 'Tout reprendre',
+    takeBackAllMessage: {
+      one: 'L’autre version de %{count} fiche remplace celle en vigueur, sur tous les appareils. Aucune parcelle n’est supprimée.',
+      other: 'Les autres versions de %{count} fiches remplacent celles en vigueur, sur tous les appareils. Aucune parcelle n’est supprimée.',
+    },
+    dropsRecord: 'La fiche sera supprimée pour de bon, sur tous les appareils.',
+    dropsBoundary: 'Le contour que vous ne choisissez pas est abandonné pour de bon, sur tous les appareils.',
+    confirm: 'Confirmer',
   },
 };
