@@ -6,6 +6,7 @@ import {
 import { isIsoTime } from './recordShape.js';
 import { replyText } from './replyText.js';
 import { kindsFor, requireMark, sequenceAt } from './sequence.js';
+import { bodyForWholeRecords } from './wholeRecord.js';
 
 const startOf = ({ since, cursor }) => {
   if (since && !isIsoTime(since)) throw new ServerProblem('bad-request', 'since must be an ISO 8601 time with its zone');
@@ -33,7 +34,7 @@ export const pullRecords = async (db, userId, { limit, mark, ...position }) => {
 
   const page = Object.fromEntries(kindsFor(mark).map((kind) => [kind, []]));
   const rows = await listBodiesBetween(db, userId, start, end);
-  rows.forEach(({ kind, body }) => page[kind]?.push(body));
+  rows.forEach(({ kind, body }) => page[kind]?.push(mark === undefined ? bodyForWholeRecords(body) : body));
 
   // Counted last: a record rewritten meanwhile has moved past the end, and is counted here.
   const remaining = await countAfter(db, userId, end);

@@ -13,7 +13,7 @@ import { Quota } from './Quota.js';
 import { toVersion } from './recordShape.js';
 import { replyText } from './replyText.js';
 import { kindsFor, nextSequence, requireMark } from './sequence.js';
-import { afterWholeRecord } from './wholeRecord.js';
+import { afterWholeRecord, bodyForWholeRecords } from './wholeRecord.js';
 
 /** Returns a function that says of each size in turn whether it still fits. */
 const budgetOf = (bytes) => {
@@ -55,6 +55,14 @@ class Push {
     return held;
   }
 
+  bodyOf({ body }) {
+    return this.isWhole ? bodyForWholeRecords(body) : body;
+  }
+
+  isRepeat(version, held) {
+    return held.body && isDeepStrictEqual(JSON.parse(version.body), JSON.parse(this.bodyOf(held)));
+  }
+
   /** The version to store in place of `held`, or null when that stays. */
   successor(version, held) {
     if (!held) return version;
@@ -92,7 +100,7 @@ class Push {
         if (after) {
           await this.store(after, before);
           held.set(version.id, after);
-        } else if (!isDeepStrictEqual(JSON.parse(version.body), before.body && JSON.parse(before.body))) {
+        } else if (!this.isRepeat(version, before)) {
           beaten.add(version.id);
           if (!this.isWhole) throw new ServerProblem('changed-since');
         }
@@ -104,7 +112,7 @@ class Push {
 
     this.newer[kind] = [...beaten].map((id) => held.get(id))
       .filter(({ body, bytes }) => body && this.mayAnswer(bytes))
-      .map(({ body }) => body);
+      .map((version) => this.bodyOf(version));
     this.newerLeftOut ||= this.newer[kind].length < beaten.size;
   }
 }

@@ -4,7 +4,9 @@ import { newKeySuffix } from '../../src/models/ids.js';
 import { KINDS } from '../../src/models/kinds.js';
 import { keeping, keptValue } from '../../src/models/merge.js';
 import { isBareDeletion } from '../../src/models/record.js';
-import { editIdsOf, hasMissedEdit, traceOfEdit } from '../../src/models/seen.js';
+import {
+  editIdsOf, editedNamesOf, hasMissedEdit, traceOfEdit,
+} from '../../src/models/seen.js';
 import { changeTimeOf } from '../../src/plots/farm/fields.js';
 
 // A program that pushes without a mark sends whole records, and may not know every field.
@@ -16,6 +18,11 @@ const FACTS = new Set([
   'unwalkedSides', 'repaired',
 ]);
 
+// The start of the id that the server gives to such a push, as an edit.
+const WHOLE_EDIT = 'whole-';
+
+const isWholeEdit = (editId) => editId.startsWith(WHOLE_EDIT);
+
 const differs = (value, other) => !isDeepStrictEqual(value ?? null, other ?? null);
 
 const keysOf = (field) => field.keys ?? [field.name];
@@ -23,12 +30,14 @@ const keysOf = (field) => field.keys ?? [field.name];
 // The field table remembers every header that it meets, which a server must not.
 const ownCell = (header) => ({ name: `own:${header}`, header, valueOf: (farm) => farm.ownColumns?.[header] ?? null });
 
-/** A record that an app wrote is followed edit by edit. Any other comes back with nothing added. */
-const isFollowed = (record) => ['editIds', 'findings', 'ownerId'].some((key) => key in record);
+/** A program learns no id for its own edits, so only those of the app can count as missed. */
+const hasMissedAppEdit = (sent, stored, name) => (
+  hasMissedEdit(sent, stored, name) && !isWholeEdit(editIdsOf(stored, name).at(-1))
+);
 
 /** Whether a value is only what the program once pulled, in a field that it cannot have set. */
 const isStaleCopy = (sent, stored, { name }) => (
-  'rules' in sent && FIELDS_SINCE_FIRST_RELEASE.test(name) && hasMissedEdit(sent, stored, name)
+  'rules' in sent && FIELDS_SINCE_FIRST_RELEASE.test(name) && hasMissedAppEdit(sent, stored, name)
 );
 
 /** Lays `sent` over `stored`, and names the fields that this changes. */
@@ -59,13 +68,13 @@ const overlay = (kind, stored, sent) => {
   return { record, changed };
 };
 
-const traceOf = (stored, names, time) => traceOfEdit(stored, names, newKeySuffix(), time);
+const traceOf = (stored, names, time) => traceOfEdit(stored, names, WHOLE_EDIT + newKeySuffix(), time);
 
 const afterDeletion = (stored, sent) => {
   const deletion = { ...sent, kept: undefined, ...traceOf(stored, ['deleted'], sent.updatedAt) };
   if (stored.deleted) return { ...stored, ...deletion, kept: stored.kept };
   // If it names a site that the farm has left, whoever sent it was out of date.
-  if (sent.siteId === stored.siteId || editIdsOf(stored, 'siteId').length === 0) return deletion;
+  if (sent.siteId === stored.siteId || !hasMissedAppEdit(sent, stored, 'siteId')) return deletion;
   const whole = {
     ...stored, ...deletion, siteId: stored.siteId, kept: stored.kept,
   };
@@ -73,26 +82,36 @@ const afterDeletion = (stored, sent) => {
 };
 
 /** Whether the program may have been unaware of the value that it replaces. */
-const mayHaveMissed = (sent, stored, { name }) => (
-  (name === 'geometry' && stored.polygon && !('polygon' in sent)) || hasMissedEdit(sent, stored, name)
-);
+const mayHaveMissed = (sent, stored, { name }) => {
+  const dropsBoundary = name === 'geometry' && stored.polygon && !sent.polygon;
+  return dropsBoundary
+    ? !('polygon' in sent) || hasMissedEdit(sent, stored, name)
+    : hasMissedAppEdit(sent, stored, name);
+};
 
 /**
  * What to store when a whole record is later than the stored one: one more edit, of the fields that it has.
  */
 export const afterWholeRecord = (kind, stored, sent) => {
-  if (sent.deleted) return isFollowed(stored) ? afterDeletion(stored, sent) : sent;
+  if (sent.deleted) return afterDeletion(stored, sent);
   if (isBareDeletion(stored)) {
     const names = [...KINDS[kind].fieldsOf({}, {}).map(({ name }) => name), 'deleted'];
-    const trace = isFollowed(stored) && { kept: undefined, ...traceOf(stored, names, sent.updatedAt) };
-    return { ...sent, ...trace };
+    return { ...sent, kept: undefined, ...traceOf(stored, names, sent.updatedAt) };
   }
 
   const { record, changed } = overlay(kind, stored, sent);
   if (stored.deleted) record.deleted = false;
-  if (!isFollowed(stored)) return record;
   const names = [...changed.map(({ name }) => name), ...(stored.deleted ? ['deleted'] : [])];
   const lost = changed.filter((field) => mayHaveMissed(sent, stored, field))
     .map((field) => keptValue(field.name, field.valueOf(stored), changeTimeOf(stored, field.name)));
   return keeping({ ...record, kept: stored.kept, ...traceOf(stored, names, sent.updatedAt) }, lost);
+};
+
+/** A stored body as such a program gets it: until the app has edited the record, with nothing added. */
+export const bodyForWholeRecords = (body) => {
+  if (!body.includes(`"${WHOLE_EDIT}`)) return body;
+  const record = JSON.parse(body);
+  const ids = editedNamesOf(record).flatMap((name) => editIdsOf(record, name));
+  if (ids.length === 0 || !ids.every(isWholeEdit)) return body;
+  return JSON.stringify({ ...record, changedAt: undefined, editIds: undefined });
 };

@@ -288,6 +288,18 @@ describe('a program that pushes whole records', () => {
     ]);
   });
 
+  test('may change one field again and again, with nothing to choose', async () => {
+    const program = asOldProgram(asha);
+    for (const village of ['Uru', 'Mwika']) {
+      await pause();
+      const sent = minimal({ village });
+      await program.push({ farms: [sent] });
+      expect((await program.pull()).farms).toEqual([{ ...farm, ...sent, syncState: undefined }]);
+    }
+    expect((await meet()).farms).toMatchObject([{ village: 'Mwika' }]);
+    expect(asha.records.keptCount()).toBe(0);
+  });
+
   test('sets a size over one that was computed', async () => {
     await change(asha, { polygon: RING, declaredSize: null });
     await asha.backUp();
@@ -332,6 +344,19 @@ describe('a lot', () => {
     await juma.records.deleteLot(lot.id);
     await meet(juma, asha);
     expect(await asha.records.listLots()).toEqual([]);
+  });
+
+  test('is stored only with its texts, and unsent farms do not wait for them', async () => {
+    await asha.records.addRevision(lot.id, { files: [] }, { file: FILE });
+    await asha.backUp();
+    await change(juma, { village: 'Uru' });
+    server.intercept = (pass, { path }) => (path.includes('pieces') ? undefined : pass());
+    await expect(juma.backUp()).rejects.toMatchObject({ code: 'unreachable' });
+    expect([juma.records.pendingCount(), await filesOn(juma)]).toEqual([0, []]);
+
+    server.reset();
+    await juma.backUp();
+    expect(await filesOn(juma)).toEqual([FILE]);
   });
 
   test('resumes its upload at the piece that failed', async () => {

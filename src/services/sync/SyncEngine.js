@@ -47,12 +47,15 @@ export class SyncEngine {
   /** Fetches the others' changes, then sends this device's. A quiet one is logged only if it moves any. */
   backUp(signal, isQuiet = false) {
     return this.run('backup', { signal, isQuiet }, async (run) => {
-      const clock = await fetchChanges(run).catch(async (error) => {
+      const hasPending = this.records.pendingCount() > 0;
+      const { clock, isPutOff } = await fetchChanges(run, hasPending).catch(async (error) => {
         await failFirstBatch(run, error);
         throw error;
       });
       this.onChange({ clockSkew: clock.skew, ...await this.readOffer() });
       const refusal = await upload(run, clock);
+      if (isPutOff) await fetchChanges(run, false);
+      // A sweep may have taken pieces between their download and their lot's commit.
       await fetchPieces(run, await this.records.listLots());
       if (refusal) throw refusal;
     });

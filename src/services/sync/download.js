@@ -49,26 +49,10 @@ export const meetServer = async ({ records, session, client }) => {
   return clock;
 };
 
-/** Takes in what other devices have changed, or finds what the server has lost. Resolves to the clock. */
-export const fetchChanges = async (run) => {
-  const { records, session, client } = run;
-  if (await records.isNewToServer(session)) return meetServer(run);
-
-  const link = await records.readLink();
-  const changes = link && await downloadUnlessRolledBack(client, { from: link, onProgress: run.onProgress });
-  if (!changes) {
-    const remote = await download(client, { onProgress: run.onProgress });
-    await records.takeAll(session, remote, { mode: 'merge', follows: link?.follows || undefined });
-    return remote.clock;
-  }
-  const { mark, cursor, clock } = changes;
-  if (mark !== link.mark || cursor !== link.cursor) {
-    run.onItems(await records.takeChanges(session, changes, { ...link, mark, cursor }));
-  }
-  return clock;
-};
-
-/** Fetches the long texts of `lots` that are not on the device, one piece at a time so that it resumes. */
+/**
+ * Fetches the long texts of `lots` that are not on the device. Do so before storing a lot: the device may
+ * have to send it again, whole, to a server that has lost or deleted it.
+ */
 export const fetchPieces = async ({
   records, session, client, onProgress,
 }, lots, verify) => {
@@ -81,6 +65,41 @@ export const fetchPieces = async ({
     if (text !== undefined) await records.writePiece(session, id, text);
     onProgress((at + 1) / missing.length);
   }
+};
+
+/** Of the downloaded lots, those that the device will store. */
+const wantedLots = async (records, remote, follows) => {
+  const lots = [...remote.lots.values()];
+  if (follows || lots.length === 0) return lots;
+  const held = new Set((await records.listLots()).map(({ id }) => id));
+  return lots.filter(({ id }) => held.has(id));
+};
+
+/**
+ * Takes in what other devices have changed, or finds what the server has lost. Resolves to `{ clock,
+ * isPutOff }`: if it `mayPutOff`, it takes nothing rather than keep unsent work waiting behind a lot's long
+ * texts.
+ */
+export const fetchChanges = async (run, mayPutOff) => {
+  const { records, session, client } = run;
+  if (await records.isNewToServer(session)) return { clock: await meetServer(run) };
+
+  const link = await records.readLink();
+  const changes = link && await downloadUnlessRolledBack(client, { from: link, onProgress: run.onProgress });
+  const remote = changes ?? await download(client, { onProgress: run.onProgress });
+  const { mark, cursor, clock } = remote;
+  const lots = await wantedLots(records, remote, link?.follows);
+  if (changes && mayPutOff && (await records.missingPieces(session, lots)).length > 0) {
+    return { clock, isPutOff: true };
+  }
+
+  await fetchPieces(run, lots);
+  if (!changes) {
+    await records.takeAll(session, remote, { mode: 'merge', follows: link?.follows || undefined });
+  } else if (mark !== link.mark || cursor !== link.cursor) {
+    run.onItems(await records.takeChanges(session, changes, { ...link, mark, cursor }));
+  }
+  return { clock };
 };
 
 /**

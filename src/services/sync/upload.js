@@ -4,6 +4,7 @@ import { pieceIdsOf } from '../../models/lot';
 import { received } from '../../models/received';
 import { withoutDeviceState } from '../../models/record';
 import { StorageError } from '../storage/StorageError';
+import { fetchPieces } from './download';
 
 // A merged record is sent in the next round. More rounds than this mean a fault, not a busy account.
 const MAX_ROUNDS = 20;
@@ -51,10 +52,12 @@ const pushBatch = async (run, batch, clock, onProgress) => {
   const failed = idsOf(recordsOf(batch).filter(({ id }) => !accepted.has(id) && !again.has(id)));
   // Unless another device pushed meanwhile, the next pull can skip what this one has just sent.
   const cursor = link.cursor === reply.previousMark ? reply.mark : link.cursor;
+  const newer = byKind((kind) => reply.newer[kind].map((record) => received(kind, record)));
+  await fetchPieces({ ...run, onProgress }, newer.lots);
   await records.settle(session, batch, {
     accepted,
     failed,
-    newer: byKind((kind) => reply.newer[kind].map((record) => received(kind, record))),
+    newer,
     link: { ...link, mark: reply.mark, cursor },
     clock,
   });
