@@ -47,14 +47,16 @@ export const addPlotLayer = (map) => {
     const [left, top, margin] = [x * TILE, y * TILE, DOT_RADIUS + 2];
     const box = [left - margin, top - margin, left + TILE + margin, top + TILE + margin];
     const found = search(...box.map((pixels) => pixels / scale));
-    // Resizing a canvas wipes it.
-    canvas.removeAttribute('width');
+    const isUsed = canvas.hasAttribute('width');
+    if (isUsed) canvas.getContext('2d').clearRect(0, 0, TILE, TILE);
     if (found.length === 0) return;
     yield CANVAS_COST + found.length * SEARCH_COST;
     const density = Math.min(window.devicePixelRatio, 2);
-    const pen = Object.assign(canvas, { width: TILE * density, height: TILE * density }).getContext('2d');
-    pen.scale(density, density);
-    yield* paintPlots(pen, found, { scale, left, top }, highlighted);
+    if (!isUsed) {
+      Object.assign(canvas, { width: TILE * density, height: TILE * density });
+      canvas.getContext('2d').scale(density, density);
+    }
+    yield* paintPlots(canvas.getContext('2d'), found, { scale, left, top }, highlighted);
   }
 
   const paint = (coords, canvas) => {
@@ -71,7 +73,7 @@ export const addPlotLayer = (map) => {
 
   const project = (shape) => {
     if (shape.polygon) boundaries.set(shape.id, projectPlot(shape));
-    return shape.point ? projectPlot(shape) : { ...boundaries.get(shape.id), tone: shape.tone };
+    return shape.point ? projectPlot(shape) : Object.assign(boundaries.get(shape.id), { tone: shape.tone });
   };
 
   return {
