@@ -23,9 +23,9 @@ function withRoundedCuts(parts, way) {
  * Two ways to cut a boundary at 180° on six decimals, each a list of rings; null when it lies on one side.
  * Rounding tilts a side, which may then touch a corner, so one way can fail where the other holds.
  */
-export function waysToCutAt180(farm) {
-  const { ring } = footprintOf(farm);
-  if (ring === farm.polygon) return null;
+export function waysToCutAt180(polygon) {
+  const { ring } = footprintOf({ polygon });
+  if (ring === polygon) return null;
   const parts = [-2 * EDGE, 0, 2 * EDGE]
     .flatMap((turn) => intersection([ring.map(([lon, lat]) => [toMicro(lon) + turn, toMicro(lat)])], [WORLD]))
     .map(([outer]) => outer);

@@ -1,7 +1,6 @@
 import { keepsOutOfEuFile, levelOf } from '../../checks/catalogue.js';
-import { checkBoundary } from '../../checks/checkBoundary.js';
+import { checkCut, partsAt180 } from '../../checks/checkCut.js';
 import { COMMODITIES } from '../../commodities.js';
-import { waysToCutAt180 } from '../../geometry/antimeridian.js';
 import { EU_MAX_BYTES, EU_MAX_PRODUCERS } from '../../limits.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
 import { hectaresOf, roundHectares } from '../../units.js';
@@ -17,26 +16,15 @@ const EU_LIMITS = { bytes: EU_MAX_BYTES, rows: Infinity, producers: EU_MAX_PRODU
 /** Why EU files come in parts, to be described like a finding. */
 export const EU_PARTS_ADVICE = { code: 'eu-parts', params: { producers: EU_MAX_PRODUCERS, megabytes: EU_MAX_BYTES / 1e6 } };
 
-/**
- * Left in one piece, a boundary across 180° would be read as a band round the earth. Gives its sound parts,
- * none when it cannot be cut whole, and null for any other plot.
- */
-function partsAt180(farm) {
-  const ways = farm.polygon && waysToCutAt180(farm);
-  if (!ways) return null;
-  const checked = ways.map((rings) => rings.map(checkBoundary));
-  return checked.find((parts) => parts.every((part) => part.centroid)) ?? [];
-}
-
 /** The finding that keeps a farm out of the EU files, an error before a warning; else null. */
 export function reasonToLeaveOut(farm) {
   const reasons = farm.findings.filter(keepsOutOfEuFile);
   if (reasons.length > 0) return reasons.find(({ code }) => levelOf(code) !== 'warning') ?? reasons[0];
-  return partsAt180(farm)?.length === 0 ? { code: 'not-cut-at-180' } : null;
+  return (farm.polygon && checkCut(farm.polygon)[0]) ?? null;
 }
 
 function euGeometry(farm) {
-  const rings = partsAt180(farm)?.map((part) => `[${ringText(part.ring)}]`);
+  const rings = farm.polygon && partsAt180(farm.polygon)?.map((ring) => `[${ringText(ring)}]`);
   return rings ? `{"type":"MultiPolygon","coordinates":[${rings.join(',')}]}` : geometryText(farm);
 }
 
