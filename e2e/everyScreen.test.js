@@ -24,7 +24,9 @@ const brokenTexts = (page) => page.evaluate(() => [...document.querySelectorAll(
   .filter((text) => text.checkVisibility() && text.textContent)
   .filter((text) => {
     const { left, right } = text.getBoundingClientRect();
-    return left < 0 || right > window.innerWidth || /\[missing |%\{|undefined|NaN/.test(text.textContent);
+    // A toolbar scrolls sideways.
+    const isCut = (left < 0 || right > window.innerWidth) && !text.closest('[role=toolbar]');
+    return isCut || /\[missing |%\{|undefined|NaN/.test(text.textContent);
   })
   .map((text) => `text: ${text.textContent}`));
 
