@@ -2,10 +2,11 @@ import { fieldsOf, givenSize } from './fields.js';
 
 /** A few letters and digits that change when a text does (FNV-1a). It is no secret and no proof. */
 export function digest(text, length = 6) {
+  const { imul } = Math;
   let hash = 0x811c9dc5;
   /* eslint-disable no-bitwise */
-  for (let index = 0; index < text.length; index += 1) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  for (let index = 0, { length: end } = text; index < end; index += 1) {
+    hash = imul(hash ^ text.charCodeAt(index), 0x01000193);
   }
   return (hash >>> 0).toString(36).padStart(length, '0').slice(-length);
   /* eslint-enable no-bitwise */

@@ -2,7 +2,8 @@
 // It lists versions, `{ id, site, digests }`: the farm's own, then those of the farms that it was copied
 // from.
 import { digest, groundText } from '../farm/digest.js';
-import { FIELDS } from '../farm/fields.js';
+import { FIELDS, givenCommodity } from '../farm/fields.js';
+import { remembering } from '../words.js';
 
 const PREFIX = 'ft1';
 const DIGEST_LENGTH = 4;
@@ -16,8 +17,14 @@ const shortDigest = (text) => (text ? digest(text, DIGEST_LENGTH) : '');
 
 const sizeDigest = ({ declaredSize, sizeUnit }) => shortDigest(declaredSize && `${declaredSize} ${sizeUnit}`);
 
+// A register has few different values of these.
+const repeatedDigest = remembering(shortDigest);
+
 const DIGEST_OF = {
-  country: (farm, siteCountry) => shortDigest(farm.unreadCountry?.text ?? farm.country ?? siteCountry),
+  village: (farm) => repeatedDigest(farm.village),
+  district: (farm) => repeatedDigest(farm.district),
+  commodity: (farm) => repeatedDigest(givenCommodity(farm) && `${farm.commodity} ${farm.commodityOther ?? ''}`),
+  country: (farm, siteCountry) => repeatedDigest(farm.unreadCountry?.text ?? farm.country ?? siteCountry),
   size: (farm) => (farm.sizeIsComputed ? COMPUTED : '') + (shortDigest(farm.unreadSize?.text) || sizeDigest(farm)),
   geometry: (farm) => shortDigest(groundText(farm)),
 };
