@@ -87,6 +87,7 @@ test('a messy file is mended from the details screen and ends as a complete EU f
   await mend('Premier Voisin', async () => {
     for (const name of ['Open the other farm', 'Delete farm', 'Delete']) await press(page, name);
   });
+  await page.getByRole('searchbox').fill('');
   await figure('Ready: 6');
 
   await press(page, 'Export');

@@ -13,8 +13,12 @@ before(async () => {
 after(() => rig.close());
 
 const seriousViolations = async (page) => {
+  // axe reads only the words in view, so it would take a row that the screen cuts for a mislabelled one.
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ ...viewport, height: 4000 });
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
+  await page.setViewportSize(viewport);
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);

@@ -40,7 +40,7 @@ describe('public sample files', { skip: !folder && 'SAMPLES_DIR is not set' }, (
 
     await page.reload();
     await openSite(page, 'North Ridge');
-    await page.getByRole('checkbox', { name: /^Cocoa: 49 farms/ }).waitFor();
+    await page.getByRole('checkbox', { name: /^Cocoa: 49\b/ }).waitFor();
     await press(page, 'Export');
     await tick(page, 'GeoJSON');
     const [file] = await download(page, 'Download file');
