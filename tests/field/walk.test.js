@@ -78,6 +78,15 @@ test('a strip 10 m wide keeps both of its sides', () => {
   expect(measure(record(exactFixes(strip))).areaHa).toBeCloseTo(0.3, 1);
 });
 
+test.each([[100, 90], [300, 85]])('of 100 noisy walks round a strip of %d × 10 m, %d come out uncrossed', (length, least) => {
+  const strip = walkThrough([[0, 0], [length, 0], [length, 10], [0, 10], [0, 0]]);
+  const uncrossed = seeds.map((seed) => measure(record(driftingFixes(strip, seed, 5))))
+    .filter((result) => !codesOf(result).includes('self-intersection'));
+  const areas = uncrossed.map(({ areaHa }) => areaHa).sort((a, b) => a - b);
+  expect(uncrossed.length).toBeGreaterThanOrEqual(least);
+  expect(Math.abs(areas[Math.floor(areas.length / 2)] / (length / 1000) - 1)).toBeLessThan(0.15);
+});
+
 test('one reading 150 m out leaves no spike', () => {
   const path = walkThrough(TWO_HECTARES.rectangle);
   path[90] = [90, -150];
@@ -86,8 +95,8 @@ test('one reading 150 m out leaves no spike', () => {
   expect(result.areaHa).toBeCloseTo(2, 1);
 });
 
-test('a figure of eight is left for the user to mend', () => {
-  const eight = walkThrough([[0, 0], [100, 100], [100, 0], [0, 100], [0, 0]]);
+test.each([[100, 100], [200, 30]])('a figure of eight of %d × %d m is left for the user to mend', (length, width) => {
+  const eight = walkThrough([[0, 0], [length, width], [length, 0], [0, width], [0, 0]]);
   expect(codesOf(measure(record(exactFixes(eight))))).toEqual(['self-intersection']);
 });
 

@@ -13,6 +13,8 @@ const MOST_ROUNDS = 40;
 // A walk can only come back once it has been this share of its greatest distance from the start.
 const FAR_OUT = 0.8;
 const RETRACED = { pastM: 1, meanOffsetM: 15 };
+// On a plot this narrow, drift alone carries one side over the other for a part of its length.
+const STRIP = { widthM: 20, swappedShare: 0.25 };
 
 const offsetsFrom = (corners, others, toXY) => {
   const ring = pointsOf(corners).map(toXY);
@@ -68,6 +70,25 @@ const withoutLoops = (corners, toXY) => {
   return offsetsFrom(kept, dropped, toXY).every((away) => away <= DRIFT_M) ? kept : corners;
 };
 
+/** Where the two sides of a narrow strip have changed places, changes them back. No corner is dropped. */
+const withSidesApart = (corners, toXY) => {
+  if (!corners.every(({ walked, gap }) => walked && !gap)) return corners;
+  const ringOf = (some) => pointsOf(some).map(toXY);
+  let apart = corners;
+  for (let round = 0, at = crossingOf(apart); at; round += 1, at = crossingOf(apart)) {
+    const [cut] = cutsAt(ringOf(apart), toXY(at));
+    if (!cut || round === MOST_ROUNDS) return corners;
+    const loop = apart.slice(cut.from + 1, cut.to + 1);
+    apart = [...apart.slice(0, cut.from + 1), ...loop.reverse(), ...apart.slice(cut.to + 1)];
+  }
+  const ring = ringOf(apart);
+  const areaM2 = areaWithin(ring);
+  // A swapped stretch counted against the area before, and counts for it now.
+  const swappedM2 = (areaM2 - areaWithin(ringOf(corners))) / 2;
+  const lengthM = ring.reduce((sum, place, index) => sum + lengthBetween(ring.at(index - 1), place), 0) / 2;
+  return areaM2 <= STRIP.widthM * lengthM && swappedM2 <= STRIP.swappedShare * areaM2 ? apart : corners;
+};
+
 /** Ends a walk where it came back to its start, if from there on it only went over its own steps. */
 const withoutOvershoot = (corners, toXY) => {
   const track = pointsOf(corners).map(toXY);
@@ -88,10 +109,10 @@ const withoutOvershoot = (corners, toXY) => {
 
 /**
  * A GPS drifts, and nobody ends a walk exactly where it began, so a recording tangles in small ways. This
- * drops those tangles. Corners that the user placed stay, and so does any other crossing.
+ * undoes those tangles. Corners that the user placed stay, and so does any other crossing.
  */
 export const untangled = (corners) => {
   if (!corners.some(isAutomatic)) return corners;
   const { toXY } = localPlane(corners[0].point);
-  return withoutLoops(withoutOvershoot(corners, toXY), toXY);
+  return withSidesApart(withoutLoops(withoutOvershoot(corners, toXY), toXY), toXY);
 };
