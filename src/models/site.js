@@ -4,8 +4,8 @@ const MAX_LENGTHS = {
 const PATTERNS = {
   country: /^[A-Z]{2}$/,
   email: /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
-  // People write numbers in too many ways, and often two, to ask for more than some digits.
-  phone: /^(\D*\d){4}/,
+  // One number or several, however grouped. The only words are those that join two, or an extension.
+  phone: /^(?=(\D*\d){4})([\d\s+().,;/\u2010-\u2015-]|or|ou|ext|x|poste)*$/i,
 };
 const LONG_AGO = new Date(0).toISOString();
 

@@ -144,6 +144,8 @@ test('a picker tells sites of one name apart', () => {
 
 test.each([
   ['+ 233 24 123 4567', undefined], ['(+225) 07\u00a008\u201109 10', undefined], ['024 123 4567, 020 765 4321', undefined], ['none', 'invalid'],
+  ['024 123 4567 or 020 765 4321', undefined], ['030 222 3344 ext. 12', undefined],
+  ['ask Kofi in 2026', 'invalid'], ['kofi1234@example.org', 'invalid'], ['024 l23 4567', 'invalid'], ['123', 'invalid'],
 ])('the phone number %j', (phone, problem) => {
   expect(checkSite({ name: 'North Ridge', phone }).phone).toBe(problem);
 });
