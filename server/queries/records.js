@@ -45,8 +45,14 @@ export const findBodies = (db, userId, kind, ids) => findColumns(db, userId, kin
 
 /** Gives the last sequence number that it used. The one before these stays known as a mark. */
 export const storeVersions = async (trx, userId, versions, firstSequence) => {
-  const rows = versions.map(({ updatedAt, record, ...columns }, index) => ({
-    ...columns, user_id: userId, updated_at: updatedAt, sequence: firstSequence + index,
+  const rows = versions.map((version, index) => ({
+    user_id: userId,
+    kind: version.kind,
+    id: version.id,
+    sequence: firstSequence + index,
+    updated_at: version.updatedAt,
+    bytes: version.bytes,
+    body: version.body,
   }));
   const replaced = Object.fromEntries(['sequence', 'updated_at', 'bytes', 'body'].map((name) => [name, sql.ref(`excluded.${name}`)]));
   await trx.insertInto('records').values(rows)

@@ -33,7 +33,7 @@ class Push {
     });
     this.accepted = new Set();
     this.rejected = [];
-    this.winners = new Map();
+    this.winners = new Set();
     this.newer = {};
     this.newerLeftOut = false;
     this.mayRead = budgetOf(MAX_PUSH_READ_BYTES);
@@ -78,7 +78,8 @@ class Push {
     if (pieces) requirePieces(version.record, pieces);
     this.quota.replace(held, version);
     if (pieces) await deleteUnusedPieces(this.trx, this.userId, version.record, pieces, this.quota);
-    this.winners.set(`${version.kind} ${version.id}`, version);
+    this.winners.delete(held);
+    this.winners.add(version);
   }
 
   async take(kind, records) {
@@ -133,7 +134,7 @@ export const pushRecords = async (db, userId, { mark, ...batch }, quotaMb) => {
 
     let sequence = lastSequence;
     if (push.winners.size > 0) {
-      sequence = await storeVersions(trx, userId, [...push.winners.values()], nextSequence(lastSequence));
+      sequence = await storeVersions(trx, userId, [...push.winners], nextSequence(lastSequence));
       await setStoredBytes(trx, userId, push.quota.storedBytes);
     }
     return replyText({

@@ -40,8 +40,10 @@ export const toVersion = (kind, record) => {
   const updatedAt = Date.parse(record.updatedAt);
   if (updatedAt > Date.now() + MAX_CLOCK_LEAD_MS) throw new ServerProblem('clock-ahead');
 
-  if (isTooDeep(record)) throw new ServerProblem('bad-record', 'it is nested too deeply');
-  const body = JSON.stringify({ ...record, syncState: undefined });
+  // A ring's depth is known by now, and it is most of a farm.
+  const unchecked = shape.polygon ? { ...record, polygon: null } : record;
+  if (isTooDeep(unchecked)) throw new ServerProblem('bad-record', 'it is nested too deeply');
+  const body = JSON.stringify('syncState' in record ? { ...record, syncState: undefined } : record);
   const bytes = Buffer.byteLength(body);
   if (bytes > MAX_RECORD_BYTES) throw new ServerProblem('bad-record', `it is over ${MAX_RECORD_BYTES / 1024} KB`);
   return {

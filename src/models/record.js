@@ -14,13 +14,13 @@ export const isBareDeletion = (record) => Boolean(record.deleted) && !record.kep
 /** A deletion that the server knows of need not be kept. */
 export const isSyncedDeletion = (record) => isBareDeletion(record) && !isPending(record);
 
-/** A record as the server holds it. */
-export const withoutDeviceState = ({ syncState, unsent, ...record }) => record;
+/** A record as it is sent: JSON leaves out what is undefined. */
+export const withoutDeviceState = (record) => ({ ...record, syncState: undefined, unsent: undefined });
 
 export const withSyncState = (record, syncState) => {
-  const next = withoutDeviceState(record);
-  next.syncState = syncState;
-  if (syncState !== 'synced') next.unsent = {};
+  if (syncState !== 'synced') return { ...record, syncState, unsent: {} };
+  const next = { ...record, syncState };
+  delete next.unsent;
   return next;
 };
 

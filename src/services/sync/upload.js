@@ -40,9 +40,8 @@ const pushPieces = async ({ records, session, client }, lot, onProgress) => {
 };
 
 /** Resolves to whether some of it must go `again`, and the `refusal` that explains why some did not go in. */
-const pushBatch = async (run, batch, clock, onProgress) => {
+const pushBatch = async (run, batch, { clock, link }, onProgress) => {
   const { records, session, client } = run;
-  const link = await records.readLink();
   for (const lot of batch.lots) await pushPieces(run, lot, onProgress);
   const outgoing = byKind((kind) => batch[kind].map(withoutDeviceState));
   const reply = await client.push({ ...outgoing, mark: link.mark });
@@ -52,14 +51,11 @@ const pushBatch = async (run, batch, clock, onProgress) => {
   const failed = idsOf(recordsOf(batch).filter(({ id }) => !accepted.has(id) && !again.has(id)));
   // Unless another device pushed meanwhile, the next pull can skip what this one has just sent.
   const cursor = link.cursor === reply.previousMark ? reply.mark : link.cursor;
+  Object.assign(link, { mark: reply.mark, cursor });
   const newer = byKind((kind) => reply.newer[kind].map((record) => received(kind, record)));
   await fetchPieces({ ...run, onProgress }, newer.lots);
   await records.settle(session, batch, {
-    accepted,
-    failed,
-    newer,
-    link: { ...link, mark: reply.mark, cursor },
-    clock,
+    accepted, failed, newer, link, clock,
   });
   run.onItems(accepted.size);
   const refused = reply.rejected.find(({ id }) => failed.has(id));
@@ -74,6 +70,7 @@ const pushRound = async (run, clock) => {
   const { records, session } = run;
   let { places, skipped } = await records.pendingPlaces(session);
   const total = places.length;
+  const link = await records.readLink();
   const outcome = { again: false, refusal: null };
 
   while (places.length > 0) {
@@ -81,10 +78,11 @@ const pushRound = async (run, clock) => {
     const next = await records.readBatch(session, places, clock);
     if (recordsOf(next.batch).length > 0) {
       const onProgress = (share) => run.onProgress((done + share) / total);
-      const { again, refusal } = await pushBatch(run, next.batch, clock, onProgress).catch(async (error) => {
-        await failBatch(run, next.batch, error);
-        throw error;
-      });
+      const { again, refusal } = await pushBatch(run, next.batch, { clock, link }, onProgress)
+        .catch(async (error) => {
+          await failBatch(run, next.batch, error);
+          throw error;
+        });
       outcome.again ||= again;
       outcome.refusal = refusal || outcome.refusal;
     }

@@ -26,6 +26,7 @@ export class Snapshot {
     /** Farm id → `{ farm, bucketId }` and bucket id → farms, for what is about to be changed. */
     this.found = new Map();
     this.heldBuckets = new Map();
+    this.knownBuckets = null;
     /** The id of a site, bucket or lot → why it could not be read. */
     this.problems = new Map();
   }
@@ -82,19 +83,31 @@ export class Snapshot {
     return summary;
   }
 
-  /** Calls `visit(farms, bucket)` for each of the buckets that can be read. */
+  /** Calls `visit(farms, bucket, length)` for each of the buckets that can be read. */
   async readBuckets(siteId, buckets, visit) {
     for (const group of inGroups(buckets, BUCKETS_PER_READ)) {
       const keys = group.map((bucket) => bucketKey(this.folder(siteId), bucket));
-      (await this.values.read(keys, 'farms')).forEach(({ data, problem }, at) => {
+      const found = keys.every((key) => this.knownBuckets?.has(key))
+        ? keys.map((key) => this.knownBuckets.get(key))
+        : await this.values.read(keys, 'farms');
+      found.forEach(({ data, length, problem }, at) => {
         if (problem) {
           this.skip(group[at].id, problem, siteId);
         } else {
+          this.knownBuckets?.set(keys[at], found[at]);
           this.index.add(siteId, group[at], data);
-          visit(data, group[at]);
+          visit(data, group[at], length);
         }
       });
     }
+  }
+
+  /**
+   * Keeps the buckets that it reads in `known`, for a later snapshot: what a bucket's key holds never
+   * changes.
+   */
+  rememberBuckets(known) {
+    this.knownBuckets = known;
   }
 
   /** Finds the farms that pass `wanted`, deleted ones too, and holds their buckets for a commit. */

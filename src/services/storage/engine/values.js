@@ -39,7 +39,7 @@ export const createValues = (databaseName) => {
     return keys.map((part) => parts[part] ?? '').join('');
   };
 
-  /** For each key `{ data }`, or `{ problem, text }` with whatever was found instead. */
+  /** For each key `{ data, length }`, or `{ problem, text }` with whatever was found instead. */
   const read = async (keys, kind) => {
     let texts;
     try {
@@ -52,7 +52,7 @@ export const createValues = (databaseName) => {
     }
     return texts.map((text) => {
       const value = fromStoredForm(text, kind);
-      return value.problem ? { ...value, text } : value;
+      return value.problem ? { ...value, text } : { data: value.data, length: text.length };
     });
   };
 

@@ -33,10 +33,10 @@ export const pendingPlaces = async (snapshot) => {
 export const readBatch = async (snapshot, places) => {
   const batch = byKind(() => []);
   let length = 0;
-  const take = (kind, records) => {
+  const take = (kind, records, storedLength) => {
     const pending = records.filter(isPending);
     batch[kind].push(...pending);
-    length += JSON.stringify(pending).length;
+    length += (pending.length === records.length && storedLength) || JSON.stringify(pending).length;
   };
   // A lot goes alone, so that nothing waits for its texts.
   const hasRoomFor = ({ lotId }) => length === 0 || (!lotId && batch.lots.length === 0
@@ -50,7 +50,7 @@ export const readBatch = async (snapshot, places) => {
       take('lots', await snapshot.readLots([lotId]));
     } else if (summary && bucketId) {
       const buckets = summary.buckets.filter(({ id }) => id === bucketId);
-      await snapshot.readBuckets(siteId, buckets, (farms) => take('farms', farms));
+      await snapshot.readBuckets(siteId, buckets, (farms, _, stored) => take('farms', farms, stored));
     } else if (summary) {
       take('sites', [summary.site]);
     }

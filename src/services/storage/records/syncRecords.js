@@ -36,6 +36,9 @@ const answered = (sent, local, { accepted, failed }) => sent.flatMap(({ id, upda
 
 /** Each call names its session, and fails if that has ended: the records may be someone else's by now. */
 export const syncRecords = (database) => {
+  // Those of the batch that is being sent, so that settling it need not read them again.
+  let bucketsInFlight = null;
+
   const runAs = ({ token }, task) => database.run((snapshot) => {
     if (snapshot.manifest.token !== token) throw new StorageError('signed-out');
     return task(snapshot);
@@ -64,6 +67,8 @@ export const syncRecords = (database) => {
      * Times that the `clock` shows to be wrong are stored anew first, so that a second try sends the same.
      */
     readBatch: (session, places, clock) => runAs(session, async (snapshot) => {
+      bucketsInFlight = new Map();
+      snapshot.rememberBuckets(bucketsInFlight);
       const next = await readBatch(snapshot, places);
       if (!clock) return next;
       const batch = byKind((kind) => next.batch[kind].map((record) => redated(record, clock)));
@@ -79,6 +84,8 @@ export const syncRecords = (database) => {
     settle: (session, sent, {
       newer, link, clock, ...answer
     }) => runAs(session, async (snapshot) => {
+      snapshot.rememberBuckets(bucketsInFlight);
+      bucketsInFlight = null;
       const local = await holdSome(snapshot, idsOf(sent));
       const states = byKind((kind) => answered(sent[kind], local[kind], answer));
       const remote = mapsById(newer);
