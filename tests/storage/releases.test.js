@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { textRefsOf } from '../../src/models/lot';
 import { createAppStore } from '../../src/redux/store';
 import { readSyncLog } from '../../src/services/sync/syncLog';
 import { disk } from '../support/native/asyncStorage';
@@ -26,6 +27,13 @@ test.each(readdirSync(FIXTURES))('what a release stored opens whole: %s', async 
     expect(records.pendingCount()).toBe(account.pendingCount);
     expect(await records.listImportJobs(account.contents.sites[0].id)).toMatchObject(account.jobs);
     expect(await readSyncLog(records)).toMatchObject(account.syncLog);
+    expect(await records.listKept()).toEqual(account.kept ?? []);
+    expect(await records.readLink()).toEqual(account.link ?? null);
+    const lots = await records.listLots();
+    expect(lots).toEqual(account.lots ?? []);
+    for (const ref of lots.flatMap(textRefsOf)) {
+      expect(await records.readText(ref)).toBe(account.texts[ref.id]);
+    }
   }
   expect(store.getState().sites.problems).toEqual([]);
 });
