@@ -16,7 +16,8 @@ export const projectPlot = ({
   id, tone, point, polygon,
 }) => {
   const corners = polygon ?? [point];
-  const path = new Float64Array(corners.length * 2);
+  // Thousands of typed arrays would make each garbage collection long.
+  const path = new Array(corners.length * 2);
   const plot = {
     id, tone, path, isPoint: !polygon, left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity,
   };
