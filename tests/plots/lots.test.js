@@ -5,13 +5,19 @@ import { reviseFarm } from '../../src/plots/checks/revise';
 import { siteFacts } from '../../src/plots/formats/export/planExport';
 import { indexCodes } from '../../src/plots/lots/codeIndex';
 import { coverLot, siteIdsOf, surveySites } from '../../src/plots/lots/coverage';
-import { entryOfFarm, withAnswer, withCode } from '../../src/plots/lots/entries';
+import {
+  entryOfFarm, withAnswer, withCode, withEntries,
+} from '../../src/plots/lots/entries';
 import { checkLot } from '../../src/plots/lots/lot';
 import { lotFiles } from '../../src/plots/lots/lotFiles';
 import { readList } from '../../src/plots/lots/readList';
 import { searchLot, searchablesOf } from '../../src/plots/lots/searchLot';
-import { changesSince, sentPlotsOf } from '../../src/plots/lots/sentPlots';
+import {
+  changesSince, keysOfFarm, keysOfSent, sentPlotsOf,
+} from '../../src/plots/lots/sentPlots';
+import { safeRepairOf } from '../../src/plots/mend/mends';
 import { finish } from '../../src/plots/steps';
+import { oddFarms } from './support/messyFarms';
 import { HOME, farmOf, holds } from './support/shapes';
 
 const FACTS = siteFacts([{ id: 'site', name: 'North' }, { id: 'south', name: 'South' }], { country: 'GH' });
@@ -69,6 +75,9 @@ describe('reading a list', () => {
     ['from a spreadsheet', 'Ama Serwaa\tM1\t12,5\nKofi\tM2\t3\nYaw\tM9\t1'],
     ['beside weights, parted by spaces', 'M1 192\nM2 20\nM9 3'],
     ['between a title and a total', 'sep=;\nDeliveries 2026\n\nN°;Code planteur;kg\n1;M1;5\n2;M2;5\nN°;Code planteur;kg\n3;M9;5\nTOTAL;;15'],
+    ['in blocks side by side', 'Member ID,kg,,Member ID,kg\nM1,1,,M2,3\nM9,1,,,'],
+    ['in a run under a heading', 'Member ID\nM1\nM2,M9'],
+    ['that a spreadsheet kept as text', '\'M1\n="M2"\n\'M9\''],
     ['with a stray quote', 'Member ID,Name\nM1,"Ama\nM2,Kofi\nM9,Yaw'],
   ])('codes %s', (_, text) => expect(codesOf(text, LETTERED)).toEqual(['M1', 'M2', 'M9']));
 
@@ -94,6 +103,15 @@ describe('reading a list', () => {
     expect(codesOf('7,31\n12,48', NUMBERED)).toEqual(['7', '12']);
   });
 
+  test.each(['1,Ama,900\n2,Kofi,1300', 'No,Name,kg\n1,Ama,900\n7,Yaw,400', 'Member ID\n7,12\n150,200'])(
+    'row numbers are not taken for members, nor is a run cut short: %j',
+    (text) => expect(listOf(text, [...NUMBERED, plot('1', 'a'), plot('2', 'b')]).column).toBeNull(),
+  );
+
+  test('a first row that is taken for a header without any word of one is listed', () => {
+    expect(listOf('Ama Mensah,none\nKofi,M1', LETTERED).skipped).toEqual([{ row: 1, text: 'Ama Mensah, none' }]);
+  });
+
   test('neither a piece of a weight nor a total passes for a member', () => {
     expect(codesOf('Name,kg,Member ID\nAma,3,150\nYaw,3,7,200\nTOTAL,6,12', NUMBERED)).toEqual(['150', '']);
   });
@@ -101,6 +119,11 @@ describe('reading a list', () => {
   test('a list with both IDs is read by its plots, unless those only number a member\'s', () => {
     expect(codesOf('Member ID,Plot ID\nM1,M1-1\nM2,M2-1', LETTERED)).toEqual(['M1-1', 'M2-1']);
     expect(codesOf('Member ID,Plot ID\nM1,1\nM2,1\n,M3-1', LETTERED)).toEqual(['M1', 'M2', 'M3-1']);
+    expect(codesOf('Member ID,Plot ID\nM1,M1-1\nM2,\nM3,M3-1', LETTERED)).toEqual(['M1-1', 'M2', 'M3-1']);
+  });
+
+  test('a row that gives a member the plot of another is unknown', () => {
+    expect(statusesOf(coverageOf('Member ID,Plot ID\nM1,M1-1\nM2,M3-1', LETTERED))).toEqual(['M1-1 covered', ' unknown']);
   });
 
   test.each([
@@ -169,12 +192,30 @@ describe('matching', () => {
     expect(plotIdsOf(cover(answered(lines[0].choices, []), farms))).toEqual(['M1-1', 'S-m1', 'M3-1']);
     // The member who was turned down does not step in for one who is deleted.
     expect(cover(answered([lines[0].choices[1]], []), LETTERED).lines[0].status).toBe('ambiguous');
+    expect(cover(answered(lines[0].choices, []), LETTERED).lines[0].status).toBe('ambiguous');
   });
 
   test('a selected farm is followed through a new plot ID, and is unknown once deleted', () => {
     const entries = [entryOfFarm(LETTERED[0], 'North')];
     expect(plotIdsOf(cover(entries, [{ ...LETTERED[0], plotId: 'New' }, plot('M5', 'M1-1', { siteId: 'south' })]))).toEqual(['New']);
     expect(statusesOf(cover(entries, LETTERED.slice(1)))).toEqual(['M1-1 unknown']);
+  });
+
+  test('member 12 of a later list is no repeat of plot 12', () => {
+    const farms = [plot('12', '1'), plot('13', '12')];
+    const [first, later] = ['Plot ID\n12', 'Member ID\n12'].map((text) => listOf(text, farms).entries);
+    expect(plotIdsOf(cover(withEntries(first, later), farms))).toEqual(['12', '1']);
+  });
+
+  test.each([['listed', 'P7'], ['selected', 'P7'], ['selected', null]])('a %s plot %s that is split later loses no part', (how, plotId) => {
+    const odd = oddFarms().find(({ farmerName }) => farmerName === 'Two Parts');
+    const whole = { ...reviseFarm(odd, { plotId }).farm, id: 'whole', siteId: 'site' };
+    const entries = [how === 'listed' ? { code: plotId } : entryOfFarm(whole, 'North')];
+    const parts = safeRepairOf(whole, () => false).after.map((part) => ({ id: 'second', siteId: 'site', ...part }));
+    const { lines: [line] } = cover(entries, parts);
+    expect(line.status).toBe('ambiguous');
+    expect(cover(withAnswer(entries, line, line.choices, []), parts).farms).toEqual(parts);
+    expect(cover([entryOfFarm(parts[1], 'North')], parts).farms).toEqual([parts[1]]);
   });
 
   test('a corrected ID joins its member', () => {
@@ -257,6 +298,11 @@ describe('after sending', () => {
         ['E-1', 'edited', ['heldBack']],
         ['A-2', 'added', undefined],
       ]);
+  });
+
+  test('a plot that was sent is known in another record, as after a merge', () => {
+    const wasSent = (farm) => sent.flatMap(keysOfSent).some((key) => keysOfFarm(farm).includes(key));
+    expect([now[1], { ...before[2], id: 'merged' }, now[4]].map(wasSent)).toEqual([true, true, false]);
   });
 
   test('a buyer\'s codes find their plots, even when renamed or deleted', () => {

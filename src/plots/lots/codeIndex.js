@@ -1,5 +1,6 @@
 import { plotIdKey, zerolessKey } from '../farm/plotIds.js';
 import { productionPlaceOf } from '../formats/export/euNames.js';
+import { wholePlotIdOf } from '../mend/safeRepairs.js';
 import { eachInSteps } from '../steps.js';
 
 /**
@@ -42,18 +43,26 @@ function closestInEachSite(holders, code) {
 const isOwnPlot = (plot, holders) => plot.kind === 'plot'
   && holders.some((member) => member.kind === 'member' && member.farms.includes(plot.farms[0]));
 
+/** What the parts of one plot have in common. */
+const wholeKeyOf = ({
+  plotId, siteId, memberId, farmerName,
+}) => (plotId ? looseCode(wholePlotIdOf(plotId)) : `${siteId} ${memberId} ${farmerName}`);
+
 /** Finds the members and plots of a register by their codes. */
 class CodeIndex {
   constructor(siteNameOf) {
     this.siteNameOf = siteNameOf;
     this.byCode = new Map();
     this.farmsById = new Map();
+    this.partsByWhole = new Map();
   }
 
   add(farm) {
     this.farmsById.set(farm.id, farm);
     if (farm.memberId) this.addHolder('member', farm.memberId, farm);
-    this.addHolder('plot', productionPlaceOf(farm, this.siteNameOf(farm)), farm);
+    const holder = this.addHolder('plot', productionPlaceOf(farm, this.siteNameOf(farm)), farm);
+    if (farm.repaired !== 'parts') return;
+    this.partsByWhole.set(wholeKeyOf(farm), [...this.partsByWhole.get(wholeKeyOf(farm)) ?? [], holder]);
   }
 
   addHolder(kind, code, farm) {
@@ -67,23 +76,35 @@ class CodeIndex {
         key: `${kind} ${farm.siteId} ${code}`, kind, siteId: farm.siteId, codes: [code], farms: [farm],
       });
       this.byCode.set(loose, holders);
-      return;
+      return holders.at(-1);
     }
     known.farms.push(farm);
     if (!known.codes.includes(code)) known.codes.push(code);
+    return known;
+  }
+
+  /** A plot that was split since it was listed could mean any of its parts. */
+  holdersOfCode(code) {
+    const loose = looseCode(code);
+    return this.byCode.get(loose) ?? this.partsByWhole.get(loose) ?? [];
+  }
+
+  holdersOfSelected({ farmId, mayBeSplit }) {
+    const farm = this.farmsById.get(farmId);
+    if (!farm) return [];
+    if (mayBeSplit && farm.repaired === 'parts') return this.partsByWhole.get(wholeKeyOf(farm));
+    return this.holdersOfCode(productionPlaceOf(farm, this.siteNameOf(farm)))
+      .filter((holder) => holder.kind === 'plot' && holder.farms.includes(farm));
   }
 
   /**
    * @param {Entry} entry
    * @returns {Holder[]} all that it could mean
    */
-  holdersOf({ code, kind, farmId }) {
-    if (farmId) {
-      const farm = this.farmsById.get(farmId);
-      const holders = farm && this.byCode.get(looseCode(productionPlaceOf(farm, this.siteNameOf(farm))));
-      return holders?.filter((holder) => holder.kind === 'plot' && holder.farms.includes(farm)) ?? [];
-    }
-    const all = this.byCode.get(looseCode(code)) ?? [];
+  holdersOf(entry) {
+    if (entry.farmId) return this.holdersOfSelected(entry);
+    const { code, kind } = entry;
+    const all = this.holdersOfCode(code);
     const isOfKind = (holder) => holder.kind === kind;
     // Member 12 is not plot 12, but a header need not be believed about "M0012-1".
     const holders = kind && isNumeric(code) ? all.filter(isOfKind) : preferring(all, isOfKind);
@@ -92,7 +113,7 @@ class CodeIndex {
   }
 
   has(code) {
-    return this.byCode.has(looseCode(code));
+    return this.holdersOfCode(code).length > 0;
   }
 }
 

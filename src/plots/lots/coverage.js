@@ -24,11 +24,18 @@ function statusOf({ choices, holders, plots }) {
   return plots.some(({ reason }) => reason) ? 'blocked' : 'covered';
 }
 
-function holdersAmong(choices, { chosen }) {
-  // The one that is left after the chosen one has gone is the one that the user turned down.
-  if (chosen) return choices.filter(({ key }) => chosen.includes(key));
-  return choices.length === 1 ? choices : [];
+const unlessTurnedDown = (choices, { chosen }) => (
+  chosen ? choices.filter(({ key }) => chosen.includes(key)) : choices
+);
+
+/** The user is asked again once any that was chosen has gone. */
+function holdersAmong(choices, entry) {
+  const holders = unlessTurnedDown(choices, entry);
+  return holders.length === (entry.chosen?.length ?? 1) ? holders : [];
 }
+
+/** Whether an entry could mean any farm of an index. */
+export const namesAny = (entry, index) => unlessTurnedDown(index.holdersOf(entry), entry).length > 0;
 
 /**
  * Holds a lot's list against the register.
@@ -42,7 +49,7 @@ export function* coverLot(entries, commodity, index) {
   yield* eachInSteps(entries, (entry) => {
     const choices = index.holdersOf(entry);
     const holders = holdersAmong(choices, entry);
-    const key = holders.map((holder) => holder.key).join() || plainCode(entryKey(entry));
+    const key = holders.map((holder) => holder.key).join() || plainCode(entryKey({ ...entry, kind: null }));
     if (lines.has(key)) {
       lines.get(key).entries.push(entry);
       return;

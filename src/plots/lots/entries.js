@@ -7,6 +7,7 @@ import { MAX_ROWS } from '../limits.js';
  * @property {string} code a member ID or plot ID as it was listed; empty for a row that gives none
  * @property {'member'|'plot'} [kind] which of the two its column's header called it
  * @property {string} [farmId] a farm that was selected, and is followed whatever becomes of its code
+ * @property {boolean} [mayBeSplit] that farm's shape could not be used, so a repair may yet make parts of it
  * @property {string[]} [chosen] the keys of the holders that the user chose, where several fit
  * @property {number} [row] the number of a row without a code
  * @property {string} [text] what that row said
@@ -14,8 +15,8 @@ import { MAX_ROWS } from '../limits.js';
 
 /** The same for two entries when one repeats the other. */
 export const entryKey = ({
-  farmId, code, row, text,
-}) => farmId ?? (code || `${row} ${text}`);
+  farmId, code, kind, row, text,
+}) => farmId ?? (code ? `${kind} ${code}` : `${row} ${text}`);
 
 /** Some entries, and those of `more` that they lack. Throws a FileProblem past the limit of a lot. */
 export function withEntries(entries, more) {
@@ -25,7 +26,9 @@ export function withEntries(entries, more) {
   return Array.from(byKey.values());
 }
 
-export const entryOfFarm = (farm, siteName) => ({ code: productionPlaceOf(farm, siteName), farmId: farm.id });
+export const entryOfFarm = (farm, siteName) => ({
+  code: productionPlaceOf(farm, siteName), farmId: farm.id, ...(farm.unreadShape && { mayBeSplit: true }),
+});
 
 /** Gives each entry of some lines to `change(entry, line)`, which returns another, or null to take it out. */
 function withLinesChanged(entries, lines, change) {

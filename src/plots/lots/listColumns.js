@@ -16,7 +16,7 @@ const isHeadingWord = wordTable({
     parcelle, parcelles, parcela, list, liste, lista`,
 });
 
-const hasHeadingWord = (text) => wordsOf(text).some(isHeadingWord);
+export const hasHeadingWord = (text) => wordsOf(text).some(isHeadingWord);
 
 const kindOf = (header) => KINDS[readHeader(header).field];
 
@@ -39,11 +39,16 @@ function headerPlace(rows, index) {
 
 const shapeOf = (code) => plainCode(code).replace(/\d+/g, '9');
 
+const knownShare = ({ known, cells }) => known.length / cells.length;
+
+const mayCountRows = ({ header, cells }) => /^n[or]\.?$/i.test(header)
+  || (cells.length > 1 && cells.slice(0, 5).every((cell, at) => cell === String(at + 1)));
+
 function likeliestColumn(columns, { hasHeader, rowCount }) {
-  const named = columns.filter((column) => column.kind);
-  // Where every row names its plot, that says more than the member.
-  const score = ({ known, kind }) => known.length + (kind === 'plot' && known.length > 0 ? 0.5 : 0);
-  if (named.length > 0) return named.sort((a, b) => score(b) - score(a))[0].value;
+  const named = columns.filter((column) => column.kind).sort((a, b) => b.known.length - a.known.length);
+  // A plot ID says more than its member's, unless the column holds other numbers than the register does.
+  const plots = named.find((column) => column.kind === 'plot' && knownShare(column) > 0.5);
+  if (named.length > 0) return (plots ?? named[0]).value;
   if (columns.length < 2) return columns[0]?.value ?? 0;
 
   const knownCodes = columns.flatMap(({ known }) => known);
@@ -55,8 +60,8 @@ function likeliestColumn(columns, { hasHeader, rowCount }) {
   const likely = columns.find(({ header, cells }) => (
     hasHeader ? hasHeadingWord(header) : cells.some(isNumeric)
   ));
-  const share = ({ known, cells }) => known.length / cells.length;
-  const leads = likely && columns.every((other) => other === likely || share(likely) > 2 * share(other));
+  const leads = likely && !mayCountRows(likely)
+    && columns.every((other) => other === likely || knownShare(likely) > 2 * knownShare(other));
   return leads ? likely.value : null;
 }
 
@@ -78,9 +83,12 @@ export function findListColumns(rows, index) {
       value, header, kind, cells, known,
     };
   }).filter(({ cells, kind }) => cells.length > 0 || kind);
+  // A lone heading over several columns may well stand over a run of codes.
+  const hasHeader = headers.filter(Boolean).length > 1 || (headers.length > 0 && columns.length < 2);
+  const candidates = hasHeader ? columns : columns.map((column) => ({ ...column, kind: undefined }));
   return {
     headerRow: rows[place]?.row ?? 0,
     columns,
-    column: likeliestColumn([...columns], { hasHeader: place !== -1, rowCount: seen.length }),
+    column: likeliestColumn(candidates, { hasHeader, rowCount: seen.length }),
   };
 }

@@ -9,6 +9,8 @@ const MAX_LIST_ROWS = 5 * MAX_ROWS;
 // On a tie the earlier wins, since a comma may be a decimal mark.
 const DELIMITERS = ['\t', ';', '|', ','];
 const LINES_SEEN = 200;
+// How a spreadsheet is made to keep zeros: '007 and ="007".
+const KEPT_AS_TEXT = /^(?:'|=")([^'"]+)['"]?$/;
 // A workbook, UTF-16, JSON or XML.
 // eslint-disable-next-line no-control-regex
 const NOT_A_LIST = /[\0-\x08]|^\s*(\{|\[\s*[{["]|<[?!a-z]|%PDF)/i;
@@ -39,7 +41,7 @@ export function* listRows(text, index) {
   let row = 0;
   const take = (record) => {
     row += 1;
-    const cells = record.cells.map((cell) => unguardFormula(cell.trim()));
+    const cells = record.cells.map((cell) => unguardFormula(cell.trim()).replace(KEPT_AS_TEXT, '$1'));
     if (cells.some(Boolean)) rows.push({ row, cells: delimiter === ' ' ? cells.filter(Boolean) : cells });
   };
   while (!records.isDone) {

@@ -4,10 +4,38 @@ import { eachInSteps, withinProgress } from '../steps.js';
 import { excerpt, meansNothing } from '../words.js';
 import { isNumeric } from './codeIndex.js';
 import { withEntries } from './entries.js';
-import { EVERY_CELL, findListColumns } from './listColumns.js';
+import { findListColumns, hasHeadingWord } from './listColumns.js';
 import { listRows } from './listRows.js';
 
 const TOTAL = /^((grand|sub|sous)[ -]?)?tota(l|ls|ux)\b/i;
+
+/** Makes the function from a row's cells to its entries. Without a `main` column every cell is a code. */
+function rowReader(main, columns, headerWidth, index) {
+  const isCode = ({ code }) => index.has(code) || !meansNothing(code);
+  if (!main) return (cells) => cells.map((code) => ({ code })).filter(isCode);
+  // A sheet that is laid out for printing repeats its columns side by side.
+  const repeats = columns.filter((other) => other === main || (main.header && other.header === main.header));
+  // A row that leaves its plot ID empty may still give its member ID.
+  const spares = columns.filter((other) => main.kind && other.kind && !repeats.includes(other));
+  const farmsOf = (entry) => index.holdersOf(entry).flatMap(({ farms }) => farms);
+  // A row that gives one member another member's plot does not say who delivered.
+  const contradict = (plot, member) => {
+    if (plot.kind !== 'plot' || member.kind !== 'member') return false;
+    const [plots, ofMember] = [plot, member].map(farmsOf);
+    return plots.length > 0 && ofMember.length > 0
+      && plots.every((farm) => farm.memberId && !ofMember.includes(farm));
+  };
+  return (cells) => {
+    const entryIn = ({ value, kind }) => ({ code: cells[value] ?? '', kind });
+    const own = repeats.map(entryIn).filter(isCode);
+    const spare = spares.map(entryIn).find(isCode);
+    if (own.length === 1 && spare && contradict(own[0], spare)) return [];
+    const found = own.length === 0 && spare ? [spare] : own;
+    // An unquoted "12,5" shifts the cells after it, and a piece of a weight must not pass for a member.
+    const isShifted = main.value > 0 && cells.slice(headerWidth).some(Boolean);
+    return isShifted ? found.filter(({ code }) => !isNumeric(code)) : found;
+  };
+}
 
 /**
  * Reads a delivery list: pasted codes, or a CSV with other columns and with or without a header. Every row
@@ -28,25 +56,17 @@ export function* readList(text, index, chosen) {
   if (column === null) return list;
 
   const main = columns.find(({ value }) => value === column);
-  // A row that leaves its plot ID empty may still give its member ID.
-  const sources = main ? [main, ...columns.filter((other) => main.kind && other.kind && other !== main)] : [];
-  const isCode = ({ code }) => index.has(code) || !meansNothing(code);
   const headerWidth = rows.find(({ row }) => row === headerRow)?.cells.length ?? Infinity;
-  const entriesOf = (cells) => {
-    if (column === EVERY_CELL) return cells.map((code) => ({ code })).filter(isCode);
-    const found = sources.map(({ value, kind }) => ({ code: cells[value] ?? '', kind })).find(isCode);
-    // An unquoted "12,5" shifts the cells after it, and a piece of a weight must not pass for a member.
-    const isShifted = column > 0 && cells.slice(headerWidth).some(Boolean);
-    return found && !(isShifted && isNumeric(found.code)) ? [found] : [];
-  };
+  const entriesOf = rowReader(main, columns, headerWidth, index);
 
   const entries = [];
   yield* eachInSteps(rows, ({ row, cells }) => {
-    if (row === headerRow) return;
+    // A header that we do not know may be the first delivery, so it is listed.
+    if (row === headerRow && (main?.kind || cells.some(hasHeadingWord))) return;
     const found = entriesOf(cells);
     const first = cells.find(Boolean);
     const code = found[0]?.code ?? first;
-    const isHeading = (row < headerRow || code === main?.header) && !index.has(code);
+    const isHeading = (row <= headerRow || code === main?.header) && !index.has(code);
     // A total may count the deliveries in the column of the codes.
     const isTotal = TOTAL.test(first) && (isNumeric(code) || (code === first && !index.has(code)));
     const said = () => excerpt(cells.filter(Boolean).join(', '));

@@ -26,6 +26,16 @@ const MARKED = Object.keys(TEXTS);
 
 const markOf = (farm, field, countryOf) => digest(TEXTS[field](farm, countryOf) ?? '');
 
+// A merge, or a second import, gives the same plot another record.
+const SAME_PLOT = ['farmerName', 'commodity', 'geometry'];
+
+/** A farm and a sent plot are one plot when they share any of these keys. */
+export const keysOfFarm = (farm) => [farm.id, SAME_PLOT.map((field) => markOf(farm, field)).join()];
+
+export const keysOfSent = ({ id, marks }) => (
+  [id, SAME_PLOT.map((field) => marks[MARKED.indexOf(field)]).join()]
+);
+
 /** @returns {SentPlot[]} the plots in a lot's EU files */
 export function* sentPlotsOf(files, countryOf) {
   const plots = [];

@@ -47,6 +47,9 @@ const partLetters = (index) => (
   (index < 26 ? '' : partLetters(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26))
 );
 
+/** The ID that a part's was made from, with the + of one that was taken. */
+export const wholePlotIdOf = (partId) => partId.replace(/-[A-Z]+\+*$/, '');
+
 function asParts(plot, boundaries) {
   const sizePerHectare = plot.declaredSize / totalHectares(boundaries);
   const plotId = plot.plotId?.trim();

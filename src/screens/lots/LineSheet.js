@@ -53,8 +53,10 @@ const Choices = ({ line, standing: { coverage, siteNameOf }, change }) => {
 
 const Correction = ({ line, change }) => {
   const { t } = useText();
-  const [code, setCode] = useState(line.entries[0].code);
-  const isNew = code.trim() !== '' && code.trim() !== line.entries[0].code;
+  const [entry] = line.entries;
+  const [code, setCode] = useState(entry.code);
+  // The code of a selected farm that has gone may be another farm's now, as after a merge.
+  const isNew = code.trim() !== '' && (code.trim() !== entry.code || Boolean(entry.farmId));
   const save = () => isNew && change((entries) => withCode(entries, line, code.trim()));
   return (
     <>

@@ -1,10 +1,10 @@
 // What a lot keeps in the record store. Whatever grows with its members is one of the store's long texts.
 import { indexCodes } from '../../plots/lots/codeIndex';
-import { coverLot } from '../../plots/lots/coverage';
+import { namesAny } from '../../plots/lots/coverage';
 import { lotFiles } from '../../plots/lots/lotFiles';
-import { sentPlotsOf } from '../../plots/lots/sentPlots';
+import { keysOfFarm, keysOfSent, sentPlotsOf } from '../../plots/lots/sentPlots';
 import { finish, withinProgress } from '../../plots/steps';
-import { runSteps } from '../runSteps';
+import { runForEach, runMap, runSteps } from '../runSteps';
 
 /** A lot's entries (`texts.members`), or a revision's plots (`texts.plots`). */
 export const readItems = async (records, ref) => (ref ? JSON.parse(await records.readText(ref)) : []);
@@ -52,30 +52,34 @@ export const filesOfRevision = (records, { files, texts }) => Promise.all(
 );
 
 // Every farm's details ask for these, and a revision never changes.
-const farmIdsByRevision = new Map();
+const keysByRevision = new Map();
 
-const farmIdsIn = async (records, { id, texts }) => {
-  if (!farmIdsByRevision.has(id)) {
-    farmIdsByRevision.set(id, (await readItems(records, texts.plots)).map((plot) => plot.id));
+const keysIn = async (records, { id, texts }) => {
+  if (!keysByRevision.has(id)) {
+    const keys = new Set();
+    const plots = await readItems(records, texts.plots);
+    await runForEach(plots, (plot) => keysOfSent(plot).forEach((key) => keys.add(key)));
+    keysByRevision.set(id, keys);
   }
-  return farmIdsByRevision.get(id);
+  return keysByRevision.get(id);
 };
 
 /**
  * The lots that have sent any of these farms, each with the `count` of those and the last such `revision`.
  */
 export const sentLotsOf = async (records, lots, farms) => {
-  const ids = new Set(farms.map(({ id }) => id));
+  const keysOfEach = await runMap(farms, keysOfFarm);
   const found = [];
   for (const lot of lots) {
-    const sentIds = new Set();
+    const sent = new Set();
     let last = null;
     for (const revision of lot.revisions) {
-      const sent = (await farmIdsIn(records, revision)).filter((id) => ids.has(id));
-      sent.forEach((id) => sentIds.add(id));
-      if (sent.length > 0) last = revision;
+      const sentKeys = await keysIn(records, revision);
+      const inRevision = keysOfEach.filter((keys) => keys.some((key) => sentKeys.has(key)));
+      inRevision.forEach((keys) => sent.add(keys));
+      if (inRevision.length > 0) last = revision;
     }
-    if (last) found.push({ lot, revision: last, count: sentIds.size });
+    if (last) found.push({ lot, revision: last, count: sent.size });
   }
   return found;
 };
@@ -86,8 +90,7 @@ export const lotsOfFarm = async (records, lots, farm, siteName) => {
   const index = finish(indexCodes([farm], () => siteName));
   const lists = async (lot) => {
     const entries = await readItems(records, lot.texts.members);
-    const { lines } = await runSteps(coverLot(entries, lot.commodity, index));
-    return lines.some(({ plots }) => plots.length > 0);
+    return (await runMap(entries, (entry) => namesAny(entry, index))).includes(true);
   };
   const found = [];
   for (const lot of lots) {
