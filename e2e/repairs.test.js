@@ -20,7 +20,7 @@ function mendsOf(polygons) {
   return farms.flatMap((farm) => [
     ...(hasSafeRepair(farm) ? [safeRepairOf(farm)] : []),
     ...survey.findingsOf(farm.id)
-      .flatMap((finding) => proposalsFor(farm, finding, survey.get(finding.otherId))),
+      .flatMap((finding) => finish(proposalsFor(farm, finding, survey.get(finding.otherId)))),
   ]);
 }
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fieldsOf } from '../../src/plots/farm/fields';
-import { editsOf, safeRepairOf } from '../../src/plots/mend/mends';
+import { editsOf, mergeOf, safeRepairOf } from '../../src/plots/mend/mends';
 import { createRecordStore } from '../../src/services/storage/recordStore';
 import { keptFarm, oddFarms } from '../plots/support/messyFarms';
 import {
@@ -106,16 +106,30 @@ test('an unmapped farm shows what its file said, and invents nothing', async () 
   ['Captured', 'Latitude', 'Source', 'Other'].forEach((text) => expect(screen.queryByText(text)).toBeNull());
 });
 
-test('undoing leaves the parts of a plot alone once the first was edited, so that no ground is lost', async () => {
+test.each(['P7-A', 'P7-B'])('undoing leaves the parts of a plot alone once %s was edited, so that its ground counts once', async (edited) => {
   await storeSite(oddFarms());
   const [whole] = await stored('Two Parts');
   await records.mendFarms(siteId, editsOf(safeRepairOf(whole, () => false)), {});
-  const [part] = await records.findFarms([whole.id]);
+  const part = (await stored('Two Parts')).find(({ plotId }) => plotId === edited);
   await records.saveFarms(siteId, [{ ...part, village: 'Kibo' }]);
   const [mend] = await records.listMends(siteId);
-  expect(await records.undoMend(siteId, mend.id)).toMatchObject([{ id: whole.id }]);
-  expect((await stored('Two Parts')).map(({ plotId }) => plotId)).toEqual(['P7-A', 'P7-B']);
+  expect(await records.undoMend(siteId, mend.id)).toMatchObject([{ id: part.id }]);
+  expect((await stored('Two Parts')).map(({ plotId }) => plotId).sort()).toEqual(['P7-A', 'P7-B']);
   expect(await records.listMends(siteId)).toEqual([]);
+});
+
+test('undoing a merge whose farm was edited since brings the double back, without a second plot ID', async () => {
+  await storeSite(oddFarms());
+  const twice = await stored('Twice');
+  const [keep, drop] = ['point', 'polygon'].map((kind) => twice.find(({ geometryType }) => geometryType === kind));
+  await records.mendFarms(siteId, editsOf(mergeOf({ keep, drop })), {});
+  await records.saveFarms(siteId, [{ ...(await stored('Twice'))[0], district: 'Moshi' }]);
+  const [mend] = await records.listMends(siteId);
+  expect(await records.undoMend(siteId, mend.id)).toMatchObject([{ id: keep.id }]);
+  expect(await records.findFarms([keep.id, drop.id])).toEqual(expect.arrayContaining([
+    expect.objectContaining({ id: keep.id, plotId: 'P9', district: 'Moshi' }),
+    expect.objectContaining({ id: drop.id, plotId: null, village: 'Kibo Juu' }),
+  ]));
 });
 
 test('the last twenty mends outlast a restart, and each is undone once', async () => {

@@ -13,6 +13,7 @@ import {
 } from './support/shapes';
 
 const odd = (name) => ({ ...oddFarms().find(({ farmerName }) => farmerName === name), id: name });
+const proposed = (...args) => finish(proposalsFor(...args));
 const surveyOf = (...farms) => finish(surveyFarms(farms));
 const outcomes = (mends) => mends.map(({ kind, after: [farm] }) => (
   [kind, farm.farmerName, Number(farm.computedAreaHa.toFixed(2)), codesOf(farm).join()]
@@ -20,12 +21,12 @@ const outcomes = (mends) => mends.map(({ kind, after: [farm] }) => (
 
 function stripsOf(farm, other) {
   const finding = surveyOf(farm, other).comparisonsOf(farm.id).find(({ code }) => code === 'overlap');
-  return finding ? proposalsFor(farm, finding, other) : [];
+  return finding ? proposed(farm, finding, other) : [];
 }
 
 test('a bow-tie can be reordered, or cut down to one loop', () => {
   const farm = odd('Bow Tie');
-  expect(outcomes(proposalsFor(farm, farm.findings[0]))).toEqual([
+  expect(outcomes(proposed(farm, farm.findings[0]))).toEqual([
     ['reordered', 'Bow Tie', 1, 'repaired'], ['loop', 'Bow Tie', 0.25, 'repaired'],
   ]);
 });
@@ -35,7 +36,7 @@ test('corners in any order are uncrossed, and none is lost', () => {
   holds(fc.property(shuffled, anyPlace, (corners, origin) => {
     const farm = keptFarm('Ama', { polygon: inMetres(corners.map(([x, y]) => [200 * x, 200 * y]), origin) });
     fc.pre(farm.computedAreaHa === null);
-    const [{ kind, after: [mended] }] = proposalsFor(farm, farm.findings[0]);
+    const [{ kind, after: [mended] }] = proposed(farm, farm.findings[0]);
     expect([kind, mended.validation]).toEqual(['reordered', 'warning']);
     expect(new Set(mended.polygon.map(String))).toEqual(new Set(farm.polygon.map(String)));
   }));
@@ -43,9 +44,9 @@ test('corners in any order are uncrossed, and none is lost', () => {
 
 test('a spike is removed, unless nothing would be left', () => {
   const farm = odd('Spiky');
-  expect(outcomes(proposalsFor(farm, farm.findings[0]))).toEqual([['spike', 'Spiky', 1, 'repaired']]);
+  expect(outcomes(proposed(farm, farm.findings[0]))).toEqual([['spike', 'Spiky', 1, 'repaired']]);
   const sliver = farmOf('sliver', { polygon: inMetres([[0, 0], [200, 0], [200, 10]]) });
-  expect(proposalsFor(sliver, sliver.findings[0])).toEqual([]);
+  expect(proposed(sliver, sliver.findings[0])).toEqual([]);
 });
 
 test('either neighbour can give up a shared strip', () => {

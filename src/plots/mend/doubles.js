@@ -1,6 +1,6 @@
 import { isAccepted } from '../checks/accepted.js';
 import { hasFinding } from '../checks/catalogue.js';
-import { atSamePlace } from '../checks/comparisons.js';
+import { atSamePlace, clashBetween } from '../checks/comparisons.js';
 import { withFieldsOf } from '../checks/revise.js';
 import { changedFields, givenCommodity, isMapped } from '../farm/fields.js';
 import { plotIdKey, zerolessKey } from '../farm/plotIds.js';
@@ -8,15 +8,19 @@ import { BoxTree } from '../geometry/BoxTree.js';
 import { positionOf } from '../geometry/coordinates.js';
 import { boxAround, distanceM } from '../geometry/distance.js';
 import { containsPoint, footprintOf } from '../geometry/footprint.js';
+import { Meter } from '../geometry/Meter.js';
 import { ACCURACY_GATE_M } from '../limits.js';
 import { eachInSteps } from '../steps.js';
 import { hectaresOf } from '../units.js';
 import { fold, wordsOf } from '../words.js';
+import { isCrossed } from './loops.js';
 
 // Two fixes of one spot may lie this far apart.
 const CLOSE_M = ACCURACY_GATE_M;
 // Where more plots of one name or member meet, nothing says which belong together.
 const MAX_NEARBY = 20;
+// Two surveys of one plot share more than this of the larger; two neighbours do not.
+const SAME_GROUND = 0.6;
 
 const identities = new WeakMap();
 
@@ -45,14 +49,24 @@ const areListedApart = (farm, other) => farm.createdAt === other.createdAt && !f
 const areToldApart = (a, b) => contradict(a.identity, b.identity) || areListedApart(a.farm, b.farm)
   || isAccepted(a.farm, SAME_PLACE, b.farm) || isAccepted(b.farm, SAME_PLACE, a.farm);
 
-/** How far a point is from being the other plot, in metres; null when it is not that plot. */
-function gapBetween(point, other) {
+function areSameGround(entry, other) {
+  const areas = [entry, other].map(({ farm }) => 1e4 * farm.computedAreaHa);
+  const leastM2 = SAME_GROUND * Math.max(...areas);
+  return Math.min(...areas) > leastM2 && clashBetween(entry, other, new Meter())?.sharedM2 > leastM2;
+}
+
+/**
+ * How far a point is from being the other plot, or a boundary from being the other boundary, in metres; null
+ * when it is not that plot.
+ */
+function gapBetween(entry, other) {
+  if (entry.box.ring) return areSameGround(entry, other) ? 0 : null;
   if (other.box.ring) {
-    return containsPoint(other.box, point.box) || atSamePlace(point.farm, other.farm) ? 0 : null;
+    return containsPoint(other.box, entry.box) || atSamePlace(entry.farm, other.farm) ? 0 : null;
   }
-  const gap = distanceM(positionOf(point.farm), positionOf(other.farm));
+  const gap = distanceM(positionOf(entry.farm), positionOf(other.farm));
   // Gardens lie closer together than two fixes do.
-  const widthM = Math.sqrt(1e4 * Math.min(hectaresOf(point.farm) || 1, hectaresOf(other.farm) || 1));
+  const widthM = Math.sqrt(1e4 * Math.min(hectaresOf(entry.farm) || 1, hectaresOf(other.farm) || 1));
   return gap <= Math.min(CLOSE_M, widthM) ? gap : null;
 }
 
@@ -68,8 +82,8 @@ function* indexByMember(farms) {
   const groups = new Map();
   const entries = [];
   yield* eachInSteps(farms, (farm, order) => {
-    // A crossed ring has no inside until it is repaired, and values that a backup kept must be settled first.
-    if (!isMapped(farm) || (farm.polygon && !farm.computedAreaHa) || farm.kept) return;
+    // A repair, and the values that a backup kept, must be settled first.
+    if (!isMapped(farm) || isCrossed(farm) || farm.kept) return;
     const identity = identityOf(farm);
     const entry = {
       farm, order, identity, box: null, trees: [], matches: [], isCrowded: false,
@@ -92,28 +106,29 @@ function* indexByMember(farms) {
   return entries;
 }
 
-/** Notes on both entries each plot that a point could be, and adds the pair to `pairs`. */
-function matchPoint(point, pairs) {
-  const box = boxAround(positionOf(point.farm), CLOSE_M);
+/** Notes on both entries each plot that one could be, and adds them to `pairs`. Points find boundaries. */
+function match(entry, pairs) {
+  const { ring } = entry.box;
+  const box = ring ? entry.box : boxAround(positionOf(entry.farm), CLOSE_M);
   const nearby = new Set();
-  const isOneTooMany = (other) => nearby.add(other).size > MAX_NEARBY;
-  const isCrowded = point.trees.some((tree) => tree.some(box, isOneTooMany));
-  Object.assign(point, { isCrowded });
+  const isOneTooMany = (other) => (!ring || other.box.ring) && nearby.add(other).size > MAX_NEARBY;
+  const isCrowded = entry.trees.some((tree) => tree.some(box, isOneTooMany));
+  Object.assign(entry, { isCrowded });
   if (isCrowded) return;
   nearby.forEach((other) => {
-    if (other === point || point.matches.includes(other) || areToldApart(point, other)) return;
-    const gap = gapBetween(point, other);
+    if (other === entry || entry.matches.includes(other) || areToldApart(entry, other)) return;
+    const gap = gapBetween(entry, other);
     if (gap === null) return;
-    point.matches.push(other);
-    other.matches.push(point);
-    pairs.push({ point, other, gap });
+    entry.matches.push(other);
+    other.matches.push(entry);
+    pairs.push({ both: [entry, other], gap });
   });
 }
 
 /** Whether a plot could be either of two that are not each other. */
 function isInDoubt({ matches, isCrowded }) {
   if (isCrowded || matches.length > MAX_NEARBY) return true;
-  const areTwo = (a, b) => areToldApart(a, b) || (a.box.ring && b.box.ring);
+  const areTwo = (a, b) => areToldApart(a, b) || (a.box.ring && b.box.ring && !a.matches.includes(b));
   return matches.some((a, index) => matches.slice(0, index).some((b) => areTwo(a, b)));
 }
 
@@ -125,8 +140,9 @@ function byAge(a, b) {
 }
 
 /**
- * The plots that are declared twice: a member's point inside that member's boundary, or close to that
- * member's other point. A farm is in one pair at most, so a third copy shows once two are merged.
+ * The plots that are declared twice: a member's point inside that member's boundary or close to that
+ * member's other point, or two boundaries of one member on the same ground. A farm is in one pair at most,
+ * so a third copy shows once two are merged.
  * @param {Farm[]} farms with or without ids
  * @param {(farm: Farm, other: Farm) => boolean} [isWanted] limits the pairs
  * @returns {Array<{keep: Farm, drop: Farm}>} `keep` is the older record, and either may have the boundary
@@ -134,15 +150,13 @@ function byAge(a, b) {
 export function* findDoubles(farms, isWanted = () => true) {
   const entries = yield* indexByMember(farms);
   const pairs = [];
-  const points = entries.filter(({ box }) => box && !box.ring);
-  yield* eachInSteps(points, (point) => matchPoint(point, pairs), 0.5, 0.9);
+  yield* eachInSteps(entries, (entry) => entry.box && match(entry, pairs), 0.5, 0.9);
 
   const paired = new Set();
   const doubles = [];
-  yield* eachInSteps(pairs.sort((a, b) => a.gap - b.gap), ({ point, other }) => {
-    const both = [point, other];
+  yield* eachInSteps(pairs.sort((a, b) => a.gap - b.gap), ({ both }) => {
     if (both.some((entry) => paired.has(entry) || isInDoubt(entry))) return;
-    if (!isWanted(point.farm, other.farm)) return;
+    if (!isWanted(both[0].farm, both[1].farm)) return;
     both.forEach((entry) => paired.add(entry));
     const [keep, drop] = both.sort(byAge).map(({ farm }) => farm);
     doubles.push({ keep, drop });
@@ -152,7 +166,11 @@ export function* findDoubles(farms, isWanted = () => true) {
 
 const isWeak = (farm) => farm.lowAccuracy || hasFinding(farm, 'low-precision');
 
-const hasBetterPlace = (farm, other) => !other.polygon && (farm.polygon || (isWeak(other) && !isWeak(farm)));
+/** Of two boundaries the newer record has the later survey, unless their dates say otherwise. */
+function hasBetterPlace(newer, older) {
+  if (!older.polygon) return Boolean(newer.polygon) || (isWeak(older) && !isWeak(newer));
+  return Boolean(newer.polygon) && !(newer.capturedAt && older.capturedAt > newer.capturedAt);
+}
 
 /** 0 for nothing, 1 for a cell that could not be read, 2 for a value. */
 function worthOf(field, farm) {
@@ -164,7 +182,7 @@ function worthOf(field, farm) {
 // These say something of one geometry, and go where it goes.
 const WITH_THE_PLACE = ['geometry', 'capturedAt', 'accepted'];
 
-/** One farm from two: the boundary and every filled field. Where both are filled, `keep` decides. */
+/** One farm from two: the last boundary and every filled field. Where both are filled, `keep` decides. */
 export function mergeFarms(keep, drop) {
   const takesPlace = hasBetterPlace(drop, keep);
   return withFieldsOf(keep, drop, changedFields(keep, drop).filter((field) => (

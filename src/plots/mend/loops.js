@@ -1,5 +1,6 @@
 import { checkBoundary } from '../checks/checkBoundary.js';
 import { wrapLongitude } from '../geometry/coordinates.js';
+import { finish } from '../steps.js';
 
 // A ring with more is a scribble, and each one costs a check of the whole ring.
 export const MAX_CROSSINGS = 200;
@@ -31,14 +32,12 @@ export function sidesAt(ring, crossing) {
     .map(({ side }) => side);
 }
 
+/** A crossed ring has no inside, and so no area or centre. */
+export const isCrossed = (farm) => Boolean(farm.polygon) && !farm.computedAreaHa;
+
 export const crossingOf = ({ findings: [first] }) => (first?.code === 'self-intersection' ? first.at : null);
 
-/**
- * Cuts a ring wherever it crosses or touches itself.
- * @returns {?object[]} what checkBoundary says of each loop that has an area, the largest first; null when
- *   there are too many
- */
-export function loopsOf(corners) {
+function* cutIntoLoops(corners) {
   const loops = [];
   const uncut = [corners];
   let splits = 0;
@@ -49,6 +48,7 @@ export function loopsOf(corners) {
     if (!crossing) continue;
     splits += 1;
     if (splits > MAX_CROSSINGS) return null;
+    yield splits / MAX_CROSSINGS;
     const { ring } = checked;
     const [first, second] = sidesAt(ring, crossing);
     uncut.push(
@@ -58,5 +58,20 @@ export function loopsOf(corners) {
   }
   return loops.sort((a, b) => b.areaHa - a.areaHa);
 }
+
+const found = new WeakMap();
+
+/**
+ * Cuts a ring wherever it crosses or touches itself, and remembers the result.
+ * @returns {?object[]} what checkBoundary says of each loop that has an area, the largest first; null when
+ *   there are too many
+ */
+export function* findLoops(corners) {
+  if (!found.has(corners)) found.set(corners, yield* cutIntoLoops(corners));
+  return found.get(corners);
+}
+
+/** The same at once. A screen first finds the loops of a farm's crossed ring in steps. */
+export const loopsOf = (corners) => finish(findLoops(corners));
 
 export const totalHectares = (loops) => loops.reduce((sum, { areaHa }) => sum + areaHa, 0);

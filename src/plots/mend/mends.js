@@ -2,8 +2,9 @@ import { withFieldsOf, withValues } from '../checks/revise.js';
 import { fieldNamed, fieldsOf } from '../farm/fields.js';
 import { plotIdKey } from '../farm/plotIds.js';
 import { AXIS_MENDS } from '../geometry/axisMends.js';
-import { eachInSteps } from '../steps.js';
+import { eachInSteps, withinProgress } from '../steps.js';
 import { lostFields, mergeFarms } from './doubles.js';
+import { findLoops, isCrossed } from './loops.js';
 import { piecesOf } from './pieces.js';
 import { safeRepairs } from './safeRepairs.js';
 
@@ -28,6 +29,9 @@ export const withGeometry = (farm, changes) => (
   withValues(farm, [[GEOMETRY, { ...GEOMETRY.valueOf(farm), ...changes }]])
 );
 
+/** The name in AXIS_MENDS of what would put a finding right, if any. */
+export const axisMendOf = ({ mend, swapMends }) => mend ?? (swapMends ? 'swap' : null);
+
 /** A farm whose every position is put right by one of AXIS_MENDS. */
 export function withAxesMended(farm, name) {
   const move = AXIS_MENDS[name];
@@ -43,7 +47,7 @@ export function withAxesMended(farm, name) {
 const repairs = new WeakMap();
 
 function safeRepairsOf(farm) {
-  if (!farm.unreadShape && !(farm.polygon && !farm.computedAreaHa)) return null;
+  if (!farm.unreadShape && !isCrossed(farm)) return null;
   if (!repairs.has(farm)) {
     repairs.set(farm, safeRepairs({ ...GEOMETRY.valueOf(farm), ...SIZE.valueOf(farm), plotId: farm.plotId }));
   }
@@ -94,6 +98,9 @@ export function mergeOf({ keep, drop }, prefersNewer = false) {
 
 /** The farms that have a safe repair. */
 export function* findRepairable(farms) {
+  for (const { polygon } of farms.filter(isCrossed)) {
+    yield* withinProgress(findLoops(polygon), 0, 0);
+  }
   const repairable = [];
   yield* eachInSteps(farms, (farm) => hasSafeRepair(farm) && repairable.push(farm));
   return repairable;

@@ -4,6 +4,7 @@ import Fact from '../../components/display/Fact';
 import useCountries from '../../components/fields/useCountries';
 import useText from '../../i18n/useText';
 import { givenSize, isMapped } from '../../plots/farm/fields';
+import { isCrossed } from '../../plots/mend/loops';
 import { toHectares } from '../../plots/units';
 
 const UNREAD_SHOWN = 200;
@@ -18,8 +19,7 @@ const FarmFacts = ({ farm, site }) => {
   });
   const country = farm.country ?? site?.country;
   const declaredHa = givenSize(farm) && toHectares(farm.declaredSize, farm.sizeUnit);
-  // A crossed ring has no centre.
-  const hasPosition = isMapped(farm) && (!farm.polygon || farm.computedAreaHa > 0);
+  const hasPosition = isMapped(farm) && !isCrossed(farm);
   const cards = {
     plot: {
       plotId: farm.plotId,

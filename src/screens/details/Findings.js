@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import Notice from '../../components/display/Notice';
+import ProgressBar from '../../components/display/ProgressBar';
 import { showToast } from '../../components/display/toast';
 import useText from '../../i18n/useText';
 import { standingAcceptances } from '../../plots/checks/accepted';
@@ -9,17 +10,18 @@ import { reviseFarm } from '../../plots/checks/revise';
 import { releasing, takingBack } from '../../plots/mend/decisions';
 import { farmsAround } from '../../plots/mend/doubles';
 import {
-  hasSafeRepair, safeRepairOf, takenPlotIds, withAxesMended,
+  axisMendOf, hasSafeRepair, safeRepairOf, takenPlotIds, withAxesMended,
 } from '../../plots/mend/mends';
 import { proposalsFor } from '../../plots/mend/proposals';
 import useOpenSite from '../../redux/useOpenSite';
+import { runSteps } from '../../services/runSteps';
 import { AcceptOneSheet } from '../mend/decisionSheets';
 import ProposalSheet from '../mend/ProposalSheet';
 import UndoLine from '../mend/UndoLine';
 import useLastMend from '../mend/useLastMend';
 import useMend, { changeOf } from '../mend/useMend';
 import DoubleNotice from './DoubleNotice';
-import { axisMendOf, mendsFor } from './mends';
+import { mendsFor } from './mends';
 
 /**
  * Each finding of a farm in plain words, with what it means for the EU file and the actions that mend it.
@@ -40,15 +42,14 @@ const Findings = ({
 
   const change = (action, after) => mending.apply(action, [changeOf(farm, after)]);
   const openForm = (start) => () => navigate('FarmForm', { siteId, farmId, start });
-  const propose = (finding) => {
+  const propose = (finding) => mending.run(async (control) => {
+    const chosen = await runSteps(proposalsFor(farm, finding, survey.get(finding.otherId)), control);
     const isSafe = keepsOutOfEuFile(finding) && hasSafeRepair(farm);
-    const proposals = [
-      ...(isSafe ? [safeRepairOf(farm, takenPlotIds(survey))] : []),
-      ...proposalsFor(farm, finding, survey.get(finding.otherId)),
-    ].map((mend) => ({ mend, label: t(`mend.choices.${mend.beside === farm ? 'keepStrip' : mend.kind}`) }));
+    const proposals = [...(isSafe ? [safeRepairOf(farm, takenPlotIds(survey))] : []), ...chosen]
+      .map((mend) => ({ mend, label: t(`mend.choices.${mend.beside === farm ? 'keepStrip' : mend.kind}`) }));
     if (proposals.length > 0) setAsked({ proposals });
     else showToast(t('mend.noProposal'), 'info');
-  };
+  });
   const actions = {
     editFarm: openForm(),
     mapBoundary: openForm('boundary'),
@@ -70,6 +71,7 @@ const Findings = ({
   return (
     <>
       {mending.error && <Notice tone="error" message={failure(mending.error)} />}
+      {mending.progress > 0 && <ProgressBar label={t('mend.working')} progress={mending.progress} />}
       {lastMend?.farmIds?.includes(farmId) && <UndoLine siteId={siteId} mend={lastMend} />}
       <DoubleNotice farm={farm} contents={contents} onOpenFarm={onOpenFarm} onMerged={onMerged} />
       {findings.length === 0 && <Notice tone="ok" message={t(accepted.length > 0 ? 'details.readyAsAccepted' : 'details.ready')} />}

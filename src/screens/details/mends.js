@@ -1,5 +1,5 @@
 import { canAccept } from '../../plots/checks/accepted';
-import { hasSafeRepair } from '../../plots/mend/mends';
+import { axisMendOf, hasSafeRepair } from '../../plots/mend/mends';
 
 const UNUSABLE_SHAPE = ['mapBoundary', 'editFarm'];
 const UNMAPPED = ['mapBoundary', 'capturePoint'];
@@ -26,9 +26,6 @@ const MENDS_BY_CODE = {
   'held-back': ['release'],
   repaired: [],
 };
-
-/** The name in AXIS_MENDS of what would put a finding right, if any. */
-export const axisMendOf = ({ mend, swapMends }) => mend ?? (swapMends ? 'swap' : null);
 
 function ownMends(farm, { code, otherId }) {
   if (code === 'not-compared') return otherId ? ['openOther', 'editBoundary'] : [];

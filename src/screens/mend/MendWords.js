@@ -8,6 +8,8 @@ import { toHectares } from '../../plots/units';
 import { space } from '../../themes/theme';
 
 const NEW_FINDINGS_SHOWN = 3;
+// By the number of boundaries.
+const MERGES = ['merge', 'mergeWithBoundary', 'mergeBoundaries'];
 
 /** A mend in words: what it does, the values that it drops, the findings that it brings. */
 const MendWords = ({ mend }) => {
@@ -35,7 +37,7 @@ const MendWords = ({ mend }) => {
   return (
     <View style={styles.frame}>
       <AppText variant="small">
-        {t(`mend.kinds.${kind === 'merge' && after[0].polygon ? 'mergeWithBoundary' : kind}`, {
+        {t(`mend.kinds.${kind === 'merge' ? MERGES[before.filter(({ polygon }) => polygon).length] : kind}`, {
           count: after.length, name: before[0].farmerName, other: beside?.farmerName,
         })}
         {plotIds ? ` ${t('mend.newPlotIds', { plotIds })}` : null}

@@ -1,5 +1,5 @@
 import {
-  AcceptSheet, HoldSheet, ReleaseSheet, TakeBackSheet,
+  AcceptSheet, AxesSheet, HoldSheet, ReleaseSheet, TakeBackSheet,
 } from './decisionSheets';
 
 /**
@@ -11,6 +11,7 @@ export const MEND_ACTIONS = [
   { name: 'takeBack', icon: 'undo-variant', Sheet: TakeBackSheet },
   { name: 'hold', icon: 'hand-back-right-outline', Sheet: HoldSheet },
   { name: 'release', icon: 'lock-open-variant-outline', Sheet: ReleaseSheet },
+  { name: 'axes', icon: 'swap-horizontal', Sheet: AxesSheet },
   { name: 'repair', icon: 'auto-fix', route: 'Repairs' },
   { name: 'merge', icon: 'set-merge', route: 'Doubles' },
 ].map((action) => ({ ...action, labelKey: `mend.${action.name}.action` }));

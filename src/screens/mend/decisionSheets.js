@@ -1,5 +1,5 @@
 // Each sheet takes `{ siteId, farms, onDone, onClose }`.
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import ChipGroup from '../../components/controls/ChipGroup';
 import AppText from '../../components/display/AppText';
 import ProgressBar from '../../components/display/ProgressBar';
@@ -10,6 +10,7 @@ import { canAccept, standingAcceptances } from '../../plots/checks/accepted';
 import {
   accepting, holdingBack, releasing, takingBack,
 } from '../../plots/mend/decisions';
+import { axisMendOf, withAxesMended } from '../../plots/mend/mends';
 import { eachInSteps } from '../../plots/steps';
 import useOpenSite from '../../redux/useOpenSite';
 import { SentLotsNotice } from '../lots/FarmLots';
@@ -58,22 +59,27 @@ const DecisionSheet = ({
   );
 };
 
-function* farmsByCode(farms, findingsOf) {
+const codesOf = (findings) => findings.map(({ code }) => code);
+
+function* farmsByKind(farms, kindsOf) {
   const groups = new Map();
-  yield* eachInSteps(farms, (farm) => new Set(findingsOf(farm).map(({ code }) => code)).forEach((code) => {
-    if (!groups.has(code)) groups.set(code, []);
-    groups.get(code).push(farm);
+  yield* eachInSteps(farms, (farm) => new Set(kindsOf(farm)).forEach((kind) => {
+    if (!groups.has(kind)) groups.set(kind, []);
+    groups.get(kind).push(farm);
   }));
   return [...groups].sort(([, some], [, others]) => others.length - some.length);
 }
 
-/** The same for one kind of warning among the farms: `code` at first. `findingsOf` is memoised. */
+/**
+ * The same for the farms of one kind: `code` at first. `kindsOf(farm)` is memoised, and gives keys of the
+ * texts under `titles`.
+ */
 const KindSheet = ({
-  farms, code, findingsOf, decide, ...props
+  farms, code, kindsOf, titles = 'findingTitles', label = 'mend.kindOfWarning', decide, ...props
 }) => {
   const { t, number } = useText();
   const [chosen, setChosen] = useState(code);
-  const kinds = useSteps(useMemo(() => () => farmsByCode(farms, findingsOf), [farms, findingsOf]));
+  const kinds = useSteps(useMemo(() => () => farmsByKind(farms, kindsOf), [farms, kindsOf]));
   const groups = kinds.result ?? [];
   const [kind, ofKind = []] = groups.find(([name]) => name === chosen) ?? groups[0] ?? [];
   return (
@@ -86,8 +92,8 @@ const KindSheet = ({
       {!kinds.result && <ProgressBar label={t('mend.looking')} progress={kinds.progress} />}
       {kind && (
         <ChipGroup
-          label={t('mend.kindOfWarning')}
-          options={groups.map(([value, { length }]) => ({ value, label: `${t(`findingTitles.${value}`)} (${number(length)})` }))}
+          label={t(label)}
+          options={groups.map(([value, { length }]) => ({ value, label: `${t(`${titles}.${value}`)} (${number(length)})` }))}
           value={kind}
           onChange={setChosen}
         />
@@ -99,11 +105,21 @@ const KindSheet = ({
 export const AcceptSheet = (props) => {
   const { siteId } = props;
   const { survey } = useOpenSite(siteId);
-  const findingsOf = useMemo(() => (farm) => survey.findingsOf(farm.id).filter(canAccept), [survey]);
+  const kindsOf = useCallback((farm) => codesOf(survey.findingsOf(farm.id).filter(canAccept)), [survey]);
   const decide = (farm, kind, note) => (
-    accepting(farm, findingsOf(farm).filter(({ code }) => code === kind), note, survey)
+    accepting(farm, survey.findingsOf(farm.id).filter(({ code }) => code === kind), note, survey)
   );
-  return <KindSheet {...props} action="accept" asksNote findingsOf={findingsOf} decide={decide} />;
+  return <KindSheet {...props} action="accept" asksNote kindsOf={kindsOf} decide={decide} />;
+};
+
+/** Swaps the axes, or changes a sign, of the farms that this would bring home. */
+export const AxesSheet = (props) => {
+  const { siteId } = props;
+  const { survey } = useOpenSite(siteId);
+  const kindsOf = useCallback((farm) => survey.findingsOf(farm.id).map(axisMendOf).filter(Boolean), [survey]);
+  return (
+    <KindSheet {...props} action="axes" kindsOf={kindsOf} titles="details.mends" label="mend.axes.choose" decide={withAxesMended} />
+  );
 };
 
 /** Accepts one `finding` of one farm, which `message` words. `action` is 'accept' or 'keepBoth'. */
@@ -121,10 +137,11 @@ export const AcceptOneSheet = ({
   </DecisionSheet>
 );
 
+const acceptedKinds = (farm) => codesOf(standingAcceptances(farm));
 const takeBackKind = (farm, kind) => takingBack(farm, ({ code }) => code === kind);
 
 export const TakeBackSheet = (props) => (
-  <KindSheet {...props} action="takeBack" findingsOf={standingAcceptances} decide={takeBackKind} />
+  <KindSheet {...props} action="takeBack" kindsOf={acceptedKinds} decide={takeBackKind} />
 );
 
 export const HoldSheet = ({ farms, ...props }) => {

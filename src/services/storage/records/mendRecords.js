@@ -1,5 +1,6 @@
 import { undoStepOf } from '../../../models/edits';
 import { newKeySuffix } from '../../../models/ids';
+import { reviseFarm } from '../../../plots/checks/revise';
 import { runMap } from '../../runSteps';
 import { readAttachment } from '../engine/readAttachment';
 import { settleEdits, settleUndo } from './storeEdits';
@@ -22,16 +23,25 @@ const withHistory = ({ site, attachments = {} }, history, newLists) => {
   return { sites: [site], attach: { siteId: site.id, lists } };
 };
 
+/** Each farm's step, and those that follow it: of the parts split off it, or the double merged into it. */
+const stepsByFarm = (steps) => steps.reduce((groups, step) => {
+  if (step.values || groups.length === 0) groups.push([step]);
+  else groups.at(-1).push(step);
+  return groups;
+}, []);
+
 /**
- * The parts that were split off a farm follow its step. They stay if it does, or their ground would be
- * lost.
+ * The steps to take where some farms are `left` as they are. Parts stay together, or ground would be lost or
+ * counted twice. A double comes back, but without the plot ID that it gave away.
  */
-const withoutPartsOf = (left, steps) => {
-  const leftIds = new Set(left.map(({ id }) => id));
-  let stays = false;
-  return steps.filter((step) => {
-    if (step.values) stays = leftIds.has(step.id);
-    return step.values || step.deletedFarm || !stays;
+const stepsBeside = (left, steps) => {
+  const leftById = new Map(left.map((farm) => [farm.id, farm]));
+  return stepsByFarm(steps).flatMap((group) => {
+    const stays = group.map(({ id }) => leftById.get(id)).find(Boolean);
+    if (!stays) return group;
+    return group.filter((step) => step.deletedFarm).map(({ id, deletedFarm: farm }) => (
+      { id, deletedFarm: farm.plotId === stays.plotId ? reviseFarm(farm, { plotId: null }).farm : farm }
+    ));
   });
 };
 
@@ -60,8 +70,8 @@ export const mendRecords = (database) => ({
     const history = (await readHistory(snapshot, summary)).filter((mend) => mend.id !== id);
     const settle = (steps) => settleUndo(snapshot, summary, steps, control.signal);
     const steps = await readAttachment(snapshot, summary, STEPS + id);
-    const whole = await settle(steps);
-    const { farms, left } = whole.left.length > 0 ? await settle(withoutPartsOf(whole.left, steps)) : whole;
+    const { left, ...whole } = await settle(steps);
+    const { farms } = left.length > 0 ? await settle(stepsBeside(left, steps)) : whole;
     await database.save(snapshot, { farms, ...withHistory(summary, history) }, control);
     return left;
   }),
