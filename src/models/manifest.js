@@ -1,8 +1,11 @@
+import { digest } from '../plots/farm/digest.js';
+
 /**
  * The manifest names everything on the device: `{ accounts, current, token, toRevoke }`. Each account is
- * `{ id, owner, sites, lots }`: `owner` is `{ user, serverUrl }`, or null for the work done while signed
- * out, and `sites` and `lots` list `[id, suffix of its key]`. The session's token belongs to the current
- * account. `toRevoke` lists the `{ token, serverUrl }` of ended sessions that their server has not heard of.
+ * `{ id, owner, passwordCheck, sites, lots }`: `owner` is `{ user, serverUrl }`, or null for the work done
+ * while signed out, and `sites` and `lots` list `[id, suffix of its key]`. The session's token belongs to the
+ * current account. `toRevoke` lists the `{ token, serverUrl }` of ended sessions that their server has not
+ * heard of.
  */
 const newAccount = (id) => ({ id, owner: null, sites: [] });
 
@@ -40,15 +43,30 @@ export const signedOut = (manifest) => (
   showing(withoutSession(manifest), manifest.accounts.find(({ owner }) => !owner))
 );
 
+// Short on purpose: one guess in 46,656 fits, too few to try by hand and too many to give the password away.
+const checkOf = (user, password) => digest(`${user.id} ${password}`, 3);
+
+const fitsPassword = ({ owner, passwordCheck }, password) => passwordCheck === checkOf(owner.user, password);
+
+const accountsOfEmail = ({ accounts }, email) => accounts.filter(({ owner }) => owner?.user.email === email);
+
+/** The owner of hidden records who last signed in here with this e-mail and password, if there is one. */
+export const hiddenOwner = (manifest, { email, password, serverUrl }) => {
+  const owners = accountsOfEmail(manifest, email.toLowerCase())
+    .filter((account) => account.id !== manifest.current && fitsPassword(account, password))
+    .map(({ owner }) => owner);
+  return owners.find((owner) => owner.serverUrl === serverUrl) ?? owners[0];
+};
+
 /**
- * An e-mail address under another user id is the same person on a new or rebuilt server. Since anyone
- * can run a server, a new address may claim only the records that are on show anyway.
+ * An e-mail address under another user id is the same person on a new or rebuilt server. Since anyone can
+ * run a server, a new address claims hidden records only with their password, of which 0.1.0 kept no check.
  */
-const accountOf = (manifest, { user, serverUrl }) => {
-  const owned = manifest.accounts.filter(({ owner }) => owner);
-  const mayClaim = ({ id, owner }) => owner.user.email === user.email
-    && (id === manifest.current || owner.serverUrl === serverUrl);
-  return owned.find(({ owner }) => owner.user.id === user.id) ?? owned.find(mayClaim);
+const accountOf = (manifest, { user, serverUrl }, password) => {
+  const mayClaim = (account) => account.id === manifest.current || account.owner.serverUrl === serverUrl
+    || !account.passwordCheck || fitsPassword(account, password);
+  return manifest.accounts.find(({ owner }) => owner?.user.id === user.id)
+    ?? accountsOfEmail(manifest, user.email).find(mayClaim);
 };
 
 const listsOf = (...accounts) => ({
@@ -60,14 +78,15 @@ const listsOf = (...accounts) => ({
  * `merged` says that this work now belongs under another account's keys, and `moved` that the session's
  * server may lack what was backed up before.
  */
-export const signedIn = (manifest, { token, ...owner }, join) => {
+export const signedIn = (manifest, { token, password, ...owner }, join) => {
   const shown = currentAccount(manifest);
   const joining = join && !shown.owner ? shown : null;
-  const known = accountOf(manifest, owner);
+  const known = accountOf(manifest, owner, password);
   const merged = Boolean(known && joining);
 
   const left = withCurrentAccount(withoutSession(manifest), merged ? listsOf() : {});
-  const changes = merged ? { owner, ...listsOf(known, joining) } : { owner };
+  const passwordCheck = checkOf(owner.user, password);
+  const changes = { owner, passwordCheck, ...(merged && listsOf(known, joining)) };
   const before = known?.owner ?? owner;
   return {
     manifest: withCurrentAccount({ ...showing(left, known ?? joining), token }, changes),

@@ -161,6 +161,21 @@ test('sign-out warns of pending changes, hides them until their owner is back, a
   await see('North Ridge');
 });
 
+test('with the server gone, the password brings hidden farms back', async () => {
+  const account = await register(server);
+  await signIn(account);
+  server.intercept = dropRequest;
+  await createSite('North Ridge');
+  await openMenu('Settings');
+  await press('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await see(/farms of a signed-out account are hidden/);
+  await press('Sign in');
+  await submit(account);
+  await see(/^The server is out of reach. Your farms are on show/);
+  await see('North Ridge');
+});
+
 test.each([
   ['Add to my account', 'North Ridge'], ['Keep it apart', 'No sites yet'],
 ])('work done without an account waits for an answer: %s', async (answer, shown) => {

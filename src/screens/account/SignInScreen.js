@@ -60,7 +60,8 @@ const SignInScreen = ({ navigation }) => {
       displayName: isNew ? form.name.trim() : undefined,
     }, { signal, mayJoin: (user) => askToJoin(user, signal) })));
     if (!signedIn) return;
-    showToast(t('account.signedIn', { name: records.owner().user.displayName }));
+    if (records.session()) showToast(t('account.signedIn', { name: records.owner().user.displayName }));
+    else showToast(t('account.shownOffline'), 'info');
     // With another account's records on show, the app has started again at Sites.
     if (records.accountId() !== accountBefore || !navigation.isFocused()) return;
     const asker = navigation.getState().routes.findLast(({ name }) => ['Backup', 'Settings'].includes(name));
@@ -89,7 +90,9 @@ const SignInScreen = ({ navigation }) => {
   return (
     <SignInFrame title={title}>
       <AppText>{t('account.signInHint')}</AppText>
-      {!online && <Notice tone="warning" title={t('sync.needsInternet')} />}
+      {!online && (
+        <Notice tone="warning" title={t('sync.needsInternet')} message={records.hidesOwnedWork() && t('account.opensOffline')} />
+      )}
       {isNew && <TextField label={t('account.name')} autoComplete="name" maxLength={80} {...field('name')} />}
       <TextField label={t('account.email')} inputMode="email" autoCapitalize="none" autoComplete="email" {...field('email')} />
       <PasswordField isNew={isNew} {...field('password')} />

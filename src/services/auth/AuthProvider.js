@@ -1,6 +1,9 @@
 import { AbortError } from '../../api/AbortError';
 import { createClient } from '../../api/client';
 
+// The server has not judged the password.
+const NO_VERDICT = ['unreachable', 'server-failed', 'bad-reply'];
+
 /** Sign-in against our own server. A session is `{ token, user, serverUrl }`: its token goes nowhere else. */
 export class AuthProvider {
   constructor(records) {
@@ -15,18 +18,28 @@ export class AuthProvider {
    * With a `displayName`, creates the account first. Where work without an owner is on show, `mayJoin(user)`
    * resolves to whether it becomes theirs. Nothing changes on the device once `signal` has fired.
    */
-  async signIn({ serverUrl, ...credentials }, { signal, mayJoin = async () => true } = {}) {
-    const client = createClient({ serverUrl }, signal);
-    const { token, user } = await (credentials.displayName ? client.register : client.login)(credentials);
+  async signIn(details, { signal, mayJoin = async () => true } = {}) {
+    const session = await this.askForSession(details, signal);
     try {
-      const join = !this.records.showsUnownedWork() || await mayJoin(user);
+      const join = !this.records.showsUnownedWork() || await mayJoin(session.user);
       if (signal?.aborted) throw new AbortError();
-      await this.records.beginSession({
-        token, serverUrl, user: { ...user, signedInAt: new Date().toISOString() },
-      }, join);
+      await this.records.beginSession({ ...session, password: details.password }, join);
     } catch (error) {
-      createClient({ serverUrl, token }).logout().catch(() => {});
+      if (session.token) createClient(session).logout().catch(() => {});
       throw error;
+    }
+  }
+
+  /** With the server away, the last password gives a session without a token: it only shows the records. */
+  async askForSession({ serverUrl, ...credentials }, signal) {
+    const client = createClient({ serverUrl }, signal);
+    try {
+      const { token, user } = await (credentials.displayName ? client.register : client.login)(credentials);
+      return { token, serverUrl, user: { ...user, signedInAt: new Date().toISOString() } };
+    } catch (error) {
+      const owner = this.records.hiddenOwner({ serverUrl, ...credentials });
+      if (!owner || !NO_VERDICT.includes(error.code)) throw error;
+      return { ...owner, token: null };
     }
   }
 

@@ -20,7 +20,9 @@ export const en = {
   siteForm: { deleteEmpty: 'It has no farms. This cannot be undone.' },
   account: {
     createHint: null,
-    signOutMessage: 'Your sites and farms stay on this device, but are hidden until you sign in again. Signing in needs internet.',
+    signOutMessage: 'Your sites and farms stay on this device, but are hidden until you sign in again.',
+    opensOffline: 'Farms hidden on this device also come back without it, with the password last used here.',
+    shownOffline: 'The server is out of reach. Your farms are on show; sign in later to back them up.',
     hidden: 'The farms of a signed-out account are hidden on this device. They come back when their owner signs in.',
     ended: 'Signed out of the server. The farms of %{email} are still on show.',
     hide: 'Sign out and hide them',
@@ -57,7 +59,9 @@ export const fr = {
   siteForm: { deleteEmpty: 'Il n’a aucune parcelle. Cette action est définitive.' },
   account: {
     createHint: null,
-    signOutMessage: 'Vos sites et parcelles restent sur cet appareil, mais sont masqués jusqu’à votre prochaine connexion. Se connecter demande Internet.',
+    signOutMessage: 'Vos sites et parcelles restent sur cet appareil, mais sont masqués jusqu’à votre prochaine connexion.',
+    opensOffline: 'Les parcelles masquées sur cet appareil reviennent aussi sans Internet, avec le dernier mot de passe utilisé ici.',
+    shownOffline: 'Le serveur est injoignable. Vos parcelles sont affichées ; connectez-vous plus tard pour les sauvegarder.',
     hidden: 'Les parcelles d’un compte déconnecté sont masquées sur cet appareil. Elles reviennent quand leur propriétaire se connecte.',
     ended: 'Session fermée sur le serveur. Les parcelles de %{email} restent affichées.',
     hide: 'Se déconnecter et les masquer',

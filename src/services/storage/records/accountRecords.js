@@ -1,5 +1,5 @@
 import {
-  currentAccount, sessionOf, signedIn, signedOut, withoutSession,
+  currentAccount, hiddenOwner, sessionOf, signedIn, signedOut, withoutSession,
 } from '../../../models/manifest';
 import { isPending, withSyncState } from '../../../models/record';
 import { runForEach } from '../../runSteps';
@@ -46,7 +46,12 @@ export const accountRecords = (database) => {
     hidesOwnedWork: () => !owner()
       && database.manifest.accounts.some((account) => account.owner && account.sites.length > 0),
 
-    /** With `join`, the work on show becomes the user's if it has no owner. */
+    hiddenOwner: (details) => hiddenOwner(database.manifest, details),
+
+    /**
+     * Takes a session with its `password`, of which only a check is kept. With `join`, the work on show
+     * becomes the user's if it has no owner.
+     */
     beginSession: (session, join = true) => database.run(async (before) => {
       const { manifest, merged, moved } = signedIn(before.manifest, session, join);
       if (merged) await copyAccount(database.values, before.account.id, manifest.current);
