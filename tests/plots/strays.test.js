@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { surveyFarms } from '../../src/plots/checks/survey';
 import { AXIS_MENDS } from '../../src/plots/geometry/axisMends';
+import { medianPlace } from '../../src/plots/geometry/medianPlace';
 import { finish } from '../../src/plots/steps';
 import {
   HOME, between, farmOf, holds, inMetres, rectangle,
@@ -92,4 +93,11 @@ test('each site has its own strays', () => {
   const farms = [...district(HOME, 5), [30, 1]]
     .map((point, index) => ({ ...farmOf(`${index}`, { point }), siteId: index < 5 }));
   expect(farIn(finish(surveyFarms(farms, { siteOf: (farm) => farm.siteId })))).toEqual([]);
+});
+
+test('the median place ignores a stray, and takes 180° as no gap', () => {
+  const placeOf = (points) => medianPlace(points.map(([longitude, latitude]) => ({ longitude, latitude })));
+  expect(placeOf([[-2, 6], [-3, 7], [40, -20]])).toEqual([-2, 6]);
+  expect(placeOf([[179, -16], [-178, -17]])).toEqual([-179.5, -16.5]);
+  expect(placeOf([])).toBeNull();
 });
