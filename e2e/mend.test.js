@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { withAxesMended } from '../src/plots/mend/mends.js';
 import { crossedFarms, doubledFarms, oddFarms } from '../tests/plots/support/messyFarms.js';
 import { startRig } from './support/browser.js';
 import { countValid } from './support/gdal.js';
@@ -82,6 +83,19 @@ test('warnings are accepted, and plots held back, in bulk and back again', async
   await withAll('Release held plots');
   await press(page, 'Release 2 plots');
   await button(page, /^Strip West,.*Overlap/).waitFor();
+  assert.deepEqual(errors, []);
+});
+
+test('a group with swapped axes is brought home at once, and that can be undone', async () => {
+  const farms = doubledFarms(24).filter((_, index) => index % 2 === 0)
+    .map((farm, index) => (index >= 18 ? withAxesMended(farm, 'swap') : farm));
+  const { page, errors } = await openSiteWith(farms);
+  const far = button(page, /^Doubled 23,.*Far from site/);
+  await far.waitFor();
+  for (const name of ['Select', 'Select all shown', 'More', 'Correct swapped coordinates', 'Correct 6 plots']) await press(page, name);
+  await button(page, /^Doubled 23,.*Ready/).waitFor();
+  await press(page, 'Undo: Coordinates of 6 plots corrected');
+  await far.waitFor();
   assert.deepEqual(errors, []);
 });
 
