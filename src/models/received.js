@@ -62,15 +62,17 @@ const SHIPMENT_READERS = {
   texts: table(only(isTextRef)),
 };
 
-const REVISION_READERS = {
-  ...SHIPMENT_READERS,
-  ...Object.fromEntries(['listedCount', 'coveredCount', 'plotCount', 'hectares'].map((name) => [name, number])),
-  files: list(hasTexts('name', 'mimeType')),
-};
+const REVISION_NUMBERS = ['listedCount', 'coveredCount', 'plotCount', 'hectares'];
 
 const revision = (sent) => {
-  const typed = withTypes(REVISION_READERS, sent);
-  return { ...typed, texts: typed.texts ?? {}, files: typed.files ?? [] };
+  const typed = withTypes({ ...SHIPMENT_READERS, files: list(hasTexts('name', 'mimeType')) }, sent);
+  return {
+    ...typed,
+    ...Object.fromEntries(REVISION_NUMBERS.map((name) => [name, number(typed[name]) ?? 0])),
+    commodity: typed.commodity ?? 'other',
+    texts: typed.texts ?? {},
+    files: typed.files ?? [],
+  };
 };
 
 const READERS = {
@@ -121,7 +123,11 @@ const COMPLETE = {
     Number.isFinite(farm.longitude) ? farm : { ...farm, latitude: null },
   )),
   lots: (lot) => ({
-    ...lot, name: lot.name ?? lot.id.slice(0, 8), texts: lot.texts ?? {}, revisions: lot.revisions ?? [],
+    ...lot,
+    name: lot.name ?? lot.id.slice(0, 8),
+    commodity: lot.commodity ?? 'other',
+    texts: lot.texts ?? {},
+    revisions: lot.revisions ?? [],
   }),
 };
 

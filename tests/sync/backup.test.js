@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import {
   setClock, siteWith, sortedById, storedKeys, truncate,
 } from '../storage/support';
+import { disk } from '../support/native/asyncStorage';
 import { foregroundService } from '../support/native/notifee';
 import {
   onServer, register, startDevice, synced,
@@ -124,6 +125,18 @@ test('a refused record is marked as an error, and the rest go in', async () => {
   await phone.edit(farms[0], { latitude: 'north' });
   await expect(phone.backUp()).rejects.toMatchObject({ code: 'bad-record' });
   expect((await statesOf()).sort()).toEqual(['error', 'synced', 'synced']);
+});
+
+test('a site that cannot be read keeps others’ changes out, but holds back nothing that is unsent', async () => {
+  const unreadable = await siteWith(phone.records, 1);
+  await phone.backUp();
+  const other = await startDevice(account);
+  await siteWith(other.records, 1, 'Of another');
+  await other.backUp();
+  await siteWith(phone.records, 1, 'Unsent');
+  disk.fail('read', new RegExp(`${unreadable.site.id}/farms-`));
+  await expect(phone.backUp().finally(disk.mend)).rejects.toMatchObject({ code: 'unreadable' });
+  expect((await onServer(account)).farms).toHaveLength(3);
 });
 
 test('a damaged bucket is told of, and holds nothing else back', async () => {

@@ -1,7 +1,7 @@
 import { reviseFarm } from '../../src/plots/checks/revise';
 import { farmFields, setClock, siteWith } from '../storage/support';
 import {
-  asOldProgram, onServer, register, startDevice,
+  REVISION, asOldProgram, onServer, register, startDevice,
 } from './support/device';
 import { startTestServer } from './support/server';
 
@@ -315,7 +315,7 @@ describe('a lot', () => {
   const FILE = '{"name":"Ama \\"é\\" 🌱"},\n'.repeat(30000);
   let lot;
   beforeEach(async () => {
-    lot = await asha.records.saveLot({ name: 'March' }, { members: 'M-0' });
+    lot = await asha.records.saveLot({ name: 'March', commodity: 'cocoa' }, { members: 'M-0' });
     await meet();
   });
   const filesOn = async ({ records }) => Promise.all(
@@ -323,9 +323,9 @@ describe('a lot', () => {
   );
 
   test('keeps the revisions of both devices, byte for byte, also on a restored one', async () => {
-    await asha.records.addRevision(lot.id, { files: [] }, { file: FILE });
+    await asha.records.addRevision(lot.id, REVISION, { file: FILE });
     await pause();
-    await juma.records.addRevision(lot.id, { files: [] }, { file: 'Of Juma' });
+    await juma.records.addRevision(lot.id, REVISION, { file: 'Of Juma' });
     await juma.records.saveLot({ id: lot.id, buyer: 'Nord' });
     await meet();
     const fresh = await startDevice(account);
@@ -336,7 +336,7 @@ describe('a lot', () => {
   });
 
   test('is deleted everywhere, unless a revision was sent meanwhile', async () => {
-    await asha.records.addRevision(lot.id, { files: [] }, { file: FILE });
+    await asha.records.addRevision(lot.id, REVISION, { file: FILE });
     await juma.records.deleteLot(lot.id);
     await meet(juma, asha);
     expect(await filesOn(juma)).toEqual([FILE]);
@@ -347,7 +347,7 @@ describe('a lot', () => {
   });
 
   test('is stored only with its texts, and unsent farms do not wait for them', async () => {
-    await asha.records.addRevision(lot.id, { files: [] }, { file: FILE });
+    await asha.records.addRevision(lot.id, REVISION, { file: FILE });
     await asha.backUp();
     await change(juma, { village: 'Uru' });
     server.intercept = (pass, { path }) => (path.includes('pieces') ? undefined : pass());
@@ -360,7 +360,7 @@ describe('a lot', () => {
   });
 
   test('resumes its upload at the piece that failed', async () => {
-    await asha.records.addRevision(lot.id, { files: [] }, { file: FILE });
+    await asha.records.addRevision(lot.id, REVISION, { file: FILE });
     const sent = () => server.calls.filter(({ path, body }) => path.includes('pieces') && body.length > 0);
     server.reset();
     server.intercept = (pass) => (sent().length === 4 ? undefined : pass());

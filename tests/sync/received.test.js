@@ -61,3 +61,10 @@ test('a size in a unit that the app lacks is not taken for hectares', () => {
   });
   expect(farm).toMatchObject({ declaredSize: null, validation: 'error', unreadSize: { text: '2 manzana' } });
 });
+
+test('a revision always has its counts, which the screens put into words', () => {
+  const revisions = [{ id: 'r', createdAt: TIME, plotCount: {} }];
+  expect(received('lots', { id: 'a', updatedAt: TIME, revisions }).revisions).toMatchObject([{
+    listedCount: 0, coveredCount: 0, plotCount: 0, files: [],
+  }]);
+});

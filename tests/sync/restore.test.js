@@ -1,8 +1,9 @@
 import {
   farmFields, setClock, siteWith, sortedById, storedKeys, truncate,
 } from '../storage/support';
+import { disk } from '../support/native/asyncStorage';
 import {
-  asOldProgram, onServer, register, startDevice, synced,
+  REVISION, asOldProgram, onServer, register, startDevice, synced,
 } from './support/device';
 import { dropReply, startTestServer } from './support/server';
 
@@ -168,6 +169,19 @@ test('farms that another program wrote are checked, and shown even without their
     { validation: 'error', memberId: '17', findings: [{ code: 'polygon-required' }] },
     { validation: 'error', findings: [{ code: 'size-missing' }, { code: 'commodity-missing' }] },
   ]);
+});
+
+test('a revision of 20 MB comes back exact, and launch reads none of it', async () => {
+  const file = Array.from({ length: 800000 }, (_, at) => `[${at},"Aïcha Koné 🌱"],`).join('');
+  const { id } = await phone.records.saveLot({ name: 'March' });
+  await phone.records.addRevision(id, REVISION, { file });
+  await phone.backUp();
+  await other.restore();
+
+  disk.calls = [];
+  const { records } = await startDevice(null, other.name);
+  expect(disk.calls.flatMap(({ keys }) => keys).filter((key) => key.includes('piece-'))).toEqual([]);
+  expect(await records.readText((await records.readLot(id)).revisions[0].texts.file) === file).toBe(true);
 });
 
 test('20,000 farms back up and restore whole', async () => {

@@ -3,7 +3,7 @@ import { withValues } from '../../src/plots/checks/revise';
 import { fieldNamed } from '../../src/plots/farm/fields';
 import { farmFields, setClock } from '../storage/support';
 import { DATABASES } from './support/databases';
-import { register, startDevice } from './support/device';
+import { REVISION, register, startDevice } from './support/device';
 import { dropReply, dropRequest, startTestServer } from './support/server';
 
 const STEPS = 320;
@@ -115,11 +115,12 @@ describe.each(DATABASES)('on %s', (_, newDatabase) => {
       const lot = pick(await records.listLots());
       const choice = random(8);
       if (!lot || choice === 0) {
-        witness.saved('lots', null, await records.saveLot({ name: `Lot ${step}` }, { members: `M-${step}` }));
+        const fields = { name: `Lot ${step}`, commodity: 'cocoa' };
+        witness.saved('lots', null, await records.saveLot(fields, { members: `M-${step}` }));
       } else if (choice < 4) {
         witness.saved('lots', lot, await records.saveLot({ id: lot.id, [pick(WATCHED.lots)]: `Value ${step}` }));
       } else if (choice < 7) {
-        const { revisions } = await records.addRevision(lot.id, { files: [] }, { file: `File ${step}` });
+        const { revisions } = await records.addRevision(lot.id, REVISION, { file: `File ${step}` });
         witness.sent.set(revisions.at(-1).id, `File ${step}`);
       } else {
         await records.deleteLot(lot.id);

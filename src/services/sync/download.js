@@ -76,9 +76,9 @@ const wantedLots = async (records, remote, follows) => {
 };
 
 /**
- * Takes in what other devices have changed, or finds what the server has lost. Resolves to `{ clock,
- * isPutOff }`: if it `mayPutOff`, it takes nothing rather than keep unsent work waiting behind a lot's long
- * texts.
+ * Takes in what other devices have changed, or finds what the server has lost. Resolves to
+ * `{ clock, isPutOff }`: if it `mayPutOff`, unsent work waits neither for a lot's long texts nor for a value
+ * that cannot be read.
  */
 export const fetchChanges = async (run, mayPutOff) => {
   const { records, session, client } = run;
@@ -97,7 +97,12 @@ export const fetchChanges = async (run, mayPutOff) => {
   if (!changes) {
     await records.takeAll(session, remote, { mode: 'merge', follows: link?.follows || undefined });
   } else if (mark !== link.mark || cursor !== link.cursor) {
-    run.onItems(await records.takeChanges(session, changes, { ...link, mark, cursor }));
+    try {
+      run.onItems(await records.takeChanges(session, changes, { ...link, mark, cursor }));
+    } catch (error) {
+      if (!mayPutOff || error.name !== 'StorageError') throw error;
+      return { clock, isPutOff: true };
+    }
   }
   return { clock };
 };

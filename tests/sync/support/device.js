@@ -5,6 +5,10 @@ import { contentsOf, launch } from '../../storage/support';
 
 export const PASSWORD = 'correct horse';
 
+export const REVISION = {
+  commodity: 'cocoa', listedCount: 1, coveredCount: 1, plotCount: 1, hectares: 2, files: [],
+};
+
 /** Someone with an account on the server. */
 export const register = async (server, email = `${randomUUID()}@example.org`) => {
   const account = { email, password: PASSWORD };
