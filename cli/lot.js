@@ -72,6 +72,11 @@ function missingText(line, placeOf) {
   return [heading, ...details.map((detail) => `  ${line.status}: ${detail}`)];
 }
 
+/** A plot without a commodity may well be of the lot's, though its member counts as covered. */
+const untaggedLines = ({ lines }, placeOf) => lines.flatMap(({ otherFarms }) => otherFarms)
+  .filter((farm) => farm.commodityMissing)
+  .map((farm) => `${placeOf(farm)}, ${farm.farmerName}: left out, since it has no commodity`);
+
 function countsLine({ lines, counts }, commodity) {
   const ambiguous = counts.ambiguous > 0 ? `, ${counts.ambiguous} ambiguous` : '';
   return `${lines.length} listed: ${counts.covered} covered, ${counts.blocked} blocked, ${counts['no-plot']} without ${commodity}, ${counts.unknown} unknown${ambiguous}`;
@@ -105,8 +110,10 @@ export function convertLot({
     : ['No plot can go in, so nothing was written.'];
   const missing = missingLines(coverage);
   const warned = finish(warnedFarms(coverage, survey)).length;
+  const placeOf = (farm) => productionPlaceOf(farm, siteName);
   printLines([
-    ...missing.flatMap((line) => missingText(line, (farm) => productionPlaceOf(farm, siteName))),
+    ...missing.flatMap((line) => missingText(line, placeOf)),
+    ...untaggedLines(coverage, placeOf),
     ...readingLines(list),
     countsLine(coverage, lot.commodity),
     ...(warned > 0 ? [`Written with warnings, which the summary lists: ${counted(warned, 'plot')}`] : []),

@@ -50,6 +50,13 @@ test('a lot with no plot to send names its members and writes nothing', () => {
   expect(existsSync(join(folder, 'out'))).toBe(false);
 });
 
+test('a listed member\'s plot without a commodity is named', () => {
+  writeFileSync(join(folder, 'register.csv'), `member_id,plot_id,farmer_name,commodity,size,latitude,longitude
+M1,P1,Ama,cocoa,1,6.101234,-2.901234
+M1,P2,Ama,,1,6.111234,-2.901234`);
+  expect(lotOf('M1', [...LOT, '--country', 'GH'], 'register.csv').stdout).toContain('P2, Ama: left out, since it has no commodity');
+});
+
 test('--only-column chooses the column', () => {
   expect(lotOf('From,To\nK-01,K-07', [...LOT, '--only-column', 'to']).status).toBe(0);
   expect(placesIn(filesIn('out')[0])).toEqual(['K-07-A']);

@@ -300,6 +300,12 @@ describe('after sending', () => {
       ]);
   });
 
+  test('a move to another site is a change', () => {
+    const moved = [{ ...before[0], siteId: 'south' }];
+    expect(finish(changesSince([sent[0]], coverageOf('MA1', moved), indexOf(moved), FACTS.countryOf)))
+      .toMatchObject([{ kind: 'edited', fields: ['site'] }]);
+  });
+
   test('a plot that was sent is known in another record, as after a merge', () => {
     const wasSent = (farm) => sent.flatMap(keysOfSent).some((key) => keysOfFarm(farm).includes(key));
     expect([now[1], { ...before[2], id: 'merged' }, now[4]].map(wasSent)).toEqual([true, true, false]);

@@ -9,8 +9,7 @@ import { eachInSteps } from '../steps.js';
  * @property {string[]} marks a digest of each field that bears on the files
  */
 
-// By the names of farm/fields.js; a new phone number changes nothing that the buyer has. Marks are stored in
-// this order.
+// What bears on the files, as a new phone number does not. Marks are stored in this order.
 const TEXTS = {
   plotId: (farm) => farm.plotId,
   farmerName: (farm) => farm.farmerName,
@@ -21,6 +20,7 @@ const TEXTS = {
   size: sizeText,
   geometry: groundText,
   heldBack: (farm) => farm.heldBack,
+  site: (farm) => farm.siteId,
 };
 const MARKED = Object.keys(TEXTS);
 

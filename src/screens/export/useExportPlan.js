@@ -3,7 +3,18 @@ import useSteps from '../../components/hooks/useSteps';
 import useText from '../../i18n/useText';
 import { planExport } from '../../plots/formats/export/planExport';
 import { ownHeadersOf } from '../../plots/formats/import/ownColumns';
+import { eachInSteps } from '../../plots/steps';
 import useRegister from './useRegister';
+
+/** The plan, with all `ownHeaders` that its farms have. A chosen one that they lack is not written. */
+function* planWithHeaders(job) {
+  const headers = new Set();
+  const gather = (farm) => ownHeadersOf([farm]).forEach((header) => headers.add(header));
+  yield* eachInSteps(job.farms, gather, 0, 0);
+  const ownHeaders = Array.from(headers);
+  const chosen = ownHeaders.filter((header) => job.ownHeaders.includes(header));
+  return { ...yield* planExport({ ...job, ownHeaders: chosen }), ownHeaders };
+}
 
 /**
  * Plans the export of some farms of a site, a whole site, or (without `siteId`) all sites. `choices` are
@@ -16,22 +27,15 @@ const useExportPlan = (siteId, farmIds, choices) => {
     const wanted = new Set(farmIds);
     return farmIds ? register?.filter(({ id }) => wanted.has(id)) : register;
   }, [register, farmIds]);
-  const ownHeaders = useMemo(() => ownHeadersOf(farms ?? []), [farms]);
-  const planning = useSteps(useMemo(() => farms?.length > 0 && (() => planExport({
-    ...choices,
-    ownHeaders: ownHeaders.filter((header) => choices.ownHeaders.includes(header)),
-    farms,
-    register,
-    sites,
-    name: siteId ? sites[0].name : 'all',
-    describe: message,
-  })), [choices, ownHeaders, farms, register, sites, siteId, message]));
+  const planning = useSteps(useMemo(() => farms?.length > 0 && (() => planWithHeaders({
+    ...choices, farms, register, sites, name: siteId ? sites[0].name : 'all', describe: message,
+  })), [choices, farms, register, sites, siteId, message]));
 
   const error = reading.error ?? planning.error;
   const busy = !error && (!farms || planning.busy);
   return {
     plan: !busy && farms?.length > 0 ? planning.result : null,
-    ownHeaders,
+    ownHeaders: planning.result?.ownHeaders ?? [],
     busy,
     progress: farms ? planning.progress : reading.progress,
     error,

@@ -47,10 +47,7 @@ export const LineRow = memo(({ line, commodity, onOpen }) => {
   );
 });
 
-/**
- * One plot. With `kind` it is a change since the lot was sent, as it is without
- * `farm`.
- */
+/** One plot. `kind` says how it has changed since the lot was sent; one without `farm` is deleted. */
 export const PlotRow = ({
   farm, sent, kind = farm ? null : 'deleted', fields = [], standing: { survey, siteNameOf }, onPress,
 }) => {

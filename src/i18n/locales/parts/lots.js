@@ -1,5 +1,5 @@
 export const en = {
-  findingTitles: { 'not-cut-at-180': 'Too narrow at 180°' },
+  fields: { site: 'Site' },
   lots: {
     title: 'Lots',
     search: 'Search lots',
@@ -153,7 +153,7 @@ export const en = {
 };
 
 export const fr = {
-  findingTitles: { 'not-cut-at-180': 'Trop étroit à 180°' },
+  fields: { site: 'Site' },
   lots: {
     title: 'Lots',
     search: 'Rechercher un lot',
