@@ -110,3 +110,12 @@ describe('typed values', () => {
     ['6° 12\'', null],
   ])('pasted %s', (text, halves) => expect(splitPastedPoint(text)).toEqual(halves));
 });
+
+test('a boundary that cannot be cut at 180° is an error, not Ready', () => {
+  const polygon = [
+    [179.99, 1], [-179.99, 1.000003], [-179.99, 1.019997], [179.99, 1.02], [179.99, 1.015],
+    [179.996, 1.019999], [179.993, 1.01], [179.996, 1.000001], [179.99, 1.005],
+  ];
+  const { farm } = checkPlot({ farmerName: 'Mere', commodity: 'cocoa', polygon });
+  expect([farm.validation, farm.findings.at(-1).code]).toEqual(['error', 'not-cut-at-180']);
+});

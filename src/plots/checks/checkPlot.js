@@ -9,6 +9,7 @@ import { excerpt } from '../words.js';
 import { isAccepted } from './accepted.js';
 import { RULES_VERSION, isRefusal, validationOf } from './catalogue.js';
 import { checkBoundary } from './checkBoundary.js';
+import { checkCut } from './checkCut.js';
 import { checkPoint } from './checkPosition.js';
 import { checkBoundarySize, checkPointSize } from './checkSize.js';
 
@@ -49,6 +50,8 @@ function unusable(text, finding) {
   return { ...NOWHERE, unread, findings: [finding] };
 }
 
+const mayCross180 = (centroid) => Math.abs(centroid[0]) > 170;
+
 function checkGeometry({ point, polygon, unreadShape }) {
   if (polygon) {
     const {
@@ -57,7 +60,10 @@ function checkGeometry({ point, polygon, unreadShape }) {
     // A crossed ring stays a boundary, for the editor to open.
     if (centroid || findings[0].code === 'self-intersection') {
       return {
-        ring, areaHa: centroid && areaHa, position: centroid ?? ring[0], findings,
+        ring,
+        areaHa: centroid && areaHa,
+        position: centroid ?? ring[0],
+        findings: centroid && mayCross180(centroid) ? findings.concat(checkCut(ring)) : findings,
       };
     }
     return unusable(JSON.stringify({ type: 'Polygon', coordinates: [polygon] }), findings[0]);

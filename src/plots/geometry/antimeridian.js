@@ -1,4 +1,4 @@
-import { intersection } from 'polyclip-ts';
+import { intersection } from './clipping.cjs';
 import { MICRO, toMicro } from './coordinates.js';
 import { footprintOf } from './footprint.js';
 

@@ -1,6 +1,6 @@
 // The repairs that somebody must choose. Each gives a sound ring, or null where it cannot.
-import { difference } from 'polyclip-ts';
 import { checkBoundary } from '../checks/checkBoundary.js';
+import { difference } from '../geometry/clipping.cjs';
 import { wrapLongitude } from '../geometry/coordinates.js';
 import { footprintOf, turnBetween } from '../geometry/footprint.js';
 import { withinProgress } from '../steps.js';
