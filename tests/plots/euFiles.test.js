@@ -137,6 +137,7 @@ test('a boundary that cannot be cut at 180° is left out, with the reason', () =
     [179.99, 1], [-179.99, 1.000003], [-179.99, 1.019997], [179.99, 1.02], [179.99, 1.015],
     [179.996, 1.019999], [179.993, 1.01], [179.996, 1.000001], [179.99, 1.005],
   ]);
+  expect(farm.validation).toBe('error');
   expect(exportOf('eu', [farm])).toMatchObject({ files: [], leftOut: [{ reason: { code: 'not-cut-at-180' } }] });
 });
 

@@ -1,5 +1,5 @@
 import { keepsOutOfEuFile, levelOf } from '../../checks/catalogue.js';
-import { checkCut, partsAt180 } from '../../checks/checkCut.js';
+import { partsAt180 } from '../../checks/checkCut.js';
 import { COMMODITIES } from '../../commodities.js';
 import { EU_MAX_BYTES, EU_MAX_PRODUCERS } from '../../limits.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
@@ -19,8 +19,7 @@ export const EU_PARTS_ADVICE = { code: 'eu-parts', params: { producers: EU_MAX_P
 /** The finding that keeps a farm out of the EU files, an error before a warning; else null. */
 export function reasonToLeaveOut(farm) {
   const reasons = farm.findings.filter(keepsOutOfEuFile);
-  if (reasons.length > 0) return reasons.find(({ code }) => levelOf(code) !== 'warning') ?? reasons[0];
-  return (farm.polygon && checkCut(farm.polygon)[0]) ?? null;
+  return reasons.find(({ code }) => levelOf(code) !== 'warning') ?? reasons[0] ?? null;
 }
 
 function euGeometry(farm) {
