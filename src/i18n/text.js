@@ -57,6 +57,8 @@ const createText = (language, areaUnit) => {
     language,
     t,
     number,
+    // For a field: with every digit, and no thousands mark.
+    plainNumber: (value) => String(value).replace('.', number(0.5)[1]),
     degrees,
     place,
     size,

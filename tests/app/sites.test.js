@@ -67,6 +67,15 @@ test('Back asks before it drops typed text', async () => {
   expect(await screen.findByText('No sites yet')).toBeVisible();
 });
 
+test('Back asks nothing once the typing is undone', async () => {
+  await startOffline();
+  await press('Create site');
+  await type('Village', 'Kibo');
+  await type('Village', '');
+  await press('Back');
+  expect(await screen.findByText('No sites yet')).toBeVisible();
+});
+
 test('search finds a site by its village, whatever the accents', async () => {
   await startOffline();
   await createSite('North Ridge', { Village: 'Béyo' });

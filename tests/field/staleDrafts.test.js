@@ -95,6 +95,17 @@ test.each([
   expect(await storedFarms()).toMatchObject([{ village: 'Kibo', computedAreaHa: expect.closeTo(hectares, 2) }]);
 });
 
+test('a walk that was undone does not bring back the shape from before a newer boundary', async () => {
+  await openCapture('Map boundary');
+  await addCorners([[0, 0]]);
+  await press('Undo');
+  await meanwhile(revising({ polygon: SQUARE.map((place) => at(...place)) }));
+  await press('Continue');
+  await openCapture('Map boundary');
+  expect(screen.getByText('1 ha · 4 corners')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Redo' })).toBeDisabled();
+});
+
 test('typed changes go with their deleted farm', async () => {
   await meanwhile(deleting);
   await waitFor(() => expect([...disk.database().values()].join()).not.toContain('Kibo'));

@@ -137,6 +137,25 @@ test('with Acres set, the form and the editor show acres only', async () => {
   expect(screen.queryAllByText(/\d ha\b/)).toEqual([]);
 });
 
+test('in French, the size field has a decimal comma, which is read as one', async () => {
+  await store({ declaredSize: 1.125 });
+  await press('Back');
+  await press('Menu');
+  await press('Settings');
+  await choose('Language', 'fr');
+  await press('Retour');
+  await press(/^North Ridge,/);
+  await press(/^Kofi Boadu,/);
+  await press('Modifier');
+  expect(await screen.findByLabelText('Superficie déclarée')).toHaveDisplayValue('1,125');
+  await type('Superficie déclarée', '2.125');
+  await press('2,125 ha');
+  expect(screen.getByLabelText('Superficie déclarée')).toHaveDisplayValue('2,1250');
+  await press('Enregistrer la parcelle');
+  await screen.findByRole('button', { name: 'Modifier' });
+  expect(await storedFarms()).toMatchObject([{ declaredSize: 2.125 }]);
+});
+
 test('the details start another plot for their farmer, and leaving it untouched leaves no draft', async () => {
   await store({ memberId: '007', plotId: 'NR-1' });
   await press(/^Kofi Boadu,/);

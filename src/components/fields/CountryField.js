@@ -38,6 +38,8 @@ const CountryField = ({
       <Sheet visible={query !== null} title={label} onClose={() => setQuery(null)} scroll={false}>
         <SearchField label={t('country.search')} value={query ?? ''} onChangeText={setQuery} style={styles.search} />
         <FlatList
+          // Each search starts at the top.
+          key={query}
           data={choices}
           keyExtractor={({ cca2 }) => cca2 ?? 'none'}
           keyboardShouldPersistTaps="handled"

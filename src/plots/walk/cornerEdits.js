@@ -79,16 +79,16 @@ export const deleteCorner = (sketch, index) => {
   return stepTo(sketch, corners, sketch.closed && corners.length >= MIN_CORNERS);
 };
 
-/** The middle of the side that starts at this corner. */
-export const middleOfSide = (corners, index) => {
-  const plane = localPlane(corners[index].point);
-  const [x, y] = plane.toXY(corners[(index + 1) % corners.length].point);
+export const middleOf = (from, to) => {
+  const plane = localPlane(from);
+  const [x, y] = plane.toXY(to);
   return plane.toLonLat([x / 2, y / 2]);
 };
 
+/** Adds a corner in the middle of the side that starts at `index`. */
 export const splitSide = (sketch, index) => {
   const { corners } = sketch;
-  const { gap } = corners[(index + 1) % corners.length];
-  const middle = withGap(tappedCorner(middleOfSide(corners, index)), gap);
+  const next = corners[(index + 1) % corners.length];
+  const middle = withGap(tappedCorner(middleOf(corners[index].point, next.point)), next.gap);
   return takeStep(sketch, { at: index + 1, insert: [middle] });
 };

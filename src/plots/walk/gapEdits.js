@@ -5,9 +5,9 @@ import { gapsOf, nearestGapEnd } from './unwalked.js';
 
 const AT_END_M = 10;
 
-/** The gaps to mend next. The way home of an open sketch comes last, since the walk may yet go on. */
-export const gapsToMend = (sketch, corners = closedCorners(sketch)) => {
-  const gaps = gapsOf(corners);
+/** The gaps of its `ring` to mend next. An open sketch's way home comes last: the walk may yet go on. */
+export const gapsToMend = (sketch, ring) => {
+  const gaps = gapsOf(ring);
   return sketch.closed || gaps.length === 1 ? gaps : gaps.filter(({ index }) => index > 0);
 };
 

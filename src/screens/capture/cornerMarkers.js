@@ -1,4 +1,4 @@
-import { middleOfSide, MIN_CORNERS } from '../../plots/walk/cornerEdits';
+import { middleOf, MIN_CORNERS } from '../../plots/walk/cornerEdits';
 
 // Where a tap on the map places a corner, a marker takes only a tap that lands on it.
 const ON_MARKER_PX = 10;
@@ -24,13 +24,14 @@ export const cornerMarkers = (corners, closed, use) => [
       id: `corner-${index}`, kind: index === use.selected ? 'selected' : resting, point, reach: reachOf(index, corners.length, use),
     };
   }),
-  ...(closed && use.selected === null ? corners : [])
-    .map((_, index) => ({ id: `side-${index}`, kind: 'between', point: middleOfSide(corners, index) })),
+  ...(closed && use.selected === null ? corners : []).map(({ point }, index) => ({
+    id: `side-${index}`, kind: 'between', point: middleOf(point, corners[(index + 1) % corners.length].point),
+  })),
 ];
 
 /** Each side that was not walked, with the next to be confirmed marked, and each other fault's place. */
 export const findingMarkers = ({ findings, gaps, toMend: [next] }) => [
   ...gaps.map(({ ends }) => ({ kind: 'gap', side: ends })),
-  ...(next ? [{ kind: 'alert', point: middleOfSide(next.ends.map((point) => ({ point })), 0) }] : []),
+  ...(next ? [{ kind: 'alert', point: middleOf(...next.ends) }] : []),
   ...findings.filter(({ at, otherId }) => at && !otherId).map(({ at }) => ({ kind: 'alert', point: at })),
 ];

@@ -19,12 +19,16 @@ const useSketch = ({ draft, farm, change }) => {
   const stored = useMemo(() => sketchOf(farm?.polygon, farm?.unwalkedSides), [farm]);
   // It grows every second, which is too often to store the whole draft.
   const trail = useRef(undefined);
+  // Undone steps are kept for Redo, but only while the stored boundary is the one that they began on.
+  const sketchIn = ({ sketch }) => (
+    isEdited(sketch) || (sketch && sameCorners(sketch.corners, stored.corners)) ? sketch : stored
+  );
 
   const edit = (step) => {
     let result;
     // Each step starts from the store's sketch, not this render's, so that two quick steps both count.
     change((latest) => {
-      const before = latest.sketch ?? stored;
+      const before = sketchIn(latest);
       result = step({ ...before, trail: trail.current });
       const { trail: nextTrail, ...after } = result;
       trail.current = nextTrail;
@@ -33,7 +37,7 @@ const useSketch = ({ draft, farm, change }) => {
     });
     return result;
   };
-  return [draft.sketch ?? stored, edit];
+  return [sketchIn(draft), edit];
 };
 
 /** The sketch with every action on it. `mode` is 'position', 'tap', 'record', or 'return' to a gap. */
@@ -70,10 +74,11 @@ const useBoundaryEditor = (work, fix, gate) => {
       buzzStopped();
     }
   };
-  const close = () => {
+  const andStopRecording = (step) => () => {
     if (recording) setMode('position');
-    edit((current) => endRecording(closeSketch(current)));
+    edit((current) => endRecording(step(current)));
   };
+  const close = andStopRecording(closeSketch);
 
   return {
     sketch,
@@ -92,11 +97,7 @@ const useBoundaryEditor = (work, fix, gate) => {
     toggleRecording: () => switchTo(recording ? 'position' : 'record'),
     walkGap: () => switchTo('return'),
     confirmGap: () => edit(confirmGap),
-    toggleClosed: () => {
-      if (!sketch.closed) return close();
-      if (recording) setMode('position');
-      return edit(reopenSketch);
-    },
+    toggleClosed: sketch.closed ? andStopRecording(reopenSketch) : close,
     moveToPosition: () => gate.admit((corner) => moveTo(selected, corner)),
     insertAfter: () => insertAfter(selected),
     deleteSelected: andDeselect((current) => deleteCorner(current, selected)),

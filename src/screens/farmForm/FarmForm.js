@@ -67,7 +67,7 @@ const FarmForm = ({ work, start }) => {
         </>
       )}
     >
-      {work.isGone && <Notice tone="warning" message={t('farmForm.farmGone')} />}
+      {(work.isGone || !work.site) && <Notice tone="warning" message={t(work.site ? 'farmForm.farmGone' : 'farmForm.siteGone')} />}
       {opened.isEdit && opened.isRestored && isWaiting && <Notice message={t('farmForm.restored')} />}
       <OutdatedFields work={work} fields={form.outdated} />
       <MainFields form={form} />

@@ -4,7 +4,7 @@ import Notice from '../../components/display/Notice';
 import SelectField from '../../components/fields/SelectField';
 import TextField from '../../components/fields/TextField';
 import useText from '../../i18n/useText';
-import { plainNumberText, readTypedNumber } from '../../plots/formats/values/typed';
+import { readTypedNumber, withOneReading } from '../../plots/formats/values/typed';
 import { toHectares, UNITS } from '../../plots/units';
 import { space } from '../../themes/theme';
 
@@ -14,14 +14,12 @@ const SizeFields = ({
     values, sizeQuestion, tried, type,
   }, sizeProps, unitProps,
 }) => {
-  const { t, area } = useText();
+  const { t, area, plainNumber } = useText();
   const areaUnit = useSelector(({ settings }) => settings.areaUnit);
   const { declaredSize, sizeUnit } = values;
   const typed = readTypedNumber(declaredSize);
   // With no thousands mark, since that mark is the thing in doubt.
-  const exact = (count) => t(`sizes.${sizeUnit}`, {
-    count, write: (value, unit) => `${String(value).replace('.', t('farmForm.decimalMark'))}${unit}`,
-  });
+  const exact = (count) => t(`sizes.${sizeUnit}`, { count, write: (value, unit) => plainNumber(value) + unit });
   const reading = typed > 0 && !sizeQuestion && [
     t('farmForm.readAs', { value: exact(typed) }),
     sizeUnit !== areaUnit && `(${area(toHectares(typed, sizeUnit))})`,
@@ -30,12 +28,7 @@ const SizeFields = ({
   return (
     <>
       <View style={styles.row}>
-        <TextField
-          {...sizeProps}
-          hint={reading}
-          inputMode="decimal"
-          style={styles.size}
-        />
+        <TextField {...sizeProps} hint={reading} inputMode="decimal" style={styles.size} />
         <SelectField
           {...unitProps}
           options={UNITS.map((value) => ({ value, label: t(`unitSymbols.${value}`) }))}
@@ -47,7 +40,7 @@ const SizeFields = ({
           tone={tried ? 'error' : 'warning'}
           message={t('farmForm.whichSize', { text: declaredSize.trim() })}
           actions={sizeQuestion.map((value) => ({
-            label: exact(value), onPress: () => type({ declaredSize: plainNumberText(value) }),
+            label: exact(value), onPress: () => type({ declaredSize: plainNumber(withOneReading(value)) }),
           }))}
         />
       )}

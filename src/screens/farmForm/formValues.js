@@ -36,7 +36,7 @@ export const farmerOf = (farm) => ({
 });
 
 /** What the form shows before anything is typed. */
-export const startingValues = (farm, areaUnit, { storedName, preset }) => {
+export const startingValues = (farm, { storedName, preset }, areaUnit, plainNumber) => {
   const size = farm ? givenSize(farm) : null;
   const texts = [...TYPED_FIELDS, ...ownFieldsOf(farm)].map((field) => [field.name, field.valueOf(farm ?? {}) ?? '']);
   const known = Object.entries({ farmerName: storedName, ...preset }).filter(([, value]) => value);
@@ -44,7 +44,7 @@ export const startingValues = (farm, areaUnit, { storedName, preset }) => {
     ...Object.fromEntries(texts),
     commodity: farm ? givenCommodity(farm) : null,
     commodityOther: farm?.commodityOther ?? '',
-    declaredSize: String(size ?? ''),
+    declaredSize: plainNumber(size ?? ''),
     sizeUnit: size === null ? areaUnit : farm.sizeUnit,
     // Not null, so that choosing the site's country counts as a change.
     country: farm?.unreadCountry ? '' : farm?.country ?? null,

@@ -32,15 +32,15 @@ const useFarmForm = ({
 }) => {
   const dispatch = useDispatch();
   const records = useRecords();
-  const { t } = useText();
+  const { t, plainNumber } = useText();
   const task = useTask();
   const [tried, setTried] = useState(false);
   const [holder, setHolder] = useState(null);
   const areaUnit = useSelector(({ settings }) => settings.areaUnit);
   const { storedName, preset } = written;
   const starting = useMemo(
-    () => startingValues(farm, areaUnit, { storedName, preset }),
-    [farm, areaUnit, storedName, preset],
+    () => startingValues(farm, { storedName, preset }, areaUnit, plainNumber),
+    [farm, storedName, preset, areaUnit, plainNumber],
   );
 
   // A save changes the farm just before its draft goes, and that is no newer edit.

@@ -38,7 +38,9 @@ const SiteFormScreen = ({ navigation, route }) => {
   const saving = useTask();
   const removal = useTask();
 
-  const values = { ...(summary?.site ?? site), ...edits };
+  const stored = summary?.site ?? site ?? {};
+  const values = { ...stored, ...edits };
+  const isEdited = Object.entries(edits).some(([name, value]) => (value || null) !== (stored[name] ?? null));
   const errors = checkSite(values);
 
   useEffect(() => {
@@ -98,7 +100,7 @@ const SiteFormScreen = ({ navigation, route }) => {
           setDeleting(false);
         }}
       />
-      <DiscardQuestion isEdited={Object.keys(edits).length > 0 && !done} />
+      <DiscardQuestion isEdited={isEdited && !done} />
     </Page>
   );
 };

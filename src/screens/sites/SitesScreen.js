@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/controls/Button';
@@ -27,9 +27,14 @@ const SitesScreen = ({ navigation: { navigate } }) => {
   const summaries = useSelector(selectSummaries);
   const [query, setQuery] = useState('');
   const [menuOpen, setMenuOpen] = useState(false);
+  const list = useRef(null);
   const shown = useMemo(() => findSites(summaries, query), [summaries, query]);
+  const search = (text) => {
+    setQuery(text);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  };
   const createSite = () => {
-    setQuery('');
+    search('');
     navigate('SiteForm');
   };
   const menu = [
@@ -42,7 +47,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
   return (
     <Screen>
       <Header sky title={t('sites.title')} leading={null} trailing={<SyncChip />}>
-        <SearchBar label={t('sites.search')} value={query} onChangeText={setQuery}>
+        <SearchBar label={t('sites.search')} value={query} onChangeText={search}>
           <View style={styles.tile}>
             <Button kind="text" compact label={t('lots.title')} onPress={() => navigate('Lots')} />
           </View>
@@ -50,6 +55,7 @@ const SitesScreen = ({ navigation: { navigate } }) => {
         </SearchBar>
       </Header>
       <LongList
+        ref={list}
         data={shown}
         keyExtractor={({ site }) => site.id}
         renderItem={({ item }) => <SiteRow summary={item} onPress={() => navigate('Farms', { siteId: item.site.id })} />}

@@ -2,7 +2,6 @@ export const en = {
   farmForm: {
     plotId: 'Plot ID',
     plotIdTaken: 'A plot of %{name} in this site has this ID. Give each plot its own.',
-    decimalMark: '.',
     readAs: 'Read as %{value}',
     whichSize: '"%{text}" can be read in two ways. Which size do you mean?',
     sizeFollows: 'Follows the boundary',
@@ -11,6 +10,7 @@ export const en = {
     replacesBoundary: 'Saving the farm replaces its boundary with this point.',
     keepBoundary: 'Keep the boundary',
     farmGone: 'This farm was deleted. Saving adds it here as a new farm.',
+    siteGone: 'This site was deleted, so nothing can be saved in it. A new farm or new mapping can go on in any other site.',
     anotherPlot: 'Another plot for this farmer',
     saveAndAnother: 'Save, then another plot for this farmer',
   },
@@ -65,7 +65,6 @@ export const fr = {
   farmForm: {
     plotId: 'Code parcelle',
     plotIdTaken: 'Une parcelle de %{name} porte déjà ce code dans ce site. Donnez à chacune le sien.',
-    decimalMark: ',',
     readAs: 'Valeur lue : %{value}',
     whichSize: '« %{text} » peut se lire de deux façons. Quelle est la bonne superficie ?',
     sizeFollows: 'Suit le contour',
@@ -74,6 +73,7 @@ export const fr = {
     replacesBoundary: 'Enregistrer la parcelle remplace son contour par ce point.',
     keepBoundary: 'Garder le contour',
     farmGone: 'Cette parcelle a été supprimée. L’enregistrer l’ajoute ici comme nouvelle parcelle.',
+    siteGone: 'Ce site a été supprimé : rien ne peut y être enregistré. Une nouvelle parcelle ou un nouveau relevé peut être repris dans un autre site.',
     anotherPlot: 'Autre parcelle de ce producteur',
     saveAndAnother: 'Enregistrer, puis autre parcelle de ce producteur',
   },

@@ -17,7 +17,7 @@ export function twoReadingsOf(text) {
 }
 
 /** A number as text that has only one reading. */
-export const plainNumberText = (number) => (twoReadingsOf(String(number)) ? `${number}0` : String(number));
+export const withOneReading = (number) => (twoReadingsOf(String(number)) ? `${number}0` : String(number));
 
 /** Why the text of one axis gives no coordinate. */
 export function axisFinding(text, axis) {
