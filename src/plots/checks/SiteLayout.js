@@ -20,8 +20,10 @@ function cellFor({ count, lonSum, latSum }) {
 export class SiteLayout {
   sums = new Map();
 
-  /** By key, and null after a change. */
+  /** By key, and null after a change that may matter. */
   cells = null;
+
+  isOneGroup = false;
 
   /** `count` is 1 for a farm that comes, and -1 for one that goes. */
   tally(farm, count) {
@@ -35,12 +37,12 @@ export class SiteLayout {
     sum.lonSum += count * farm.longitude;
     sum.latSum += count * farm.latitude;
     if (sum.count === 0) this.sums.delete(key);
-    this.cells = null;
+    if (!this.isOneGroup || sum.count === 0 || !this.cells?.has(key)) this.cells = null;
   }
 
   * settle() {
     const cells = new Map(Array.from(this.sums, ([key, sum]) => [key, cellFor(sum)]));
-    yield* findStrays(Array.from(cells.values()));
+    this.isOneGroup = (yield* findStrays(Array.from(cells.values()))) === 1;
     this.cells = cells;
   }
 

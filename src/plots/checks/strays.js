@@ -125,11 +125,12 @@ function* usualGapM(tree, cells) {
 /**
  * Gives each cell a `group`, whose `finding` holds for all of its plots.
  * @param {Array<{place: number[], count: number, box: object}>} cells
+ * @returns {Generator<number, number>} the number of groups
  */
 export function* findStrays(cells) {
   const groups = yield* withinProgress(groupsOf(cells), 0, 0.3);
   const count = countOf(cells);
-  if (groups.length < 2 || count < LEAST_PLOTS) return;
+  if (groups.length < 2 || count < LEAST_PLOTS) return groups.length;
   const tree = yield* withinProgress(treeOf(cells), 0.3, 0.4);
   const leastGapM = Math.max(FAR_M, USUAL_GAPS * (yield* withinProgress(usualGapM(tree, cells), 0.4, 0.6)));
   // One plot alone is a stray; so are two beside a group of ten, three beside a hundred, and so on.
@@ -141,4 +142,5 @@ export function* findStrays(cells) {
     const stray = gapM > leastGapM ? { code: 'far-from-site', params: kilometres(gapM) } : null;
     Object.assign(group, { finding: mendFinding({ tree, count }, group, stray !== null) ?? stray });
   }, 0.6, 1);
+  return groups.length;
 }
