@@ -121,6 +121,17 @@ test('another plot for a farmer starts with the farmer, not with the plot, and i
   expect(farms.flatMap(codesOf)).toEqual([]);
 });
 
+test.each([['Kofi Boadu', 0], ['Asha Mwangi', 1]])('cocoa of %s on Kofi\'s coffee plot gets %d warnings before it is saved', async (name, count) => {
+  await store({ commodity: 'coffee', point: null, polygon: SQUARE.map((place) => at(...place)) });
+  await startFarm(name, '1');
+  await openCapture('Map boundary');
+  await addCorners(SQUARE);
+  expect(screen.queryAllByText(/Kofi Boadu/)).toHaveLength(count);
+  await press('Save');
+  await screen.findByText('Computed area');
+  expect(screen.queryAllByText(/Kofi Boadu/)).toHaveLength(count);
+});
+
 test('with Acres set, the form and the editor show acres only', async () => {
   await press('Back');
   await press('Menu');

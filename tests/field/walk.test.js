@@ -100,6 +100,14 @@ test.each([[100, 100], [200, 30]])('a figure of eight of %d × %d m is left for 
   expect(codesOf(measure(record(exactFixes(eight))))).toEqual(['self-intersection']);
 });
 
+test('a weak first corner takes the better reading that closes the shape', () => {
+  const weak = { point: at(3, 0), accuracyM: 50, lowAccuracy: true };
+  const others = [[100, 0], [100, 100], [0, 100], [0, 0]].map((xy) => ({ point: at(...xy), accuracyM: 4 }));
+  const { closed, corners } = [weak, ...others].reduce(addCorner, sketchOf(null));
+  expect(closed).toBe(true);
+  expect(corners).toEqual([others[3], ...others.slice(0, 3)]);
+});
+
 test('recording never drops a corner that the user placed', () => {
   const placed = [at(0, 0), at(20, 0), at(20, 20)];
   const sketch = placed.reduce((before, point) => addCorner(before, { point }), sketchOf(null));

@@ -51,17 +51,20 @@ const isFirstAgain = (corners, { point, accuracyM = 0 }) => {
     && Math.abs(added.areaHa - without.areaHa) <= FIRST_AGAIN.areaShare * without.areaHa;
 };
 
-/** Adds a corner at the end. The last corner again changes nothing; the first one again closes the shape. */
+/** A second reading of a corner replaces a weak one, if it is better. */
+const remeasure = (sketch, index, corner) => {
+  const { lowAccuracy, accuracyM } = sketch.corners[index];
+  return lowAccuracy && corner.accuracyM < accuracyM ? moveCorner(sketch, index, corner) : sketch;
+};
+
+/** Adds a corner at the end. The last corner again adds none; the first one again closes the shape. */
 export const addCorner = (sketch, corner) => {
   if (sketch.closed) return sketch;
   const walk = cornersWithTrail(sketch);
-  if (isFirstAgain(walk, corner)) return closeSketch(sketch);
+  if (isFirstAgain(walk, corner)) return remeasure(closeSketch(sketch), 0, corner);
   const last = sketch.corners.at(-1);
   if (last && distanceM(corner.point, last.point) < SAME_CORNER_M) {
-    // Unless it is measured better this time.
-    return last.lowAccuracy && corner.accuracyM < last.accuracyM
-      ? moveCorner(sketch, sketch.corners.length - 1, corner)
-      : sketch;
+    return remeasure(sketch, sketch.corners.length - 1, corner);
   }
   if (!sketch.trail) return stepTo(sketch, [...walk, corner]);
 

@@ -12,7 +12,7 @@ const liesOnClosingSide = (points, at) => {
   return distanceM(first, at) + distanceM(at, last) - distanceM(first, last) < 0.01;
 };
 
-const reviewRing = (points, recording, survey, id) => {
+const reviewRing = (points, recording, survey, farm) => {
   if (points.length < MIN_CORNERS) return { areaHa: null, canSave: false, findings: [] };
   const { areaHa, findings } = checkBoundary(points);
 
@@ -25,7 +25,7 @@ const reviewRing = (points, recording, survey, id) => {
   }
   if (findings.some(({ code }) => code === 'area-too-large')) return { areaHa, canSave: false, findings };
 
-  const overlaps = survey.probe({ id, polygon: points }).filter(({ code }) => code === 'overlap');
+  const overlaps = survey.probe({ ...farm, polygon: points }).filter(({ code }) => code === 'overlap');
   return {
     areaHa,
     canSave: true,
@@ -38,10 +38,11 @@ const reviewRing = (points, recording, survey, id) => {
  * What saving the sketch now would give: its area, its findings, the rings that it overlaps, the `gaps`
  * that were not walked, and those of them `toMend` next.
  */
-const useBoundaryReview = ({ survey, draft: { id } }, { sketch, mode }) => useMemo(() => {
+const useBoundaryReview = ({ survey, draft: { id, preset, fields } }, { sketch, mode }) => useMemo(() => {
   const isRecording = mode === 'record';
   const corners = closedCorners(sketch);
-  const review = reviewRing(pointsOf(corners), isRecording, survey, id);
+  // One farmer's two crops may share their ground, so what the form holds counts too.
+  const review = reviewRing(pointsOf(corners), isRecording, survey, { ...preset, ...fields, id });
   // While the walk goes on, its way home is still to come.
   const gaps = gapsOf(corners).filter(({ index }) => index > 0 || !isRecording);
   const length = Math.round(gaps.reduce((sum, { lengthM }) => sum + lengthM, 0));
@@ -52,6 +53,6 @@ const useBoundaryReview = ({ survey, draft: { id } }, { sketch, mode }) => useMe
     gaps,
     toMend: isRecording ? [] : gapsToMend(sketch, corners),
   };
-}, [survey, id, sketch, mode]);
+}, [survey, id, preset, fields, sketch, mode]);
 
 export default useBoundaryReview;

@@ -19,11 +19,13 @@ const usePreview = ({ farm, survey }, {
   const {
     id, sketch, using, fix, typed,
   } = draft;
-  const { commodity, commodityOther, sizeUnit } = values;
+  const {
+    farmerName, memberId, commodity, commodityOther, sizeUnit,
+  } = values;
   const declaredSize = !sizeQuestion && readTypedNumber(values.declaredSize) > 0 ? values.declaredSize : '';
   return useMemo(() => {
     const fields = {
-      commodity, commodityOther, declaredSize, sizeUnit,
+      farmerName, memberId, commodity, commodityOther, declaredSize, sizeUnit,
     };
     const { farm: plot, findings } = checkDraft({
       fields, sketch, using, fix, typed,
@@ -35,7 +37,8 @@ const usePreview = ({ farm, survey }, {
       && !(finding.code === 'size-mismatch' && hasFinding(plot, 'side-not-walked'));
     return { plot, findings: [...findings.filter(isShown), ...compared] };
   }, [
-    id, sketch, using, fix, typed, commodity, commodityOther, declaredSize, sizeUnit, farm, starting, survey,
+    id, sketch, using, fix, typed, farm, starting, survey,
+    farmerName, memberId, commodity, commodityOther, declaredSize, sizeUnit,
   ]);
 };
 
