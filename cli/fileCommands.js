@@ -11,7 +11,7 @@ const withFileOptions = (command) => withReadingOptions(command.argument('<file>
   .option('--keep-refused', 'keep rows refused only for position, boundary or size, as farms with that error')
   .option('--rows-are-corners', 'join the rows that share a plot ID into one boundary')
   .option('--repair', 'apply the safe repairs to broken boundaries')
-  .option('--merge-doubles', 'merge a member\'s point with that member\'s boundary or point at the same place')
+  .option('--merge-doubles', 'merge a member\'s two points, point and boundary, or two boundaries at one place')
   .option('--into <register>', 'an exported file that stands for the site (repeats, for one in parts)', (path, earlier = []) => [...earlier, path])
   .option('--points-replace-boundaries', 'with --into: let a row\'s point replace a boundary')
   .option('--prefer-file', 'with --into: take the file\'s value where both changed since its export')

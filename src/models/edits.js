@@ -8,7 +8,7 @@ import { changedFields, fieldNamed } from '../plots/farm/fields.js';
 export const rebased = ({ before, after }, stored) => {
   if (!before || !stored || stored.updatedAt === before.updatedAt) return after;
   const farm = withFieldsOf(stored, after, changedFields(before, after));
-  return after.origin ? { ...farm, origin: after.origin } : farm;
+  return { ...farm, origin: after.origin ?? farm.origin, importedFrom: after.importedFrom };
 };
 
 /** The least that takes a stored edit back, as plain JSON. */

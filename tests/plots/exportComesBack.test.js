@@ -46,7 +46,7 @@ describe('an unchanged export changes nothing', () => {
 test('a corrected cell updates its farm and leaves the rest as captured', () => {
   const { rows } = office.preview(csv.replace('Kibo', 'Béyo'));
   expect(rows.map((row) => row.status)).toEqual(['update', 'unchanged']);
-  expect(rows[0].farm).toEqual({ ...office.farms[0], village: 'Béyo' });
+  expect(rows[0].farm).toEqual({ ...office.farms[0], village: 'Béyo', importedFrom: 'a1' });
 });
 
 test('an emptied text cell clears its value, and an emptied boundary does not', () => {
@@ -175,4 +175,43 @@ describe.each(['csv', 'geojson'])('the trip to a phone and back, as %s and witho
     phone.edit(2, { farmerName: 'Yaw' });
     expect(statusesOf(office.import(phone.export(format)))).toEqual(['deleted', 'unchanged', 'update']);
   });
+});
+
+describe('an old export with own columns', () => {
+  let old;
+  beforeEach(() => {
+    office.import('id,Phone,Joined\na1,0244,2019');
+    old = office.export('csv', { ownHeaders: ['Phone', 'Joined'] });
+    office.import('id,Phone,member_id\na1,0555,00456');
+  });
+
+  test('takes the column that was corrected, and leaves the one that changed since', () => {
+    office.import(old.replace(',2019', ',2020'));
+    expect(office.farms[0].ownColumns).toEqual({ Phone: '0555', Joined: '2020' });
+  });
+
+  test('undoes nothing after a spreadsheet dropped its zeros', () => {
+    expect(statusesOf(office.preview(old.replace(',0244,', ',244,').replace(',00123,', ',123,')))).toEqual(['unchanged', 'unchanged']);
+  });
+
+  test('undoes nothing without its id column', () => {
+    expect(statusesOf(office.preview(old.replace(/^(\ufeffid|a1|b2),/gm, '')))).toEqual(['unchanged', 'unchanged']);
+  });
+
+  test('carries no digest of a column that was not exported', () => {
+    const before = office.export();
+    office.import('id,Phone\na1,0999');
+    expect(office.export()).toBe(before);
+  });
+});
+
+test('a second agent\'s return does not overwrite the first\'s unasked', () => {
+  const [first, second] = ['Uru', 'Béyo'].map((village) => {
+    const phone = new Register('phone');
+    phone.import(csv);
+    phone.edit(0, { village });
+    return phone.export();
+  });
+  office.import(first);
+  expect(staysOf(office.import(second).rows[0])).toEqual(['village both']);
 });

@@ -191,3 +191,60 @@ test('a known plot that comes in two parts becomes two plots, once', () => {
   )));
   expect(statusesOf(site.preview(text, { repair: true }))).toEqual(['unchanged', 'unchanged']);
 });
+
+describe('numbering as registers do it', () => {
+  const idsFrom = (header, cells, choices) => {
+    const rows = cells.map((cell, index) => `${cell},cocoa,1,6.2${index}4517,-2.487631`);
+    const preview = site.import([`${header},crop,size,lat,lon`, ...rows].join('\n'), choices);
+    return preview.rows.map((row) => (row.farm ? row.farm.plotId : row.findings[0].code));
+  };
+  const MEMBERS = 'Member ID,Plot no,Name';
+
+  test.each([
+    [MEMBERS, ['1,1,Ama', '1,2,Ama', '2,1,Kofi', '2,2,Kofi'], ['1-1', '1-2', '2-1', '2-2']],
+    [MEMBERS, ['M1,1,Ama', 'M1,2,Ama', 'M1,3,Ama', 'M2,2,Kofi'], ['M1-1', 'M1-2', 'M1-3', 'M2-2']],
+    [MEMBERS, ['M1,I,Ama', 'M1,II,Ama', 'M2,I,Kofi', 'M3,I,Yaw'], ['M1-I', 'M1-II', 'M2-I', 'M3-I']],
+    [MEMBERS, ['M1,Talhão 1,Ama', 'M2,Talhão 1,Kofi', 'M3,Talhão 1,Yaw'], ['M1-Talhão 1', 'M2-Talhão 1', 'M3-Talhão 1']],
+    [MEMBERS, ['007,A1,Ama', '012,B1,Kofi'], ['A1', 'B1']],
+    [MEMBERS, ['M1,P1,Ama', 'M2,P1,Kofi'], ['id-repeated', 'id-repeated']],
+    ['Plot ID,Name', ['0,Ama', '0,Kofi', 'TBD,Yaw', 'TBD,Esi'], [null, null, null, null]],
+    ['Plot no,Name', ['A,Ama', 'B,Ama', 'A,Kofi'], [null, null, null]],
+    ['Plot no,Nom,Prénoms', ['1,Kouassi,Ama', '1,Kouassi,Yao'], [null, null]],
+    ['Farm ID,Name', ['F1,Ama', 'F1,Ama', 'F2,Kofi'], [null, null, null]],
+    ['plot_id,Name', ['1,Ama', '1,Kofi'], ['id-repeated', 'id-repeated']],
+  ])('%s: %j', (header, cells, ids) => expect(idsFrom(header, cells)).toEqual(ids));
+
+  test('a later file may drop the member\'s zeros or write P1, but not leave the member out', () => {
+    idsFrom(MEMBERS, ['001,1,Ama', '002,1,Kofi']);
+    expect(idsFrom(MEMBERS, ['1,P1,Ama', '1,3,Ama'])).toEqual(['001-1', '001-3']);
+    expect(site.farms.at(-1).memberId).toBe('001');
+    expect(idsFrom('Plot no,Name', ['1,Ama', '1,Kofi'])).toEqual(['id-conflict', 'id-conflict']);
+  });
+
+  test('a member\'s plot 2 does not overwrite another member\'s', () => {
+    idsFrom(MEMBERS, ['M1,1,Ama', 'M2,2,Kofi', 'M3,3,Yaw']);
+    expect(idsFrom(MEMBERS, ['M9,2,Esi'])).toEqual(['id-conflict']);
+  });
+
+  test('a column that holds the site\'s plot IDs is the plot ID, whatever its header', () => {
+    idsFrom('Plot ID,Name', ['GH-001,Ama']);
+    expect(statusesOf(site.preview('ID,Size\nGH-001,2'))).toEqual(['update']);
+  });
+});
+
+test.each([
+  'Plot ID,Name,Phone,Village\nM1-1,N/A,-,N/A',
+  'Plot ID,Name\nM1-1,M1-1 boundary',
+  'Plot ID,Product,Total farm area\nM1-1,Fertiliser,9',
+])('placeholders and loose headers overwrite nothing: %j', (text) => {
+  site.import(FIRST);
+  expect(statusesOf(site.preview(text, { keepColumns: false }))).toEqual(['unchanged']);
+});
+
+test.each([['Plot ID', 'name'], ['Plot ID', 'member-id'], ['Note', 'name']])('our own EU file changes nothing (%s, %s)', (header, producerNames) => {
+  site.site.country = 'GH';
+  site.import(`Member ID,${header},Name,Crop,Size (acres),Lat,Lon,polygon
+    M1,GH-001,Ama,cocoa,2.4,6.304517,-2.487631,
+    M2,GH-002,Ama,cocoa,2.4,,,${ring(0, 0, 100, 100)}`);
+  expect(statusesOf(site.preview(site.export('eu', { producerNames }), { keepColumns: false }))).toEqual(['unchanged', 'unchanged']);
+});

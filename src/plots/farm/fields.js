@@ -51,6 +51,7 @@ import { sameRing } from '../geometry/coordinates.js';
  * @property {{[header: string]: string}} [ownColumns] the user's own columns, without the empty cells
  * @property {object[]} [origin] the exported farms that it was copied from, see formats/exportKey.js
  * @property {string} [importedAt] the `updatedAt` that the last import gave it
+ * @property {string} [importedFrom] the `id` of that import's row, if it had one
  * @property {Finding[]} findings its own open findings. Like the next two, a cache of what `rules` found
  * @property {'ok'|'warning'|'error'} validation the worst of them
  * @property {string[]} validationNotes their English

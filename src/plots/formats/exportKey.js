@@ -8,8 +8,9 @@ import { remembering } from '../words.js';
 const PREFIX = 'ft1';
 const DIGEST_LENGTH = 4;
 const SITE_MARK_LENGTH = 8;
+const DAY_LENGTH = 10;
 const COMPUTED = '~';
-const WELL_FORMED = /^ft1(:[\w-]*:[\w-]*:[\w.~]*){1,3}$/;
+const WELL_FORMED = /^ft1(:[\w-]+:[\w-]*:[\w.~]*){1,3}$/;
 
 export const siteMark = (siteId) => siteId?.slice(0, SITE_MARK_LENGTH) ?? '';
 
@@ -27,26 +28,34 @@ const DIGEST_OF = {
   country: (farm, siteCountry) => repeatedDigest(farm.unreadCountry?.text ?? farm.country ?? siteCountry),
   size: (farm) => (farm.sizeIsComputed ? COMPUTED : '') + (shortDigest(farm.unreadSize?.text) || sizeDigest(farm)),
   geometry: (farm) => shortDigest(groundText(farm)),
+  // A spreadsheet cuts the time short.
+  capturedAt: (farm) => repeatedDigest(farm.capturedAt?.slice(0, DAY_LENGTH)),
 };
 
-const valueDigest = (value) => shortDigest(typeof value === 'object' ? value && JSON.stringify(value) : value);
+// A spreadsheet saves "+0244" as 244, which is no edit.
+const textDigest = (text) => shortDigest(text && text[0] <= '0' ? text.replace(/^[+0]+(?=\d+$)/, '') : text);
 
-// The own columns share the first digest. A new field goes last in FIELDS, so that older keys still fit.
-const DIGESTERS = [
-  ({ ownColumns }) => valueDigest(ownColumns && Object.entries(ownColumns).sort()),
-  ...FIELDS.map((field) => DIGEST_OF[field.name] ?? ((farm) => valueDigest(field.valueOf(farm)))),
-];
+const valueDigest = (value) => (typeof value === 'string' ? textDigest(value) : shortDigest(value && JSON.stringify(value)));
 
-const placeOf = (field) => FIELDS.indexOf(field) + 1;
+/** A field's digest in a farm. It equals that in a version while the field has not changed. */
+export const digestInFarm = (field, farm, siteCountry) => (
+  DIGEST_OF[field.name]?.(farm, siteCountry) ?? valueDigest(field.valueOf(farm))
+);
 
-/** A field's digest in a farm, and in a version. They are equal while the field has not changed. */
-export const digestInFarm = (field, farm, siteCountry) => DIGESTERS[placeOf(field)](farm, siteCountry);
-export const digestInVersion = (field, version) => version.digests.split('.')[placeOf(field)] ?? '';
+// A version has a digest for each of FIELDS, where a new one goes last so that older keys still fit. Each own
+// column that was exported follows, after the digest of its header.
+export function digestInVersion(field, version) {
+  const digests = version.digests.split('.');
+  if (!field.isOwn) return digests[FIELDS.indexOf(field)] ?? '';
+  const header = repeatedDigest(field.column);
+  return digests.slice(FIELDS.length).find((own) => own.startsWith(header))?.slice(header.length) ?? '';
+}
 
-export const versionOf = (farm, siteCountry) => ({
+export const versionOf = (farm, siteCountry, ownFields = []) => ({
   id: farm.id,
   site: siteMark(farm.siteId),
-  digests: DIGESTERS.map((digester) => digester(farm, siteCountry)).join('.'),
+  digests: FIELDS.map((field) => digestInFarm(field, farm, siteCountry))
+    .concat(ownFields.map((field) => repeatedDigest(field.column) + digestInFarm(field, farm))).join('.'),
 });
 
 const SIZE = FIELDS.find(({ name }) => name === 'size');
@@ -56,17 +65,16 @@ export const isComputedSize = (plot, version) => (
   digestInVersion(SIZE, version) === COMPUTED + sizeDigest(plot)
 );
 
-export function writeExportKey(farm, siteCountry) {
-  // The row's `id` cell has the farm's own id.
-  const versions = [{ ...versionOf(farm, siteCountry), id: '' }, ...farm.origin ?? []];
+export function writeExportKey(farm, siteCountry, ownFields) {
+  const versions = [versionOf(farm, siteCountry, ownFields), ...farm.origin ?? []];
   return [PREFIX, ...versions.map(({ id, site, digests }) => `${id}:${site}:${digests}`)].join(':');
 }
 
-/** The versions in a row's key, or none where it has no key, or no `id` since it was made a new farm. */
-export function readExportKey(text, id) {
-  if (!id || !WELL_FORMED.test(text)) return [];
+/** The versions in a row's key, or none. */
+export function readExportKey(text) {
+  if (!WELL_FORMED.test(text)) return [];
   const parts = text.split(':').slice(1);
   return Array.from({ length: parts.length / 3 }, (_, index) => (
-    { id: parts[3 * index] || id, site: parts[3 * index + 1], digests: parts[3 * index + 2] }
+    { id: parts[3 * index], site: parts[3 * index + 1], digests: parts[3 * index + 2] }
   ));
 }

@@ -13,7 +13,7 @@ import {
   GEOJSON_FILE, featureText, geometryText, ringText,
 } from './geometryText.js';
 
-/** Each column's value, from a farm and its `{ country, findings, describe }`. */
+/** Each column's value, from a farm and its `{ country, findings, describe, ownFields }`. */
 const VALUES = {
   id: (farm) => farm.id,
   ...Object.fromEntries(TEXT_FIELDS.map((field) => [field.column, field.valueOf])),
@@ -30,7 +30,7 @@ const VALUES = {
   validation_notes: (farm, { findings, describe }) => findings.map((finding) => describe(finding)),
   accepted_warnings: (farm) => farm.accepted && JSON.stringify(farm.accepted),
   capture_notes: writeCaptureNotes,
-  export_key: (farm, { country }) => writeExportKey(farm, country),
+  export_key: (farm, { country, ownFields }) => writeExportKey(farm, country, ownFields),
 };
 
 // Programs count on the places of these, so further columns go after them.
@@ -42,7 +42,7 @@ export const EXPORT_HEADERS = [...new Set([...FIRST_HEADERS, ...Object.keys(VALU
 const GEOJSON_ONLY = ['commodity_other', 'computed_area_ha', 'geometry_type', 'accuracy_m'];
 const CSV_HEADERS = EXPORT_HEADERS.filter((header) => !GEOJSON_ONLY.includes(header));
 
-function csvFile(delimiter, ownHeaders, describe) {
+function csvFile(delimiter, ownFields, describe) {
   // Spreadsheets that part cells with semicolons write decimal commas.
   const number = delimiter === ',' ? (digits) => digits : (digits) => digits.replace('.', ',');
   const text = (value) => (value ? csvCell(guardFormula(value), delimiter) : '');
@@ -57,29 +57,36 @@ function csvFile(delimiter, ownHeaders, describe) {
   };
   const writers = [
     ...CSV_HEADERS.map((header) => cells[header] ?? ((farm, context) => text(VALUES[header](farm, context)))),
-    ...ownHeaders.map(ownField).map((field) => (farm) => text(field.valueOf(farm))),
+    ...ownFields.map((field) => (farm) => text(field.valueOf(farm))),
   ];
-  const head = BYTE_ORDER_MARK + csvLine([...CSV_HEADERS, ...ownHeaders.map(guardFormula)], delimiter);
+  const head = BYTE_ORDER_MARK + csvLine(
+    [...CSV_HEADERS, ...ownFields.map(({ column }) => guardFormula(column))],
+    delimiter,
+  );
   return {
     frame: {
       extension: 'csv', mimeType: 'text/csv', head, between: '', foot: '',
     },
     textOf(farm, country, findings) {
-      const context = { country, findings, describe };
+      const context = {
+        country, findings, describe, ownFields,
+      };
       return writers.map((write) => write(farm, context)).join(delimiter) + LINE_END;
     },
   };
 }
 
-function geoJsonFile(ownHeaders, describe) {
+function geoJsonFile(ownFields, describe) {
   const writers = [
     ...Object.entries(VALUES),
-    ...ownHeaders.map((header) => [header, ownField(header).valueOf]),
+    ...ownFields.map((field) => [field.column, field.valueOf]),
   ];
   return {
     frame: GEOJSON_FILE,
     textOf(farm, country, findings) {
-      const context = { country, findings, describe };
+      const context = {
+        country, findings, describe, ownFields,
+      };
       const properties = Object.create(null);
       writers.forEach((writer) => {
         properties[writer[0]] = writer[1](farm, context) ?? null;
@@ -99,4 +106,7 @@ function geoJsonFile(ownHeaders, describe) {
  */
 export const plainFile = ({
   format, delimiter = ',', ownHeaders = [], describe = describeInEnglish,
-}) => (format === 'csv' ? csvFile(delimiter, ownHeaders, describe) : geoJsonFile(ownHeaders, describe));
+}) => {
+  const ownFields = ownHeaders.map(ownField);
+  return format === 'csv' ? csvFile(delimiter, ownFields, describe) : geoJsonFile(ownFields, describe);
+};

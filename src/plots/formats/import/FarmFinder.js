@@ -1,5 +1,6 @@
 import { plotIdKey, zerolessKey } from '../../farm/plotIds.js';
 import { eachInSteps } from '../../steps.js';
+import { idStartOf } from '../export/euNames.js';
 import { siteMark } from '../exportKey.js';
 
 /** Finds the farm that a row speaks of. */
@@ -13,8 +14,12 @@ export class FarmFinder {
   // Null where several fit.
   byZerolessId = new Map();
 
+  zerolessMembers = new Map();
+
+  // Those without a plot ID, as an EU file names them.
+  byIdStart = new Map();
+
   constructor({ siteId, siteIds = [] }) {
-    this.siteId = siteId;
     this.siteMarks = new Set([siteId, ...siteIds].filter(Boolean).map(siteMark));
   }
 
@@ -22,7 +27,11 @@ export class FarmFinder {
     yield* eachInSteps(siteFarms, (farm) => {
       this.byId.set(farm.id, farm);
       farm.origin?.forEach(({ id }) => this.byOrigin.set(id, farm));
-      if (!farm.plotId) return;
+      if (farm.memberId) this.addMember(farm.memberId);
+      if (!farm.plotId) {
+        this.byIdStart.set(idStartOf(farm), farm);
+        return;
+      }
       const key = plotIdKey(farm.plotId);
       // Two devices may have given one ID each. Neither farm is then the one.
       this.byPlotId.set(key, [...this.byPlotId.get(key) ?? [], farm]);
@@ -31,6 +40,23 @@ export class FarmFinder {
       this.byZerolessId.set(zeroless, this.byZerolessId.has(zeroless) ? null : farm);
     });
     this.otherFarms = new Map(otherFarms.map((farm) => [farm.id, farm]));
+  }
+
+  addMember(memberId) {
+    if (!/^\d/.test(memberId)) return;
+    const key = zerolessKey(memberId);
+    const known = this.zerolessMembers.get(key);
+    this.zerolessMembers.set(key, known === undefined || known === memberId ? memberId : null);
+  }
+
+  /** A member ID with the zeros that a spreadsheet dropped, where only one member fits. */
+  memberSpelling(memberId) {
+    return this.zerolessMembers.get(memberId) ?? memberId;
+  }
+
+  /** The farm without a plot ID that has this `ProductionPlace`. */
+  withPlace(text) {
+    return this.byIdStart.get(text.slice(text.lastIndexOf(' ') + 1));
   }
 
   withId(id) {

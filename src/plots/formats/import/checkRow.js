@@ -82,6 +82,7 @@ function checkedRow(entry, choices, context) {
   const all = entry.findings.length > 0 ? findings.concat(entry.findings) : findings;
   if (!known) return rowOf(entry, 'valid', all, checked);
   checked.before = known;
+  if (checked.changes.length > 0) checked.farm.importedFrom = entry.id || undefined;
   return rowOf(entry, checked.changes.length > 0 ? 'update' : 'unchanged', all, checked);
 }
 

@@ -3,6 +3,7 @@ import { surveyFarms } from '../../checks/survey.js';
 import { givenCommodity, isMapped } from '../../farm/fields.js';
 import { medianPlace } from '../../geometry/medianPlace.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
+import { isEuFile } from '../table/cells.js';
 import { checkRow } from './checkRow.js';
 import { FarmFinder } from './FarmFinder.js';
 import { isKeylessExport, matchRows } from './matchRows.js';
@@ -94,7 +95,10 @@ export function* previewImport(table, chosen, siteFarms = [], world = {}) {
     siteId, sites = [], otherFarms = [], offersMends = false, compares = true,
   } = world;
   const matched = Object.entries(chosen.columns).filter(([, column]) => Number.isInteger(column));
-  const choices = { ...chosen, columns: Object.fromEntries(matched) };
+  const ignoresPlotIds = 'plot_id' in chosen.columns && !Number.isInteger(chosen.columns.plot_id);
+  const choices = {
+    ...chosen, ignoresPlotIds, isEuFile: isEuFile(table), columns: Object.fromEntries(matched),
+  };
   const finder = new FarmFinder({ siteId, siteIds: sites.map(({ id }) => id) });
   yield* withinProgress(finder.index(siteFarms, otherFarms), 0, 0.05);
   const countryOfSite = (id) => sites.find((site) => site.id === id)?.country ?? null;

@@ -8,7 +8,10 @@ import {
 import { plotIdKey } from '../../farm/plotIds.js';
 import { positionOf, sameRing } from '../../geometry/coordinates.js';
 import { distanceM } from '../../geometry/distance.js';
+import { hectaresOf, roundHectares } from '../../units.js';
+import { meansNothing } from '../../words.js';
 import { digestInFarm, digestInVersion } from '../exportKey.js';
+import { takenFinding } from './plotNumbers.js';
 
 const CONFLICT_M = 1000;
 const GEOMETRY = fieldNamed('geometry');
@@ -26,17 +29,25 @@ function sizeInputs(plot, known, choices) {
   if (plot.declaredSize === known.declaredSize && (plot.sizeUnit ?? known.sizeUnit) === known.sizeUnit) {
     return null;
   }
+  // As our EU files give it: in hectares, and for a boundary its area.
+  if (choices.isEuFile && plot.declaredSize === roundHectares(hectaresOf(known))) return null;
   const usualUnit = givenSize(known) === null ? choices.defaultUnit : known.sizeUnit;
   return { declaredSize: plot.declaredSize, sizeUnit: plot.sizeUnit ?? choices.unit ?? usualUnit };
 }
 
+/** Whether a name is only how an EU file, or a contractor's layer, labels this farm. */
+const isLabelOf = ({ farmerName, memberId, plotId }, name) => name !== farmerName && (
+  name === memberId || name === `${farmerName} (${memberId})` || name.split(' ').includes(plotId)
+);
+
 /** The inputs that a row would change. Only in our own export does an empty cell mean "remove this". */
 function inputsOf({ plot, known, bases }, choices, siteCountry) {
-  const isSaid = (value) => value || (bases && value === '');
+  const isSaid = (value) => (bases ? value || value === '' : value && !meansNothing(value));
   const inputs = sizeInputs(plot, known, choices) ?? {};
   TEXT_FIELDS.forEach(({ name }) => {
     if (isSaid(plot[name])) inputs[name] = plot[name];
   });
+  if (!bases && inputs.farmerName && isLabelOf(known, inputs.farmerName)) delete inputs.farmerName;
   if (isSaid(plot.accepted)) inputs.accepted = plot.accepted;
   if (plot.ownColumns) {
     const said = Object.entries(plot.ownColumns).filter(([, text]) => isSaid(text));
@@ -80,8 +91,8 @@ function proposedFarm(entry, choices, siteCountry) {
 /**
  * 'app' or 'both' when a field has changed here since the row was exported, and who changed it; else null.
  */
-function changedSince(field, { known, bases }, proposed, siteCountry, isKeyless) {
-  const byLastImport = changeTimeOf(known, field.name) === known.importedAt;
+function changedSince(field, { id, known, bases }, proposed, siteCountry, isKeyless) {
+  const byLastImport = known.importedFrom === id && changeTimeOf(known, field.name) === known.importedAt;
   if (bases.length === 0) return isKeyless && known.changedAt?.[field.name] && !byLastImport ? 'both' : null;
   const holds = (farm, version) => digestInFarm(field, farm, siteCountry) === digestInVersion(field, version);
   if (bases.some((version) => holds(known, version))) return null;
@@ -89,10 +100,6 @@ function changedSince(field, { known, bases }, proposed, siteCountry, isKeyless)
   // The same file corrected once more, or an agent's second visit.
   return byLastImport && !(proposed.capturedAt < known.capturedAt) ? null : 'both';
 }
-
-export const takenFinding = (plotId, rival) => (
-  { code: 'id-conflict', variant: 'taken', params: { text: plotId, name: rival.farmerName } }
-);
 
 function conflictOf(known, proposed, changes, rival) {
   if (rival) return takenFinding(proposed.plotId, rival);

@@ -1,6 +1,6 @@
 import { unitNamed } from '../../units.js';
 import { excerpt, remembering } from '../../words.js';
-import { sampleRows, valueText } from '../table/cells.js';
+import { isEuFile, sampleRows, valueText } from '../table/cells.js';
 import { readHeader } from '../table/readHeader.js';
 import { plainDigits, readPlainNumber, readingsOf } from '../values/numbers.js';
 
@@ -49,7 +49,8 @@ function hasDecimalCommas(table, columns) {
 export function sizeReader(table, choices, questions) {
   const { columns } = choices;
   const header = table.headers[columns.size];
-  const headerWord = columns.size === undefined ? null : readHeader(header).unit;
+  const isEuArea = header === 'Area' && isEuFile(table) && columns.size_unit === undefined;
+  const headerWord = isEuArea ? 'ha' : header && readHeader(header).unit;
   const readingsIn = remembering(splitSize);
   const unitOfWord = remembering(unitNamed);
   const evidence = remembering(() => (

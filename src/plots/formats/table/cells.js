@@ -48,3 +48,5 @@ export function sampleOf(items) {
 export const sampleRows = (table, column) => sampleOf(table.rows.filter(({ cells, fault }) => (
   !fault && (cells[column] ?? '') !== ''
 )));
+
+export const isEuFile = ({ headers }) => headers.includes('ProducerName') || headers.includes('ProductionPlace');

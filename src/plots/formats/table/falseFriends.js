@@ -1,4 +1,5 @@
 // A column that is matched to a field overwrites that field, so a header is not believed against its cells.
+import { readCommodity } from '../../commodities.js';
 import { unitNamed } from '../../units.js';
 import { fold } from '../../words.js';
 import { EXPORT_HEADERS } from '../export/plainFile.js';
@@ -27,28 +28,52 @@ function holdsCodes(table, column) {
   return 2 * (isPlace ? new Set(codes).size : codes.length) > texts.length;
 }
 
-/** Whether plots are counted from 1 under each name. Without member IDs, such numbers tell no plot apart. */
-function countsUnderNames(table, column, nameColumn) {
-  const names = new Set();
-  const namesWithFirst = new Set();
-  table.rows.forEach(({ cells }) => {
-    const code = cellText(cells[column]);
-    const name = cellText(cells[nameColumn]);
-    names.add(name);
-    if (code === '1' || code === '01' || code === 'P1') namesWithFirst.add(name);
+/** The rows of each value that a column holds more than once. */
+function repeatsIn(table, column) {
+  const rowsWith = new Map();
+  table.rows.forEach((row) => {
+    const code = valueText(row.cells[column]);
+    if (rowsWith.has(code)) rowsWith.get(code).push(row);
+    else if (code) rowsWith.set(code, [row]);
   });
-  return namesWithFirst.size > 1 && 2 * namesWithFirst.size > names.size;
+  return Array.from(rowsWith).filter(([, rows]) => rows.length > 1);
 }
 
-function isNoPlotId({ column, rank }, table, matchOf) {
+const shareOfRows = (table, repeats) => (
+  repeats.reduce((sum, [, rows]) => sum + rows.length, 0) / table.rows.length
+);
+
+/** Whether plots are counted afresh under each name or village. Such numbers tell no plot apart. */
+function countsAfresh(table, column, nameColumns) {
+  const nameOf = ({ cells }) => nameColumns.map((part) => cellText(cells[part])).join(' ').trim();
+  const isShared = ([code, rows]) => (
+    /^(\d\d?|[a-z])$/i.test(code) && new Set(rows.map(nameOf).filter(Boolean)).size > 1
+  );
+  return shareOfRows(table, repeatsIn(table, column).filter(isShared)) >= 0.5;
+}
+
+/**
+ * A "Farm ID" that two rows at a time share is the farm's, not a plot's. More may be a boundary's corners.
+ */
+const spansPlots = (table, column) => (
+  shareOfRows(table, repeatsIn(table, column).filter(([, rows]) => rows.length === 2)) >= 0.2
+);
+
+function isNoPlotId({ column, rank }, table, matchOf, matches) {
   const isFromWhisp = WHISP_HEADERS.every((header) => table.headers.includes(header));
   if (isFromWhisp && table.headers[column] === WHISP_HEADERS[0]) return true;
   if (rank === RANKS.lastResort && !holdsCodes(table, column)) return true;
-  return !matchOf('member_id') && countsUnderNames(table, column, matchOf('farmer_name')?.column);
+  if (matchOf('member_id') || rank === RANKS.own) return false;
+  const isOnlyId = !matches.some((other) => other.field === 'plot_id' && other.column !== column);
+  if (rank === RANKS.vague && isOnlyId && spansPlots(table, column)) return true;
+  const nameColumns = matches.filter(({ field }) => /^(farmer_name$|name_)/.test(field)).map((match) => match.column);
+  return countsAfresh(table, column, nameColumns);
 }
 
 // "location" may hold the names of places, and "has_polygon" yes or no.
-const holdsNoShapes = ({ column }, table) => holdsOnlyOther(table, column, (text) => /\d[\s.,°]+-?\d/.test(text));
+const holdsNoShapes = ({ column }, table) => (
+  holdsOnlyOther(table, column, (text) => /\d[\s.,°]+-?\d/.test(text))
+);
 
 // "Area" may be a part of the district.
 const holdsNoSizes = ({ column, rank }, table) => rank >= RANKS.vague
@@ -61,7 +86,11 @@ const TESTS = {
   point: holdsNoShapes,
   polygon: holdsNoShapes,
   plot_id: isNoPlotId,
-  size: holdsNoSizes,
+  // In a list of payments or inputs, "Total area" and "Product" are no news of the plot.
+  size: (match, table, matchOf) => holdsNoSizes(match, table)
+    || (match.rank >= RANKS.ending && /total/i.test(match.header) && updatesNoPosition(table, matchOf)),
+  commodity: ({ rank, column }, table, matchOf) => rank >= RANKS.vague && updatesNoPosition(table, matchOf)
+    && holdsOnlyOther(table, column, (text) => readCommodity(text).commodity !== 'other'),
   // These describe another column, and without it they are the user's own.
   size_unit: ({ column }, table, matchOf) => (!matchOf('size') || holdsNoSizes(matchOf('size'), table))
     && holdsOnlyOther(table, column, unitNamed),
@@ -84,5 +113,5 @@ export function isFalseFriend(match, table, matches) {
   if (keyColumn !== -1 && column > keyColumn) return true;
   if (Object.keys(HEADER_WORDS[field]).length === 0) return header !== field;
   if (header === field && field !== 'plot_id') return false;
-  return TESTS[field]?.(match, table, matchOf) ?? false;
+  return TESTS[field]?.(match, table, matchOf, matches) ?? false;
 }

@@ -98,7 +98,8 @@ export const HEADER_WORDS = {
   plot_id: {
     coded: `plot, parcel, field, farm unit, farm plot, garden, parcelle, champ, unité agricole, parcela,
       unidad de finca, predio, talhão, gleba, lahan, kebun, persil`,
-    vague: `farm id, farm code, polygon id, code plantation, id plantation, id lote, código de lote, id finca,
+    usual: 'unique plot id, plot unique id, code parce',
+    vague: `farm id, farm code, farm no, farm number, code exploitation, número de lote, polygon id, code plantation, id plantation, id lote, código de lote, id finca,
       código de finca, id da propriedade, código da propriedade`,
     lastResort: 'plot, parcel, parcelle, parcela, talhão, production place',
   },

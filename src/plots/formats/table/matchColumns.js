@@ -72,8 +72,8 @@ export function matchColumns(table) {
 }
 
 /** The column that names a new farm whose row names no farmer, as EU files may. Else -1. */
-export function placeColumnOf(table, { columns, numberPlots }) {
-  const isNameless = !numberPlots && !Number.isInteger(columns.farmer_name);
+export function placeColumnOf(table, { columns }) {
+  const isNameless = !Number.isInteger(columns.farmer_name);
   const namesPlace = (header) => readHeader(header).rank === RANKS.place;
   const column = isNameless && Number.isInteger(columns.plot_id) ? table.headers.findIndex(namesPlace) : -1;
   return column === -1 ? table.headers.findIndex((header) => fold(header) === 'productionplace') : column;
@@ -84,7 +84,7 @@ export function placeColumnOf(table, { columns, numberPlots }) {
  * user will be asked for the size of points that have none.
  */
 export function missingFields(table, columns, {
-  numberPlots, keepRefused, hasFarms, size, asksSize,
+  numberPlots, keepRefused, hasFarms, size, asksSize, rowsAreCorners,
 } = {}) {
   const has = (field) => Number.isInteger(columns[field]);
   // An update needs only an ID and what changes.
@@ -97,7 +97,7 @@ export function missingFields(table, columns, {
     farmer_name: has('farmer_name') || has('name_rest') || numberPlots
       || placeColumnOf(table, { columns }) !== -1,
     position: keepRefused || has('polygon') || has('point') || (has('latitude') && has('longitude')),
-    size: keepRefused || size || asksSize || has('size') || hasBoundaries(),
+    size: keepRefused || size || asksSize || rowsAreCorners || has('size') || hasBoundaries(),
   };
   return Object.keys(given).filter((field) => !given[field]);
 }
