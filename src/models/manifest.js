@@ -60,11 +60,11 @@ export const hiddenOwner = (manifest, { email, password, serverUrl }) => {
 
 /**
  * An e-mail address under another user id is the same person on a new or rebuilt server. Since anyone can
- * run a server, a new address claims hidden records only with their password, of which 0.1.0 kept no check.
+ * run a server, a new address claims hidden records only with their password.
  */
 const accountOf = (manifest, { user, serverUrl }, password) => {
   const mayClaim = (account) => account.id === manifest.current || account.owner.serverUrl === serverUrl
-    || !account.passwordCheck || fitsPassword(account, password);
+    || fitsPassword(account, password);
   return manifest.accounts.find(({ owner }) => owner?.user.id === user.id)
     ?? accountsOfEmail(manifest, user.email).find(mayClaim);
 };

@@ -14,8 +14,11 @@ import FarmFormScreen from '../screens/farmForm/FarmFormScreen';
 import FarmsScreen from '../screens/farms/FarmsScreen';
 import SiteMapScreen from '../screens/farms/SiteMapScreen';
 import ImportScreen from '../screens/import/ImportScreen';
-import { SCREENS as LOT_SCREENS } from '../screens/lots/screens';
-import { SCREENS as MEND_SCREENS } from '../screens/mend/screens';
+import LotFormScreen from '../screens/lots/LotFormScreen';
+import LotScreen from '../screens/lots/LotScreen';
+import LotsScreen from '../screens/lots/LotsScreen';
+import DoublesScreen from '../screens/mend/DoublesScreen';
+import RepairsScreen from '../screens/mend/RepairsScreen';
 import SiteFormScreen from '../screens/sites/SiteFormScreen';
 import SitesScreen from '../screens/sites/SitesScreen';
 import { colors } from '../themes/theme';
@@ -33,10 +36,13 @@ const SCREENS = {
   Boundary: BoundaryScreen,
   Import: ImportScreen,
   Export: ExportScreen,
+  Doubles: DoublesScreen,
+  Repairs: RepairsScreen,
+  Lots: LotsScreen,
+  LotForm: LotFormScreen,
+  Lot: LotScreen,
   Backup: BackupScreen,
   Settings: SettingsScreen,
-  ...LOT_SCREENS,
-  ...MEND_SCREENS,
 };
 
 const Stack = createStackNavigator();

@@ -1,5 +1,3 @@
-import { PARTS } from '../parts/all.js';
-
 /** Raise it when a check changes: stored farms are then checked again as they load. */
 export const RULES_VERSION = 2;
 
@@ -7,7 +5,7 @@ const CODES = {
   // The form cannot save it, and an import skips the row.
   refused: [
     'name-missing', 'name-too-long', 'text-too-long', 'order-ambiguous', 'row-unreadable', 'id-repeated',
-    'id-conflict', 'duplicate',
+    'id-conflict', 'duplicate', 'farm-deleted', 'other-site',
   ],
   // The same, unless the user keeps such rows as plots that are still to be mapped or measured.
   keepable: [
@@ -16,15 +14,15 @@ const CODES = {
     'self-intersection', 'multi-part', 'has-hole', 'geometry-type',
   ],
   // Stored so that someone can mend it, and kept out of the EU file.
-  error: ['polygon-required', 'area-too-small', 'area-too-large', 'country-unknown', 'held-back'],
+  error: ['polygon-required', 'area-too-small', 'area-too-large', 'not-cut-at-180', 'country-unknown', 'held-back'],
   warning: [
     'size-mismatch', 'tiny-plot', 'spike', 'low-accuracy', 'low-precision', 'side-not-walked', 'repaired',
     'commodity-missing', 'commodity-not-covered', 'overlap', 'same-place', 'far-from-site', 'date-unreadable',
-    'date-ambiguous',
+    'date-ambiguous', 'accepted-unreadable', 'not-compared',
   ],
 };
 
-const KINDS = new Map([CODES, ...PARTS.map((part) => part.codes)].flatMap(Object.entries)
+const KINDS = new Map(Object.entries(CODES)
   .flatMap(([kind, codes]) => codes.map((code) => [code, kind])));
 
 export const isKeepable = (finding) => KINDS.get(finding.code) === 'keepable';

@@ -1,4 +1,0 @@
-export default {
-  codes: {},
-  messages: {},
-};
