@@ -1,4 +1,4 @@
-import { idsFromElsewhere } from '../plots/formats/import/matchRows';
+import { idsFromElsewhere } from '../plots/formats/import/exportedRows';
 import { isStored } from '../plots/formats/import/previewImport';
 import { writeRefusedRows } from '../plots/formats/import/refusedRows';
 import { runForEach, runSteps } from './runSteps';

@@ -248,3 +248,10 @@ test.each([['Plot ID', 'name'], ['Plot ID', 'member-id'], ['Note', 'name']])('ou
     M2,GH-002,Ama,cocoa,2.4,,,${ring(0, 0, 100, 100)}`);
   expect(statusesOf(site.preview(site.export('eu', { producerNames }), { keepColumns: false }))).toEqual(['unchanged', 'unchanged']);
 });
+
+test('row numbers under `id`, in a file laid out like an export, tie no two farms together', () => {
+  const header = 'id,farmer_name,member_id,village,district,country,commodity,size,size_unit,latitude,longitude,polygon,captured_at';
+  site.import(`${header}\n1,Ama,,,,,cocoa,1,ha,6.204517,-2.487631,,`);
+  site.import(`${header}\n1,Kofi,,,,,cocoa,1,ha,6.206517,-2.487631,,`);
+  expect(site.farms.map((farm) => [farm.farmerName, farm.ownColumns])).toEqual([['Ama', { 'id (2)': '1' }], ['Kofi', { 'id (2)': '1' }]]);
+});

@@ -3,18 +3,14 @@ import { readServerAddress } from '../../src/api/serverAddress';
 import { siteWith } from '../storage/support';
 import { disk } from '../support/native/asyncStorage';
 import { onServer, register, startDevice } from './support/device';
-import { dropRequest, startTestServer } from './support/server';
+import { dropRequest, serverForFile, startTestServer } from './support/server';
 
 const NOTHING = { sites: [], farms: [] };
 
-let server;
+const server = serverForFile();
 let asha;
 let juma;
 let phone;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.reset();
   disk.mend();

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   setClock, siteWith, sortedById, storedKeys, truncate,
@@ -7,15 +8,11 @@ import { foregroundService } from '../support/native/notifee';
 import {
   onServer, register, startDevice, synced,
 } from './support/device';
-import { dropReply, dropRequest, startTestServer } from './support/server';
+import { dropReply, dropRequest, serverForFile } from './support/server';
 
-let server;
+const server = serverForFile();
 let account;
 let phone;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.reset();
   account = await register(server);
@@ -163,7 +160,9 @@ test('on Android a backup runs as a foreground service, and goes on if that is r
   jest.replaceProperty(Platform, 'OS', 'android');
   await siteWith(phone.records, 1);
   let shown;
-  server.onCall('/sync/push', 1, (pass) => {
+  server.onCall('/sync/push', 1, async (pass) => {
+    // The service of the last backup has to stop first.
+    await waitFor(() => expect(foregroundService.notification()).not.toBeNull());
     shown = foregroundService.notification();
     return pass();
   });

@@ -3,21 +3,17 @@ import { farmFields, setClock, siteWith } from '../storage/support';
 import {
   REVISION, asOldProgram, onServer, register, startDevice,
 } from './support/device';
-import { startTestServer } from './support/server';
+import { serverForFile } from './support/server';
 
 const HOUR = 3600000;
 const RING = [[37.000123, -3.251234], [37.001123, -3.251234], [37.001123, -3.250234], [37.000123, -3.251234]];
 
-let server;
+const server = serverForFile();
 let account;
 let asha;
 let juma;
 let site;
 let farm;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.reset();
   account = await register(server);

@@ -5,18 +5,14 @@ import { disk } from '../support/native/asyncStorage';
 import {
   REVISION, asOldProgram, onServer, register, startDevice, synced,
 } from './support/device';
-import { dropReply, startTestServer } from './support/server';
+import { dropReply, serverForFile } from './support/server';
 
-let server;
+const server = serverForFile();
 let account;
 let phone;
 let other;
 let site;
 let farms;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.reset();
   account = await register(server);

@@ -4,20 +4,16 @@ import { disk } from '../support/native/asyncStorage';
 import { network } from '../support/native/netinfo';
 import { appState } from '../support/native/system';
 import { register } from './support/device';
-import { startTestServer } from './support/server';
+import { serverForFile } from './support/server';
 
 const SECOND = 1000;
 const MINUTE = 60 * SECOND;
 
-let server;
+const server = serverForFile();
 let store;
 let records;
 let engine;
 let stop;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   [disk, network, server, appState].forEach((part) => part.reset());
   const app = createAppStore();

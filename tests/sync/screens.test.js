@@ -8,16 +8,12 @@ import {
   createSite, launchApp, press, resetPhone, startOffline, type,
 } from '../support/renderApp';
 import { PASSWORD, register, startDevice } from './support/device';
-import { dropRequest, startTestServer } from './support/server';
+import { dropRequest, serverForFile } from './support/server';
 
 const refuseSession = () => ({ status: 401, text: '{"code":"unauthorized"}' });
 
-let server;
+const server = serverForFile();
 let account;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   resetPhone();
   server.reset();

@@ -4,7 +4,7 @@ import { disk } from '../support/native/asyncStorage';
 import {
   asOldProgram, onServer, register, startDevice,
 } from './support/device';
-import { startTestServer } from './support/server';
+import { serverForFile } from './support/server';
 
 const { databases } = JSON.parse(readFileSync(join(__dirname, '../storage/fixtures/0.1.0.json'), 'utf8'));
 const LATER = '2026-11-03T09:00:00.000Z';
@@ -15,13 +15,9 @@ const summaryKey = Object.keys(databases.records).find((key) => key.startsWith(b
 const [farm] = JSON.parse(databases.records[bucketKey]).data;
 const { site } = JSON.parse(databases.records[summaryKey]).data;
 
-let server;
+const server = serverForFile();
 let account;
 let program;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   disk.reset();
   account = await register(server);

@@ -16,7 +16,7 @@ function rowReader(main, columns, headerWidth, index) {
   // A sheet that is laid out for printing repeats its columns side by side.
   const repeats = columns.filter((other) => other === main || (main.header && other.header === main.header));
   // A row that leaves its plot ID empty may still give its member ID.
-  const spares = columns.filter((other) => main.kind && other.kind && !repeats.includes(other));
+  const otherIdColumns = columns.filter((other) => main.kind && other.kind && !repeats.includes(other));
   const farmsOf = (entry) => index.holdersOf(entry).flatMap(({ farms }) => farms);
   // A row that gives one member another member's plot does not say who delivered.
   const contradict = (plot, member) => {
@@ -28,9 +28,9 @@ function rowReader(main, columns, headerWidth, index) {
   return (cells) => {
     const entryIn = ({ value, kind }) => ({ code: cells[value] ?? '', kind });
     const own = repeats.map(entryIn).filter(isCode);
-    const spare = spares.map(entryIn).find(isCode);
-    if (own.length === 1 && spare && contradict(own[0], spare)) return [];
-    const found = own.length === 0 && spare ? [spare] : own;
+    const otherId = otherIdColumns.map(entryIn).find(isCode);
+    if (own.length === 1 && otherId && contradict(own[0], otherId)) return [];
+    const found = own.length === 0 && otherId ? [otherId] : own;
     // An unquoted "12,5" shifts the cells after it, and a piece of a weight must not pass for a member.
     const isShifted = main.value > 0 && cells.slice(headerWidth).some(Boolean);
     return isShifted ? found.filter(({ code }) => !isNumeric(code)) : found;

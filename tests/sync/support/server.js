@@ -21,12 +21,12 @@ const forward = async (origin, request, body) => {
  * The real server behind a line that tests can spoil. `intercept(pass, call)` stands between the two:
  * `pass()` gets the server's reply, and returning nothing cuts the connection. `calls` lists what came by.
  */
-export const startTestServer = async ({ database = sqlite(), ...options } = {}) => {
+export const startTestServer = async ({ database = sqlite(), ...options } = {}, into = {}) => {
   await database.empty();
   let child;
   let origin;
 
-  const server = {
+  const server = Object.assign(into, {
     calls: [],
     intercept: null,
     async start() {
@@ -59,7 +59,7 @@ export const startTestServer = async ({ database = sqlite(), ...options } = {}) 
       server.calls = [];
       server.intercept = null;
     },
-  };
+  });
 
   const line = createServer(async (request, response) => {
     try {
@@ -84,6 +84,14 @@ export const startTestServer = async ({ database = sqlite(), ...options } = {}) 
       await database.remove();
     },
   });
+};
+
+/** One server for all the tests of a file. */
+export const serverForFile = () => {
+  const server = {};
+  beforeAll(() => startTestServer({}, server));
+  afterAll(() => server.close());
+  return server;
 };
 
 export const dropRequest = () => undefined;

@@ -1,6 +1,8 @@
 import { plotIdKey } from '../../farm/plotIds.js';
 import { meansNothing } from '../../words.js';
 import { textReader } from '../rows/readRow.js';
+import { cellText, sampleOf } from '../table/cells.js';
+import { RANKS, readHeader } from '../table/readHeader.js';
 
 // "2" or "02", as a spreadsheet may write it.
 const PLAIN_NUMBER = /^0*(\d\d?)(?:[.,]0)?$/;
@@ -29,11 +31,26 @@ function restartsWithEachMember(pairs) {
 }
 
 /** Whether a site's plot IDs are `<member ID>-<number>` more often than bare numbers. */
-export const numbersWithinMembers = (farms) => farms.reduce((lead, { plotId, memberId }) => {
+const numbersWithinMembers = (farms) => farms.reduce((lead, { plotId, memberId }) => {
   if (!plotId) return lead;
   if (memberId && plotIdKey(plotId).startsWith(plotIdKey(`${memberId}-`))) return lead + 1;
   return /^\d+$/.test(plotId) || numberOf(plotId) ? lead - 1 : lead;
 }, 0) > 0;
+
+/**
+ * A column of plot IDs that only the site can tell: it holds the site's IDs, or numbers that need a member.
+ */
+export function plotIdColumnBySite(table, columns, siteFarms, finder) {
+  const taken = new Set(Object.values(columns));
+  // A row number may equal a plot ID by chance.
+  const isKnown = (text) => !/^\d{1,4}$/.test(text) && finder.withPlotId(text);
+  const sample = sampleOf(table.rows);
+  const column = table.headers.findIndex((header, index) => !taken.has(index) && (
+    2 * sample.filter(({ cells }) => isKnown(cellText(cells[index]))).length >= sample.length
+    || (readHeader(header).field === 'plot_id' && readHeader(header).rank < RANKS.vague && numbersWithinMembers(siteFarms))
+  ));
+  return column === -1 ? undefined : column;
+}
 
 export const takenFinding = (plotId, rival) => (
   { code: 'id-conflict', variant: 'taken', params: { text: plotId, name: rival.farmerName } }

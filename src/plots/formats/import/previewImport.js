@@ -5,8 +5,9 @@ import { medianPlace } from '../../geometry/medianPlace.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
 import { isEuFile } from '../table/cells.js';
 import { checkRow } from './checkRow.js';
+import { recogniseExport } from './exportedRows.js';
 import { FarmFinder } from './FarmFinder.js';
-import { isKeylessExport, matchRows } from './matchRows.js';
+import { matchRows } from './matchRows.js';
 import { settleRepeatedIds } from './repeatedIds.js';
 import { settleDoubles, settleDuplicates } from './twins.js';
 
@@ -103,10 +104,14 @@ export function* previewImport(table, chosen, siteFarms = [], world = {}) {
   yield* withinProgress(finder.index(siteFarms, otherFarms), 0, 0.05);
   const countryOfSite = (id) => sites.find((site) => site.id === id)?.country ?? null;
   const context = {
-    finder, offersMends, countryOfSite, siteCountry: countryOfSite(siteId), isKeyless: isKeylessExport(table),
+    finder,
+    offersMends,
+    countryOfSite,
+    siteCountry: countryOfSite(siteId),
+    ...recogniseExport(table, choices.columns, finder),
   };
 
-  const read = yield* withinProgress(matchRows(table, choices, siteFarms, finder), 0.05, 0.3);
+  const read = yield* withinProgress(matchRows(table, choices, siteFarms, context), 0.05, 0.3);
   const { entries, skipped, joinable } = yield* withinProgress(
     settleRepeatedIds(read.entries, choices),
     0.3,
