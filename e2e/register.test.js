@@ -2,11 +2,14 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DESK, startRig } from './support/browser.js';
 import {
-  button, chooseFile, confirmImport, createSite, download, importFile, openSite, press, see, startInSite, tick,
+  button, chooseFile, confirmImport, createSite, download, importFile, openSite, press, see, startInSite,
+  tick,
 } from './support/steps.js';
 
 const PLOTS = 1500;
-const placeOf = (index) => [6.100117 + Math.floor(index / 40) / 250, -2.900113 + (index % 40) / 250].map((n) => n.toFixed(6));
+const placeOf = (index) => (
+  [6.100117 + Math.floor(index / 40) / 250, -2.900113 + (index % 40) / 250].map((n) => n.toFixed(6))
+);
 const REGISTER = ['Member ID,Plot no,Name,Phone,Crop,Size (ha),Latitude,Longitude', ...Array.from({ length: PLOTS }, (_, index) => {
   const member = Math.floor(index / 2);
   return `M${member},${(index % 2) + 1},Grower ${member},02${member},cocoa,2.4,${placeOf(index)}`;
