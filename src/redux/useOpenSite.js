@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { CLOSED_SITE } from '../services/openSite';
@@ -14,13 +14,11 @@ const useOpenSite = (siteId) => {
   const { openSite } = useServices();
   const current = useSyncExternalStore(openSite.subscribe, openSite.view);
   const view = current.siteId === siteId ? current : CLOSED_SITE;
-  const { survey, version } = view;
-  const contents = useMemo(() => survey && { survey, version }, [survey, version]);
   const summary = useSelector((state) => selectSummary(state, siteId));
   const reload = useCallback(() => dispatch(showSite(siteId)), [dispatch, siteId]);
   useFocusEffect(reload);
   return {
-    ...view, contents, site: summary?.site, farmCount: summary?.farmCount, reload,
+    ...view, site: summary?.site, farmCount: summary?.farmCount, reload,
   };
 };
 

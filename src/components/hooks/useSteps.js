@@ -1,12 +1,11 @@
 import { startTransition, useEffect, useState } from 'react';
-import { runSteps } from '../../services/runSteps';
+import { giveWay, runSteps } from '../../services/runSteps';
 
 const START = { result: null, error: null, progress: 0 };
 
 /**
  * Keeps the result of a long computation. `makeSteps` must be memoised (or null): a new one cancels the
- * last, whose `result` stays on show while `busy`. With `quiet` no progress is told, and the result is drawn
- * without holding up the screen.
+ * last, whose `result` stays on show while `busy`. With `quiet` no progress is told.
  */
 const useSteps = (makeSteps, { quiet = false } = {}) => {
   const [state, setState] = useState(START);
@@ -17,13 +16,10 @@ const useSteps = (makeSteps, { quiet = false } = {}) => {
     const update = (changes) => {
       if (!signal.aborted) setState((last) => ({ ...last, ...changes }));
     };
-    const settle = (outcome) => {
-      const show = () => update({ ...START, ...outcome, madeBy: makeSteps });
-      if (quiet) startTransition(show);
-      else show();
-    };
+    const settle = (outcome) => startTransition(() => update({ ...START, ...outcome, madeBy: makeSteps }));
     const onProgress = quiet ? undefined : (progress) => update({ progress });
-    runSteps(makeSteps(), { signal, onProgress })
+    // The first steps would otherwise add to the draw that asked for them.
+    giveWay().then(() => runSteps(makeSteps(), { signal, onProgress }))
       .then((result) => settle({ result }), (error) => settle({ error }));
     return () => controller.abort();
   }, [makeSteps, quiet]);

@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
+import { throttled } from '../../services/runSteps';
 
 /**
  * Runs something that the user asked for, once at a time, so that a double tap does it once.
@@ -15,7 +16,7 @@ const useTask = () => {
     setError(null);
     setProgress(0);
     try {
-      await work({ onProgress: setProgress, signal: running.current.signal });
+      await work({ onProgress: throttled(setProgress), signal: running.current.signal });
       return true;
     } catch (failure) {
       if (failure.name !== 'AbortError') setError(failure);

@@ -1,5 +1,5 @@
 import {
-  useCallback, useEffect, useLayoutEffect, useRef, useState,
+  useCallback, useDeferredValue, useEffect, useLayoutEffect, useRef, useState,
 } from 'react';
 import useIsDesk from '../../components/farm/useIsDesk';
 import EmptyState from '../../components/layout/EmptyState';
@@ -29,7 +29,8 @@ const useAddedFarms = (navigation, siteId, onAdded) => {
 /** A site's farms: a list on a phone, and a table beside a map at a desk. */
 const FarmsScreen = ({ navigation, route: { params: { siteId } } }) => {
   const { t } = useText();
-  const Layout = useIsDesk() ? FarmDesk : FarmList;
+  // Deferred, so that a resized window draws the other layout in steps.
+  const Layout = useDeferredValue(useIsDesk()) ? FarmDesk : FarmList;
   const openSite = useOpenSite(siteId);
   const { site, contents } = openSite;
   const list = useListing(contents);

@@ -11,10 +11,14 @@ import { isMapped } from '../../plots/farm/fields';
 import { eachInSteps } from '../../plots/steps';
 import { colors, space } from '../../themes/theme';
 
-function* drawListing(survey, { table, rows, indexOf }, withOthers) {
+/** `listed` are some of the `drawn` rows, in the same order. */
+function* drawListing(survey, drawn, listed) {
   const [plots, near, far] = [[], [], []];
-  yield* eachInSteps(withOthers ? table.rows : rows, ({ id, farm, validation }) => {
-    const isListed = indexOf.has(id);
+  let nextListed = 0;
+  yield* eachInSteps(drawn, (row) => {
+    const { farm, validation } = row;
+    const isListed = row === listed[nextListed];
+    if (isListed) nextListed += 1;
     plots.push(shapeOf(farm, isListed ? validation : 'faint'));
     if (isListed && isMapped(farm)) (survey.isFar(farm) ? far : near).push(farm);
   });
@@ -26,7 +30,7 @@ function* drawListing(survey, { table, rows, indexOf }, withOthers) {
     // One stray plot would shrink all the others to a speck.
     region: regionAround(near) ?? whole,
     farCount: near.length > 0 ? far.length : 0,
-    unmappedCount: rows.length - near.length - far.length,
+    unmappedCount: listed.length - near.length - far.length,
   };
 }
 
@@ -40,9 +44,11 @@ const ListingMap = ({
   const { t } = useText();
   const survey = contents?.survey;
   const [showsFar, setShowsFar] = useState(false);
+  const listed = listing?.passed;
+  const drawn = withOthers ? listing?.table.rows : listed;
   const { result: drawing } = useSteps(useMemo(
-    () => survey && listing && (() => drawListing(survey, listing, withOthers)),
-    [survey, listing, withOthers],
+    () => survey && listed && (() => drawListing(survey, drawn, listed)),
+    [survey, drawn, listed],
   ), { quiet: true });
   const marks = useMemo(() => {
     const farm = contents?.survey.get(farmId);

@@ -99,13 +99,12 @@ function* filterRows(rows, { status, geometryType, commodity }) {
   return { passed, counts };
 }
 
-/**
- * Steps to what a site's list shows: its `rows`, their `ids` and `indexOf` each id, the `counts`, how many
- * farms the search `found` before the filters, the codes that are `missing`, and the site's whole `table`.
- */
-export function* listFarms(contents, criteria, t) {
-  const { query, filters, sort } = criteria;
-  const table = yield* tableOf(contents);
+const lastMatches = new WeakMap();
+
+/** What a search and filters leave of a table. The last is kept, so that a new sort gives the same one. */
+function* matchIn(table, { query, filters }) {
+  const last = lastMatches.get(table);
+  if (last?.query === query && last.filters === filters) return last;
   const { farms, missing } = yield* searchFarms(table.farms, query);
   let found = table.rows;
   if (farms !== table.farms) {
@@ -113,10 +112,27 @@ export function* listFarms(contents, criteria, t) {
     found = found.filter(({ farm }) => wanted.has(farm));
   }
   const { passed, counts } = yield* filterRows(found, filters);
+  lastMatches.set(table, {
+    query, filters, passed, counts, missing, found: found.length,
+  });
+  return lastMatches.get(table);
+}
+
+/**
+ * Steps to what a site's list shows: its `rows`, their `ids` and `indexOf` each id, the `counts`, how many
+ * farms the search `found` before the filters, the codes that are `missing`, and the site's whole `table`.
+ * `passed` holds the rows unsorted.
+ */
+export function* listFarms(contents, criteria, t) {
+  const { sort } = criteria;
+  const table = yield* tableOf(contents);
+  const {
+    passed, counts, found, missing,
+  } = yield* matchIn(table, criteria);
   const rows = yield* sortInSteps(passed, (row) => SORT_KEYS[sort.by](row, t), sort.descending);
   const indexOf = new Map();
   yield* eachInSteps(rows, ({ id }, index) => indexOf.set(id, index));
   return {
-    criteria, table, rows, ids: [...indexOf.keys()], indexOf, counts, found: found.length, missing,
+    criteria, table, passed, rows, ids: [...indexOf.keys()], indexOf, counts, found, missing,
   };
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText';
+import useSteps from '../../components/hooks/useSteps';
 import MapView from '../../components/map/MapView';
 import { regionAround, shapeOf } from '../../components/map/plotShapes';
 import SwitchRow from '../../components/controls/SwitchRow';
@@ -9,22 +10,25 @@ import { hasFinding } from '../../plots/checks/catalogue';
 import { isMapped } from '../../plots/farm/fields';
 import { isStored } from '../../plots/formats/import/previewImport';
 import { distanceM } from '../../plots/geometry/distance';
+import { eachInSteps } from '../../plots/steps';
 import { sizes, space } from '../../themes/theme';
 
-const drawRows = (rows) => {
-  const placed = rows.filter((row) => isStored(row) && isMapped(row.farm));
-  return {
-    // One stray plot would shrink all the others to a speck; its row tells of it.
-    region: regionAround(placed.filter((row) => !hasFinding(row, 'far-from-site')).map(({ farm }) => farm))
-      ?? regionAround(placed.map(({ farm }) => farm)),
-    plots: placed.map(({ farm, validation }) => shapeOf(farm, validation)),
-  };
-};
+function* drawRows(rows) {
+  const [plots, near, far] = [[], [], []];
+  yield* eachInSteps(rows, (row) => {
+    if (!isStored(row) || !isMapped(row.farm)) return;
+    plots.push(shapeOf(row.farm, row.validation));
+    (hasFinding(row, 'far-from-site') ? far : near).push(row.farm);
+  });
+  // One stray plot would shrink all the others to a speck; its row tells of it.
+  return { plots, region: regionAround(near) ?? regionAround(far) };
+}
 
 /** Where a file's plots lie, in words and on the map, so that swapped axes are noticed in time. */
 const FilePlace = ({ preview: { rows, centre }, choices, onChoose }) => {
   const { t, number } = useText();
-  const { region, plots } = useMemo(() => drawRows(rows), [rows]);
+  const drawing = useSteps(useMemo(() => () => drawRows(rows), [rows]), { quiet: true });
+  const { region, plots } = drawing.result ?? {};
   const inWords = () => {
     const [longitude, latitude] = centre;
     const kilometres = distanceM(region.slice(0, 2), region.slice(2)) / 1000;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import StorageProblems from '../../components/backup/StorageProblems';
 import AppText from '../../components/display/AppText';
@@ -56,4 +57,4 @@ const styles = StyleSheet.create({
   counts: { padding: space.sm },
 });
 
-export default PreviewOverview;
+export default memo(PreviewOverview);

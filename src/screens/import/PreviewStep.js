@@ -1,4 +1,6 @@
-import { useMemo, useRef, useState } from 'react';
+import {
+  useCallback, useMemo, useRef, useState,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Notice from '../../components/display/Notice';
@@ -39,10 +41,10 @@ const PreviewStep = ({
     [preview, group],
   );
 
-  const showGroup = (next) => {
+  const showGroup = useCallback((next) => {
     setGroup(next);
     if (next) list.current.scrollToOffset({ offset: isDesk ? 0 : tableTop.current });
-  };
+  }, [isDesk]);
   const confirm = () => saving.run(async (control) => {
     const job = await storeImport(records, {
       siteId, fileName: file.name, table: file.table, preview, choices, describe: message,

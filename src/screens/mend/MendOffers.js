@@ -12,10 +12,17 @@ import MendLine from './MendLine';
 import UndoLine from './UndoLine';
 import useLastMend from './useLastMend';
 
-function* countMendable(survey) {
-  const farms = survey.farms();
-  const repairs = (yield* findRepairable(farms)).length;
-  return { survey, repairs, doubles: (yield* findDoubles(farms)).length };
+const counted = new WeakMap();
+
+/** Kept until the site's `contents` change, since each return to the list asks again. */
+function* countMendable(contents) {
+  if (!counted.has(contents)) {
+    const { survey } = contents;
+    const farms = survey.farms();
+    const repairs = (yield* findRepairable(farms)).length;
+    counted.set(contents, { survey, repairs, doubles: (yield* findDoubles(farms)).length });
+  }
+  return counted.get(contents);
 }
 
 /** What can be mended in bulk in a site, and the last mend. Nothing where there is neither. */
@@ -27,9 +34,9 @@ const MendOffers = ({ siteId, style }) => {
   const lastMend = useLastMend(siteId);
   const isCurrent = isFocused && progress === null;
   const { result } = useSteps(useMemo(
-    () => (isCurrent && contents ? () => countMendable(contents.survey) : null),
+    () => (isCurrent && contents ? () => countMendable(contents) : null),
     [contents, isCurrent],
-  ));
+  ), { quiet: true });
   // A large change makes a new survey, of which the old counts say nothing.
   const counts = progress === null && result?.survey === contents?.survey ? result : null;
   const offers = [

@@ -29,51 +29,57 @@ const map = L.map('map', {
   fadeAnimation: false,
   trackResize: false,
 });
-L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
-addGrid(map);
-const plots = addPlotLayer(map);
-const showShape = addShapeLayer(map);
-const camera = createCamera(map);
-const position = addPositionLayer(map, camera);
-const markers = addMarkerLayer(map, camera, (id, point) => tellApp({ type: 'move', id, point }));
 
-const press = (latLng) => tellApp({
-  type: 'press', point: pointOf(latLng), markerId: markers.idAt(latLng), plotId: plots.idAt(latLng),
-});
+const start = () => {
+  L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
+  addGrid(map);
+  const plots = addPlotLayer(map);
+  const showShape = addShapeLayer(map);
+  const camera = createCamera(map);
+  const position = addPositionLayer(map, camera);
+  const markers = addMarkerLayer(map, camera, (id, point) => tellApp({ type: 'move', id, point }));
 
-let lastTap = null;
-map.on('click', ({ latlng, containerPoint }) => {
-  const isRepeat = lastTap && Date.now() - lastTap.at < REPEAT.ms
-    && containerPoint.distanceTo(lastTap.pixel) < REPEAT.pixels;
-  lastTap = { at: Date.now(), pixel: containerPoint };
-  if (!isRepeat) press(latlng);
-});
-map.on('keypress', ({ originalEvent: { key, target } }) => {
-  if (key === 'Enter' && target === map.getContainer()) press(map.getCenter());
-});
+  const press = (latLng) => tellApp({
+    type: 'press', point: pointOf(latLng), markerId: markers.idAt(latLng), plotId: plots.idAt(latLng),
+  });
 
-const HANDLERS = {
-  setup: ({ interactive, labels, tileTemplate }) => {
-    document.title = labels.map;
-    map.getContainer().setAttribute('aria-label', labels.map);
-    if (tileTemplate) addTiles(map, tileTemplate);
-    if (!interactive) return;
-    addControls(map, labels, position.centre);
-    camera.makeRoomForControls();
-  },
-  cover: camera.cover,
-  region: ({ region }) => camera.show(region),
-  plots: (message) => {
-    plots.receive(message);
-    if (!message.last) tellApp({ type: 'more' });
-  },
-  highlight: ({ ids }) => plots.highlight(ids),
-  shape: (shape) => {
-    showShape(shape);
-    markers.show(shape.markers);
-  },
-  position: position.show,
+  let lastTap = null;
+  map.on('click', ({ latlng, containerPoint }) => {
+    const isRepeat = lastTap && Date.now() - lastTap.at < REPEAT.ms
+      && containerPoint.distanceTo(lastTap.pixel) < REPEAT.pixels;
+    lastTap = { at: Date.now(), pixel: containerPoint };
+    if (!isRepeat) press(latlng);
+  });
+  map.on('keypress', ({ originalEvent: { key, target } }) => {
+    if (key === 'Enter' && target === map.getContainer()) press(map.getCenter());
+  });
+
+  const HANDLERS = {
+    setup: ({ interactive, labels, tileTemplate }) => {
+      document.title = labels.map;
+      map.getContainer().setAttribute('aria-label', labels.map);
+      if (tileTemplate) addTiles(map, tileTemplate);
+      if (!interactive) return;
+      addControls(map, labels, position.centre);
+      camera.makeRoomForControls();
+    },
+    cover: camera.cover,
+    region: ({ region }) => camera.show(region),
+    plots: (message) => {
+      plots.receive(message);
+      if (!message.last) tellApp({ type: 'more' });
+    },
+    highlight: ({ ids }) => plots.highlight(ids),
+    shape: (shape) => {
+      showShape(shape);
+      markers.show(shape.markers);
+    },
+    position: position.show,
+  };
+
+  listenToApp((message) => HANDLERS[message.type](message));
+  tellApp({ type: 'ready' });
 };
 
-listenToApp((message) => HANDLERS[message.type](message));
-tellApp({ type: 'ready' });
+// Each layer forces a layout, which on top of loading this script would stall a slow phone.
+setTimeout(start, 0);
