@@ -9,6 +9,9 @@ export const MAX_CLOCK_LEAD_MS = 24 * 60 * 60 * 1000;
 export const MAX_PAGE_RECORDS = 1000;
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 
+// For each account. A device that has missed more pushes than this compares everything once.
+export const MAX_MARKS = 10000;
+
 // About 600,000 farms of 30 corners.
 export const DEFAULT_QUOTA_MB = 1000;
 // What a row takes besides its body, so that tiny records count too.

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { MAX_MARKS } from '../limits.js';
+
 // PostgreSQL gives a bigint as a string, hence Number() on the way out.
 
 const recordsOf = (db, userId) => db.selectFrom('records').where('user_id', '=', userId);
@@ -43,6 +45,18 @@ export const findVersions = async (db, userId, kind, ids) => {
 
 export const findBodies = (db, userId, kind, ids) => findColumns(db, userId, kind, ids, ['id', 'body']);
 
+/** Keeps the account's last sequence number as a mark, and forgets the oldest past `MAX_MARKS`. */
+const addMark = async (trx, userId) => {
+  await trx.insertInto('marks').columns(['user_id', 'sequence'])
+    .expression(trx.selectFrom('users').select(['id', 'last_sequence']).where('id', '=', userId))
+    .execute();
+  const tooOld = trx.selectFrom('marks').select('sequence').where('user_id', '=', userId)
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .offset(MAX_MARKS);
+  await trx.deleteFrom('marks').where('user_id', '=', userId).where('sequence', '<=', tooOld).execute();
+};
+
 /** Gives the last sequence number that it used. The one before these stays known as a mark. */
 export const storeVersions = async (trx, userId, versions, firstSequence) => {
   const rows = versions.map((version, index) => ({
@@ -58,9 +72,7 @@ export const storeVersions = async (trx, userId, versions, firstSequence) => {
   await trx.insertInto('records').values(rows)
     .onConflict((conflict) => conflict.columns(['user_id', 'kind', 'id']).doUpdateSet(replaced))
     .execute();
-  await trx.insertInto('marks').columns(['user_id', 'sequence'])
-    .expression(trx.selectFrom('users').select(['id', 'last_sequence']).where('id', '=', userId))
-    .execute();
+  await addMark(trx, userId);
   const { sequence } = rows.at(-1);
   await trx.updateTable('users').set({ last_sequence: sequence }).where('id', '=', userId).execute();
   return sequence;

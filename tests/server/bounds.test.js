@@ -1,3 +1,5 @@
+import { openDatabase } from '../../server/database/open';
+import { MAX_MARKS } from '../../server/limits';
 import {
   aFarm, LATE, manyFarms, pullAll,
 } from './support/records';
@@ -9,10 +11,12 @@ const deletionOf = ({ id, siteId }, updatedAt) => ({
 });
 
 describe.each(DATABASES)('bounds on %s', (_, newDatabase) => {
+  let database;
   let server;
   let phone;
   beforeAll(async () => {
-    server = await testServer({ ...await newDatabase(), quotaMb: 20 });
+    database = await newDatabase();
+    server = await testServer({ ...database, quotaMb: 20 });
   });
   beforeEach(async () => {
     phone = await server.newUser();
@@ -27,6 +31,19 @@ describe.each(DATABASES)('bounds on %s', (_, newDatabase) => {
     return { farms, rejected: replies.flatMap(({ rejected }) => rejected) };
   };
   const piece = (path, text) => server.call(`/sync/pieces/${path}`, { token: phone.token, body: text && { text } });
+
+  test('only the latest marks are kept, and an older one counts as a rollback', async () => {
+    const { token, user } = (await server.register('marks@example.org')).body;
+    const owner = server.phoneWith(token);
+    const db = await openDatabase(database);
+    await db.insertInto('marks')
+      .values(Array.from({ length: MAX_MARKS }, (__, at) => ({ user_id: user.id, sequence: at + 1 })))
+      .execute();
+    await db.destroy();
+    for (const farm of manyFarms(2)) await owner.push({ farms: [farm] });
+    expect(await owner.pull({ mark: '1' })).toMatchObject({ code: 'rolled-back' });
+    expect((await owner.pull({ mark: '2' })).farms).toHaveLength(2);
+  });
 
   test('stale records are all accepted, with at most 2 MB of winners in the reply', async () => {
     const { farms } = await fill(50);
