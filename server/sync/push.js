@@ -13,7 +13,7 @@ import { Quota } from './Quota.js';
 import { toVersion } from './recordShape.js';
 import { replyText } from './replyText.js';
 import { kindsFor, nextSequence, requireMark } from './sequence.js';
-import { afterWholeRecord, bodyForWholeRecords } from './wholeRecord.js';
+import { afterBeatenRecord, afterWholeRecord, bodyForWholeRecords } from './wholeRecord.js';
 
 /** Returns a function that says of each size in turn whether it still fits. */
 const budgetOf = (bytes) => {
@@ -66,9 +66,12 @@ class Push {
   /** The version to store in place of `held`, or null when that stays. */
   successor(version, held) {
     if (!held) return version;
-    if (this.isWhole && version.updatedAt <= held.updatedAt) return null;
-    if (!held.body) throw new ServerProblem('send-again');
     const { kind, record } = version;
+    if (this.isWhole && version.updatedAt <= held.updatedAt) {
+      const keeper = held.body && afterBeatenRecord(kind, held.record, record);
+      return keeper ? toVersion(kind, keeper) : null;
+    }
+    if (!held.body) throw new ServerProblem('send-again');
     if (this.isWhole) return toVersion(kind, afterWholeRecord(kind, held.record, record));
     return hasSeen(record, held.record) && !hasSeen(held.record, record) ? version : null;
   }
@@ -101,6 +104,7 @@ class Push {
         if (after) {
           await this.store(after, before);
           held.set(version.id, after);
+          if (this.isWhole && after.updatedAt === before?.updatedAt) beaten.add(version.id);
         } else if (!this.isRepeat(version, before)) {
           beaten.add(version.id);
           if (!this.isWhole) throw new ServerProblem('changed-since');

@@ -5,8 +5,9 @@ import { KINDS } from '../../src/models/kinds.js';
 import { keeping, keptValue } from '../../src/models/merge.js';
 import { isBareDeletion } from '../../src/models/record.js';
 import {
-  editIdsOf, editedNamesOf, hasMissedEdit, traceOfEdit,
+  editIdsOf, editedNamesOf, hasMissedEdit, isAfter, restTimeOf, traceOfEdit,
 } from '../../src/models/seen.js';
+import { digest } from '../../src/plots/farm/digest.js';
 import { changeTimeOf } from '../../src/plots/farm/fields.js';
 
 // A program that pushes without a mark sends whole records, and may not know every field.
@@ -74,7 +75,9 @@ const afterDeletion = (stored, sent) => {
   const deletion = { ...sent, kept: undefined, ...traceOf(stored, ['deleted'], sent.updatedAt) };
   if (stored.deleted) return { ...stored, ...deletion, kept: stored.kept };
   // If it names a site that the farm has left, whoever sent it was out of date.
-  if (sent.siteId === stored.siteId || !hasMissedAppEdit(sent, stored, 'siteId')) return deletion;
+  const missedMove = sent.siteId !== stored.siteId && hasMissedAppEdit(sent, stored, 'siteId');
+  const missedBoundary = stored.polygon && hasMissedAppEdit(sent, stored, 'geometry');
+  if (!missedMove && !missedBoundary) return deletion;
   const whole = {
     ...stored, ...deletion, siteId: stored.siteId, kept: stored.kept,
   };
@@ -105,6 +108,36 @@ export const afterWholeRecord = (kind, stored, sent) => {
   const lost = changed.filter((field) => mayHaveMissed(sent, stored, field))
     .map((field) => keptValue(field.name, field.valueOf(stored), changeTimeOf(stored, field.name)));
   return keeping({ ...record, kept: stored.kept, ...traceOf(stored, names, sent.updatedAt) }, lost);
+};
+
+/** The record to keep them in, and the values that an earlier whole record may have set anew. */
+const beatenValues = (kind, stored, sent) => {
+  const isNewer = (name) => isAfter(sent.updatedAt, changeTimeOf(stored, name));
+  if (isBareDeletion(stored)) {
+    const holder = { ...sent, ...stored, kept: undefined };
+    return { holder, values: sent.polygon && isNewer('geometry') ? [['deleted', false]] : [] };
+  }
+  const { record, changed } = overlay(kind, stored, sent);
+  const mayBeWalked = sent.polygon && isAfter(sent.updatedAt, restTimeOf(stored));
+  const values = changed
+    .filter(({ name }) => isNewer(name) || (name === 'geometry' && mayBeWalked))
+    .map((field) => [field.name, field.valueOf(record)]);
+  return { holder: stored, values };
+};
+
+/**
+ * What to store when a whole record loses to an edit of the app's that it has not seen, or null. The program
+ * will take the winner for its own, so what it brought is kept.
+ */
+export const afterBeatenRecord = (kind, stored, sent) => {
+  const isUnaware = editedNamesOf(stored).some((name) => hasMissedAppEdit(sent, stored, name));
+  if (sent.deleted || !isUnaware) return null;
+  const { holder, values } = beatenValues(kind, stored, sent);
+  // The id follows from the push, so that a repeat keeps nothing twice.
+  const lost = values
+    .map(([name, value]) => keptValue(name, value, sent.updatedAt, digest(sent.updatedAt + name)))
+    .filter(({ id }) => !editIdsOf(stored, 'kept').includes(id));
+  return lost.length > 0 ? keeping(holder, lost) : null;
 };
 
 /** A stored body as such a program gets it: until the app has edited the record, with nothing added. */

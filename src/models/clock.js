@@ -30,11 +30,20 @@ export const redated = (record, { skew }) => {
   const saved = Date.parse(savedAt ?? record.updatedAt);
   // The clock may have been set since the save. Then the likeliest time is the nearest that is possible.
   const real = [saved + skew, saved].find((time) => time > floor && time <= latest) ?? Math.min(saved, now);
-  const time = new Date(Math.max(real, floor + 1)).toISOString();
-  const fix = (each) => (Date.parse(each) > floor ? time : each);
+
+  // The edits keep their order, by which an import tells its own changes from later ones.
+  const keys = ['createdAt', 'updatedAt', 'importedAt'].filter((key) => key in record);
+  const allTimes = [...keys.map((key) => record[key]), ...Object.values(record.changedAt ?? {})];
+  const latestFirst = [...new Set(allTimes.map(Date.parse))].filter((time) => time > floor)
+    .sort((one, other) => other - one);
+  const last = Math.max(real, floor + latestFirst.length);
+  const fix = (time) => {
+    const rank = latestFirst.indexOf(Date.parse(time));
+    return rank < 0 ? time : new Date(last - rank).toISOString();
+  };
 
   const next = { ...record, unsent: {} };
-  ['createdAt', 'updatedAt', 'importedAt'].filter((key) => key in record).forEach((key) => {
+  keys.forEach((key) => {
     next[key] = fix(record[key]);
   });
   if (record.changedAt) {

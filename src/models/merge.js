@@ -8,14 +8,13 @@ import {
   deleted, edited, isBareDeletion, timeAfter, withSyncState,
 } from './record.js';
 import {
-  editIdsOf, editedNamesOf, hasMissedEdit, hasSeen, hasSeenField, restTimeOf,
+  editIdsOf, editedNamesOf, hasMissedEdit, hasSeen, hasSeenField, isAfter, restTimeOf,
 } from './seen.js';
 
-const isAfter = (time, other) => Date.parse(time) > Date.parse(other);
 const laterOf = (time, other) => (isAfter(time, other) ? time : other);
 
-export const keptValue = (field, value, changedAt) => ({
-  id: newKeySuffix(), field, value, changedAt,
+export const keptValue = (field, value, changedAt, id = newKeySuffix()) => ({
+  id, field, value, changedAt,
 });
 
 /**
@@ -53,12 +52,18 @@ const jointKept = (local, remote) => {
   ];
 };
 
+/** A server of release 0.1.0 let a stale point replace a boundary, which may be left only on this device. */
+const mayHaveDroppedBoundary = (local, remote) => (
+  local.polygon && !remote.polygon && !remote.deleted && isAfter(restTimeOf(remote), restTimeOf(local))
+);
+
 const mergeFields = (kind, local, remote) => {
   const lost = [];
   const values = differingFields(kind, local, remote).map((field) => {
     const { name } = field;
-    const [localSaw, remoteSaw] = [hasSeenField(local, remote, name), hasSeenField(remote, local, name)];
-    if (localSaw || remoteSaw) return [field, field.valueOf(remoteSaw ? remote : local)];
+    const isInDoubt = name === 'geometry' && mayHaveDroppedBoundary(local, remote);
+    if (hasSeenField(remote, local, name) && !isInDoubt) return [field, field.valueOf(remote)];
+    if (hasSeenField(local, remote, name)) return [field, field.valueOf(local)];
     const localWins = isAfter(changeTimeOf(local, name), changeTimeOf(remote, name));
     const [winner, loser] = localWins ? [local, remote] : [remote, local];
     lost.push(keptValue(name, field.valueOf(loser), changeTimeOf(loser, name)));
@@ -106,14 +111,16 @@ const mergeUnaware = (kind, local, remote) => {
     lost.push(...outcome.lost);
   }
 
+  // After both, since an open form tells by this time whether its farm has changed.
+  const latest = laterOf(local.updatedAt, remote.updatedAt);
   return keeping({
-    ...record, ...jointTrace(local, remote), kept, updatedAt: timeAfter(remote.updatedAt, local.updatedAt),
+    ...record, ...jointTrace(local, remote), kept, updatedAt: timeAfter(latest, latest),
   }, lost);
 };
 
 /** The version that both sides should end with. It is pending unless it is the server's. */
 export const merged = (kind, local, remote) => {
-  if (hasSeen(remote, local)) return withSyncState(remote, 'synced');
+  if (hasSeen(remote, local) && !mayHaveDroppedBoundary(local, remote)) return withSyncState(remote, 'synced');
   return withSyncState(hasSeen(local, remote) ? local : mergeUnaware(kind, local, remote), 'pending');
 };
 

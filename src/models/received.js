@@ -89,6 +89,7 @@ const READERS = {
     unwalkedSides: only(isListOf((side) => isListOf(isPair)(side) && side.length === 2)),
     capturedAt: only(isTime),
     importedAt: only(isTime),
+    importedFrom: only(isText),
     source: only((source) => ['captured', 'manual', 'imported'].includes(source)),
     repaired: only(isText),
     lowAccuracy: Boolean,

@@ -7,6 +7,8 @@ export const isTime = (value) => (
   typeof value === 'string' && /^\d{4}-\d\d-\d\d/.test(value) && !Number.isNaN(Date.parse(value))
 );
 
+export const isAfter = (time, other) => Date.parse(time) > Date.parse(other);
+
 export const editIdsOf = (record, name) => (
   Array.isArray(record.editIds?.[name]) ? record.editIds[name].filter((id) => typeof id === 'string') : []
 );

@@ -134,6 +134,16 @@ describe.each([['first', () => meet(asha, juma)], ['last', () => meet(juma, asha
   });
 });
 
+test('a form that was opened before a backup undoes nothing that the backup merged', async () => {
+  await change(asha, { polygon: RING });
+  await asha.backUp();
+  await change(juma, { memberId: 'M-9' });
+  const before = await farmOn(juma);
+  await juma.backUp();
+  await juma.records.editFarms(site.id, [{ before, after: reviseFarm(before, { village: 'Uru' }).farm }]);
+  expect((await meet()).farms).toMatchObject([{ polygon: RING, memberId: 'M-9', village: 'Uru' }]);
+});
+
 test('undoing a deletion that is backed up is no conflict', async () => {
   const steps = await asha.records.editFarms(site.id, [{ before: await farmOn(asha), after: null }]);
   await meet();
@@ -185,6 +195,19 @@ describe.each([
     });
     expect((await meet()).farms).toMatchObject([{ village: 'Third' }]);
     expect(asha.records.keptCount()).toBe(0);
+  });
+
+  test('a boundary walked after an import is not taken for part of it', async () => {
+    await asJuma(async () => {
+      const before = await farmOn(juma);
+      const after = { ...reviseFarm(before, { village: 'Uru' }).farm, importedFrom: 'row-1' };
+      await juma.records.saveImport(site.id, { edits: [{ before, after }], job: {} });
+      await change(juma, { polygon: RING });
+      await juma.backUp();
+    });
+    const [{ changedAt, importedAt, importedFrom }] = (await meet()).farms;
+    expect([importedFrom, importedAt]).toEqual(['row-1', changedAt.village]);
+    expect(Date.parse(changedAt.geometry)).toBeGreaterThan(Date.parse(importedAt));
   });
 
   test.each([['earlier', -1, 'Of Asha'], ['later', 1, 'Of Juma']])('his %s edit is judged as such', async (__, order, winner) => {
@@ -282,6 +305,46 @@ describe('a program that pushes whole records', () => {
     expect((await meet()).farms).toMatchObject([
       { plotId: 'P-7', village: 'Uru', kept: [{ field: 'geometry', value: { polygon: RING } }] },
     ]);
+  });
+
+  describe.each([
+    ['corrected', () => change(asha, { memberId: 'M-9' }), { memberId: 'M-9' }],
+    ['deleted', () => remove(asha), { deleted: true }],
+  ])('having walked a boundary offline for a farm that the app then %s', (_, inApp, winner) => {
+    test('is told that it lost, and the boundary can be taken back, once', async () => {
+      await pause();
+      const walked = { farms: [minimal({ farmerName: 'Farmer 0', polygon: RING, updatedAt: new Date() })] };
+      await inApp();
+      await asha.backUp();
+      const push = () => asOldProgram(asha).push(walked);
+      const reply = { accepted: [farm.id], newer: { farms: [winner] } };
+      expect([await push(), await push()]).toMatchObject([reply, reply]);
+      await meet();
+      await choose(juma, true);
+      await push();
+      expect((await meet()).farms).toMatchObject([{ polygon: RING }]);
+      expect(asha.records.keptCount()).toBe(0);
+    });
+  });
+
+  test('leaves nothing to choose by sending an old copy again', async () => {
+    await change(asha, { polygon: RING, village: 'Uru' });
+    await asha.backUp();
+    await asOldProgram(asha).push({ farms: [farm] });
+    expect((await meet()).farms).toMatchObject([{ polygon: RING, village: 'Uru' }]);
+    expect(asha.records.keptCount()).toBe(0);
+  });
+
+  test('deletes a farm, and a boundary that it has not seen can be taken back', async () => {
+    await change(asha, { polygon: RING });
+    await asha.backUp();
+    const deletion = {
+      id: farm.id, siteId: site.id, deleted: true, updatedAt: soon(),
+    };
+    await asOldProgram(asha).push({ farms: [deletion] });
+    expect((await meet()).farms).toEqual([]);
+    await choose(asha, true);
+    expect((await meet()).farms).toMatchObject([{ polygon: RING }]);
   });
 
   test('may change one field again and again, with nothing to choose', async () => {

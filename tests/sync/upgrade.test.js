@@ -70,3 +70,13 @@ test('an edit that it left unsent loses nothing that another device has changed'
     memberId: '008', kept: expect.arrayContaining([expect.objectContaining({ field: 'village', value: 'Uru' })]),
   });
 });
+
+test('a boundary that is left only on this phone can be taken back', async () => {
+  const polygon = [[37.0001, -3.2512], [37.0011, -3.2512], [37.0011, -3.2502], [37.0001, -3.2512]];
+  const overwritten = { id: 'overwritten', updatedAt: LATEST, polygon: null };
+  await program.push({ farms: [{ ...farm, ...overwritten }] });
+  await (await upgradedPhone({ id: 'overwritten', polygon, updatedAt: LATER })).backUp();
+  expect((await onServer(account)).farms.find(({ id }) => id === 'overwritten')).toMatchObject({
+    polygon: null, kept: [{ field: 'geometry', value: { polygon } }],
+  });
+});
