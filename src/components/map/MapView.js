@@ -1,5 +1,5 @@
 import {
-  useCallback, useEffect, useEffectEvent, useMemo, useRef, useState,
+  useCallback, useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -32,6 +32,8 @@ const MapView = ({
   const serverUrl = useSelector(selectServerUrl);
   const tilesUrl = serverUrl && `${serverUrl}/tiles/`;
   const html = useMemo(() => mapHtml(tilesUrl), [tilesUrl]);
+  // A screen and the map's frame in one draw would stall a slow machine.
+  const isScreenDrawn = useDeferredValue(true, false);
   const frame = useRef(null);
   const unsentPlots = useRef(null);
   const name = label ?? t('map.label');
@@ -91,15 +93,17 @@ const MapView = ({
   return (
     <View style={[styles.map, style]}>
       <View style={[styles.frame, !interactive && styles.still]}>
-        <MapFrame
-          key={attempt}
-          ref={frame}
-          html={html}
-          label={name}
-          interactive={interactive}
-          onMessage={receive}
-          onGone={restart}
-        />
+        {isScreenDrawn && (
+          <MapFrame
+            key={attempt}
+            ref={frame}
+            html={html}
+            label={name}
+            interactive={interactive}
+            onMessage={receive}
+            onGone={restart}
+          />
+        )}
       </View>
       {!page && overdueAttempt === attempt && (
         <Notice

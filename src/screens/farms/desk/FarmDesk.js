@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,9 +56,7 @@ const DeskMap = ({
   const followed = !farm || selection.ids?.has(farm.id) ? selection.farms : null;
   const focus = useMemo(() => regionAround(followed ?? (farm ? [farm] : [])), [followed, farm]);
   const highlighted = useMemo(() => [...selection.ids ?? []], [selection.ids]);
-  // The table and the map's frame in one draw would stall a slow machine.
-  const isTableDrawn = useDeferredValue(true, false);
-  return isTableDrawn && (
+  return (
     <ListingMap
       withOthers
       contents={contents}
