@@ -27,8 +27,13 @@ const NO_VALUE = new Set([
   '-', '--', '---', '–', '—', '?', 'na', 'n/a', 'n.a.', 'n/d', '#n/a', 'nan', 'null', 'none', 'nil', 'undefined',
 ]);
 
+// Nearly every cell is told from these by its first letter, which saves lowering its case.
+const NO_VALUE_STARTS = new Set(Array.from(NO_VALUE).flatMap(([first]) => [first, first.toUpperCase()]));
+
 /** Whether trimmed text is what people and programs write for "nothing here". */
-export const meansNothing = (text) => text === '' || (text.length < 10 && NO_VALUE.has(text.toLowerCase()));
+export const meansNothing = (text) => (
+  text === '' || (NO_VALUE_STARTS.has(text[0]) && text.length < 10 && NO_VALUE.has(text.toLowerCase()))
+);
 
 /** Shortens a user's text for quoting in a message. */
 export const excerpt = (text) => (text.length > 40 ? `${text.slice(0, 40)}…` : text);

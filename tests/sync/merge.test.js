@@ -112,6 +112,17 @@ describe.each([['first', () => meet(asha, juma)], ['last', () => meet(juma, asha
     expect(juma.records.keptCount()).toBe(0);
   });
 
+  test('undoing a deletion brings the farm back with a boundary that was walked meanwhile', async () => {
+    await change(asha, { polygon: RING });
+    await pause();
+    await juma.records.mendFarms(site.id, [{ before: await farmOn(juma), after: null }], {});
+    await sync();
+    const [{ id }] = await juma.records.listMends(site.id);
+    await juma.records.undoMend(site.id, id);
+    expect((await sync()).farms).toMatchObject([{ polygon: RING }]);
+    expect(asha.records.keptCount()).toBe(0);
+  });
+
   test('left deleted, nothing of the farmer stays on the server', async () => {
     await change(asha, { polygon: RING });
     await remove(juma);

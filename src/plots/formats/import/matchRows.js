@@ -63,7 +63,7 @@ export function* matchRows(table, choices, siteFarms, context) {
   const kept = ownColumns.filter(({ isKept }) => isKept);
   const readRow = rowReader(table, choices, siteFarms);
   const readPlotId = columns.plot_id !== undefined
-    && plotIdReader(table, { ...choices, columns }, siteFarms, finder);
+    && (yield* plotIdReader(table, { ...choices, columns }, siteFarms, finder));
   const placeColumn = table.headers.indexOf('ProductionPlace');
   const textAt = textReader(table);
 
@@ -90,7 +90,7 @@ export function* matchRows(table, choices, siteFarms, context) {
     const { id, versions } = exported;
     // An export's plot IDs are whole already.
     const identity = readPlotId
-      && (versions.length > 0 ? { plotId: textAt(cells[columns.plot_id]) } : readPlotId(source));
+      && (versions.length > 0 ? { plotId: textAt(cells[columns.plot_id]) } : readPlotId(index));
     let match = findFarm(exported, identity?.plotId, cells);
     if (match?.isElsewhere) match = { ...(choices.otherSites !== 'copy' && match), isFromOtherSite: true };
     const { plot, findings, fallbackName } = readRow(source, index + 1, match?.known);

@@ -1,4 +1,5 @@
 import { plotIdKey } from '../../farm/plotIds.js';
+import { eachInSteps } from '../../steps.js';
 import { meansNothing } from '../../words.js';
 import { textReader } from '../rows/readRow.js';
 import { cellText, sampleOf } from '../table/cells.js';
@@ -57,10 +58,11 @@ export const takenFinding = (plotId, rival) => (
 );
 
 /**
- * Makes the reader of a row's `{ plotId, finding }`. A number within a member becomes `<member ID>-<number>`.
- * The site's own IDs decide that before the file does, so that a file of one row matches too.
+ * Makes the reader of the nth row's `{ plotId, finding }`. A number within a member becomes `<member
+ * ID>-<number>`. The site's own IDs decide that before the file does, so that a file of one row matches
+ * too.
  */
-export function plotIdReader(table, { columns, plotNumbers }, siteFarms, finder) {
+export function* plotIdReader(table, { columns, plotNumbers }, siteFarms, finder) {
   const textAt = textReader(table);
   const codeAt = (cell) => {
     const text = textAt(cell);
@@ -72,15 +74,17 @@ export function plotIdReader(table, { columns, plotNumbers }, siteFarms, finder)
       code, memberId: finder.memberSpelling(codeAt(cells[columns.member_id])), number: numberOf(code),
     };
   };
+  const pairs = [];
+  yield* eachInSteps(table.rows, (row) => pairs.push(pairOf(row)), 0, 0);
   // A file of refused rows says how the whole file was numbered.
   let joins = plotNumbers && plotNumbers === 'in-member';
   const joinsNumbers = () => {
-    joins ??= numbersWithinMembers(siteFarms) || restartsWithEachMember(table.rows.map(pairOf));
+    joins ??= numbersWithinMembers(siteFarms) || restartsWithEachMember(pairs);
     return joins;
   };
 
-  return (source) => {
-    const { code, memberId, number } = pairOf(source);
+  return (index) => {
+    const { code, memberId, number } = pairs[index];
     if (!number) return { plotId: code };
     const joined = [number, LABEL.exec(code)?.[1]].filter(Boolean).map((each) => `${memberId}-${each}`);
     const known = memberId && joined.find((plotId) => finder.withPlotId(plotId));

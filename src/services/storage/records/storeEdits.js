@@ -26,7 +26,11 @@ export const settleEdits = async (snapshot, summary, edits, signal) => {
       // A farm that was deleted and purged meanwhile has only itself to follow.
       const previous = before ?? snapshot.farm(source.id)
         ?? (source.createdAt ? deletedFarm(source, now) : null);
-      const fields = { remoteId: null, ...rebased(edit, before), siteId: before?.siteId ?? summary.site.id };
+      // One that still holds another device's edit comes back with it.
+      const values = !before && previous?.kept
+        ? rebased({ ...edit, before: source }, previous)
+        : rebased(edit, before);
+      const fields = { remoteId: null, ...values, siteId: before?.siteId ?? summary.site.id };
       const after = editedFarm(fields, previous, now);
       farms.push(after);
       made.push({ before, after });
