@@ -1,4 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import {
+  startTransition, useCallback, useMemo, useState,
+} from 'react';
 import useSteps from '../../components/hooks/useSteps';
 import useText from '../../i18n/useText';
 import {
@@ -19,7 +21,7 @@ const useListing = (contents) => {
   const actions = useMemo(() => ({
     search: (query) => change(() => ({ query })),
     filter: (changes) => change(({ filters }) => ({ filters: { ...filters, ...changes } })),
-    sortBy: (by) => change(({ sort }) => ({ sort: nextSort(sort, by) })),
+    sortBy: (by) => startTransition(() => change(({ sort }) => ({ sort: nextSort(sort, by) }))),
     showAll: () => change(() => ({ query: '', filters: NO_FILTERS })),
     reset: () => change(() => EVERYTHING),
   }), [change]);
