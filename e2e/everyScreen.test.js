@@ -6,6 +6,8 @@ import { enlargeText } from './support/largeText.js';
 import { see } from './support/steps.js';
 import { tour, TOUR_DEVICE } from './support/tour.js';
 
+const SETTLE_MS = 300;
+
 let rig;
 before(async () => {
   rig = await startRig();
@@ -19,6 +21,8 @@ const seriousViolations = async (page) => {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
   await page.setViewportSize(viewport);
+  // The panes follow the window a moment later, and would move from under the next click.
+  await page.waitForTimeout(SETTLE_MS);
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
@@ -48,7 +52,7 @@ VISITS.forEach(([name, { language, viewport, large }]) => {
     const faults = [];
     await tour(page, language, async (screen) => {
       if (large) await enlargeText(page);
-      await page.waitForTimeout(300);
+      await page.waitForTimeout(SETTLE_MS);
       faults.push(...[...await seriousViolations(page), ...await brokenTexts(page)].map((fault) => `${screen}, ${fault}`));
     });
     assert.deepEqual(faults, []);
