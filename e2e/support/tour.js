@@ -81,7 +81,7 @@ export const tour = async (page, language, visit) => {
     await page.getByRole('row', overlapping).first().click();
     await stop('desk', 'details.title');
   } else await page.getByRole('button', overlapping).first().click();
-  await page.getByRole('heading', { name: label('details.title'), exact: true }).waitFor();
+  await page.getByRole('heading', { name: label('details.title'), exact: true, level: 1 }).waitFor();
   await stop('details', 'details.mends.giveStrip');
   await stop('repair', 'common.close', 'common.back', 'farms.import');
 
