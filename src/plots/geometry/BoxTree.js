@@ -54,17 +54,19 @@ function place(start, entry) {
   }
 }
 
+function searchLeaf(entries, west, south, east, north, test) {
+  for (let index = 0, { length } = entries; index < length; index += 1) {
+    const { box } = entries[index];
+    if (box.west <= east && box.east >= west && box.south <= north && box.north >= south
+      && test(entries[index])) return true;
+  }
+  return false;
+}
+
 /** `slanted` is the box searched for where bands can rule squares out, else null. */
 function search(node, west, south, east, north, slanted, test) {
-  const { quarters, entries } = node;
-  if (quarters === null) {
-    for (let index = 0, { length } = entries; index < length; index += 1) {
-      const { box } = entries[index];
-      if (box.west <= east && box.east >= west && box.south <= north && box.north >= south
-        && test(entries[index])) return true;
-    }
-    return false;
-  }
+  const { quarters } = node;
+  if (quarters === null) return searchLeaf(node.entries, west, south, east, north, test);
   // The nearest quarter first: there a search among stacked plots ends soonest.
   const first = (west < node.x ? 0 : 1) + (south < node.y ? 0 : 2);
   for (let index = first; index < first + 4; index += 1) {

@@ -1,6 +1,9 @@
 // Corners are whole numbers, so every product here is exact for rings up to 90° across.
 import { MICRO, roundPosition } from './coordinates.js';
 
+// Up to here, trying every pair of edges is quicker than the sweep.
+const FEW_CORNERS = 80;
+
 /** Whether every edge runs the same way round the centre, once. Most plots do, and those cannot cross. */
 function circlesCentreOnce({
   count, xs, ys, centre,
@@ -19,6 +22,29 @@ function circlesCentreOnce({
     lastY = y;
   }
   return laps === 1;
+}
+
+/** Whether each edge stays clear of all but its neighbours. Edges in line are left to the sweep. */
+function edgesKeepApart({ count, xs, ys }) {
+  for (let edge = 0; edge < count - 2; edge += 1) {
+    const x = xs[edge];
+    const y = ys[edge];
+    const dx = xs[edge + 1] - x;
+    const dy = ys[edge + 1] - y;
+    const level = dx * y - dy * x;
+    let side = dx * ys[edge + 2] - dy * xs[edge + 2] - level;
+    for (let end = edge + 3, last = edge === 0 ? count - 1 : count; end <= last; end += 1) {
+      const endSide = dx * ys[end] - dy * xs[end] - level;
+      if (side * endSide <= 0) {
+        const otherDx = xs[end] - xs[end - 1];
+        const otherDy = ys[end] - ys[end - 1];
+        const start = otherDx * (y - ys[end]) - otherDy * (x - xs[end]);
+        if (start * (start + otherDx * dy - otherDy * dx) <= 0) return false;
+      }
+      side = endSide;
+    }
+  }
+  return true;
 }
 
 /** Positive when the point is left of the edge, 0 when it is in line with it. */
@@ -87,7 +113,8 @@ function sweep({ count, xs, ys }) {
 
 /** A [lon, lat] where a snapped ring crosses, touches or doubles back on itself, else null. */
 export function findCrossing(snapped) {
-  const spot = circlesCentreOnce(snapped) ? null : sweep(snapped);
+  if (circlesCentreOnce(snapped) || (snapped.count <= FEW_CORNERS && edgesKeepApart(snapped))) return null;
+  const spot = sweep(snapped);
   const origin = snapped.ring[0];
   return spot && roundPosition(origin[0] + spot[0] / MICRO, origin[1] + spot[1] / MICRO);
 }

@@ -7,6 +7,7 @@ import { commonBox, ringFootprint, turnBetween } from './footprint.js';
 const FEW_PAIRS = 100000;
 const MAX_PAIRS = 1000000;
 const SAMPLED_EDGES = 48;
+const FEW_STRIPS = 64;
 // A strip takes this much longer to make and sort than a pair of them takes to measure.
 const STRIP_WORK = 20;
 
@@ -35,24 +36,33 @@ function missesBox(ring, west, south, width, height) {
   return !isInside;
 }
 
-/** The edges that run over or under a box, from its south-west corner. */
+/**
+ * The edges that run through or over the box that two rings have in common, from its south-west corner. One
+ * that runs under it lies under both sides of the other ring, whose strips then cancel.
+ */
 function stripsOf(ring, west, south, width) {
   const strips = [];
-  let fromX = ring[0][0] - west;
+  let count = 0;
+  let from = ring[0];
+  let fromX = from[0] - west;
   for (let index = 1, { length } = ring; index < length; index += 1) {
-    const toX = ring[index][0] - west;
-    if ((fromX > 0 || toX > 0) && (fromX < width || toX < width) && fromX !== toX) {
-      const fromY = ring[index - 1][1] - south;
-      const slope = (ring[index][1] - south - fromY) / (toX - fromX);
-      const base = fromY - slope * fromX;
-      strips.push(fromX < toX
-        ? {
-          left: fromX, right: toX, base, slope, sign: -1,
-        }
-        : {
-          left: toX, right: fromX, base, slope, sign: 1,
-        });
+    const to = ring[index];
+    const toX = to[0] - west;
+    if ((fromX > 0 || toX > 0) && (fromX < width || toX < width) && fromX !== toX
+      && (from[1] >= south || to[1] >= south)) {
+      const fromY = from[1] - south;
+      const slope = (to[1] - south - fromY) / (toX - fromX);
+      const runsEast = fromX < toX;
+      strips[count] = {
+        left: runsEast ? fromX : toX,
+        right: runsEast ? toX : fromX,
+        base: fromY - slope * fromX,
+        slope,
+        sign: runsEast ? -1 : 1,
+      };
+      count += 1;
     }
+    from = to;
     fromX = toX;
   }
   return strips;
@@ -78,13 +88,25 @@ function areaWithLater(first, others, start, meter) {
   return first.sign * sum;
 }
 
-const westFirst = (a, b) => a.left - b.left;
+/** Sorts in place. For a few strips, insertion is several times quicker than `sort` with its callback. */
+function westFirst(unsorted) {
+  const strips = unsorted;
+  const { length } = strips;
+  if (length > FEW_STRIPS) return strips.sort((a, b) => a.left - b.left);
+  for (let index = 1; index < length; index += 1) {
+    const strip = strips[index];
+    let place = index;
+    for (; place > 0 && strips[place - 1].left > strip.left; place -= 1) strips[place] = strips[place - 1];
+    strips[place] = strip;
+  }
+  return strips;
+}
 
 /** What two footprints share, in square degrees; null when that takes over `maxPairs`. */
 function areaOfStrips(a, b, turn, maxPairs, meter) {
   const { west, south, width } = commonBox(a, b, turn);
-  const ours = stripsOf(a.ring, west, south, width).sort(westFirst);
-  const theirs = stripsOf(b.ring, west - turn, south, width).sort(westFirst);
+  const ours = westFirst(stripsOf(a.ring, west, south, width));
+  const theirs = westFirst(stripsOf(b.ring, west - turn, south, width));
   meter.add(STRIP_WORK * (ours.length + theirs.length));
   const limit = meter.work + maxPairs;
   let area = 0;

@@ -1,4 +1,4 @@
-import { toMicro } from './coordinates.js';
+import { MICRO, toMicro } from './coordinates.js';
 
 // New arrays for every ring would add 3% to a whole import on Hermes.
 let sharedXs = new Float64Array(0);
@@ -10,52 +10,66 @@ function makeRoom(length) {
   sharedYs = new Float64Array(2 * length);
 }
 
-/**
- * Rounds corners to six decimals, drops repeats, closes the ring and turns it counter-clockwise.
- * Beside `ring`, `xs` and `ys` hold its `count` corners and the first one again, as whole millionths of
- * a degree from the first, unbroken across 180°; they are good until the next call. `reach` is the
- * largest of them, and `centre` their planar centroid.
- * @returns {?object} null when a corner is not a position on earth
- */
-export function snapRing(corners) {
-  makeRoom(corners.length + 1);
+const isSamePlace = (corner, lon, lat) => corner[1] === lat
+  && (corner[0] === lon || (corner[0] === -lon && Math.abs(lon) === 180));
+
+/** Corners as a tidy ring: closed, of pairs at six decimals, without repeats. */
+function tidied(corners) {
+  const ring = corners.slice();
+  let count = 0;
+  let last = null;
+  for (let index = 0, { length } = corners; index < length; index += 1) {
+    const lon = toMicro(corners[index][0]) / MICRO;
+    const lat = toMicro(corners[index][1]) / MICRO;
+    if (last === null || !isSamePlace(last, lon, lat)) {
+      last = [lon, lat];
+      ring[count] = last;
+      count += 1;
+    }
+  }
+  if (count > 1 && isSamePlace(ring[0], last[0], last[1])) count -= 1;
+  ring[count] = ring[0].slice();
+  ring.length = count + 1;
+  return ring;
+}
+
+/** A ring in whole numbers, or null unless it is tidy and on earth. */
+function traced(ring) {
+  const count = ring.length - 1;
+  const first = ring[0];
+  if (count === 0 || first.length !== 2 || first[0] !== ring[count][0] || first[1] !== ring[count][1]) {
+    return null;
+  }
+  makeRoom(count + 1);
   const xs = sharedXs;
   const ys = sharedYs;
-  const ring = corners.slice();
-  const originX = toMicro(corners[0][0]);
-  const originY = toMicro(corners[0][1]);
-  let count = 0;
+  const { round } = Math;
+  const originX = round(first[0] * 1e6);
+  const originY = round(first[1] * 1e6);
   let lastX = 0;
   let lastY = 0;
-  let reach = 0;
+  let reachSquared = 0;
   let twiceArea = 0;
   let momentX = 0;
   let momentY = 0;
 
-  for (let index = 0, { length } = corners; index < length; index += 1) {
-    let corner = corners[index];
+  for (let index = 1; index <= count; index += 1) {
+    const corner = ring[index];
     const lon = corner[0];
     const lat = corner[1];
-    let microLon = Math.round(lon * 1e6);
-    let microLat = Math.round(lat * 1e6);
-    const isTidy = microLon / 1e6 === lon && microLat / 1e6 === lat && corner.length === 2;
-    if (!isTidy) {
-      microLon = toMicro(lon);
-      microLat = toMicro(lat);
-      corner = [microLon / 1e6, microLat / 1e6];
-    }
-    if (!(microLon >= -180e6 && microLon <= 180e6 && microLat >= -90e6 && microLat <= 90e6)) return null;
+    const microLon = round(lon * 1e6);
+    const microLat = round(lat * 1e6);
+    if (microLon / 1e6 !== lon || microLat / 1e6 !== lat || corner.length !== 2) return null;
+    if (lon < -180 || lon > 180 || lat < -90 || lat > 90) return null;
     let x = microLon - originX;
     const y = microLat - originY;
     if (x > 180e6 || x < -180e6) x -= Math.sign(x) * 360e6;
-    if (x === lastX && y === lastY && count > 0) continue;
+    if (x === lastX && y === lastY && count > 1) return null;
 
-    if (!isTidy || count < index) ring[count] = corner;
-    xs[count] = x;
-    ys[count] = y;
-    count += 1;
-    if (x > reach || -x > reach) reach = x < 0 ? -x : x;
-    if (y > reach || -y > reach) reach = y < 0 ? -y : y;
+    xs[index] = x;
+    ys[index] = y;
+    if (x * x > reachSquared) reachSquared = x * x;
+    if (y * y > reachSquared) reachSquared = y * y;
     const cross = lastX * y - x * lastY;
     twiceArea += cross;
     momentX += (lastX + x) * cross;
@@ -64,18 +78,26 @@ export function snapRing(corners) {
     lastY = y;
   }
 
-  if (lastX === 0 && lastY === 0 && count > 1) count -= 1;
-  xs[count] = 0;
-  ys[count] = 0;
-  ring[count] = [ring[0][0], ring[0][1]];
-  if (ring.length > count + 1) ring.length = count + 1;
-  if (twiceArea < 0) {
-    ring.reverse();
-    xs.subarray(0, count + 1).reverse();
-    ys.subarray(0, count + 1).reverse();
-  }
   const centre = twiceArea === 0 ? [0, 0] : [momentX / (3 * twiceArea), momentY / (3 * twiceArea)];
   return {
-    ring, count, xs, ys, reach, centre,
+    ring, count, xs, ys, reach: Math.sqrt(reachSquared), centre, isClockwise: twiceArea < 0,
   };
+}
+
+/**
+ * Rounds corners to six decimals, drops repeats, closes the ring and turns it counter-clockwise. Corners that
+ * need none of this are the `ring` themselves.
+ * Beside `ring`, `xs` and `ys` hold its `count` corners and the first one again, as whole millionths of
+ * a degree from the first, unbroken across 180°; they are good until the next call. `reach` is the
+ * largest of them, and `centre` their planar centroid.
+ * @returns {?object} null when a corner is not a position on earth
+ */
+export function snapRing(corners) {
+  const snapped = traced(corners) ?? traced(tidied(corners));
+  if (snapped?.isClockwise) {
+    snapped.ring = (snapped.ring === corners ? corners.slice() : snapped.ring).reverse();
+    snapped.xs.subarray(1, snapped.count).reverse();
+    snapped.ys.subarray(1, snapped.count).reverse();
+  }
+  return snapped;
 }

@@ -14,23 +14,24 @@ export function findSpike({
   const scaleX = east / MICRO;
   const scaleY = north / MICRO;
   const minSquare = minSideM * minSideM;
+  const cosine = Math.cos(maxAngle * RADIANS);
+  const leastTurnBack = cosine * minSquare;
+  const isSpike = (inSquare, outSquare, turnBack) => inSquare >= minSquare && outSquare >= minSquare
+    && turnBack > cosine * Math.sqrt(inSquare * outSquare);
   let spike = null;
   let inX = -xs[count - 1] * scaleX;
   let inY = -ys[count - 1] * scaleY;
-  let inSquare = inX * inX + inY * inY;
   for (let index = 0; index < count; index += 1) {
     const outX = (xs[index + 1] - xs[index]) * scaleX;
     const outY = (ys[index + 1] - ys[index]) * scaleY;
-    const outSquare = outX * outX + outY * outY;
-    if (inSquare >= minSquare && outSquare >= minSquare
-      && -(inX * outX + inY * outY) > Math.cos(maxAngle * RADIANS) * Math.sqrt(inSquare * outSquare)) {
+    const turnBack = -(inX * outX + inY * outY);
+    if (turnBack > leastTurnBack && isSpike(inX * inX + inY * inY, outX * outX + outY * outY, turnBack)) {
       const at = ring[index];
       const lengthM = Math.min(distanceM(at, ring[index + 1]), distanceM(at, ring[(index || count) - 1]));
       if (!spike || lengthM > spike.lengthM) spike = { at, lengthM };
     }
     inX = outX;
     inY = outY;
-    inSquare = outSquare;
   }
   return spike;
 }
