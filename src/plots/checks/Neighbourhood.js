@@ -64,8 +64,7 @@ export class Neighbourhood {
     return band ? this.banded : this.boundaries;
   }
 
-  * load(entries) {
-    const mapped = entries.filter((entry) => entry.box);
+  * load(mapped) {
     yield* eachInSteps(mapped, (entry) => this.treeOf(entry.box).add(entry), 0, 0.25);
     const unsettled = [];
     yield* eachInSteps(mapped, (entry) => {

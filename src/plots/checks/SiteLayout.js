@@ -49,7 +49,7 @@ export class SiteLayout {
   /** The `far-from-site` of a farm that was tallied, or null. */
   findingOf(farm) {
     if (this.cells === null) finish(this.settle());
-    return this.cells.get(keyOf(farm))?.group.finding ?? null;
+    return this.isOneGroup ? null : this.cells.get(keyOf(farm))?.group.finding ?? null;
   }
 
   /** The same for a draft, as if it were saved in place of `saved`. */

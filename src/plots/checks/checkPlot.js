@@ -14,6 +14,8 @@ import { checkPoint } from './checkPosition.js';
 import { checkBoundarySize, checkPointSize } from './checkSize.js';
 
 const NO_FINDINGS = [];
+const COVERED = new Set(COMMODITIES.filter((commodity) => commodity !== 'other'));
+const TEXT_NAMES = TEXT_FIELDS.map(({ name }) => name);
 const NOWHERE = {
   ring: null, areaHa: null, position: null, findings: [{ code: 'position-missing' }],
 };
@@ -34,8 +36,8 @@ function checkName(name) {
 const tooLong = (text) => ({ code: 'text-too-long', params: { text: excerpt(text), limit: MAX_TEXT_LENGTH } });
 
 // "Other: cacao" is cocoa, and must not be left out of the EU file.
-function settleCommodity({ commodity, commodityOther }) {
-  if (commodity !== 'other' && COMMODITIES.includes(commodity)) return { commodity, commodityOther: null };
+function settleCommodity(commodity, commodityOther) {
+  if (COVERED.has(commodity)) return { commodity, commodityOther: null };
   const named = readCommodity(tidy(commodity === 'other' ? commodityOther : commodity) ?? '');
   return commodity === 'other' && !named.commodity ? { commodity, commodityOther: null } : named;
 }
@@ -85,6 +87,10 @@ function checkSize(plot, size, unit, commodity, { ring, areaHa, position }) {
 
 const hasFourDecimals = (position) => toMicro(position[0]) % 100 === 0 && toMicro(position[1]) % 100 === 0;
 
+const isCoarse = ({ ring, position }) => (
+  hasFourDecimals(ring ? ring[0] : position) && (!ring || ring.every(hasFourDecimals))
+);
+
 function accuracyFinding(accuracyM) {
   if (!accuracyM) return { code: 'low-accuracy' };
   return { code: 'low-accuracy', variant: 'metres', params: { accuracy: Math.ceil(accuracyM) } };
@@ -95,36 +101,36 @@ function unwalkedFinding(sides) {
   return { code: 'side-not-walked', params: { length }, at: sides[0][0] };
 }
 
-// Most farms have none of these, so they are stored only where they apply.
-const OBSERVED = ['lowAccuracy', 'weakCorners', 'unwalkedSides', 'repaired', 'accepted'];
-
 const isFilled = (value) => value && (typeof value !== 'object' || Object.keys(value).length > 0);
 
 /** What follows from how a farm was captured, and from what people have said of it. */
-function findingsFromFacts(farm) {
+function findingsFromFacts(farm, geometry) {
   const findings = [];
   if (farm.unreadCountry) findings.push(farm.unreadCountry.finding);
   if (farm.heldBack) findings.push({ code: 'held-back', params: { text: farm.heldBack } });
   if (farm.lowAccuracy) findings.push(accuracyFinding(farm.accuracyM));
   if (farm.unwalkedSides) findings.push(unwalkedFinding(farm.unwalkedSides));
   if (farm.repaired) findings.push({ code: 'repaired', variant: farm.repaired });
-  if (farm.source !== 'captured' && farm.geometryType
-    && (farm.polygon ?? [[farm.longitude, farm.latitude]]).every(hasFourDecimals)) {
+  if (farm.source !== 'captured' && geometry.position && isCoarse(geometry)) {
     findings.push({ code: 'low-precision' });
   }
   return findings;
 }
 
+/** For `checkPlot`: nothing refuses the farm. */
+export const keepsAll = () => true;
+
 /**
  * Every check that needs no other farm. Form, import and command all make their farms here.
  * @param {object} plot the inputs that farm/fields.js names; `point` is [lon, lat] and gives way to `polygon`
  * @param {(finding: Finding) => boolean} [keeps] the refusals that make the farm an error instead
+ * @param {object} [given] a `commodity`, `country`, `declaredSize` and `sizeUnit` in place of the plot's
  * @returns {{farm: ?Farm, findings: Finding[]}} `farm` is null when a finding refuses it
  */
-export function checkPlot(plot, keeps) {
-  const { commodity, commodityOther } = settleCommodity(plot);
-  const size = plot.declaredSize ?? null;
-  const unit = plot.sizeUnit ?? 'ha';
+export function checkPlot(plot, keeps, given = plot) {
+  const { commodity, commodityOther } = settleCommodity(given.commodity, plot.commodityOther);
+  const size = given.declaredSize ?? null;
+  const unit = given.sizeUnit ?? 'ha';
   const geometry = checkGeometry(plot);
   const { ring, areaHa, position } = geometry;
   const farm = {
@@ -133,7 +139,7 @@ export function checkPlot(plot, keeps) {
     memberId: null,
     village: null,
     district: null,
-    country: plot.country || null,
+    country: given.country || null,
     commodity: commodity ?? 'other',
     commodityOther,
     declaredSize: size ?? (areaHa && roundHectares(areaHa)),
@@ -152,15 +158,20 @@ export function checkPlot(plot, keeps) {
     findings: NO_FINDINGS,
   };
   let longText = commodityOther?.length > MAX_TEXT_LENGTH ? commodityOther : null;
-  for (let index = 0; index < TEXT_FIELDS.length; index += 1) {
-    const { name } = TEXT_FIELDS[index];
-    const text = plot[name] && tidy(plot[name]);
-    if (text) farm[name] = text;
-    if (text?.length > MAX_TEXT_LENGTH && name !== 'farmerName') longText = text;
+  for (let index = 0, { length } = TEXT_NAMES; index < length; index += 1) {
+    const name = TEXT_NAMES[index];
+    const written = plot[name];
+    const text = written && tidy(written);
+    if (!text) continue;
+    farm[name] = text;
+    if (text.length > MAX_TEXT_LENGTH && name !== 'farmerName') longText = text;
   }
-  for (let index = 0; index < OBSERVED.length; index += 1) {
-    if (isFilled(plot[OBSERVED[index]])) farm[OBSERVED[index]] = plot[OBSERVED[index]];
-  }
+  // Most farms have none of these, so they are stored only where they apply.
+  if (plot.lowAccuracy) farm.lowAccuracy = plot.lowAccuracy;
+  if (isFilled(plot.weakCorners)) farm.weakCorners = plot.weakCorners;
+  if (isFilled(plot.unwalkedSides)) farm.unwalkedSides = plot.unwalkedSides;
+  if (plot.repaired) farm.repaired = plot.repaired;
+  if (isFilled(plot.accepted)) farm.accepted = plot.accepted;
   const ownCells = plot.ownColumns && Object.entries(plot.ownColumns).filter((cell) => cell[1]);
   if (ownCells?.length > 0) farm.ownColumns = Object.fromEntries(ownCells);
   if (!commodity) farm.commodityMissing = true;
@@ -173,7 +184,7 @@ export function checkPlot(plot, keeps) {
     geometry.findings,
     checkSize(plot, size, unit, commodity, geometry),
     longText ? tooLong(longText) : NO_FINDINGS,
-    findingsFromFacts(farm),
+    findingsFromFacts(farm, geometry),
     farm.commodity === 'other' ? commodityFinding(commodity, commodityOther) : NO_FINDINGS,
   );
   if (findings.length === 0) return { farm, findings };

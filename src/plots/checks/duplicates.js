@@ -7,7 +7,7 @@ import { atSamePlace, samePlaceBox } from './comparisons.js';
 export function nameKey(name) {
   const key = name.normalize('NFKC').toLowerCase();
   // Names seldom hold tabs or line breaks, and a regular expression is slow on Hermes.
-  return key.split(key.includes('\t') || key.includes('\n') ? /\s/ : ' ').join('');
+  return key.replaceAll(key.includes('\t') || key.includes('\n') ? /\s/g : ' ', '');
 }
 
 export const duplicateFinding = (row) => (
@@ -34,21 +34,24 @@ export class DuplicateIndex {
   // Each name's `{ farm, row, tree }`. A second farm brings the tree, since one producer may have thousands.
   byName = new Map();
 
+  hasNumbered = false;
+
   // The site's alone: a member may well have two unmapped plots of one size, so each matches one row.
   unmapped = new Map();
 
   treeOf(key) {
     const first = this.byName.get(key);
-    if (first && !first.tree) {
+    if (!first.tree) {
       first.tree = new BoxTree();
       first.tree.add(entryFor(first.farm, first.row));
     }
-    return first?.tree;
+    return first.tree;
   }
 
   twinUnder(key, farm) {
+    if (!this.byName.has(key)) return null;
     let twin = null;
-    this.treeOf(key)?.some(samePlaceBox(farm), (entry) => {
+    this.treeOf(key).some(samePlaceBox(farm), (entry) => {
       twin = mayRepeat(farm, entry.farm) && atSamePlace(farm, entry.farm) ? entry : null;
       return twin !== null;
     });
@@ -59,6 +62,7 @@ export class DuplicateIndex {
   add(farm, row, name = nameKey(farm.farmerName)) {
     if (isMapped(farm)) {
       const key = farm.plotId ? numbered(name) : name;
+      if (farm.plotId) this.hasNumbered = true;
       if (this.byName.has(key)) this.treeOf(key).add(entryFor(farm, row));
       else this.byName.set(key, { farm, row, tree: null });
     } else if (row === null && !farm.plotId) {
@@ -72,7 +76,8 @@ export class DuplicateIndex {
   admit(farm, row) {
     if (!isMapped(farm)) return this.unmapped.get(unmappedKey(farm))?.shift() ?? null;
     const name = nameKey(farm.farmerName);
-    const twin = this.twinUnder(name, farm) ?? (farm.plotId ? null : this.twinUnder(numbered(name), farm));
+    const twin = this.twinUnder(name, farm)
+      ?? (farm.plotId || !this.hasNumbered ? null : this.twinUnder(numbered(name), farm));
     if (!twin) this.add(farm, row, name);
     return twin;
   }

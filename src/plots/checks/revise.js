@@ -4,7 +4,7 @@ import {
 import { positionOf } from '../geometry/coordinates.js';
 import { roundHectares } from '../units.js';
 import { RULES_VERSION, hasFinding } from './catalogue.js';
-import { checkPlot } from './checkPlot.js';
+import { checkPlot, keepsAll } from './checkPlot.js';
 
 const FIELD_KEYS = new Set([...FIELDS.flatMap((field) => field.keys), 'ownColumns']);
 
@@ -40,8 +40,6 @@ export function reviseFarm(farm, changes, keeps = ({ code }) => hasFinding(farm,
   if ('country' in changes) plot.unreadCountry = null;
   return checkAs(farm, Object.assign(plot, changes), keeps);
 }
-
-const keepsAll = () => true;
 
 /**
  * A farm with some fields set, checked again. Nothing is refused: it becomes an error.

@@ -1,7 +1,6 @@
 import { isMapped } from '../farm/fields.js';
 import { sameRing } from '../geometry/coordinates.js';
 import { eachInSteps, withinProgress } from '../steps.js';
-import { remembering } from '../words.js';
 import { isAccepted } from './accepted.js';
 import { checkBoundary } from './checkBoundary.js';
 import { clashFinding } from './comparisons.js';
@@ -30,23 +29,28 @@ class Survey {
 
   neighbourhood = new Neighbourhood();
 
+  layouts = new Map();
+
   constructor(siteOf) {
-    const layoutOfSite = remembering(() => new SiteLayout());
-    this.layoutOf = (farm) => layoutOfSite(siteOf(farm));
+    this.siteOf = siteOf;
+  }
+
+  layoutOf(farm) {
+    const site = this.siteOf(farm);
+    return this.layouts.get(site) ?? this.layouts.set(site, new SiteLayout()).get(site);
   }
 
   * load(farms, idOf) {
-    yield* eachInSteps(farms, (farm, index) => this.entries.set(idOf(farm, index), entryFor(farm)), 0, 0.15);
-    const entries = Array.from(this.entries.values());
-    const layouts = new Set();
-    yield* eachInSteps(entries, ({ farm, box }) => {
-      if (!box) return;
-      const layout = this.layoutOf(farm);
-      layout.tally(farm, 1);
-      layouts.add(layout);
-    }, 0.15, 0.2);
-    yield* withinProgress(this.neighbourhood.load(entries), 0.2, 1);
-    for (const layout of layouts) yield* withinProgress(layout.settle(), 1, 1);
+    const mapped = [];
+    yield* eachInSteps(farms, (farm, index) => {
+      const entry = entryFor(farm);
+      this.entries.set(idOf(farm, index), entry);
+      if (!entry.box) return;
+      mapped.push(entry);
+      this.layoutOf(farm).tally(farm, 1);
+    }, 0, 0.2);
+    yield* withinProgress(this.neighbourhood.load(mapped), 0.2, 1);
+    for (const layout of this.layouts.values()) yield* withinProgress(layout.settle(), 1, 1);
     return this;
   }
 

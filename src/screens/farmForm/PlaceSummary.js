@@ -4,13 +4,12 @@ import Fact from '../../components/display/Fact';
 import Notice from '../../components/display/Notice';
 import useText from '../../i18n/useText';
 import { hasFinding, levelOf } from '../../plots/checks/catalogue';
+import { keepsAll } from '../../plots/checks/checkPlot';
 import { givenSize, isMapped } from '../../plots/farm/fields';
 import { readTypedNumber } from '../../plots/formats/values/typed';
 import { positionOf } from '../../plots/geometry/coordinates';
 import { toHectares } from '../../plots/units';
 import { checkDraft, concernsPlace } from './formValues';
-
-const keepsAll = () => true;
 
 /** The place is judged as soon as it is known, whatever else is still to be typed. */
 const usePreview = ({ farm, survey }, {

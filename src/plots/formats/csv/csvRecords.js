@@ -1,5 +1,5 @@
-import Papa from 'papaparse';
 import { looksLikeCoordinate } from '../table/cells.js';
+import * as Papa from './papa.cjs';
 
 const BATCH_LINES = 100;
 const BATCH_LENGTH = 50000;

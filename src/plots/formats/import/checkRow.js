@@ -1,5 +1,5 @@
 import { isKeepable, isRefusal } from '../../checks/catalogue.js';
-import { checkPlot } from '../../checks/checkPlot.js';
+import { checkPlot, keepsAll } from '../../checks/checkPlot.js';
 import { duplicateFinding } from '../../checks/duplicates.js';
 import { FIELDS, NO_GEOMETRY, fieldNamed } from '../../farm/fields.js';
 import { safeRepairs } from '../../mend/safeRepairs.js';
@@ -25,20 +25,16 @@ import { updateFarm } from './updateFarm.js';
 const ORIGINS_KEPT = 2;
 const GEOMETRY = fieldNamed('geometry');
 
-const keepsAll = () => true;
-
 function newFarm({ plot, fallbackName }, choices) {
   const needsSize = plot.declaredSize === null && !plot.unreadSize && !plot.polygon;
   // A literal that starts with a spread gets a hidden class of its own on Node 20, which slows every check.
-  const checked = checkPlot({
-    source: plot.source,
-    ...plot,
-    farmerName: fallbackName,
+  const named = plot.farmerName === fallbackName ? plot : { source: null, ...plot, farmerName: fallbackName };
+  const checked = checkPlot(named, choices.keepRefused ? isKeepable : undefined, {
     commodity: plot.commodity ?? choices.commodity,
     country: plot.country ?? (plot.unreadCountry ? null : choices.country),
     declaredSize: needsSize ? choices.size : plot.declaredSize,
     sizeUnit: (needsSize ? null : plot.sizeUnit) ?? choices.unit ?? choices.defaultUnit,
-  }, choices.keepRefused ? isKeepable : undefined);
+  });
   if (checked.findings.length === 0) return checked;
   const refusals = checked.findings.filter(isRefusal);
   return { ...checked, couldKeep: refusals.length > 0 && refusals.every(isKeepable) };
@@ -58,32 +54,39 @@ function originOf({ id, versions }, farm) {
   return (versions.length > 0 ? versions : [{ ...versionOf(farm), id }]).slice(0, ORIGINS_KEPT);
 }
 
-const rowOf = (entry, status, findings, more) => ({
+const rowOf = (entry, status, findings, checked) => ({
+  validation: null,
+  createsError: false,
   row: entry.sources[0].row,
   status,
   name: entry.plot.farmerName || entry.known?.farmerName || entry.fallbackName,
-  validation: null,
-  createsError: false,
-  farm: null,
   entry,
-  ...more,
   findings,
+  farm: checked?.farm ?? null,
+  couldKeep: checked?.couldKeep,
 });
 
 function checkedRow(entry, choices, context) {
   const { known } = entry;
   const siteCountry = entry.isElsewhere ? context.countryOfSite(known.siteId) : context.siteCountry;
   const checked = known ? updateFarm(entry, choices, context, siteCountry) : newFarm(entry, choices);
-  const { findings } = checked;
-  if (!checked.farm) return rowOf(entry, 'invalid', findings, checked);
+  const { farm, findings } = checked;
+  if (!farm) return rowOf(entry, 'invalid', findings, checked);
   if (entry.id && (!known || (entry.isCopy && checked.changes.length > 0))) {
-    checked.farm.origin = originOf(entry, checked.farm);
+    farm.origin = originOf(entry, farm);
   }
   const all = entry.findings.length > 0 ? findings.concat(entry.findings) : findings;
   if (!known) return rowOf(entry, 'valid', all, checked);
-  checked.before = known;
-  if (checked.changes.length > 0) checked.farm.importedFrom = entry.id || undefined;
-  return rowOf(entry, checked.changes.length > 0 ? 'update' : 'unchanged', all, checked);
+
+  const isChanged = checked.changes.length > 0;
+  if (isChanged) farm.importedFrom = entry.id || undefined;
+  const row = rowOf(entry, isChanged ? 'update' : 'unchanged', all, checked);
+  row.before = known;
+  row.changes = checked.changes;
+  row.stays = checked.stays;
+  row.overBoundary = checked.overBoundary;
+  row.isContested = checked.isContested;
+  return row;
 }
 
 /** The entries of a repair's plots. A part is matched by its own ID, or else is a new farm like the whole. */
@@ -121,7 +124,7 @@ export function checkRow(read, choices, context) {
   if (read.repeats) return [rowOf(read, 'duplicate', [duplicateFinding(read.repeats)])];
   if (read.isDeleted && !choices.restoreDeleted) return [rowOf(read, 'deleted', [{ code: 'farm-deleted' }])];
   if (read.isElsewhere && choices.otherSites !== 'update') {
-    return [rowOf(read, 'elsewhere', [{ code: 'other-site' }], { before: read.known })];
+    return [Object.assign(rowOf(read, 'elsewhere', [{ code: 'other-site' }]), { before: read.known })];
   }
 
   const entry = read.captureNotes ? withCaptureNotes(read) : read;

@@ -1,24 +1,16 @@
 import { validationOf } from '../../checks/catalogue.js';
 import { surveyFarms } from '../../checks/survey.js';
-import { givenCommodity, isMapped } from '../../farm/fields.js';
+import { isMapped } from '../../farm/fields.js';
 import { medianPlace } from '../../geometry/medianPlace.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
-import { isEuFile } from '../table/cells.js';
+import { isEuFile, sampleOf } from '../table/cells.js';
 import { checkRow } from './checkRow.js';
+import { countRows } from './countRows.js';
 import { recogniseExport } from './exportedRows.js';
 import { FarmFinder } from './FarmFinder.js';
 import { matchRows } from './matchRows.js';
 import { settleRepeatedIds } from './repeatedIds.js';
 import { settleDoubles, settleDuplicates } from './twins.js';
-
-const COUNTS = [
-  'valid', 'needFixing', 'warned', 'repaired', 'invalid', 'duplicate', 'update', 'newErrors', 'unchanged', 'stays',
-  'elsewhere', 'deleted',
-];
-const CONCERNS = [
-  'commodity', 'size', 'unit', 'unitOfUpdates', 'keepRefused', 'repair', 'pointsReplaceBoundaries', 'preferFile',
-  'otherSites', 'restoreDeleted',
-];
 
 export const isStored = ({ status }) => status === 'valid' || status === 'update';
 
@@ -34,41 +26,12 @@ function* compareRows(rows, otherFarms) {
   }, 0.9, 1);
 }
 
-/** `counts` of what happens, and of the rows that each choice `concerns`, whichever way it is made. */
-function* countRows(rows) {
-  const [counts, concerns] = [COUNTS, CONCERNS].map((names) => (
-    Object.fromEntries(names.map((name) => [name, 0]))
-  ));
-  yield* eachInSteps(rows, (counted, index) => {
-    const row = counted;
-    const { status, entry: { plot, known } } = row;
-    const validation = isStored(row) ? validationOf(row.findings) : null;
-    const createsError = status === 'update' && validation === 'error' && row.before.validation !== 'error';
-    row.validation = validation;
-    row.createsError = createsError;
-    counts[status] += 1;
-    if (status === 'valid' && validation === 'error') counts.needFixing += 1;
-    if (status === 'valid' && validation === 'warning') counts.warned += 1;
-    if (createsError) counts.newErrors += 1;
-    if (row.repairOf && row.farm?.repaired) counts.repaired += 1;
-    if (row.stays?.length > 0) counts.stays += 1;
-
-    if (row.farm && !plot.commodity && !(known && givenCommodity(known))) concerns.commodity += 1;
-    if (plot.declaredSize > 0 && !plot.sizeUnit && plot.declaredSize !== known?.declaredSize) {
-      concerns[known ? 'unitOfUpdates' : 'unit'] += 1;
-    }
-    if (plot.point && plot.declaredSize === null && !plot.unreadSize && !known?.declaredSize) {
-      concerns.size += 1;
-    }
-    if (row.couldKeep) concerns.keepRefused += 1;
-    if (row.repairOf && row.row !== rows[index - 1]?.row) concerns.repair += 1;
-    if (row.overBoundary) concerns.pointsReplaceBoundaries += 1;
-    if (row.isContested) concerns.preferFile += 1;
-    if (row.entry.isFromOtherSite) concerns.otherSites += 1;
-    if (row.entry.isDeleted) concerns.restoreDeleted += 1;
-  }, 1, 1);
-  return { counts, concerns };
-}
+/** Gives the rows that would be stored their worst finding. */
+const rateRows = (rows) => eachInSteps(rows, (rated) => {
+  const row = rated;
+  row.validation = validationOf(row.findings);
+  row.createsError = row.status === 'update' && row.validation === 'error' && row.before.validation !== 'error';
+}, 1, 1);
 
 /** The site's farms that no row speaks of, where the file speaks of any. */
 function absentFarms(rows, siteFarms) {
@@ -118,7 +81,10 @@ export function* previewImport(table, chosen, siteFarms = [], world = {}) {
     0.32,
   );
   const rows = [];
-  yield* eachInSteps(entries, (entry) => rows.push(...checkRow(entry, choices, context)), 0.32, 0.6);
+  yield* eachInSteps(entries, (entry) => {
+    const parts = checkRow(entry, choices, context);
+    for (let index = 0; index < parts.length; index += 1) rows[rows.length] = parts[index];
+  }, 0.32, 0.6);
 
   const untouchedFarms = () => {
     const updated = new Set(rows.filter(({ status }) => status === 'update').map(({ before }) => before.id));
@@ -135,6 +101,7 @@ export function* previewImport(table, chosen, siteFarms = [], world = {}) {
 
   const stored = rows.filter((row) => isStored(row) && !row.entry.isElsewhere);
   if (compares) yield* withinProgress(compareRows(stored, untouchedFarms()), 0.7, 1);
+  yield* rateRows(rows.filter(isStored));
   const { counts, concerns } = yield* countRows(rows);
   const skippedLines = [...table.skipped, ...skipped].sort((one, other) => one.row - other.row);
   const absent = absentFarms(rows, siteFarms);
@@ -146,6 +113,6 @@ export function* previewImport(table, chosen, siteFarms = [], world = {}) {
     absent,
     questions: read.questions,
     ownColumns: read.ownColumns,
-    centre: medianPlace(stored.map((row) => row.farm).filter(isMapped)),
+    centre: medianPlace(sampleOf(stored.filter((row) => isMapped(row.farm))).map((row) => row.farm)),
   };
 }

@@ -1,4 +1,5 @@
 import { isKeepable, isRefusal, hasFinding } from '../../checks/catalogue.js';
+import { keepsAll } from '../../checks/checkPlot.js';
 import { nameKey } from '../../checks/duplicates.js';
 import { reviseFarm, withFieldsOf } from '../../checks/revise.js';
 import { groundText } from '../../farm/digest.js';
@@ -17,8 +18,6 @@ const CONFLICT_M = 1000;
 const GEOMETRY = fieldNamed('geometry');
 const CAPTURED_AT = fieldNamed('capturedAt');
 const NONE = [];
-
-const keepsAll = () => true;
 
 function sizeInputs(plot, known, choices) {
   if (plot.unreadSize) return { declaredSize: null, unreadSize: plot.unreadSize };

@@ -28,9 +28,11 @@ function nearerWay(gapAsRead, gapTurned, near) {
 }
 
 /** Which way round a shape lies at its row's own [lon, lat]: 'as read', 'turned' or null. */
-export function wayByOwnPoint(shape, [lon, lat]) {
+export function wayByOwnPoint(shape, ownPoint) {
   const first = firstPosition(shape);
   if (!first) return null;
+  const lon = ownPoint[0];
+  const lat = ownPoint[1];
   if (shape.corners && Math.abs(first[0] - lon) + Math.abs(first[1] - lat) < SAME_PLOT_DEGREES) return 'as read';
   const box = footprintOf({ polygon: shape.corners, longitude: first[0], latitude: first[1] });
   const gapTo = (x, y) => Math.max(0, box.west - x, x - box.east, box.south - y, y - box.north);

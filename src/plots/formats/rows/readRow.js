@@ -30,7 +30,7 @@ export const textReader = (table) => (
 
 /**
  * Makes the reader of what a row itself says: `plot`, the inputs of checkPlot, and the `findings` met on
- * the way. An input is undefined without a column, and '' or null for an empty cell. `known`, the farm
+ * the way. A text is '' for an empty cell, and null or undefined without a column. `known`, the farm
  * that the row updates, only settles how a cell is spelt. `fallbackName` serves a new farm without a name.
  * The reader's `questions()` gives what the rows read so far have left open.
  */
@@ -44,13 +44,15 @@ export function rowReader(table, choices, siteFarms) {
   const commodityOf = remembering(readCommodity);
   const countryOf = remembering(readCountry);
   const textAt = textReader(table);
-  const textFields = TEXT_FIELDS.filter((field) => columns[field.column] !== undefined);
+  const textColumns = TEXT_FIELDS.map(({ name, column }) => ({ name, column: columns[column] }))
+    .filter(({ column }) => column !== undefined);
+  const { accuracy: accuracyColumn, country: countryColumn, commodity: commodityColumn } = columns;
   const nameColumns = NAME_PARTS.map((field) => columns[field]).filter((column) => column !== undefined);
   const placeColumn = placeColumnOf(table, choices);
 
   function readWords(cell, stored) {
     const text = textAt(cell);
-    return isRespeltNumber(text, stored) ? stored : text;
+    return stored && isRespeltNumber(text, stored) ? stored : text;
   }
 
   function wholeName(name, cells) {
@@ -62,7 +64,7 @@ export function rowReader(table, choices, siteFarms) {
   }
 
   function readCommodityOf(cells, known) {
-    const named = commodityOf(readWords(cells[columns.commodity], known?.commodityOther));
+    const named = commodityOf(readWords(cells[commodityColumn], known?.commodityOther));
     if (named.commodity !== 'other') return named;
     const word = named.commodityOther ?? textAt(cells[columns.commodity_other]);
     const isUnknown = word && commodityOf(word).commodityOther;
@@ -73,7 +75,7 @@ export function rowReader(table, choices, siteFarms) {
   }
 
   function readCountryOf(cells) {
-    const text = textAt(cells[columns.country]);
+    const text = textAt(cells[countryColumn]);
     // NA is Namibia.
     const isBlank = meansNothing(text) && text !== 'NA';
     const country = isBlank ? null : countryOf(text) ?? questions.meaningOf(text, 'countryWords', choices);
@@ -84,8 +86,8 @@ export function rowReader(table, choices, siteFarms) {
 
   function readAccuracy(cells, shape) {
     // Beside a boundary, a form's accuracy column belongs to some point.
-    const isOwn = columns.accuracy !== undefined && !(shape?.corners && table.format === 'csv');
-    const inColumn = isOwn ? readDecimal(valueText(cells[columns.accuracy]).replace(/ ?m$/i, '')) : NaN;
+    const isOwn = accuracyColumn !== undefined && !(shape?.corners && table.format === 'csv');
+    const inColumn = isOwn ? readDecimal(valueText(cells[accuracyColumn]).replace(/ ?m$/i, '')) : NaN;
     const metres = inColumn || shape?.accuracyM;
     return metres > 0 && metres < Infinity ? metres : null;
   }
@@ -97,7 +99,14 @@ export function rowReader(table, choices, siteFarms) {
     const measure = readSize(cells, known);
     const when = readDate(cells, known);
     const accuracyM = readAccuracy(cells, shape);
+    const crop = commodityColumn === undefined ? undefined : readCommodityOf(cells, known);
     const plot = {
+      plotId: null,
+      farmerName: null,
+      memberId: null,
+      village: null,
+      district: null,
+      source: 'imported',
       declaredSize: measure.size ?? null,
       sizeUnit: measure.unit ?? null,
       unreadSize: unread(measure),
@@ -107,14 +116,15 @@ export function rowReader(table, choices, siteFarms) {
       accuracyM,
       lowAccuracy: accuracyM > ACCURACY_GATE_M,
       capturedAt: when.date ?? null,
-      source: 'imported',
+      commodity: crop?.commodity,
+      commodityOther: crop?.commodityOther,
     };
-    textFields.forEach(({ name, column }) => {
-      plot[name] = readWords(cells[columns[column]], known?.[name]);
-    });
+    for (let index = 0; index < textColumns.length; index += 1) {
+      const { name, column } = textColumns[index];
+      plot[name] = readWords(cells[column], known?.[name]);
+    }
     if (nameColumns.length > 0) plot.farmerName = wholeName(plot.farmerName ?? '', cells);
-    if (columns.commodity !== undefined) Object.assign(plot, readCommodityOf(cells, known));
-    if (columns.country !== undefined) Object.assign(plot, readCountryOf(cells));
+    if (countryColumn !== undefined) Object.assign(plot, readCountryOf(cells));
 
     const findings = when.finding ? [when.finding] : [];
     const unreadable = fault ?? (isShifted(cells) && { code: 'row-unreadable', variant: 'cells' });

@@ -7,11 +7,23 @@ import { plainDigits, readPlainNumber, readingsOf } from '../values/numbers.js';
 // A spreadsheet saves about ten digits of a number.
 const RESPELT_WITHIN = 1e-8;
 const EXPORTED_MARKS = { ',': 'point', ';': 'comma' };
+const NO_UNIT = { unit: null, finding: null };
 
 /** "2,5 ha" as the readings of its number and the word after it. */
 function splitSize(text) {
   const [, number, word] = /^([^a-z]*(?:e[-+]?\d+)?)(.*)$/i.exec(plainDigits(text).slice(0, 80)) ?? ['', '', ''];
   return { ...readingsOf(number), word };
+}
+
+/** A cell's `text`, the readings of its number, and the word after it. */
+function readSizeCell(cell) {
+  const text = valueText(cell);
+  const mayBeThousands = typeof cell !== 'number' && text[text.length - 4] === '.';
+  const plain = mayBeThousands ? NaN : readPlainNumber(text);
+  const { point, comma, word } = Number.isNaN(plain) ? splitSize(text) : { point: plain, comma: plain, word: '' };
+  return {
+    text, point, comma, word,
+  };
 }
 
 /** The decimal marks that the sizes of a file prove, of 'point' and 'comma'. */
@@ -49,9 +61,12 @@ function hasDecimalCommas(table, columns) {
 export function sizeReader(table, choices, questions) {
   const { columns } = choices;
   const header = table.headers[columns.size];
-  const isEuArea = header === 'Area' && isEuFile(table) && columns.size_unit === undefined;
+  const unitColumn = columns.size_unit;
+  const isEuArea = header === 'Area' && isEuFile(table) && unitColumn === undefined;
   const headerWord = isEuArea ? 'ha' : header && readHeader(header).unit;
-  const readingsIn = remembering(splitSize);
+  const readingsIn = remembering(readSizeCell);
+  const isAnswered = choices.decimalMark || choices.unitWords;
+  const defaultUnit = choices.unit ?? choices.defaultUnit;
   const unitOfWord = remembering(unitNamed);
   const evidence = remembering(() => (
     { marks: provenMarks(table, columns), commasBeside: hasDecimalCommas(table, columns) }
@@ -67,7 +82,7 @@ export function sizeReader(table, choices, questions) {
       if (unit && named !== unit) return { finding: { code: 'unit-unknown', variant: 'conflict', params: { first: unit, second: named } } };
       unit = named;
     }
-    return { unit };
+    return { unit, finding: null };
   }
 
   /** The mark that the file vouches for in "1.234" or "1,234". */
@@ -82,7 +97,7 @@ export function sizeReader(table, choices, questions) {
   }
 
   function chooseReading({ point, comma }, text, unit, known) {
-    if (Number.isNaN(point) || point === comma) return comma;
+    if (point === comma || Number.isNaN(point)) return comma;
     if (Number.isNaN(comma)) return point;
     const readings = { point, comma };
     const vouched = markByFile(text, unit);
@@ -96,25 +111,22 @@ export function sizeReader(table, choices, questions) {
   }
 
   return (cells, known) => {
-    const cell = cells[columns.size];
-    const text = valueText(cell);
+    const readings = readingsIn(cells[columns.size]);
+    const { text } = readings;
     if (text === '') return { size: null, unit: null };
     // An export gives back what could not be read, among other numbers that say nothing about it.
-    const isAnswered = choices.decimalMark || choices.unitWords;
     if (text === known?.unreadSize?.text && !isAnswered) return known.unreadSize;
-    const mayBeThousands = typeof cell !== 'number' && text[text.length - 4] === '.';
-    const plain = mayBeThousands ? NaN : readPlainNumber(text);
-    const readings = Number.isNaN(plain) ? readingsIn(text) : { point: plain, comma: plain, word: '' };
-    const beside = columns.size_unit === undefined ? '' : valueText(cells[columns.size_unit]);
+    const beside = unitColumn === undefined ? '' : valueText(cells[unitColumn]);
     // With its unit, which is not kept otherwise.
     const unusable = (finding) => ({ finding, text: `${text} ${beside || (!readings.word && headerWord) || ''}`.trim() });
     if (!(readings.point > 0 || readings.comma > 0)) {
       return { finding: { code: 'size-invalid', variant: 'text', params: { text: excerpt(text) } }, text };
     }
 
-    const { unit, finding } = readUnit([readings.word, beside, headerWord]);
+    const hasWord = readings.word || beside || headerWord;
+    const { unit, finding } = hasWord ? readUnit([readings.word, beside, headerWord]) : NO_UNIT;
     if (finding) return unusable(finding);
-    const size = chooseReading(readings, text, unit ?? choices.unit ?? choices.defaultUnit, known);
+    const size = chooseReading(readings, text, unit ?? defaultUnit, known);
     if (size === null) {
       const [small, large] = [readings.point, readings.comma].sort((a, b) => a - b);
       return unusable({ code: 'number-ambiguous', params: { text: excerpt(text), small, large: String(large) } });

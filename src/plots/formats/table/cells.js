@@ -40,8 +40,8 @@ const SAMPLE_SIZE = 200;
 
 /** Items spread over a list: enough to tell what it is like, and few enough to look at in one step. */
 export function sampleOf(items) {
-  const stride = Math.ceil(items.length / SAMPLE_SIZE);
-  return items.filter((_, index) => index % stride === 0);
+  const stride = Math.ceil(items.length / SAMPLE_SIZE) || 1;
+  return Array.from({ length: Math.ceil(items.length / stride) }, (_, index) => items[index * stride]);
 }
 
 /** A sample of the rows that have something in a column. */

@@ -46,6 +46,8 @@ class PropertyColumns {
   byLowerKey = new Map();
 
   columnOf(key, cells) {
+    // Most features list their properties in the order of the columns.
+    if (key === this.headers[cells.length]) return cells.length;
     let column = this.byKey.get(key) ?? this.byLowerKey.get(key.toLowerCase());
     if (column === undefined || cells[column] !== undefined) {
       if (this.headers.length >= MAX_COLUMNS) throw new FileProblem('too-many-columns', { params: { limit: MAX_COLUMNS } });
@@ -65,7 +67,7 @@ class PropertyColumns {
       const value = properties[key];
       if (typeof value === 'object' && isObject(value) && depth < MAX_PROPERTY_DEPTH && !value.coordinates) {
         this.spread(value, cells, `${prefix}${key}.`, depth + 1);
-      } else cells[this.columnOf(prefix + key, cells)] = value;
+      } else cells[this.columnOf(depth === 1 ? key : prefix + key, cells)] = value;
     }
   }
 }

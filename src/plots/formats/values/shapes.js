@@ -49,19 +49,16 @@ const numberOf = (value) => (typeof value === 'string' ? readDecimal(value.trim(
 /** From [lon, lat], or from `{ lat, lng }` as web maps write it. */
 function positionOf(value) {
   if (value?.length > 4 || typeof value !== 'object' || value === null) return null;
-  const position = [
-    numberOf(value[0] ?? value.lng ?? value.lon ?? value.longitude),
-    numberOf(value[1] ?? value.lat ?? value.latitude),
-  ];
-  return position.every(Number.isFinite) ? position : null;
+  const lon = numberOf(value[0] ?? value.lng ?? value.lon ?? value.longitude);
+  const lat = numberOf(value[1] ?? value.lat ?? value.latitude);
+  return Number.isFinite(lon) && Number.isFinite(lat) ? [lon, lat] : null;
 }
 
 /** 1 for a position, 2 for a ring, 3 for a polygon, 4 for several; 5 stands for anything deeper. */
 function depthOf(value, above = 0) {
   if (!Array.isArray(value) || above > MAX_DEPTH) return above;
   // Where one `value[0]` meets both lists and positions, V8 boxes the numbers of every corner after it.
-  const [first] = value;
-  return depthOf(first, above + 1);
+  return depthOf(Reflect.get(value, 0), above + 1);
 }
 
 function isPlain(corners) {
@@ -73,10 +70,11 @@ function isPlain(corners) {
 }
 
 /** The first position that a shape holds, also one that cannot be used, else null. */
-export function firstPosition({ point, corners, geometry }) {
-  const lists = geometry?.coordinates ?? geometry?.geometries?.[0]?.coordinates;
-  if (!Array.isArray(lists)) return point ?? corners?.[0] ?? null;
-  return positionOf(lists.flat(MAX_DEPTH - 1).slice(0, 2));
+export function firstPosition(shape) {
+  const { geometry } = shape;
+  if (!geometry) return shape.corners?.[0] ?? shape.point ?? null;
+  const lists = geometry.coordinates ?? geometry.geometries?.[0]?.coordinates;
+  return Array.isArray(lists) ? positionOf(lists.flat(MAX_DEPTH - 1).slice(0, 2)) : null;
 }
 
 function ringShape(ring) {
@@ -106,10 +104,12 @@ function areaShape(coordinates, depth = depthOf(coordinates)) {
 
 /** A GeoJSON geometry, a Feature that holds one, or `{ lat, lng }`. */
 export function geometryShape(value) {
-  const { type: name, coordinates, geometries } = value.geometry ?? value;
+  const given = value.geometry ?? value;
+  const { type: name, coordinates } = given;
   if (typeof name !== 'string') return pointShape(value);
-  const type = typeNamed(name);
+  const type = name === 'Polygon' || name === 'Point' ? name : typeNamed(name);
   if (type !== 'Point' && type !== 'Polygon' && type !== 'MultiPolygon') {
+    const { geometries } = given;
     const geometry = TYPES.has(type.toLowerCase()) ? { type, coordinates, geometries } : undefined;
     return { finding: { code: 'geometry-type', params: { type: excerpt(type) } }, geometry };
   }
