@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import Chip from '../../components/controls/Chip';
+import { Chips } from '../../components/controls/ChipGroup';
 import SwitchRow from '../../components/controls/SwitchRow';
-import AppText from '../../components/display/AppText';
 import useText from '../../i18n/useText';
-import { space } from '../../themes/theme';
 
 export const ProducerNamesSwitch = ({ value, onChange }) => {
   const { t } = useText();
@@ -22,22 +19,10 @@ const OwnColumns = ({ headers, chosen, onChange }) => {
   const toggle = (header) => onChange(
     chosen.includes(header) ? chosen.filter((other) => other !== header) : [...chosen, header],
   );
-  return (
-    <View role="group" aria-label={t('export.ownColumns')} style={styles.group}>
-      <AppText variant="heading">{t('export.ownColumns')}</AppText>
-      <AppText variant="small" tone="muted">{t('export.ownColumnsHint')}</AppText>
-      <View style={styles.chips}>
-        {headers.map((header) => (
-          <Chip
-            key={header}
-            label={header}
-            selected={chosen.includes(header)}
-            onPress={() => toggle(header)}
-          />
-        ))}
-      </View>
-    </View>
-  );
+  const chips = headers.map((header) => ({
+    key: header, label: header, selected: chosen.includes(header), onPress: () => toggle(header),
+  }));
+  return <Chips label={t('export.ownColumns')} hint={t('export.ownColumnsHint')} chips={chips} />;
 };
 
 /** What can be chosen for the format in `choices`. `onChange` takes those that change. */
@@ -71,10 +56,5 @@ const FormatChoices = ({ choices, ownHeaders, onChange }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  group: { gap: space.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});
 
 export default FormatChoices;

@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
-import Chip from '../../components/controls/Chip';
+import { Chips } from '../../components/controls/ChipGroup';
 import SwitchRow from '../../components/controls/SwitchRow';
 import AppText from '../../components/display/AppText';
 import LongList from '../../components/layout/LongList';
 import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
 import { excerpt } from '../../plots/words';
-import { space } from '../../themes/theme';
 
 const CHIPS_SHOWN = 12;
 
@@ -26,20 +24,11 @@ const OwnColumns = ({ preview: { ownColumns }, choices: { droppedColumns = [] },
   });
   const shown = ownColumns.slice(0, CHIPS_SHOWN);
   const anyTicked = ownColumns.some(isTicked);
+  const chips = shown.filter(({ problem }) => !problem).map((own) => ({
+    key: own.column, label: excerpt(own.header), selected: isTicked(own), onPress: () => toggle(own),
+  }));
   return (
-    <View role="group" aria-label={t('import.own.title')} style={styles.group}>
-      <AppText variant="heading">{t('import.own.title')}</AppText>
-      <AppText variant="small" tone="muted">{t('import.own.hint')}</AppText>
-      <View style={styles.chips}>
-        {shown.filter(({ problem }) => !problem).map((own) => (
-          <Chip
-            key={own.column}
-            label={excerpt(own.header)}
-            selected={isTicked(own)}
-            onPress={() => toggle(own)}
-          />
-        ))}
-      </View>
+    <Chips label={t('import.own.title')} hint={t('import.own.hint')} chips={chips}>
       {shown.filter(({ problem }) => problem).map(({ header, problem }) => (
         <AppText key={header} variant="small" tone="warning">{`${header} · ${message(problem)}`}</AppText>
       ))}
@@ -74,13 +63,8 @@ const OwnColumns = ({ preview: { ownColumns }, choices: { droppedColumns = [] },
           )}
         />
       </Sheet>
-    </View>
+    </Chips>
   );
 };
-
-const styles = StyleSheet.create({
-  group: { gap: space.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});
 
 export default OwnColumns;
