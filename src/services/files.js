@@ -44,7 +44,8 @@ const readPicked = async (uri) => {
     refuseOversized(size);
     // The library's own 'utf8' mode holds Hermes for ten seconds on 10 MB.
     const base64 = await RNFS.readFile(path, 'base64');
-    return textOfBytes(await runSteps(bytesOfBase64(base64, size)));
+    const bytes = await runSteps(bytesOfBase64(base64, size));
+    return await runSteps(textOfBytes(bytes));
   } finally {
     await RNFS.unlink(path.slice(0, path.lastIndexOf('/')));
   }

@@ -1,7 +1,7 @@
 import { refuseOversized } from '../plots/formats/table/fileSize';
 import { cutText } from './cutText';
 import { textOfBytes } from './filesText';
-import { runMap } from './runSteps';
+import { runMap, runSteps } from './runSteps';
 
 // Browsers drop downloads that start in quick succession.
 const PAUSE_BETWEEN_DOWNLOADS_MS = 250;
@@ -25,7 +25,8 @@ export const pickTextFile = async () => {
   const file = await chooseFile();
   if (!file) return null;
   refuseOversized(file.size);
-  return { name: file.name, text: textOfBytes(new Uint8Array(await file.arrayBuffer())) };
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  return { name: file.name, text: await runSteps(textOfBytes(bytes)) };
 };
 
 const download = async ({ name, mimeType, text }) => {

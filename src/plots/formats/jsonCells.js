@@ -1,13 +1,6 @@
 // The two cells of an export that hold JSON. People can edit them, so nothing in them is taken on trust.
 import { MAX_TEXT_LENGTH } from '../limits.js';
-
-function parsed(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
+import { parsedOrNull } from './table/cells.js';
 
 const isText = (value) => typeof value === 'string' && value.length <= MAX_TEXT_LENGTH;
 
@@ -26,7 +19,7 @@ export function writeCaptureNotes({
 }
 
 export function readCaptureNotes(text) {
-  const notes = parsed(text);
+  const notes = parsedOrNull(text);
   return notes && {
     accuracyM: Number.isFinite(notes.accuracyM) && notes.accuracyM > 0 ? notes.accuracyM : null,
     lowAccuracy: notes.lowAccuracy === true,
@@ -37,7 +30,7 @@ export function readCaptureNotes(text) {
 
 /** A farm's accepted warnings, or null when the text is not such a list. */
 export function readAccepted(text) {
-  const list = parsed(text);
+  const list = parsedOrNull(text);
   const isEntry = (entry) => isText(entry?.code) && isText(entry.basis) && isText(entry.note ?? '');
   return Array.isArray(list) && list.every(isEntry) ? list : null;
 }

@@ -6,7 +6,7 @@ import { openTable } from '../../plots/formats/table/openTable';
 import { useRecords } from '../../redux/hooks';
 import { selectSummary } from '../../redux/sitesSlice';
 import { pickTextFile } from '../../services/files';
-import { giveWay, runSteps } from '../../services/runSteps';
+import { runSteps } from '../../services/runSteps';
 import ChooseFileStep from './ChooseFileStep';
 import ColumnsStep from './ColumnsStep';
 import PreviewStep from './PreviewStep';
@@ -35,8 +35,6 @@ const ImportScreen = ({ route }) => {
   const chooseFile = () => reading.run(async (control) => {
     const picked = await pickTextFile();
     if (!picked) return;
-    // Decoding a large file has been a long step already.
-    await giveWay();
     const table = await runSteps(openTable(picked.text), control);
     const { columns, contested } = matchColumns(table);
     // A file of refused rows says how they were read.

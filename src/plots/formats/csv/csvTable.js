@@ -7,6 +7,7 @@ import { CsvRecords } from './csvRecords.js';
 import { withoutAddedColumns } from './refusedColumns.js';
 
 const MAX_SKIPPED_LENGTH = 200;
+const PIECE_LENGTH = 200000;
 
 const withUnits = (headers, units) => headers.map((header, column) => (
   units[column]?.trim() ? `${header} (${units[column].replace(/[()[\]]/g, '').trim()})` : header
@@ -18,8 +19,20 @@ function faultOf({ cells, hasOpenQuote }, width) {
   return spills ? { code: 'row-unreadable', variant: 'cells' } : null;
 }
 
+function* linesOf(text) {
+  const pieces = [];
+  for (let start = 0, end; start <= text.length; start = end + 1) {
+    end = text.indexOf('\n', start + PIECE_LENGTH);
+    if (end === -1) end = text.length;
+    const piece = text.slice(start, text[end - 1] === '\r' && end < text.length ? end - 1 : end);
+    pieces.push(piece.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n'));
+    yield 0;
+  }
+  return [].concat(...pieces);
+}
+
 export function* csvTable(text) {
-  const lines = (text.includes('\r') ? text.split('\r\n').join('\n').split('\r').join('\n') : text).split('\n');
+  const lines = yield* linesOf(text);
   const header = findHeader(lines);
   const { delimiter } = header;
   let headers = header.cells.map((cell) => unguardFormula(cell.trim()));

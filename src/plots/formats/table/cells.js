@@ -33,6 +33,14 @@ export function valueText(cell) {
   return meansNothing(text) ? '' : text;
 }
 
+export function parsedOrNull(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
+}
+
 /** Whether a cell has the look of a coordinate, which no header or title has. */
 export const looksLikeCoordinate = (cell) => /(^|[^\d.,])\d{1,3}[.,]\d{3}/.test(cell);
 
