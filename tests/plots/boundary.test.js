@@ -49,6 +49,18 @@ describe('self-intersection', () => {
     }), 150);
   });
 
+  test('agrees with the definition when each side has many corners', () => {
+    const steps = Array.from({ length: 30 }, (_, step) => step);
+    holds(fc.property(fc.array(fc.tuple(fc.nat(9), fc.nat(9)), { minLength: 3, maxLength: 7 }), (drawn) => {
+      const corners = drawn.filter((point, index) => String(point) !== String(drawn.at(index - 1)));
+      fc.pre(corners.some((point) => turn(corners[0], corners[1], point) !== 0));
+      const walked = corners.flatMap((to, index) => steps.map((step) => (
+        corners.at(index - 1).map((from, axis) => from * steps.length + (to[axis] - from) * step)
+      )));
+      expect(refusalOf(onGrid(walked)) === 'self-intersection').toBe(meetsItself(corners));
+    }), 3000);
+  });
+
   test('marks the crossing of a bow-tie, whose halves cancel out', () => {
     const [finding] = checkBoundary(onGrid([[0, 0], [900, 900], [900, 0], [0, 900]])).findings;
     expect(finding).toMatchObject({ code: 'self-intersection', at: [-2.487181, 6.204967] });
@@ -77,6 +89,15 @@ test.each([
   ['a boundary under 0.01 ha', [[0, 0], [80, 0], [80, 80], [0, 80]], 'tiny-plot'],
 ])('%s', (_, corners, code) => {
   expect(refusalOf(onGrid(corners))).toBe(code);
+});
+
+test.each([
+  ['clockwise', [[1, 1], [1, 1.001], [1.001, 1.001], [1, 1]]],
+  ['open, with its last corner twice', [[1, 1], [1.001, 1.001], [1, 1.001], [1, 1.001]]],
+  ['with an altitude on its first corner', [[1, 1, 210], [1.001, 1.001], [1, 1.001], [1, 1]]],
+  ['closed twice', [[1, 1], [1.001, 1.001], [1, 1.001], [1, 1], [1, 1]]],
+])('a ring at six decimals that is %s is put right in a copy', (_, corners) => {
+  expect(checkBoundary(Object.freeze(corners)).ring).toEqual([[1, 1], [1.001, 1.001], [1, 1.001], [1, 1]]);
 });
 
 test('a ring is stored closed and counter-clockwise, without repeats or altitude', () => {

@@ -3,7 +3,7 @@ import { reviseFarm } from '../../src/plots/checks/revise';
 import { readTypedNumber, readTypedPoint, splitPastedPoint } from '../../src/plots/formats/values/typed';
 import { MESSAGES } from '../../src/plots/messages';
 import {
-  HOME, PLOT, codesOf, farmOf, rectangle,
+  HOME, PLOT, codesOf, farmOf, inMetres, rectangle,
 } from './support/shapes';
 
 const check = (fields) => checkPlot({
@@ -118,4 +118,20 @@ test('a boundary that cannot be cut at 180° is an error, not Ready', () => {
   ];
   const { farm } = checkPlot({ farmerName: 'Mere', commodity: 'cocoa', polygon });
   expect([farm.validation, farm.findings.at(-1).code]).toEqual(['error', 'not-cut-at-180']);
+});
+
+describe('a revised farm', () => {
+  const spiked = inMetres([[0, 0], [100, 0], [400, 5], [100, 10], [100, 100], [0, 100]]);
+
+  test.each([['sound', HECTARE], ['spiked', spiked]])('with a %s boundary is as if checked anew', (_, polygon) => {
+    const { farm } = check({ polygon, declaredSize: null });
+    [{ village: 'Kibo' }, { declaredSize: 9 }, { polygon: rectangle(0, 0, 50, 100) }].forEach((changes) => {
+      expect(reviseFarm(farm, changes)).toEqual(check({ polygon, declaredSize: null, ...changes }));
+    });
+  });
+
+  test('is measured again if older rules measured it', () => {
+    const { farm } = check({ polygon: HECTARE });
+    expect(reviseFarm({ ...farm, rules: 1, computedAreaHa: 7 }, {}).farm).toEqual(farm);
+  });
 });

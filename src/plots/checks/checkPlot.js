@@ -124,14 +124,16 @@ export const keepsAll = () => true;
  * Every check that needs no other farm. Form, import and command all make their farms here.
  * @param {object} plot the inputs that farm/fields.js names; `point` is [lon, lat] and gives way to `polygon`
  * @param {(finding: Finding) => boolean} [keeps] the refusals that make the farm an error instead
- * @param {object} [given] a `commodity`, `country`, `declaredSize` and `sizeUnit` in place of the plot's
+ * @param {object} [options]
+ * @param {object} [options.given] a `commodity`, `country`, `declaredSize` and `sizeUnit` for the plot's own
+ * @param {object} [options.geometry] where that is checked already
  * @returns {{farm: ?Farm, findings: Finding[]}} `farm` is null when a finding refuses it
  */
-export function checkPlot(plot, keeps, given = plot) {
+export function checkPlot(plot, keeps, { given = plot, geometry: checked } = {}) {
   const { commodity, commodityOther } = settleCommodity(given.commodity, plot.commodityOther);
   const size = given.declaredSize ?? null;
   const unit = given.sizeUnit ?? 'ha';
-  const geometry = checkGeometry(plot);
+  const geometry = checked || checkGeometry(plot);
   const { ring, areaHa, position } = geometry;
   const farm = {
     plotId: null,

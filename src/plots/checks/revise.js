@@ -18,13 +18,22 @@ const plotOf = (farm) => ({
 });
 
 /** Checks `plot`, and keeps what else the record of `farm` holds: its id, site, times and so on. */
-function checkAs(farm, plot, keeps) {
-  const checked = checkPlot(plot, keeps);
+function checkAs(farm, plot, keeps, geometry) {
+  const checked = checkPlot(plot, keeps, { geometry });
   if (!checked.farm) return checked;
   Object.keys(farm).forEach((key) => {
-    if (!FIELD_KEYS.has(key) && checked.farm[key] === undefined) checked.farm[key] = farm[key];
+    if (checked.farm[key] === undefined && !FIELD_KEYS.has(key)) checked.farm[key] = farm[key];
   });
   return checked;
+}
+
+/** What today's rules measured of a boundary in which they found nothing, else null. */
+function soundBoundaryOf(farm) {
+  const isSound = farm.rules === RULES_VERSION && farm.polygon
+    && farm.findings.length === 0 && !farm.accepted;
+  return isSound ? {
+    ring: farm.polygon, areaHa: farm.computedAreaHa, position: positionOf(farm), findings: [],
+  } : null;
 }
 
 /**
@@ -38,7 +47,8 @@ export function reviseFarm(farm, changes, keeps = ({ code }) => hasFinding(farm,
   if (changes.point || changes.polygon) Object.assign(plot, NO_GEOMETRY, { source: farm.source });
   if ('declaredSize' in changes) plot.unreadSize = null;
   if ('country' in changes) plot.unreadCountry = null;
-  return checkAs(farm, Object.assign(plot, changes), keeps);
+  Object.assign(plot, changes);
+  return checkAs(farm, plot, keeps, plot.polygon === farm.polygon && soundBoundaryOf(farm));
 }
 
 /**

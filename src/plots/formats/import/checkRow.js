@@ -29,12 +29,13 @@ function newFarm({ plot, fallbackName }, choices) {
   const needsSize = plot.declaredSize === null && !plot.unreadSize && !plot.polygon;
   // A literal that starts with a spread gets a hidden class of its own on Node 20, which slows every check.
   const named = plot.farmerName === fallbackName ? plot : { source: null, ...plot, farmerName: fallbackName };
-  const checked = checkPlot(named, choices.keepRefused ? isKeepable : undefined, {
+  const given = {
     commodity: plot.commodity ?? choices.commodity,
     country: plot.country ?? (plot.unreadCountry ? null : choices.country),
     declaredSize: needsSize ? choices.size : plot.declaredSize,
     sizeUnit: (needsSize ? null : plot.sizeUnit) ?? choices.unit ?? choices.defaultUnit,
-  });
+  };
+  const checked = checkPlot(named, choices.keepRefused ? isKeepable : undefined, { given });
   if (checked.findings.length === 0) return checked;
   const refusals = checked.findings.filter(isRefusal);
   return { ...checked, couldKeep: refusals.length > 0 && refusals.every(isKeepable) };
