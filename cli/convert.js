@@ -1,3 +1,4 @@
+import { surveyRegister } from '../src/plots/checks/survey.js';
 import { readCountry } from '../src/plots/countries.js';
 import { IMPORT_PARTS_ADVICE, planExport } from '../src/plots/formats/export/planExport.js';
 import { EU_PARTS_ADVICE } from '../src/plots/formats/export/writeEu.js';
@@ -26,6 +27,11 @@ function leftOutLines({ table, preview }, rowOf, leftOut) {
   ];
 }
 
+/** The new rows with a warning, of their own or from a comparison. */
+const countWarned = (rowOf, survey) => Array.from(rowOf).filter(([farm, { status, validation }]) => (
+  status === 'valid' && (validation === 'ok' ? survey.validationOf(farm.id) : validation) === 'warning'
+)).length;
+
 async function convertToLot(file, options) {
   if (options.into) throw new Error('A lot is made from one register. Merge with --into first, then use --only on the result.');
   const { convertLot } = await import('./lot.js');
@@ -39,11 +45,14 @@ async function convertToLot(file, options) {
 function convertWhole(file, options) {
   const register = options.into && readRegister(options.into);
   const site = register?.site ?? siteOfFile(file);
-  const read = previewFile(file, options, register);
+  const read = previewFile(file, options, register, { compares: false });
   const { farms, rowOf } = mergedFarms(site, register?.farms ?? [], read.preview.rows);
+  const survey = finish(surveyRegister(farms));
+  read.preview.counts.warned = countWarned(rowOf, survey);
   const plan = finish(planExport({
     format: options.to,
     farms,
+    survey,
     name: site.name,
     country: read.choices.country,
     producerNames: options.producerNames,

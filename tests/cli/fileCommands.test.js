@@ -51,6 +51,13 @@ describe('check', () => {
     expect(run('check', 'plots.csv')).toMatchObject({ status: 1, stdout: expect.stringMatching(/error: Polygon required/) });
   });
 
+  test('counts the warnings of comparisons as convert does', () => {
+    save(HEADER, GOOD, GOOD.replace('Asha', 'Kofi'), `${GOOD.replace('Asha', 'Yaw')}0`, BAD.replace('95', '6.21'));
+    const summary = '4 rows: 4 valid (1 with errors, 2 with warnings)';
+    expect(run('check', 'plots.csv').stdout).toContain(summary);
+    expect(run('convert', 'plots.csv', '--to', 'csv', '--out', 'out').stdout).toContain(summary);
+  });
+
   test('takes the file options', () => {
     save('where,how big,lat,lon', '"-2.487631,6.204517",2,1,1');
     expectUnusable(run('check', 'plots.csv'), /--number-plots.*--column size=HEADER.*"how big"/);

@@ -166,3 +166,6 @@ class Survey {
 export const surveyFarms = (farms, { idOf = (farm) => farm.id, siteOf = () => null } = {}) => (
   new Survey(siteOf).load(farms, idOf)
 );
+
+/** The same for the stored farms of any number of sites. */
+export const surveyRegister = (farms) => surveyFarms(farms, { siteOf: (farm) => farm.siteId });

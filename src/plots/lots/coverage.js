@@ -1,4 +1,4 @@
-import { surveyFarms } from '../checks/survey.js';
+import { surveyRegister } from '../checks/survey.js';
 import { reasonToLeaveOut } from '../formats/export/writeEu.js';
 import { eachInSteps } from '../steps.js';
 import { plainCode } from './codeIndex.js';
@@ -88,9 +88,7 @@ export const siteIdsOf = ({ farms }) => Array.from(new Set(farms.map((farm) => f
 export const farmsInSites = (register, siteIds) => register.filter((farm) => siteIds.includes(farm.siteId));
 
 /** Compares all farms of some sites, since a plot in the lot may overlap one that is not. */
-export const surveySites = (register, siteIds) => (
-  surveyFarms(farmsInSites(register, siteIds), { siteOf: (farm) => farm.siteId })
-);
+export const surveySites = (register, siteIds) => surveyRegister(farmsInSites(register, siteIds));
 
 /** The farms that go in with a warning. */
 export function* warnedFarms({ farms }, survey) {

@@ -1,10 +1,14 @@
 import { useMemo } from 'react';
 import useSteps from '../../components/hooks/useSteps';
 import useText from '../../i18n/useText';
+import { surveyRegister } from '../../plots/checks/survey';
 import { planExport } from '../../plots/formats/export/planExport';
 import { ownHeadersOf } from '../../plots/formats/import/ownColumns';
-import { eachInSteps } from '../../plots/steps';
+import { eachInSteps, withinProgress } from '../../plots/steps';
 import useRegister from './useRegister';
+
+// Another format or choice needs no new comparisons.
+const surveys = new WeakMap();
 
 /** The plan, with all `ownHeaders` that its farms have. A chosen one that they lack is not written. */
 function* planWithHeaders(job) {
@@ -13,7 +17,10 @@ function* planWithHeaders(job) {
   yield* eachInSteps(job.farms, gather, 0, 0);
   const ownHeaders = Array.from(headers);
   const chosen = ownHeaders.filter((header) => job.ownHeaders.includes(header));
-  return { ...yield* planExport({ ...job, ownHeaders: chosen }), ownHeaders };
+  const survey = surveys.get(job.register) ?? (yield* withinProgress(surveyRegister(job.register), 0, 0.3));
+  surveys.set(job.register, survey);
+  const plan = yield* withinProgress(planExport({ ...job, survey, ownHeaders: chosen }), 0.3, 1);
+  return { ...plan, ownHeaders };
 }
 
 /**

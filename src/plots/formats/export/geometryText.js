@@ -1,3 +1,5 @@
+import { pieceOf } from './parts.js';
+
 // JSON.stringify would drop trailing zeros, and the EU asks for six decimals.
 const positionText = (lon, lat) => `[${lon.toFixed(6)},${lat.toFixed(6)}]`;
 
@@ -13,8 +15,8 @@ export const geometryText = (farm) => (farm.polygon
   ? `{"type":"Polygon","coordinates":[${ringText(farm.polygon)}]}`
   : `{"type":"Point","coordinates":${positionText(farm.longitude, farm.latitude)}}`);
 
-export const featureText = (properties, geometry) => (
-  `{"type":"Feature","properties":${properties},"geometry":${geometry}}`
+export const featurePiece = (farm, properties, geometry) => (
+  pieceOf(farm, `{"type":"Feature","properties":${properties},"geometry":`, geometry, '}')
 );
 
 export const GEOJSON_FILE = {

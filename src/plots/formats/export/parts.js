@@ -3,11 +3,16 @@ import { hectaresOf } from '../../units.js';
 
 const NOT_ASCII = /[\u0080-\uffff]/g;
 
-export function bytesOf(text) {
+function bytesOf(text) {
   // Each half of a surrogate pair counts for two of its four bytes.
   const extraBytes = (letter) => (letter < '\u0800' || (letter >= '\ud800' && letter <= '\udfff') ? 1 : 2);
   return (text.match(NOT_ASCII) ?? []).reduce((sum, letter) => sum + extraBytes(letter), text.length);
 }
+
+/** A farm's piece of a file. Counting bytes is slow, so it passes over `coordinates`, which are ASCII. */
+export const pieceOf = (farm, before, coordinates, after) => ({
+  farm, text: `${before}${coordinates}${after}`, bytes: bytesOf(before + after) + coordinates.length,
+});
 
 function dealIntoParts(pieces, frame, limits) {
   const room = limits.bytes - bytesOf(frame.head + frame.foot);
@@ -30,6 +35,14 @@ function dealIntoParts(pieces, frame, limits) {
   return parts;
 }
 
+/** In one join, since adding to megabytes of text copies them. */
+function textOf(part, { head, between, foot }) {
+  const texts = part.map((piece) => piece.text);
+  texts[0] = head + texts[0];
+  texts[texts.length - 1] += foot;
+  return texts.join(between);
+}
+
 /**
  * Deals pieces, in order, into as many numbered files as the limits call for.
  * @param {Array<{farm: Farm, text: string, bytes: number, producer: ?string}>} pieces
@@ -43,7 +56,7 @@ export function* filesOf(pieces, stem, frame, limits) {
   yield* eachInSteps(parts, (part, index) => files.push({
     name: `${stem}${parts.length > 1 ? `-part${index + 1}` : ''}.${frame.extension}`,
     mimeType: frame.mimeType,
-    text: frame.head + part.map((piece) => piece.text).join(frame.between) + frame.foot,
+    text: textOf(part, frame),
     pieces: part,
     farmCount: part.length,
     hectares: part.reduce((sum, piece) => sum + hectaresOf(piece.farm), 0),

@@ -10,8 +10,9 @@ import { writeExportKey } from '../exportKey.js';
 import { writeCaptureNotes } from '../jsonCells.js';
 import { guardFormula } from '../table/cells.js';
 import {
-  GEOJSON_FILE, featureText, geometryText, ringText,
+  GEOJSON_FILE, featurePiece, geometryText, ringText,
 } from './geometryText.js';
+import { pieceOf } from './parts.js';
 
 /** Each column's value, from a farm and its `{ country, findings, describe, ownFields }`. */
 const VALUES = {
@@ -41,6 +42,7 @@ export const FIRST_HEADERS = [
 export const EXPORT_HEADERS = [...new Set([...FIRST_HEADERS, ...Object.keys(VALUES)])];
 const GEOJSON_ONLY = ['commodity_other', 'computed_area_ha', 'geometry_type', 'accuracy_m'];
 const CSV_HEADERS = EXPORT_HEADERS.filter((header) => !GEOJSON_ONLY.includes(header));
+const POLYGON_COLUMN = CSV_HEADERS.indexOf('polygon');
 
 function csvFile(delimiter, ownFields, describe) {
   // Spreadsheets that part cells with semicolons write decimal commas.
@@ -52,7 +54,7 @@ function csvFile(delimiter, ownFields, describe) {
     size: (farm) => text(farm.unreadSize?.text) || number(String(farm.declaredSize ?? '')),
     latitude: (farm) => degrees(farm.latitude),
     longitude: (farm) => degrees(farm.longitude),
-    polygon: (farm) => (farm.polygon ? `"${ringText(farm.polygon)}"` : text(farm.unreadShape?.text)),
+    polygon: (farm) => (farm.polygon ? '' : text(farm.unreadShape?.text)),
     validation_notes: (farm, context) => text(VALUES.validation_notes(farm, context).join(' ')),
   };
   const writers = [
@@ -67,11 +69,17 @@ function csvFile(delimiter, ownFields, describe) {
     frame: {
       extension: 'csv', mimeType: 'text/csv', head, between: '', foot: '',
     },
-    textOf(farm, country, findings) {
+    pieceFor(farm, country, findings) {
       const context = {
         country, findings, describe, ownFields,
       };
-      return writers.map((write) => write(farm, context)).join(delimiter) + LINE_END;
+      const line = writers.map((write) => write(farm, context));
+      return pieceOf(
+        farm,
+        line.slice(0, POLYGON_COLUMN + 1).join(delimiter),
+        farm.polygon ? `"${ringText(farm.polygon)}"` : '',
+        delimiter + line.slice(POLYGON_COLUMN + 1).join(delimiter) + LINE_END,
+      );
     },
   };
 }
@@ -83,7 +91,7 @@ function geoJsonFile(ownFields, describe) {
   ];
   return {
     frame: GEOJSON_FILE,
-    textOf(farm, country, findings) {
+    pieceFor(farm, country, findings) {
       const context = {
         country, findings, describe, ownFields,
       };
@@ -95,13 +103,13 @@ function geoJsonFile(ownFields, describe) {
         ? `"latitude":${farm.latitude.toFixed(6)},"longitude":${farm.longitude.toFixed(6)}`
         : `"latitude":null,"longitude":null,"polygon":${JSON.stringify(farm.unreadShape?.text ?? null)}`;
       const geometry = isMapped(farm) ? geometryText(farm) : 'null';
-      return featureText(`${JSON.stringify(properties).slice(0, -1)},${place}}`, geometry);
+      return featurePiece(farm, `${JSON.stringify(properties).slice(0, -1)},${place}}`, geometry);
     },
   };
 }
 
 /**
- * How to write farms as 'csv' or 'geojson': the file's `frame`, and `textOf(farm, country, findings)`.
+ * How to write farms as 'csv' or 'geojson': the file's `frame`, and `pieceFor(farm, country, findings)`.
  * Only the own columns named in `ownHeaders` are written. `describe` words the findings.
  */
 export const plainFile = ({

@@ -1,9 +1,9 @@
-import { surveyFarms } from '../../checks/survey.js';
+import { surveyRegister } from '../../checks/survey.js';
 import { digest } from '../../farm/digest.js';
 import { MAX_FILE_BYTES, MAX_ROWS } from '../../limits.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
 import { dayStamp, safeFileName } from './fileName.js';
-import { bytesOf, filesOf } from './parts.js';
+import { filesOf } from './parts.js';
 import { plainFile } from './plainFile.js';
 import { euFiles, reasonToLeaveOut } from './writeEu.js';
 
@@ -15,11 +15,10 @@ export const IMPORT_PARTS_ADVICE = { code: 'import-parts', params: { rows: MAX_R
 function* plainFiles({
   farms, survey, countryOf, stem, day, ...options
 }) {
-  const { frame, textOf } = plainFile(options);
+  const { frame, pieceFor } = plainFile(options);
   const pieces = [];
   yield* eachInSteps(farms, (farm) => {
-    const text = textOf(farm, countryOf(farm), survey.findingsOf(farm.id));
-    pieces.push({ farm, text, bytes: bytesOf(text) });
+    pieces.push(pieceFor(farm, countryOf(farm), survey.findingsOf(farm.id)));
   });
   return yield* filesOf(pieces, `${stem}-${day}`, frame, IMPORT_LIMITS);
 }
@@ -40,14 +39,14 @@ export function siteFacts(sites, { name, country }) {
  * The files of an export, and what stays out of them. Nothing is written. `farms` is the scope, `sites` their
  * sites, and `register` all farms of those, where the scope is a selection. `country` serves the EU files
  * where neither farm nor site has one; while any farm is `withoutCountry` there are no EU files.
- * `producerNames` is one of PRODUCER_NAMES.
+ * `producerNames` is one of PRODUCER_NAMES. A caller that has the register's `survey` may pass it.
  */
 export function* planExport({
   format, farms: scope, register = scope, sites = [], name, country, date = new Date(), ...options
 }) {
   const isEu = format === 'eu';
   const { siteNameOf, countryOf } = siteFacts(sites, { name, country: isEu && country });
-  const survey = yield* withinProgress(surveyFarms(register, { siteOf: (farm) => farm.siteId }), 0, 0.3);
+  const survey = options.survey ?? (yield* withinProgress(surveyRegister(register), 0, 0));
 
   const plan = {
     files: [], leftOut: [], warnedCount: 0, withoutCountry: 0,
@@ -59,12 +58,12 @@ export function* planExport({
     else farms.push(farm);
     if (!reason && survey.validationOf(farm.id) === 'warning') plan.warnedCount += 1;
     if (!reason && isEu && !countryOf(farm)) plan.withoutCountry += 1;
-  }, 0.3, 0.35);
+  }, 0, 0.05);
   if (plan.withoutCountry > 0) return plan;
 
   const stem = `site-${safeFileName(name)}${scope.length < register.length ? selectionMark(scope) : ''}`;
   const job = {
     ...options, format, farms, register, survey, countryOf, siteNameOf, stem, day: dayStamp(date),
   };
-  return { ...plan, files: yield* withinProgress(isEu ? euFiles(job) : plainFiles(job), 0.35, 1) };
+  return { ...plan, files: yield* withinProgress(isEu ? euFiles(job) : plainFiles(job), 0.05, 1) };
 }

@@ -7,9 +7,9 @@ import { hectaresOf, roundHectares } from '../../units.js';
 import { producerNamer, productionPlaceOf } from './euNames.js';
 import { safeFileName } from './fileName.js';
 import {
-  GEOJSON_FILE, featureText, geometryText, ringText,
+  GEOJSON_FILE, featurePiece, geometryText, ringText,
 } from './geometryText.js';
-import { bytesOf, filesOf } from './parts.js';
+import { filesOf } from './parts.js';
 
 const EU_LIMITS = { bytes: EU_MAX_BYTES, rows: Infinity, producers: EU_MAX_PRODUCERS };
 
@@ -42,12 +42,12 @@ export function* euFiles({
       ProductionPlace: productionPlaceOf(farm, siteNameOf(farm)),
       Area: roundHectares(hectaresOf(farm)),
     };
-    const text = featureText(JSON.stringify(properties), euGeometry(farm));
+    const { text, bytes } = featurePiece(farm, JSON.stringify(properties), euGeometry(farm));
     const producer = properties.ProducerCountry + properties.ProducerName;
     const producers = producersOf.get(farm.commodity);
     if (!producers.has(producer)) producers.set(producer, []);
     producers.get(producer).push({
-      farm, text, bytes: bytesOf(text), producer, properties,
+      farm, text, bytes, producer, properties,
     });
   }, 0.1, 1);
   const files = [];
