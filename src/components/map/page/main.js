@@ -17,7 +17,7 @@ const REPEAT = { ms: 400, pixels: 16 };
 
 Object.entries(colors).forEach(([name, color]) => document.body.style.setProperty(`--${name}`, color));
 
-const map = L.map('map', {
+const createMap = () => L.map('map', {
   center: [0, 0],
   zoom: WORLD_ZOOM,
   minZoom: 1,
@@ -30,7 +30,7 @@ const map = L.map('map', {
   trackResize: false,
 });
 
-const start = () => {
+const start = (map) => {
   L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
   addGrid(map);
   const plots = addPlotLayer(map);
@@ -81,5 +81,5 @@ const start = () => {
   tellApp({ type: 'ready' });
 };
 
-// Each layer forces a layout, which on top of loading this script would stall a slow phone.
-setTimeout(start, 0);
+// The map and each layer force a layout, which on top of loading this script would stall a slow phone.
+setTimeout(() => setTimeout(start, 0, createMap()), 0);
