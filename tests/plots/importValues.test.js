@@ -68,6 +68,13 @@ describe('dates', () => {
     expect(datesOf([cell])).toEqual(['2026-03-14T09:15:00.000Z']);
   });
 
+  test('each time on one day keeps its own clock and zone', () => {
+    const times = ['09:15', '10:15+02:00', '10:15 EAT', '23:30-05:00', '24:15'];
+    expect(datesOf(times.map((time) => `2026-03-14 ${time}`))).toEqual([
+      '2026-03-14T09:15:00.000Z', '2026-03-14T08:15:00.000Z', '2026-03-14T07:15:00.000Z', '2026-03-15T04:30:00.000Z', null,
+    ]);
+  });
+
   test.each([
     [['03/04/2026', '05/05/2026'], [null, '2026-05-05']],
     [['03/04/2026', '13/04/2026'], ['2026-04-03', '2026-04-13']],
@@ -109,4 +116,12 @@ test('countries are read as codes or names', () => {
 test('nameless plots are numbered by their place among the rows', () => {
   const text = 'Plots\nname,lat,lon,size\n,6.204517,-2.487631,2\n\nAma,6.214517,-2.487631,2\n,6.224517,-2.487631,2';
   expect(valuesOf(text, 'farmerName', { numberPlots: true })).toEqual(['Plot 1', 'Ama', 'Plot 3']);
+});
+
+test.each([
+  ["1°39'60.00 W", -1.666667],
+  ["1°39'60.01 W", 'position-unreadable'],
+  ["1°60'00 W", 'position-unreadable'],
+])('the longitude %s, as a formula may round it, gives %s', (cell, expected) => {
+  expect(valuesOf(`name;size;latitude;longitude\nAma;2;6.204517;${cell}`, 'longitude')).toEqual([expected]);
 });

@@ -1,6 +1,6 @@
 import { excerpt, remembering } from '../../words.js';
 import { valueText } from '../table/cells.js';
-import { dateReadings } from '../values/dates.js';
+import { datesReader } from '../values/dates.js';
 
 const HALF_MINUTE = 30000;
 
@@ -10,7 +10,7 @@ const isOurSpelling = (text) => text.length === 24 && new Date(text).toJSON() ==
 export function provenDateOrder(table, columns) {
   const days = new Set(table.rows.map(({ cells }) => valueText(cells[columns.captured_at]).split(' ')[0]));
   // Only a date that starts with its day or month can tell.
-  const orders = Array.from(days).filter((day) => /^\d\d?\D/.test(day)).map(dateReadings)
+  const orders = Array.from(days).filter((day) => /^\d\d?\D/.test(day)).map(datesReader())
     .filter(({ dayFirst, monthFirst }) => Number.isNaN(dayFirst) !== Number.isNaN(monthFirst))
     .map(({ dayFirst }) => (Number.isNaN(dayFirst) ? 'month-first' : 'day-first'));
   return new Set(orders).size === 1 ? orders[0] : null;
@@ -23,7 +23,7 @@ export function provenDateOrder(table, columns) {
 export function dateReader(table, choices, questions) {
   const { columns } = choices;
   if (columns.captured_at === undefined) return () => ({});
-  const readingsOf = remembering(dateReadings);
+  const readingsOf = remembering(datesReader());
 
   function orderQuestion(text, { dayFirst, monthFirst }) {
     const proven = choices.dateOrder ? null : provenDateOrder(table, columns);

@@ -1,4 +1,4 @@
-import { wordTable, wordsOf } from '../../words.js';
+import { remembering, wordTable, wordsOf } from '../../words.js';
 import { plainDigits } from './numbers.js';
 
 const SECOND = 1000;
@@ -30,18 +30,26 @@ const zoneNamed = wordTable({
 
 const TIME = /(?:^|[t\s,])(\d\d?)[:h](\d\d)(?::(\d\d)([.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(?:z|utc|gmt)? ?(?:([-+])(\d\d?):?(\d\d)?(?!\d))?/;
 
+/** The time of day, its `zone` if it gives one in figures, and the `rest` of the text. */
 function readTime(text) {
   const match = TIME.exec(text);
-  if (!match) return { rest: text, sinceMidnight: 0, precision: DAY };
-  const [whole, hours, minutes, seconds, fraction = '', half, sign, zoneHours, zoneMinutes = 0] = match;
-  const rest = text.replace(whole, ' ');
+  if (!match) {
+    return {
+      rest: text, clock: 0, zone: 0, precision: DAY,
+    };
+  }
+  const {
+    0: whole, 1: hours, 2: minutes, 3: seconds, 4: fraction = '', 5: half, 6: sign, 7: zoneHours, 8: zoneMinutes = 0,
+  } = match;
   const hour = half ? (hours % 12) + (half === 'p' ? 12 : 0) : Number(hours);
-  const zone = sign
-    ? Number(`${sign}1`) * (zoneHours * HOUR + zoneMinutes * MINUTE)
-    : (wordsOf(rest).map(zoneNamed).find(Boolean) ?? 0) * HOUR;
   const clock = hour * HOUR + minutes * MINUTE + Math.round(`${seconds ?? 0}${fraction.replace(',', '.')}` * SECOND);
   const isSound = hour < 24 && minutes < 60 && !(seconds > 60);
-  return { rest, sinceMidnight: isSound ? clock - zone : NaN, precision: seconds ? SECOND : MINUTE };
+  return {
+    rest: text.replace(whole, ' '),
+    clock: isSound ? clock : NaN,
+    zone: sign ? Number(`${sign}1`) * (zoneHours * HOUR + zoneMinutes * MINUTE) : null,
+    precision: seconds ? SECOND : MINUTE,
+  };
 }
 
 function midnightOf(yearText, month, day) {
@@ -75,15 +83,23 @@ function readCount(count) {
 }
 
 /**
- * What a date means, in milliseconds, if its day comes first and if its month does: NaN where it
- * cannot be. `precision` is the smallest unit that it spells out. Without a zone it is taken as UTC.
- * @returns {{dayFirst: number, monthFirst: number, precision: number}}
+ * Makes the reader of what a date means, in milliseconds, if its day comes first and if its month does: NaN
+ * where it cannot be. `precision` is the smallest unit that it spells out. Without a zone it is taken as UTC.
+ * @returns {(written: string) => {dayFirst: number, monthFirst: number, precision: number}}
  */
-export function dateReadings(written) {
-  const text = plainDigits(written.slice(0, MAX_DATE_LENGTH)).toLowerCase();
-  const counted = readCount(Number(text.replace(',', '.')));
-  if (counted) return { dayFirst: counted.time, monthFirst: counted.time, precision: counted.precision };
-  const { rest, sinceMidnight, precision } = readTime(text);
-  const [dayFirst, monthFirst] = readDay(rest);
-  return { dayFirst: dayFirst + sinceMidnight, monthFirst: monthFirst + sinceMidnight, precision };
+export function datesReader() {
+  // A file has many times on few days.
+  const midnightsOf = remembering(readDay);
+  const namedZoneIn = remembering((text) => (wordsOf(text).map(zoneNamed).find(Boolean) ?? 0) * HOUR);
+  return (written) => {
+    const text = plainDigits(written.slice(0, MAX_DATE_LENGTH)).toLowerCase();
+    const counted = readCount(Number(text.replace(',', '.')));
+    if (counted) return { dayFirst: counted.time, monthFirst: counted.time, precision: counted.precision };
+    const {
+      rest, clock, zone, precision,
+    } = readTime(text);
+    const sinceMidnight = clock - (zone ?? namedZoneIn(rest));
+    const midnights = midnightsOf(rest);
+    return { dayFirst: midnights[0] + sinceMidnight, monthFirst: midnights[1] + sinceMidnight, precision };
+  };
 }

@@ -18,9 +18,12 @@ const MAX_ANGLE_LENGTH = 50;
 /** 1 or -1 for a word that names a hemisphere of this axis, else undefined. */
 export const hemisphereSign = (word, axis) => HEMISPHERES[axis].get(word.toUpperCase());
 
-const plainMarks = (text) => plainDigits(
-  text.replace(/[º˚]/g, '°').replace(/[′´]/g, "'").replace(/[″“”]/g, '"'),
-).replace(/\s+/g, ' ').replace(/^'/, '').toUpperCase();
+function plainMarks(text) {
+  // One test is quicker than the changes, which few cells need.
+  if (!/[^!-~° ]| {2}|^ ?'/.test(text)) return text.trim().toUpperCase();
+  return plainDigits(text.replace(/[º˚]/g, '°').replace(/[′´]/g, "'").replace(/[″“”]/g, '"'))
+    .replace(/\s+/g, ' ').replace(/^'/, '').toUpperCase();
+}
 
 function readAngle(text, axis) {
   const match = text.length < MAX_ANGLE_LENGTH && ANGLE.exec(plainMarks(text));
@@ -28,7 +31,8 @@ function readAngle(text, axis) {
   const [, before, sign, degrees, minutes, seconds, after] = match;
   const parts = [degrees, minutes, seconds].filter(Boolean).map(readDecimal);
   const hemisphere = before || after ? hemisphereSign(before + after, axis) : undefined;
-  const isSound = parts.slice(0, -1).every(Number.isInteger) && parts.slice(1).every((part) => part < 60);
+  // A spreadsheet's formula rounds 59.996 seconds to 60.00.
+  const isSound = parts.slice(0, -1).every(Number.isInteger) && !(parts[1] >= 60 || parts[2] > 60);
   // "6 20" could be a decimal that lost its mark, and "-6 N" contradicts itself.
   const isMarked = parts.length === 1 || hemisphere || /[°º˚:]/.test(text);
   if (!isSound || !isMarked || ((before || after) && !hemisphere) || (sign === '-' && hemisphere > 0)) return NaN;

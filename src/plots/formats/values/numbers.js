@@ -2,14 +2,15 @@ const GROUPED = {
   '.': /^[-+]?[1-9]\d{0,2}(?:(?:,\d{3})+|(?:,\d{2})+,\d{3}|(?:[ ']\d{3})+)(?:\.\d*)?$/,
   ',': /^[-+]?[1-9]\d{0,2}(?:(?:\.\d{3})+|(?:[ ']\d{3})+)(?:,\d*)?$/,
 };
-const UNGROUPED = /^[-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?$/i;
+const TYPOGRAPHIC = /[\u2010-\u2015\u2212‘’]/;
 const MAX_NUMBER_LENGTH = 60;
 const BASE_LETTERS = 'xXoObB';
 
 /** Full-width digits, typographic signs and unusual spaces as their plain forms. */
-export const plainDigits = (text) => (
-  text.normalize('NFKC').replace(/[\u2010-\u2015\u2212]/g, '-').replace(/[‘’]/g, "'").trim()
-);
+export function plainDigits(text) {
+  const plain = text.normalize('NFKC').trim();
+  return TYPOGRAPHIC.test(plain) ? plain.replace(/[\u2010-\u2015\u2212]/g, '-').replace(/[‘’]/g, "'") : plain;
+}
 
 /** The number in text that a program wrote, else NaN. Regular expressions are slow on Hermes. */
 export function readPlainNumber(text) {
@@ -22,9 +23,8 @@ export function readPlainNumber(text) {
 /** A number without thousands separators, with a decimal point or comma, else NaN. */
 export function readDecimal(text) {
   const plain = readPlainNumber(text);
-  if (!Number.isNaN(plain)) return plain;
-  const tidy = plainDigits(text);
-  return tidy.length < MAX_NUMBER_LENGTH && UNGROUPED.test(tidy) ? Number(tidy.replace(',', '.')) : NaN;
+  if (!Number.isNaN(plain) || text.length >= MAX_NUMBER_LENGTH) return plain;
+  return readPlainNumber(plainDigits(text).replace(',', '.'));
 }
 
 function readWithMark(text, mark) {

@@ -1,8 +1,8 @@
 // Positions as forms and people write them: pairs of numbers, with no word on their type.
 import { readDegrees, splitPair } from './degrees.js';
 import { readDecimal } from './numbers.js';
-import { numbersIn } from './readWkt.js';
 import { UNREADABLE } from './shapes.js';
+import { numbersIn, plainVertices } from './vertices.js';
 
 const OPENING = '([';
 const CLOSING = ')]';
@@ -58,25 +58,24 @@ function verticesOf(pieces) {
 }
 
 /** The order that ODK's "lat lon altitude accuracy; …" or KML's "lon,lat,altitude …" implies, else null. */
-function orderOfForm(by, vertices) {
-  const { numbers, hasCommas } = vertices[0];
+function orderOfForm(by, numbers, hasCommas) {
   if (numbers.length === 2) return null;
   if (!hasCommas) return by === 'semicolon' || by === 'nothing' ? 'lat-lon' : null;
   const isKml = numbers.length === 3 && (by === 'space' || (by === 'nothing' && numbers[2] === 0));
   return isKml ? 'lon-lat' : null;
 }
 
-function shapeOf(by, vertices, knownOrder) {
-  const formOrder = knownOrder ?? orderOfForm(by, vertices);
-  const positions = vertices.map(({ numbers }) => (
+function shapeOf(by, vertices, { knownOrder, hasCommas, hasLetters }) {
+  const formOrder = knownOrder ?? orderOfForm(by, vertices[0], hasCommas);
+  const positions = vertices.map((numbers) => (
     formOrder === 'lon-lat' ? [numbers[0], numbers[1]] : [numbers[1], numbers[0]]
   ));
   const isPoint = positions.length === 1 && by !== 'semicolon';
   const shape = isPoint ? { point: positions[0], isBarePair: true } : { corners: positions };
-  const worst = vertices.reduce((metres, { numbers }) => Math.max(metres, numbers[3] ?? 0), 0);
+  const worst = vertices.reduce((metres, numbers) => (numbers[3] > metres ? numbers[3] : metres), 0);
   if (worst > 0) shape.accuracyM = worst;
-  if (vertices.some((vertex) => vertex.hasLetters)) shape.hasLetters = true;
-  if (knownOrder || shape.hasLetters) return shape;
+  if (hasLetters) shape.hasLetters = true;
+  if (knownOrder || hasLetters) return shape;
   shape.order = formOrder ?? 'lat-lon';
   if (!formOrder) shape.isOrderOpen = true;
   return shape;
@@ -88,9 +87,14 @@ function shapeOf(by, vertices, knownOrder) {
  * @returns {Shape}
  */
 export function readPairs(text, knownOrder) {
+  const odk = text.includes(';') && plainVertices(text.endsWith(';') ? text.slice(0, -1) : text, ';');
+  if (odk) return shapeOf('semicolon', odk, { knownOrder });
   for (const { by, cut } of CUTS) {
     const vertices = verticesOf(cut(text));
-    if (vertices.length > 0) return shapeOf(by, vertices, knownOrder);
+    if (vertices.length === 0) continue;
+    return shapeOf(by, vertices.map(({ numbers }) => numbers), {
+      knownOrder, hasCommas: vertices[0].hasCommas, hasLetters: vertices.some((vertex) => vertex.hasLetters),
+    });
   }
   const [list, ...others] = splitBracketed(text);
   return list && others.length === 0 && !isBracketed(list) ? readPairs(list, knownOrder) : UNREADABLE;

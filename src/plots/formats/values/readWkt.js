@@ -1,36 +1,34 @@
-import { readDecimal } from './numbers.js';
+import { numbersIn, plainVertices } from './vertices.js';
 import { UNREADABLE, geometryShape, typeNamed } from './shapes.js';
 
 const START = /^(?:SRID=4326; ?)?((?:multi)?(?:point|polygon|linestring|curve|surface)|curvepolygon|geometrycollection) ?(?:zm?|m)?\s*(?=\(|empty$)/i;
 const LONGEST_START = 60;
 const MAX_DEPTH = 3;
 
-/** Two to four numbers between spaces, else null. */
-export function numbersIn(text) {
-  const numbers = text.trim().split(' ').filter(Boolean).map(readDecimal);
-  return numbers.length >= 2 && numbers.length <= 4 && !numbers.includes(NaN) ? numbers : null;
-}
-
 /** Cuts "(…), name (…)" after each outermost bracket. Null when the brackets do not pair up. */
 function members(text) {
   const found = [];
   let level = 0;
   let start = 0;
-  for (const bracket of text.matchAll(/[()]/g)) {
-    level += bracket[0] === '(' ? 1 : -1;
+  let open = text.indexOf('(');
+  for (let close = text.indexOf(')'); close !== -1; close = text.indexOf(')', close + 1)) {
+    for (; open !== -1 && open < close; open = text.indexOf('(', open + 1)) level += 1;
+    level -= 1;
     if (level === 0) {
-      found.push(text.slice(start, bracket.index + 1).replace(/^[ ,]+/, ''));
-      start = bracket.index + 1;
+      found.push(text.slice(start, close + 1).replace(/^[ ,]+/, ''));
+      start = close + 1;
     }
   }
-  return level === 0 ? found : null;
+  return level === 0 && open === -1 ? found : null;
 }
 
 /** The lists in "((1 2, 3 4), (5 6))", nested as in GeoJSON. Null when the text is not that. */
 function listsIn(text, depth = 1) {
   if (text[0] !== '(' || !text.endsWith(')') || depth > MAX_DEPTH) return null;
   const inner = text.slice(1, -1).trim();
-  const lists = inner[0] === '(' ? members(inner)?.map((list) => listsIn(list, depth + 1)) : inner.split(',').map(numbersIn);
+  const lists = inner[0] === '('
+    ? members(inner)?.map((list) => listsIn(list, depth + 1))
+    : plainVertices(inner, ',') ?? inner.split(',').map(numbersIn);
   return !lists || lists.includes(null) ? null : lists;
 }
 
@@ -55,6 +53,6 @@ export const isWkt = (text) => START.test(text.slice(0, LONGEST_START));
 /** @returns {?Shape} */
 export function readWkt(text) {
   if (!text.includes('(')) return null;
-  const geometry = geometryOf(text.replace(/[\n\t]/g, ' '), false);
+  const geometry = geometryOf(text.replaceAll('\n', ' ').replaceAll('\t', ' '), false);
   return geometry ? geometryShape(geometry) : UNREADABLE;
 }
