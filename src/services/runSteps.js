@@ -39,6 +39,6 @@ export const runForEach = (items, visit, signal) => runSteps(eachInSteps(items, 
 
 export const runMap = async (items, change) => {
   const results = [];
-  await runForEach(items, (item) => results.push(change(item)));
+  await runForEach(items, (item, index) => results.push(change(item, index)));
   return results;
 };

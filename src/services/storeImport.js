@@ -20,8 +20,10 @@ export const storeImport = async (records, {
   const edits = [];
   const errors = [];
   await runForEach(rows, (row) => {
-    if (isStored(row)) edits.push({ before: row.status === 'update' ? row.before : null, after: row.farm });
-    else if (row.status !== 'unchanged') errors.push({ row: row.row, name: row.name, findings: row.findings });
+    if (isStored(row)) {
+      const before = row.status === 'update' ? row.before : null;
+      edits.push({ before, after: row.farm, partOf: row.repairOf && row.row });
+    } else if (row.status !== 'unchanged') errors.push({ row: row.row, name: row.name, findings: row.findings });
   }, control.signal);
   const refusedFile = counts.invalid > 0
     ? await runSteps(writeRefusedRows(table, preview, describe, choices), { signal: control.signal })

@@ -1,4 +1,7 @@
 import { reviseFarm } from '../../src/plots/checks/revise';
+import { storeImport } from '../../src/services/storeImport';
+import { collectionOf, previewOf, tableOf } from '../plots/support/files';
+import { rectangle } from '../plots/support/shapes';
 import { disk } from '../support/native/asyncStorage';
 import {
   contentsOf, farmFields, launch, manyFarms, siteWith, storedKeys,
@@ -39,6 +42,21 @@ test('undo takes back an import after a restart, and names the farms that were e
   expect((await again.loadFarms(site.id))[0].ownColumns).toBeUndefined();
   expect(await again.listImportJobs(site.id)).toMatchObject([{ canUndo: false, isUndone: true }]);
   await expect(again.undoImport(site.id, job.id)).rejects.toMatchObject({ code: 'undo-gone' });
+});
+
+test.each([0, 1])('undo leaves both parts of a split plot when part %d was edited since', async (part) => {
+  const inParts = (west) => ({ type: 'MultiPolygon', coordinates: [0, 200].map((south) => [rectangle(west, south, 90, 90)]) });
+  const text = collectionOf([[{ name: 'Ama' }, inParts(1000)], [{ name: 'Yaw' }, inParts(2000)]]);
+  const job = await storeImport(records, {
+    siteId: site.id, fileName: 'a.geojson', table: tableOf(text), preview: previewOf(text, { repair: true }),
+  }, {});
+  const imported = async () => (await records.loadFarms(site.id)).slice(farms.length);
+  const parts = await imported();
+  expect(parts.map(({ farmerName }) => farmerName)).toEqual(['Ama', 'Ama', 'Yaw', 'Yaw']);
+  await records.editFarms(site.id, [edit(parts[part], { village: 'Uru' })]);
+
+  expect(await records.undoImport(site.id, job.id)).toMatchObject([{ id: parts[part].id }]);
+  expect((await imported()).map(({ id }) => id)).toEqual([parts[0].id, parts[1].id]);
 });
 
 test('only the last import can be undone, and the last ten keep their refused rows', async () => {

@@ -517,7 +517,7 @@ export default {
     undo: {
       open: 'Undo import',
       title: 'Undo the import of %{file}?',
-      message: 'The farms that it added are deleted, and those that it updated get their earlier values. Farms that were edited since stay as they are.',
+      message: 'The farms that it added are deleted, and those that it updated get their earlier values. Farms that were edited since stay as they are, with the other parts of a plot that was split.',
       confirm: 'Undo',
       done: 'Import undone',
       left: {

@@ -533,7 +533,7 @@ export default {
     undo: {
       open: 'Annuler l’import',
       title: 'Annuler l’import de %{file} ?',
-      message: 'Les parcelles qu’il a ajoutées sont supprimées, et celles qu’il a mises à jour retrouvent leurs valeurs. Les parcelles modifiées depuis restent telles quelles.',
+      message: 'Les parcelles qu’il a ajoutées sont supprimées, et celles qu’il a mises à jour retrouvent leurs valeurs. Les parcelles modifiées depuis restent telles quelles, avec les autres parties d’une parcelle divisée.',
       confirm: 'Défaire l’import',
       done: 'Import annulé',
       left: {

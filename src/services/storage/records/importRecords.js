@@ -19,6 +19,13 @@ const outdated = ({ attachments = {} }) => Object.fromEntries(KEPT.flatMap(([kin
     .map((name) => [name, []])
 )));
 
+/** The parts of a plot stay together, or ground would be lost or counted twice. */
+const withoutPartsOf = (farms, steps) => {
+  const ids = new Set(farms.map(({ id }) => id));
+  const plots = new Set(steps.filter(({ id, partOf }) => partOf && ids.has(id)).map(({ partOf }) => partOf));
+  return steps.filter(({ partOf }) => !plots.has(partOf));
+};
+
 export const importRecords = (database) => {
   const withSite = (siteId, task) => database.run(async (snapshot) => (
     task(snapshot, await snapshot.requireSummary(siteId))
@@ -30,15 +37,17 @@ export const importRecords = (database) => {
   return {
     /**
      * Stores an import's `edits` with its `job`, all or nothing, and returns the job. `errors` are the rows
-     * that it left out, and `refusedFile` the text of the invalid ones.
+     * that it left out, and `refusedFile` the text of the invalid ones. The edits of one split plot have
+     * the same `partOf`.
      */
     saveImport: (siteId, {
       edits, job: facts, errors = [], refusedFile = '',
     }, control = {}) => withSite(siteId, async (snapshot, summary) => {
       const settled = await settleEdits(snapshot, summary, edits, control.signal);
-      const undo = await runMap(settled.edits, (edit) => {
+      const undo = await runMap(settled.edits, (edit, index) => {
         if (edit.before) Object.assign(edit.after, { importedAt: edit.after.updatedAt });
-        return undoStepOf(edit);
+        const { partOf } = edits[index];
+        return partOf ? { ...undoStepOf(edit), partOf } : undoStepOf(edit);
       });
       const job = {
         ...facts, id: newId(), siteId, createdAt: new Date().toISOString(),
@@ -59,8 +68,11 @@ export const importRecords = (database) => {
     undoImport: (siteId, jobId, control = {}) => withSite(siteId, async (snapshot, summary) => {
       const steps = await readAttachment(snapshot, summary, nameOf('undo', jobId));
       if (steps.length === 0) throw new StorageError('undo-gone');
-      const settled = await settleUndo(snapshot, summary, steps, control.signal);
-      const left = settled.left.map(({ id, plotId, farmerName }) => ({ id, plotId, farmerName }));
+      const settle = (taken) => settleUndo(snapshot, summary, taken, control.signal);
+      const whole = await settle(steps);
+      const others = withoutPartsOf(whole.left, steps);
+      const settled = others.length < steps.length ? await settle(others) : whole;
+      const left = whole.left.map(({ id, plotId, farmerName }) => ({ id, plotId, farmerName }));
       const lists = { [nameOf('undo', jobId)]: [], [nameOf('undone', jobId)]: [{ leftCount: left.length }] };
       await database.save(snapshot, {
         farms: settled.farms, sites: [summary.site], attach: { siteId, lists },
