@@ -97,7 +97,7 @@ export class Neighbourhood {
 
   /** Up to three `{ other, clash }` that nobody has accepted. */
   clashesOf(entry) {
-    if (!entry.box) return NONE;
+    if (!entry.box || entry.clashes === NONE) return NONE;
     if (entry.clashes === null || entry.clashes.some(isWithGone)) {
       this.settle(entry, this.hasWorkLeft() ? FARM_WORK : firstWorkOf(entry));
     }

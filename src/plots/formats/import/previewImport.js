@@ -83,7 +83,9 @@ export function* previewImport(table, chosen, siteFarms = [], world = {}) {
   const rows = [];
   yield* eachInSteps(entries, (entry) => {
     const parts = checkRow(entry, choices, context);
-    for (let index = 0; index < parts.length; index += 1) rows[rows.length] = parts[index];
+    // Spreading is slow on Hermes, and nearly every row is one plot.
+    if (parts.length === 1) rows.push(parts[0]);
+    else rows.push(...parts);
   }, 0.32, 0.6);
 
   const untouchedFarms = () => {
