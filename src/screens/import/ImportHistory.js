@@ -1,10 +1,9 @@
-import {
-  Fragment, useCallback, useEffect, useState,
-} from 'react';
+import { Fragment, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import MenuRow from '../../components/controls/MenuRow';
 import AppText from '../../components/display/AppText';
 import Notice from '../../components/display/Notice';
+import useRead from '../../components/hooks/useRead';
 import LongList from '../../components/layout/LongList';
 import Sheet from '../../components/sheets/Sheet';
 import useText from '../../i18n/useText';
@@ -20,20 +19,11 @@ const outcomeOf = (t, job) => [
   job.isUndone && t('import.undo.done'),
 ].filter(Boolean).join(' · ');
 
-/** What `read` resolves to, as `{ list, error }`, and the function that reads it again. */
-const useList = (read) => {
-  const [state, setState] = useState({});
-  const refresh = useCallback(() => {
-    read().then((list) => setState({ list }), (error) => setState({ error }));
-  }, [read]);
-  useEffect(refresh, [refresh]);
-  return [state, refresh];
-};
-
 const JobSheet = ({ job, onClose }) => {
   const { t, message, failure } = useText();
   const records = useRecords();
-  const [{ list = [], error }] = useList(useCallback(() => records.readImportErrors(job), [records, job]));
+  const readErrors = useCallback(() => records.readImportErrors(job), [records, job]);
+  const { last: list = [], error } = useRead(readErrors);
   return (
     <Sheet visible scroll={list.length === 0} title={job.fileName} onClose={onClose}>
       <AppText>{outcomeOf(t, job)}</AppText>
@@ -58,13 +48,13 @@ const JobSheet = ({ job, onClose }) => {
   );
 };
 
-/** A site's past imports; each opens the rows that it left out, and the last can be taken back. */
+/** A site's past imports, each with its left-out rows; the last can be taken back. Key it by `siteId`. */
 const ImportHistory = ({ siteId }) => {
   const { t, dateTime, failure } = useText();
   const records = useRecords();
-  const [{ list: jobs, error }, refresh] = useList(
-    useCallback(() => records.listImportJobs(siteId), [records, siteId]),
-  );
+  const newRead = () => () => records.listImportJobs(siteId);
+  const [read, setRead] = useState(newRead);
+  const { last: jobs, error } = useRead(read);
   const [openJob, setOpenJob] = useState(null);
   return (
     <View>
@@ -79,7 +69,7 @@ const ImportHistory = ({ siteId }) => {
             hint={`${dateTime(job.createdAt)}\n${outcomeOf(t, job)}`}
             onPress={() => setOpenJob(job)}
           />
-          {job.canUndo && <UndoImport job={job} onDone={refresh} />}
+          {job.canUndo && <UndoImport job={job} onDone={() => setRead(newRead)} />}
         </Fragment>
       ))}
       {openJob && <JobSheet job={openJob} onClose={() => setOpenJob(null)} />}

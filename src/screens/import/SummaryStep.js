@@ -22,7 +22,7 @@ const SummaryStep = ({ job, counts, onUndone }) => {
   return (
     <Page
       title={t('import.summary.title')}
-      footer={<Button label={t('import.summary.showFarms')} onPress={() => navigation.popTo('Farms', { siteId: job.siteId, importId: job.id })} />}
+      footer={<Button label={t('import.summary.showFarms')} onPress={() => navigation.popTo('Farms', { siteId: job.siteId })} />}
     >
       <Notice tone="ok" title={t('import.summary.stored', { count: job.imported })} message={job.fileName} />
       <Card>

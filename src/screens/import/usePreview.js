@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import useRead from '../../components/hooks/useRead';
 import useSteps from '../../components/hooks/useSteps';
 import { previewImport } from '../../plots/formats/import/previewImport';
 import { useRecords } from '../../redux/hooks';
@@ -15,19 +16,11 @@ const usePreview = (siteId, table, choices, isPaused) => {
     [contents, loading.progress, isPaused],
   );
 
-  const [others, setOthers] = useState({});
-  useEffect(() => {
-    if (!siteFarms) return undefined;
-    let isCurrent = true;
-    const settle = (outcome) => isCurrent && setOthers({ siteFarms, ...outcome });
-    loadOtherFarms(records, { table, columns, siteFarms })
-      .then((farms) => settle({ farms }), (error) => settle({ error }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [records, table, columns, siteFarms]);
-
-  const otherFarms = siteFarms && others.siteFarms === siteFarms ? others.farms : null;
+  const others = useRead(useMemo(
+    () => siteFarms && (() => loadOtherFarms(records, { table, columns, siteFarms })),
+    [records, table, columns, siteFarms],
+  ));
+  const otherFarms = others.value;
   const checking = useSteps(useMemo(() => otherFarms && (() => previewImport(table, choices, siteFarms, {
     siteId, sites: records.summaries().map((summary) => summary.site), otherFarms, offersMends: true,
   })), [records, siteId, table, choices, siteFarms, otherFarms]));

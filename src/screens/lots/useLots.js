@@ -1,22 +1,9 @@
 import {
   useCallback, useEffect, useMemo, useState,
 } from 'react';
+import useRead from '../../components/hooks/useRead';
 import { useRecords } from '../../redux/hooks';
 import { readItems } from '../../services/lots/storedLots';
-
-/** Follows a memoised async `read`, or null. `last` stays while a new one is on its way; `value` does not. */
-export const useRead = (read) => {
-  const [state, setState] = useState({});
-  useEffect(() => {
-    let isWanted = true;
-    const settle = (outcome) => isWanted && setState({ ...outcome, read });
-    read?.().then((last) => settle({ last }), (error) => settle({ error }));
-    return () => {
-      isWanted = false;
-    };
-  }, [read]);
-  return { last: state.last, value: state.read === read ? state.last : undefined, error: state.error };
-};
 
 /** The account's lots, newest first, as `useRead` gives them. */
 export const useLots = () => {
