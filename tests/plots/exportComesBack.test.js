@@ -139,6 +139,19 @@ test('another site\'s rows are skipped, updated there or added as copies', () =>
   expect(preview('copy').rows.map((row) => [row.status, row.farm.id])).toEqual(Array(2).fill(['valid', undefined]));
 });
 
+test('a farm in another site cannot take a plot ID that is used there, but one that a third site uses', () => {
+  office.edit(0, { plotId: 'P-1' });
+  office.edit(1, { plotId: 'P-2' });
+  const otherFarms = [...office.farms, {
+    ...FARMS[0], id: 'c3', siteId: 'third', plotId: 'P-3',
+  }];
+  const [header, first] = office.export().split('\r\n');
+  const renamedTo = (plotId) => new Register('other')
+    .preview(`${header}\n${first.replace('P-1', plotId)}`, { otherSites: 'update' }, { otherFarms }).rows[0];
+  expect(renamedTo('p-2')).toMatchObject({ status: 'invalid', findings: [{ code: 'id-conflict', variant: 'taken' }] });
+  expect(renamedTo('P-3')).toMatchObject({ status: 'update', farm: { plotId: 'P-3' } });
+});
+
 describe.each(['csv', 'geojson'])('the trip to a phone and back, as %s and without plot IDs', (format) => {
   let phone;
   beforeEach(() => {

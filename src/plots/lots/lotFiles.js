@@ -30,7 +30,7 @@ function* summaryText({
       file: file?.name,
       reason: reason && describe(reason),
       // Only their codes: the sentences name neighbours, who are no part of the lot.
-      warnings: file && Array.from(new Set(survey.findingsOf(farm.id).map(({ code }) => code))).join(' '),
+      warnings: file && survey.codesOf(farm.id).join(' '),
     };
   };
   const lotCells = {

@@ -59,15 +59,16 @@ const withoutLoop = (corners, at, toXY) => {
   return options.find(Boolean);
 };
 
+/** The corners without any crossing, or null where that would drop more than drift. */
 const withoutLoops = (corners, toXY) => {
   let kept = corners;
   for (let round = 0, at = crossingOf(kept); at; round += 1, at = crossingOf(kept)) {
     kept = round < MOST_ROUNDS && withoutLoop(kept, at, toXY);
-    if (!kept || kept.length < 3) return corners;
+    if (!kept || kept.length < 3) return null;
   }
   const stays = new Set(kept);
   const dropped = corners.filter((corner) => !stays.has(corner));
-  return offsetsFrom(kept, dropped, toXY).every((away) => away <= DRIFT_M) ? kept : corners;
+  return offsetsFrom(kept, dropped, toXY).every((away) => away <= DRIFT_M) ? kept : null;
 };
 
 /** Where the two sides of a narrow strip have changed places, changes them back. No corner is dropped. */
@@ -114,5 +115,6 @@ const withoutOvershoot = (corners, toXY) => {
 export const untangled = (corners) => {
   if (!corners.some(isAutomatic)) return corners;
   const { toXY } = localPlane(corners[0].point);
-  return withSidesApart(withoutLoops(withoutOvershoot(corners, toXY), toXY), toXY);
+  const lap = withoutOvershoot(corners, toXY);
+  return withoutLoops(lap, toXY) ?? withSidesApart(lap, toXY);
 };

@@ -3,6 +3,8 @@ import { eachInSteps } from '../../steps.js';
 import { idStartOf } from '../export/euNames.js';
 import { siteMark } from '../exportKey.js';
 
+const keyInSite = ({ siteId }, plotId) => `${siteId} ${plotIdKey(plotId)}`;
+
 /** Finds the farm that a row speaks of. */
 export class FarmFinder {
   byId = new Map();
@@ -18,6 +20,8 @@ export class FarmFinder {
 
   // Those without a plot ID, as an EU file names them.
   byIdStart = new Map();
+
+  othersByPlotId = new Map();
 
   constructor({ siteId, siteIds = [] }) {
     this.siteMarks = new Set([siteId, ...siteIds].filter(Boolean).map(siteMark));
@@ -40,6 +44,11 @@ export class FarmFinder {
       this.byZerolessId.set(zeroless, this.byZerolessId.has(zeroless) ? null : farm);
     });
     this.otherFarms = new Map(otherFarms.map((farm) => [farm.id, farm]));
+    yield* eachInSteps(otherFarms, (farm) => {
+      if (!farm.plotId) return;
+      const key = keyInSite(farm, farm.plotId);
+      this.othersByPlotId.set(key, [...this.othersByPlotId.get(key) ?? [], farm]);
+    }, 1, 1);
   }
 
   addMember(memberId) {
@@ -75,11 +84,10 @@ export class FarmFinder {
 
   /** Another farm of the same site that has this plot ID. */
   rivalFor(plotId, farm) {
-    if (!this.otherFarms.has(farm.id)) return this.allWithPlotId(plotId).find(({ id }) => id !== farm.id);
-    const key = plotIdKey(plotId);
-    return Array.from(this.otherFarms.values()).find((other) => (
-      other !== farm && other.siteId === farm.siteId && other.plotId && plotIdKey(other.plotId) === key
-    ));
+    const holders = this.otherFarms.has(farm.id)
+      ? this.othersByPlotId.get(keyInSite(farm, plotId))
+      : this.allWithPlotId(plotId);
+    return holders?.find(({ id }) => id !== farm.id);
   }
 
   /**
