@@ -1,5 +1,5 @@
 import { withValues } from '../plots/checks/revise.js';
-import { fieldNamed, fieldsOf, sameValue } from '../plots/farm/fields.js';
+import { changedFields, fieldNamed, fieldsOf } from '../plots/farm/fields.js';
 import { lotFieldNamed, lotFieldsOf, withLotValues } from './lot.js';
 import { tidySite } from './site.js';
 
@@ -44,5 +44,6 @@ export const mapsById = (lists) => byKind((kind) => new Map(lists[kind].map((eac
 
 export const recordsOf = (lists) => KIND_NAMES.flatMap((kind) => lists[kind]);
 
-export const differingFields = (kind, record, other) => KINDS[kind].fieldsOf(record, other)
-  .filter((field) => !sameValue(field.valueOf(record), field.valueOf(other)));
+export const differingFields = (kind, record, other) => (
+  changedFields(record, other, KINDS[kind].fieldsOf(record, other))
+);

@@ -4,7 +4,7 @@
 import { digest } from '../plots/farm/digest.js';
 import { newId, newKeySuffix } from './ids.js';
 import { differingFields } from './kinds.js';
-import { traceOfEdit } from './seen.js';
+import { isAfter, traceOfEdit } from './seen.js';
 
 export const isPending = (record) => record.syncState !== 'synced';
 
@@ -26,7 +26,7 @@ export const withSyncState = (record, syncState) => {
 
 /** An edit is dated after what it changed, even if the clock went back. */
 export const timeAfter = (time, now) => (
-  Date.parse(now) > Date.parse(time) ? now : new Date(Date.parse(time) + 1).toISOString()
+  isAfter(now, time) ? now : new Date(Date.parse(time) + 1).toISOString()
 );
 
 const unsentSince = (previous) => {

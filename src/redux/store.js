@@ -1,5 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { createFarmCache } from '../services/lots/farmCache';
 import { createOpenSite } from '../services/openSite';
 import { createPersistStorage } from '../services/storage/persistStorage';
 import { createRecordStore } from '../services/storage/recordStore';
@@ -12,7 +13,10 @@ import sync from './syncSlice';
 
 const createServices = () => {
   const records = createRecordStore();
-  return { records, openSite: createOpenSite(records), ...createSyncServices({ records }) };
+  const openSite = createOpenSite(records);
+  return {
+    records, openSite, farmCache: createFarmCache({ records, openSite }), ...createSyncServices({ records }),
+  };
 };
 
 /** The store, the services that its thunks use, and a promise that settings and session are read. */

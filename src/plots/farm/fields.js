@@ -196,15 +196,15 @@ export function sameValue(value, other) {
 }
 
 // Far quicker than making both values.
-function sameKeys({ keys }, farm, other) {
+function sameKeys({ keys = [] }, farm, other) {
   for (let index = 0; index < keys.length; index += 1) {
     if (farm[keys[index]] !== other[keys[index]]) return false;
   }
   return keys.length > 0;
 }
 
-/** The fields in which two versions of a farm differ. */
-export const changedFields = (farm, other) => fieldsOf(farm, other).filter((field) => (
+/** Those of `fields` in which two versions of a farm, or of another record, differ. */
+export const changedFields = (farm, other, fields = fieldsOf(farm, other)) => fields.filter((field) => (
   !sameKeys(field, farm, other) && !sameValue(field.valueOf(farm), field.valueOf(other))
 ));
 

@@ -5,11 +5,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../redux/hooks';
 import { selectSummaries } from '../../redux/sitesSlice';
-import { farmCacheOf } from '../../services/lots/farmCache';
 
 /** Keeps what `useRegister` reads in memory while this screen lasts. */
 export const useFarmCache = () => {
-  const cache = farmCacheOf(useServices());
+  const cache = useServices().farmCache;
   return { cache, version: useSyncExternalStore(cache.subscribe, cache.version) };
 };
 

@@ -1,4 +1,8 @@
-const createFarmCache = ({ records, openSite }) => {
+/**
+ * The farms of every site that has been asked for. They stay in memory only while someone is subscribed, so
+ * that going from a lot to a farm and back does not read all sites again.
+ */
+export const createFarmCache = ({ records, openSite }) => {
   const listeners = new Set();
   const bySite = new Map();
   let version = 0;
@@ -35,15 +39,4 @@ const createFarmCache = ({ records, openSite }) => {
       };
     },
   };
-};
-
-const caches = new WeakMap();
-
-/**
- * The farms of every site that has been asked for. They stay in memory only while someone is subscribed, so
- * that going from a lot to a farm and back does not read all sites again.
- */
-export const farmCacheOf = (services) => {
-  if (!caches.has(services)) caches.set(services, createFarmCache(services));
-  return caches.get(services);
 };

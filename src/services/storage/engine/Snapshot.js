@@ -52,29 +52,27 @@ export class Snapshot {
   }
 
   /** Those of the summaries that can be read. */
-  async readSummaries(siteIds = this.siteIds) {
-    const unread = siteIds.filter((id) => this.summarySuffixes.has(id) && !this.summaries.has(id));
-    for (const group of inGroups(unread, SUMMARIES_PER_READ)) {
-      const keys = group.map((id) => summaryKey(this.folder(id), this.summarySuffixes.get(id)));
-      (await this.values.read(keys, 'site')).forEach(({ data, problem }, at) => {
-        if (problem) this.skip(group[at], problem, group[at]);
-        else this.summaries.set(group[at], data);
-      });
-    }
-    return siteIds.map((id) => this.summaries.get(id)).filter(Boolean);
+  readSummaries(siteIds = this.siteIds) {
+    const keyOf = (id, suffix) => summaryKey(this.folder(id), suffix);
+    return this.readListed('site', siteIds, { suffixes: this.summarySuffixes, cache: this.summaries, keyOf });
   }
 
   /** Those of the lots that can be read, deleted ones too. */
-  async readLots(ids = [...this.lotSuffixes.keys()]) {
-    const unread = ids.filter((id) => this.lotSuffixes.has(id) && !this.lots.has(id));
+  readLots(ids = [...this.lotSuffixes.keys()]) {
+    const keyOf = (id, suffix) => lotKey(this.account.id, suffix);
+    return this.readListed('lot', ids, { suffixes: this.lotSuffixes, cache: this.lots, keyOf });
+  }
+
+  async readListed(kind, ids, { suffixes, cache, keyOf }) {
+    const unread = ids.filter((id) => suffixes.has(id) && !cache.has(id));
     for (const group of inGroups(unread, SUMMARIES_PER_READ)) {
-      const keys = group.map((id) => lotKey(this.account.id, this.lotSuffixes.get(id)));
-      (await this.values.read(keys, 'lot')).forEach(({ data, problem }, at) => {
+      const keys = group.map((id) => keyOf(id, suffixes.get(id)));
+      (await this.values.read(keys, kind)).forEach(({ data, problem }, at) => {
         if (problem) this.skip(group[at], problem, group[at]);
-        else this.lots.set(group[at], data);
+        else cache.set(group[at], data);
       });
     }
-    return ids.map((id) => this.lots.get(id)).filter(Boolean);
+    return ids.map((id) => cache.get(id)).filter(Boolean);
   }
 
   async requireSummary(siteId) {

@@ -1,5 +1,6 @@
 import { newKeySuffix } from '../../../models/ids';
 import { byKind, KIND_NAMES } from '../../../models/kinds';
+import { isAfter } from '../../../models/seen';
 import { pack } from '../engine/rewriteBuckets';
 import { inGroups } from '../engine/inGroups';
 import { deletionsFolder, linkKey } from '../engine/keys';
@@ -35,7 +36,7 @@ export const readDeletions = async (snapshot) => {
   for (const group of inGroups(keys, VALUES_PER_READ)) {
     (await readValues(snapshot, group)).filter(Boolean).flat().forEach(([kind, record]) => {
       const known = deletions[kind].get(record.id);
-      if (!known || Date.parse(record.updatedAt) > Date.parse(known.updatedAt)) {
+      if (!known || isAfter(record.updatedAt, known.updatedAt)) {
         deletions[kind].set(record.id, record);
       }
     });
