@@ -8,8 +8,8 @@ import { finish } from '../src/plots/steps.js';
 import { previewFile } from './previewFile.js';
 import { mergedFarms, readRegister, siteOfFile } from './register.js';
 import { closingLines, rowLines, updateLines } from './report.js';
-import { counted, printLines } from './terminal.js';
-import { writeFiles } from './writeFiles.js';
+import { printLines } from './terminal.js';
+import { refuseWithoutCountry, writeFiles } from './writeFiles.js';
 
 /** The file's rows that are not written, in their order, then the register's own farms that are not. */
 function leftOutLines({ table, preview }, rowOf, leftOut) {
@@ -59,9 +59,7 @@ function convertWhole(file, options) {
     delimiter: options.semicolons ? ';' : ',',
     ownHeaders: ownHeadersOf(farms),
   }));
-  if (plan.withoutCountry > 0) {
-    throw new Error(`The EU file needs a country, and there is none for ${counted(plan.withoutCountry, 'plot')}. Add --country XX.`);
-  }
+  refuseWithoutCountry(plan.withoutCountry);
 
   const written = plan.files.length > 0
     ? writeFiles(plan.files, options.out, [file, ...options.into ?? []])

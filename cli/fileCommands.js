@@ -1,6 +1,6 @@
 import { Option } from 'commander';
 import { addLotOptions } from './lotOptions.js';
-import { withReadingOptions } from './readingOptions.js';
+import { repeated, withReadingOptions } from './readingOptions.js';
 
 // The plot rules load only when one of these commands runs, so that `--help` starts fast.
 const run = (name) => async (file, options) => (await import(`./${name}.js`))[name](file, options);
@@ -12,7 +12,7 @@ const withFileOptions = (command) => withReadingOptions(command.argument('<file>
   .option('--rows-are-corners', 'join the rows that share a plot ID into one boundary')
   .option('--repair', 'apply the safe repairs to broken boundaries')
   .option('--merge-doubles', 'merge a member\'s two points, point and boundary, or two boundaries at one place')
-  .option('--into <register>', 'an exported file that stands for the site (repeats, for one in parts)', (path, earlier = []) => [...earlier, path])
+  .option('--into <register>', 'an exported file that stands for the site (repeats, for one in parts)', repeated)
   .option('--points-replace-boundaries', 'with --into: let a row\'s point replace a boundary')
   .option('--prefer-file', 'with --into: take the file\'s value where both changed since its export')
   .option('--restore-deleted', 'with --into: add the farms that were deleted since its export');

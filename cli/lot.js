@@ -1,4 +1,4 @@
-import { readCommodity } from '../src/plots/commodities.js';
+import { COVERED_COMMODITIES, readCommodity } from '../src/plots/commodities.js';
 import { productionPlaceOf } from '../src/plots/formats/export/euNames.js';
 import { siteFacts } from '../src/plots/formats/export/planExport.js';
 import { EU_PARTS_ADVICE } from '../src/plots/formats/export/writeEu.js';
@@ -7,7 +7,7 @@ import {
   coverLot, farmerNameOf, findingOfLine, missingLines, siteIdsOf, surveySites, warnedFarms,
 } from '../src/plots/lots/coverage.js';
 import { EVERY_CELL } from '../src/plots/lots/listColumns.js';
-import { LOT_COMMODITIES, checkLot } from '../src/plots/lots/lot.js';
+import { checkLot } from '../src/plots/lots/lot.js';
 import { lotFiles } from '../src/plots/lots/lotFiles.js';
 import { readList } from '../src/plots/lots/readList.js';
 import { describe } from '../src/plots/messages.js';
@@ -15,11 +15,11 @@ import { finish } from '../src/plots/steps.js';
 import { excerpt, fold } from '../src/plots/words.js';
 import { readText } from './readTable.js';
 import { EXIT_FINDINGS, counted, printLines } from './terminal.js';
-import { writeFiles } from './writeFiles.js';
+import { refuseWithoutCountry, writeFiles } from './writeFiles.js';
 
 const OPTION_OF = {
   name: '--lot NAME',
-  commodity: `--lot-commodity, one of: ${LOT_COMMODITIES.join(', ')}`,
+  commodity: `--lot-commodity, one of: ${COVERED_COMMODITIES.join(', ')}`,
   buyer: '--lot-buyer',
   harvestFrom: '--lot-harvest FROM..TO',
   harvestTo: '--lot-harvest FROM..TO',
@@ -96,10 +96,7 @@ export function convertLot({
     throw new Error(`The list ${options.only} cannot be used. ${error.message}`);
   }
   const coverage = finish(coverLot(list.entries, lot.commodity, index));
-  const withoutCountry = coverage.farms.filter((farm) => !facts.countryOf(farm)).length;
-  if (withoutCountry > 0) {
-    throw new Error(`The EU file needs a country, and there is none for ${counted(withoutCountry, 'plot')}. Add --country XX.`);
-  }
+  refuseWithoutCountry(coverage.farms.filter((farm) => !facts.countryOf(farm)).length);
 
   const survey = finish(surveySites(farms, siteIdsOf(coverage)));
   const { files, summary } = finish(lotFiles({

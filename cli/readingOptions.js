@@ -1,6 +1,6 @@
 import { Option } from 'commander';
 
-const repeated = (text, earlier = []) => [...earlier, text];
+export const repeated = (text, earlier = []) => [...earlier, text];
 
 const either = (flags, description, ...answers) => new Option(flags, description).choices(answers);
 

@@ -7,6 +7,10 @@ function isSameFile(path, other) {
   return Boolean(a && b) && a.dev === b.dev && a.ino === b.ino;
 }
 
+export function refuseWithoutCountry(count) {
+  if (count > 0) throw new Error(`The EU file needs a country, and there is none for ${counted(count, 'plot')}. Add --country XX.`);
+}
+
 /** Writes all of the files or, where one would replace any of the `inputs`, none. Returns a line for each. */
 export function writeFiles(files, folder, inputs) {
   if (statSync(folder, { throwIfNoEntry: false })?.isDirectory() === false) {

@@ -1,6 +1,7 @@
 import { meansNothing, wordTable, wordsOf } from './words.js';
 
 export const COMMODITIES = ['cocoa', 'coffee', 'oil palm', 'soya', 'cattle', 'rubber', 'wood', 'other'];
+export const COVERED_COMMODITIES = COMMODITIES.filter((commodity) => commodity !== 'other');
 
 const LONGEST_NAME = 3;
 const LONGEST_PHRASE = 12;

@@ -1,9 +1,13 @@
 import { placeOfSite } from '../../models/site';
-import { COMMODITIES } from '../../plots/commodities';
+import { COMMODITIES, COVERED_COMMODITIES } from '../../plots/commodities';
 import { givenCommodity } from '../../plots/farm/fields';
 import { UNITS } from '../../plots/units';
 
-export const commodityOptions = (t) => COMMODITIES.map((value) => ({ value, label: t(`commodities.${value}`) }));
+export const commodityOptions = (t, commodities = COMMODITIES) => (
+  commodities.map((value) => ({ value, label: t(`commodities.${value}`) }))
+);
+
+export const coveredCommodityOptions = (t) => commodityOptions(t, COVERED_COMMODITIES);
 
 export const unitOptions = (t) => UNITS.map((value) => ({ value, label: t(`unitNames.${value}`) }));
 
@@ -22,6 +26,8 @@ export const siteOptions = (summaries, t) => [
   (at) => t('farms.count', { count: summaries[at].farmCount }),
   (at) => at + 1,
 ].reduce(withNamesakesMarked, summaries.map(({ site }) => ({ value: site.id, label: site.name })));
+
+export const fieldName = (t, field) => (field.isOwn ? field.column : t(`fields.${field.name}`));
 
 /** A farm's commodity as people read it: the farmer's own word for "other". */
 export const commodityName = (t, farm) => (

@@ -1,4 +1,4 @@
-import { COMMODITIES, readCommodity } from '../commodities.js';
+import { COVERED_COMMODITIES, readCommodity } from '../commodities.js';
 import { TEXT_FIELDS } from '../farm/fields.js';
 import { toMicro } from '../geometry/coordinates.js';
 import { distanceM } from '../geometry/distance.js';
@@ -14,7 +14,7 @@ import { checkPoint } from './checkPosition.js';
 import { checkBoundarySize, checkPointSize } from './checkSize.js';
 
 const NO_FINDINGS = [];
-const COVERED = new Set(COMMODITIES.filter((commodity) => commodity !== 'other'));
+const COVERED = new Set(COVERED_COMMODITIES);
 const TEXT_NAMES = TEXT_FIELDS.map(({ name }) => name);
 const NOWHERE = {
   ring: null, areaHa: null, position: null, findings: [{ code: 'position-missing' }],

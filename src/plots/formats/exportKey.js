@@ -2,7 +2,7 @@
 // It lists versions, `{ id, site, digests }`: the farm's own, then those of the farms that it was copied
 // from.
 import { digest, groundText } from '../farm/digest.js';
-import { FIELDS, givenCommodity } from '../farm/fields.js';
+import { FIELDS, fieldNamed, givenCommodity } from '../farm/fields.js';
 import { remembering } from '../words.js';
 
 const PREFIX = 'ft1';
@@ -58,7 +58,7 @@ export const versionOf = (farm, siteCountry, ownFields = []) => ({
     .concat(ownFields.map((field) => repeatedDigest(field.column) + digestInFarm(field, farm))).join('.'),
 });
 
-const SIZE = FIELDS.find(({ name }) => name === 'size');
+const SIZE = fieldNamed('size');
 
 /** Whether a row's size is still the area that the export filled in, which nobody has declared. */
 export const isComputedSize = (plot, version) => (

@@ -1,18 +1,16 @@
-import { COMMODITIES } from '../commodities.js';
+import { COVERED_COMMODITIES } from '../commodities.js';
 import { MAX_NAME_LENGTH } from '../limits.js';
 
 /**
  * @typedef {object} Lot One shipment. Its list of members is kept beside it, as entries.
  * @property {string} name also in the names of its files
- * @property {string} commodity one of LOT_COMMODITIES
+ * @property {string} commodity one of COVERED_COMMODITIES
  * @property {?string} [buyer] free text
  * @property {?string} [harvestFrom] year-month-day
  * @property {?string} [harvestTo] likewise; both or neither
  * @property {?string} [country] for the plots that have none, and whose site has none
- * @property {string} [producerNames] one of PRODUCER_NAMES
+ * @property {string} [producerNames] 'name' or 'member-id'
  */
-
-export const LOT_COMMODITIES = COMMODITIES.filter((commodity) => commodity !== 'other');
 
 /** A typed day as year-month-day, or null. Any separator will do, or none, since keypads differ. */
 export function readDay(text) {
@@ -35,7 +33,7 @@ export function checkLot(fields) {
   const dayProblem = (day) => Boolean(from || to) && !day && { code: 'lot-day' };
   const problems = Object.entries({
     name: name ? lengthProblem(name) : { code: 'lot-name-missing' },
-    commodity: !LOT_COMMODITIES.includes(fields.commodity) && { code: 'lot-commodity-missing' },
+    commodity: !COVERED_COMMODITIES.includes(fields.commodity) && { code: 'lot-commodity-missing' },
     buyer: lengthProblem(buyer),
     harvestFrom: dayProblem(harvestFrom),
     harvestTo: dayProblem(harvestTo) || (harvestTo < harvestFrom && { code: 'lot-day', variant: 'order' }),

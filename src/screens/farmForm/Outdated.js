@@ -1,6 +1,7 @@
 // What the form says when the stored farm has changed since its draft did.
 import { useState } from 'react';
 import Notice from '../../components/display/Notice';
+import { fieldName } from '../../components/fields/choices';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import useText from '../../i18n/useText';
 import { isEdited } from '../../plots/walk/sketch';
@@ -10,7 +11,7 @@ import { dropping, GEOMETRY, renewing } from '../../redux/draftChanges';
 export const OutdatedFields = ({ work: { change }, fields }) => {
   const { t } = useText();
   if (fields.length === 0) return null;
-  const names = fields.map((field) => (field.isOwn ? field.column : t(`fields.${field.name}`))).join(', ');
+  const names = fields.map((field) => fieldName(t, field)).join(', ');
   return (
     <Notice
       tone="warning"

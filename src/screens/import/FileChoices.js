@@ -1,6 +1,6 @@
 import ChipGroup from '../../components/controls/ChipGroup';
 import SwitchRow from '../../components/controls/SwitchRow';
-import { commodityOptions, unitOptions } from '../../components/fields/choices';
+import { coveredCommodityOptions, unitOptions } from '../../components/fields/choices';
 import SelectField from '../../components/fields/SelectField';
 import useText from '../../i18n/useText';
 
@@ -37,7 +37,7 @@ const FileChoices = ({ preview: { concerns }, choices, onChoose }) => {
           label={t('import.fileCommodity')}
           hint={t('import.withoutCommodity', { count: concerns.commodity })}
           placeholder={t('common.choose')}
-          options={commodityOptions(t).filter(({ value }) => value !== 'other')}
+          options={coveredCommodityOptions(t)}
           value={choices.commodity}
           onChange={(commodity) => onChoose({ commodity })}
         />

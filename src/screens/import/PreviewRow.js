@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Badge from '../../components/display/Badge';
-import { commodityName } from '../../components/fields/choices';
+import { commodityName, fieldName } from '../../components/fields/choices';
 import useText from '../../i18n/useText';
 import { changeText } from '../../plots/formats/import/changeText';
 import { selectSummary } from '../../redux/sitesSlice';
@@ -35,7 +35,7 @@ const PreviewRow = ({ row, isWide }) => {
   ));
   const group = groupOf(row);
   const changeOf = (field, after) => t('import.change', {
-    field: field.isOwn ? field.column : t(`fields.${field.name}`),
+    field: fieldName(t, field),
     change: changeText(field, before, after, wordsFor(text)),
   });
   const facts = [

@@ -5,6 +5,7 @@ import SwitchRow from '../../components/controls/SwitchRow';
 import AppText from '../../components/display/AppText';
 import Notice from '../../components/display/Notice';
 import { showToast } from '../../components/display/toast';
+import { coveredCommodityOptions } from '../../components/fields/choices';
 import TextField from '../../components/fields/TextField';
 import useTask from '../../components/hooks/useTask';
 import Page from '../../components/layout/Page';
@@ -12,7 +13,7 @@ import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import DiscardQuestion from '../../components/sheets/DiscardQuestion';
 import useText from '../../i18n/useText';
 import { withEntries } from '../../plots/lots/entries';
-import { LOT_COMMODITIES, checkLot } from '../../plots/lots/lot';
+import { checkLot } from '../../plots/lots/lot';
 import { useRecords } from '../../redux/hooks';
 import { saveWithList } from '../../services/lots/storedLots';
 import { ProducerNamesSwitch } from '../export/FormatChoices';
@@ -102,7 +103,7 @@ const LotFormScreen = ({ navigation, route: { params: { lotId, farmIds } = {} } 
       {textField('name')}
       <ChipGroup
         label={t('common.commodity')}
-        options={LOT_COMMODITIES.map((value) => ({ value, label: t(`commodities.${value}`) }))}
+        options={coveredCommodityOptions(t)}
         value={values.commodity}
         onChange={(commodity) => edit({ commodity })}
       />

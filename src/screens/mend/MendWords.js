@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText';
-import { commodityName } from '../../components/fields/choices';
+import { commodityName, fieldName } from '../../components/fields/choices';
 import useCountries from '../../components/fields/useCountries';
 import useText from '../../i18n/useText';
 import { hasFinding } from '../../plots/checks/catalogue';
@@ -26,7 +26,7 @@ const MendWords = ({ mend }) => {
     return value.country ? nameOf(value.country) : (value.unreadSize ?? value.unreadCountry)?.text ?? value;
   };
   const lossText = ({ field, kept, lost }) => t('mend.loss', {
-    field: field.isOwn ? field.column : t(`fields.${field.name}`), kept: valueText(field, kept), lost: valueText(field, lost),
+    field: fieldName(t, field), kept: valueText(field, kept), lost: valueText(field, lost),
   });
   const newFindings = after.flatMap((farm) => farm.findings)
     .filter(({ code }) => code !== 'repaired' && !hasFinding(before[0], code))

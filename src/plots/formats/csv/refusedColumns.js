@@ -2,6 +2,7 @@
 // stay readable beside a row whose cells have shifted.
 import { COMMODITIES } from '../../commodities.js';
 import { UNITS } from '../../units.js';
+import { parsedOrNull } from '../table/cells.js';
 import { IMPORT_FIELDS } from '../table/readHeader.js';
 
 const ROW = 'refused_row';
@@ -65,13 +66,7 @@ export function addedHeaders(table, choices) {
 /** The separator of a file of refused rows, from its first line; undefined for any other file. */
 export const refusedDelimiter = (line) => new RegExp(`${ROW}"?([,;\\t|])`).exec(line)?.[1];
 
-function readSaved(header) {
-  try {
-    return JSON.parse(header.slice(READING.length)) ?? {};
-  } catch {
-    return {};
-  }
-}
+const readSaved = (header) => parsedOrNull(header.slice(READING.length)) ?? {};
 
 /**
  * A file of refused rows as the table that they came from, with its `choices`. Any other table is left as

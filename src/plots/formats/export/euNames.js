@@ -20,8 +20,6 @@ const NAMINGS = {
   },
 };
 
-export const PRODUCER_NAMES = Object.keys(NAMINGS);
-
 /**
  * Makes the function from a farm to its ProducerName. Namesakes are looked for in the whole `register`, so
  * that a member has the same name in every file.

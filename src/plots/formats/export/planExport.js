@@ -39,7 +39,7 @@ export function siteFacts(sites, { name, country }) {
  * The files of an export, and what stays out of them. Nothing is written. `farms` is the scope, `sites` their
  * sites, and `register` all farms of those, where the scope is a selection. `country` serves the EU files
  * where neither farm nor site has one; while any farm is `withoutCountry` there are no EU files.
- * `producerNames` is one of PRODUCER_NAMES. A caller that has the register's `survey` may pass it.
+ * `producerNames` is 'name' or 'member-id'. A caller that has the register's `survey` may pass it.
  */
 export function* planExport({
   format, farms: scope, register = scope, sites = [], name, country, date = new Date(), ...options

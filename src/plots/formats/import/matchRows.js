@@ -1,6 +1,8 @@
 import { ownField } from '../../farm/fields.js';
 import { eachInSteps, withinProgress } from '../../steps.js';
-import { isRespeltNumber, rowReader, textReader } from '../rows/readRow.js';
+import {
+  isRespeltNumber, rowReader, textReader, wordsReader,
+} from '../rows/readRow.js';
 import { cellText } from '../table/cells.js';
 import { exportedAs, readExportCells } from './exportedRows.js';
 import { findOwnColumns } from './ownColumns.js';
@@ -66,12 +68,11 @@ export function* matchRows(table, choices, siteFarms, context) {
     && (yield* plotIdReader(table, { ...choices, columns }, siteFarms, finder));
   const placeColumn = table.headers.indexOf('ProductionPlace');
   const textAt = textReader(table);
+  const readWords = wordsReader(table);
 
-  const readOwnCells = (cells, known) => Object.fromEntries(kept.map(({ column, header }) => {
-    const text = textAt(cells[column]);
-    const stored = known && ownField(header).valueOf(known);
-    return [header, isRespeltNumber(text, stored) ? stored : text];
-  }));
+  const readOwnCells = (cells, known) => Object.fromEntries(kept.map(({ column, header }) => (
+    [header, readWords(cells[column], known && ownField(header).valueOf(known))]
+  )));
 
   function findFarm({ id, versions }, plotId, cells) {
     const exported = id && finder.exported(id, versions);

@@ -28,6 +28,15 @@ export const textReader = (table) => (
   table.format === 'csv' ? (cell) => unguardFormula(cellText(cell)) : cellText
 );
 
+/** The same for a cell that may only respell what is `stored`. */
+export function wordsReader(table) {
+  const textAt = textReader(table);
+  return (cell, stored) => {
+    const text = textAt(cell);
+    return stored && isRespeltNumber(text, stored) ? stored : text;
+  };
+}
+
 /**
  * Makes the reader of what a row itself says: `plot`, the inputs of checkPlot, and the `findings` met on
  * the way. A text is '' for an empty cell, and null or undefined without a column. `known`, the farm
@@ -44,16 +53,12 @@ export function rowReader(table, choices, siteFarms) {
   const commodityOf = remembering(readCommodity);
   const countryOf = remembering(readCountry);
   const textAt = textReader(table);
+  const readWords = wordsReader(table);
   const textColumns = TEXT_FIELDS.map(({ name, column }) => ({ name, column: columns[column] }))
     .filter(({ column }) => column !== undefined);
   const { accuracy: accuracyColumn, country: countryColumn, commodity: commodityColumn } = columns;
   const nameColumns = NAME_PARTS.map((field) => columns[field]).filter((column) => column !== undefined);
   const placeColumn = placeColumnOf(table, choices);
-
-  function readWords(cell, stored) {
-    const text = textAt(cell);
-    return stored && isRespeltNumber(text, stored) ? stored : text;
-  }
 
   function wholeName(name, cells) {
     // Some files give the whole name beside its parts.

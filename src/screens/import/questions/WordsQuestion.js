@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/controls/Button';
 import AppText from '../../../components/display/AppText';
-import { commodityOptions, unitOptions } from '../../../components/fields/choices';
+import { coveredCommodityOptions, unitOptions } from '../../../components/fields/choices';
 import CountryField from '../../../components/fields/CountryField';
 import SelectField from '../../../components/fields/SelectField';
 import useText from '../../../i18n/useText';
@@ -14,7 +14,7 @@ const WORDS_AT_A_TIME = 20;
 
 /** The field in which each choice's words get their meaning. */
 const KINDS = {
-  words: { Field: SelectField, optionsOf: (t) => commodityOptions(t).filter(({ value }) => value !== 'other') },
+  words: { Field: SelectField, optionsOf: coveredCommodityOptions },
   countryWords: { Field: CountryField },
   unitWords: { Field: SelectField, optionsOf: unitOptions },
 };
