@@ -2,7 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { gps } from '../support/native/geolocation';
 import { foregroundService } from '../support/native/notifee';
 import { mapPage } from '../support/native/webview';
-import { doubleTap, press } from '../support/renderApp';
+import {
+  choose, doubleTap, press, type,
+} from '../support/renderApp';
 import {
   addCorners, openCapture, saveBoundary, setAppState, shapeOnMap, SQUARE, standAt, startFarm, startOnAndroid,
   tapMap, walk,
@@ -100,6 +102,18 @@ test('an overlap with a neighbour is named and marked before saving', async () =
   expect(screen.getByText(/^Overlaps Asha Mwangi by 25%/)).toBeOnTheScreen();
   expect(shapeOnMap().overlaps).toEqual([neighbour.polygon]);
   expect(mapPage.received('plots').at(-1).plots).toEqual([{ id: neighbour.id, tone: 'neighbour', polygon: neighbour.polygon }]);
+});
+
+test.each([['cocoa', 1], ['coffee', 0]])('a cocoa farmer\'s %s plot is judged by that crop, not by one typed earlier', async (commodity, count) => {
+  await addCorners(SQUARE);
+  await saveBoundary();
+  await startFarm('Asha Mwangi', '1');
+  await choose('Commodity', 'other');
+  await type('Which commodity?', 'Cashew');
+  await choose('Commodity', commodity);
+  await openCapture('Map boundary');
+  await addCorners(SQUARE.map(([x, y]) => [x + 75, y]));
+  expect(screen.queryAllByText(/^Overlaps Asha Mwangi/)).toHaveLength(count);
 });
 
 test('a walk goes on in the background under "Mapping boundary"; leaving ends watch and notification', async () => {

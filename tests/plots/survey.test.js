@@ -49,7 +49,7 @@ test('two commodities on one member’s ground are no clash, until one of them c
     farmOf('c', { farmerName: 'AMA', commodity: 'rubber' }),
   ]);
   expect(validationsIn(survey)).toEqual(['ok', 'ok', 'ok']);
-  expect(survey.probe({ id: 'b', polygon: rectangle(0, 0, 100, 100) })).toEqual([]);
+  expect(survey.probe(farmOf('b', { ...ama, polygon: rectangle(0, 0, 100, 100), commodity: 'coffee' }))).toEqual([]);
   survey.put({ ...survey.get('b'), memberId: 'M2' });
   expect(namedBy(survey, 'a')).toEqual(['overlap b']);
   survey.put(farmOf('c', { ...ama, commodity: null }));
@@ -62,7 +62,7 @@ test('unmapped farms clash with nothing, and a crossed ring overlaps nothing', (
   const survey = surveyOf([kept('a'), kept('b'), kept('c', { polygon: bowTie }), squareAt('d', 0, 0)]);
   expect(['a', 'b', 'c', 'd'].map((id) => survey.codesOf(id)))
     .toEqual([['position-missing'], ['position-missing'], ['self-intersection'], []]);
-  expect(survey.probe({ id: 'a', latitude: null, longitude: null })).toEqual([]);
+  expect(survey.probe(kept('a'))).toEqual([]);
   survey.put(pointAt('a', 50, 10));
   expect(namedBy(survey, 'a')).toEqual(['same-place d']);
   survey.put(kept('a'));
@@ -87,7 +87,7 @@ test('accepted clashes hide no others, and return when the ground or the size ch
 
 test('a probe finds what an unsaved shape would overlap, but not its own saved self', () => {
   const survey = surveyOf([squareAt('a', 0, 0), squareAt('b', 100, 0)]);
-  expect(survey.probe({ id: 'a', polygon: rectangle(20, 0, 100, 100) })).toMatchObject([{ otherId: 'b' }]);
+  expect(survey.probe(squareAt('a', 20, 0))).toMatchObject([{ otherId: 'b' }]);
   expect(survey.validationOf('b')).toBe('ok');
 });
 

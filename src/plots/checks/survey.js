@@ -2,7 +2,6 @@ import { isMapped } from '../farm/fields.js';
 import { sameRing } from '../geometry/coordinates.js';
 import { eachInSteps, withinProgress } from '../steps.js';
 import { isAccepted } from './accepted.js';
-import { checkBoundary } from './checkBoundary.js';
 import { clashFinding } from './comparisons.js';
 import { Neighbourhood, entryFor } from './Neighbourhood.js';
 import { SiteLayout } from './SiteLayout.js';
@@ -119,23 +118,9 @@ class Survey {
     this.entries.delete(id);
   }
 
-  /**
-   * The comparisons that `{ id?, polygon }` or `{ id?, latitude, longitude }` would have once saved. Its
-   * name, member and commodity are those of the saved farm, unless it has its own.
-   */
-  probe(draft) {
-    const saved = this.entries.get(draft.id);
-    const farm = {
-      ...saved?.farm, polygon: null, latitude: null, longitude: null, ...draft,
-    };
-    if ('commodity' in draft) farm.commodityMissing = draft.commodityMissing;
-    if (draft.polygon) {
-      const { ring, areaHa, centroid } = checkBoundary(draft.polygon);
-      if (!centroid) return [];
-      Object.assign(farm, {
-        polygon: ring, computedAreaHa: areaHa, longitude: centroid[0], latitude: centroid[1],
-      });
-    }
+  /** The comparisons that a checked farm would have once saved, in place of any that has its `id`. */
+  probe(farm) {
+    const saved = this.entries.get(farm.id);
     const entry = entryFor(farm);
     const far = entry.box && this.layoutOf(farm).probe(farm, saved?.box && saved.farm);
     return comparisons(entry, this.neighbourhood.probe(entry, saved), unlessAccepted(farm, far));

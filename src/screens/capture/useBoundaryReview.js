@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { checkBoundary } from '../../plots/checks/checkBoundary';
 import { isRefusal } from '../../plots/checks/catalogue';
+import { checkPlot, keepsAll } from '../../plots/checks/checkPlot';
+import { reviseFarm } from '../../plots/checks/revise';
 import { distanceM } from '../../plots/geometry/distance';
 import { closedCorners, MIN_CORNERS } from '../../plots/walk/cornerEdits';
 import { gapsToMend } from '../../plots/walk/gapEdits';
@@ -12,7 +14,15 @@ const liesOnClosingSide = (points, at) => {
   return distanceM(first, at) + distanceM(at, last) - distanceM(first, last) < 0.01;
 };
 
-const reviewRing = (points, recording, survey, farm) => {
+/** One farmer's two crops may share their ground, so the form's farmer and commodity count too. */
+const farmWith = (polygon, survey, { id, preset, fields: { declaredSize, sizeUnit, ...typed } }) => {
+  const stored = survey.get(id);
+  const changes = { ...typed, polygon };
+  if (stored) return reviseFarm(stored, changes, keepsAll).farm;
+  return checkPlot({ ...preset, ...changes }, keepsAll).farm;
+};
+
+const reviewRing = (points, recording, survey, draft) => {
   if (points.length < MIN_CORNERS) return { areaHa: null, canSave: false, findings: [] };
   const { areaHa, findings } = checkBoundary(points);
 
@@ -25,7 +35,7 @@ const reviewRing = (points, recording, survey, farm) => {
   }
   if (findings.some(({ code }) => code === 'area-too-large')) return { areaHa, canSave: false, findings };
 
-  const overlaps = survey.probe({ ...farm, polygon: points }).filter(({ code }) => code === 'overlap');
+  const overlaps = survey.probe(farmWith(points, survey, draft)).filter(({ code }) => code === 'overlap');
   return {
     areaHa,
     canSave: true,
@@ -41,8 +51,7 @@ const reviewRing = (points, recording, survey, farm) => {
 const useBoundaryReview = ({ survey, draft: { id, preset, fields } }, { sketch, mode }) => useMemo(() => {
   const isRecording = mode === 'record';
   const corners = closedCorners(sketch);
-  // One farmer's two crops may share their ground, so what the form holds counts too.
-  const review = reviewRing(pointsOf(corners), isRecording, survey, { ...preset, ...fields, id });
+  const review = reviewRing(pointsOf(corners), isRecording, survey, { id, preset, fields });
   // While the walk goes on, its way home is still to come.
   const gaps = gapsOf(corners).filter(({ index }) => index > 0 || !isRecording);
   const length = Math.round(gaps.reduce((sum, { lengthM }) => sum + lengthM, 0));

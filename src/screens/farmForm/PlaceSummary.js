@@ -30,7 +30,7 @@ const usePreview = ({ farm, survey }, {
       fields, sketch, using, fix, typed,
     }, farm, starting, keepsAll);
     if (!plot || (!farm && !isMapped(plot))) return null;
-    const compared = isMapped(plot) ? survey.probe({ ...plot, id }) : [];
+    const compared = survey.probe({ ...plot, id });
     // A boundary that was not walked whole says nothing against the declared size.
     const isShown = (finding) => concernsPlace(finding)
       && !(finding.code === 'size-mismatch' && hasFinding(plot, 'side-not-walked'));
