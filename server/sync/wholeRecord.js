@@ -16,7 +16,7 @@ const FIELDS_SINCE_FIRST_RELEASE = /^(plotId|heldBack|accepted|own:.*)$/s;
 // What the app knows about a value is not true of the value that such a program puts in its place.
 const FACTS = new Set([
   'unreadCountry', 'commodityMissing', 'unreadSize', 'sizeIsComputed', 'unreadShape', 'lowAccuracy',
-  'unwalkedSides', 'repaired',
+  'weakCorners', 'unwalkedSides', 'repaired',
 ]);
 
 // The start of the id that the server gives to such a push, as an edit.

@@ -19,6 +19,9 @@ const isPair = (value) => Array.isArray(value) && value.length === 2 && value.ev
 const isListOf = (fits) => (value) => Array.isArray(value) && value.every(fits);
 const hasTexts = (...keys) => (value) => keys.every((key) => isText(value?.[key]));
 
+const isAccuracy = (value) => Number.isFinite(value ?? 0);
+const isWeakCorner = (corner) => isPair(corner?.point) && isAccuracy(corner.accuracyM);
+
 const isFinding = (finding) => isText(finding?.code) && isScalar(finding.variant)
   && Object.values(finding.params ?? {}).every(isScalar) && (!finding.at || isPair(finding.at));
 
@@ -93,6 +96,7 @@ const READERS = {
     source: only((source) => ['captured', 'manual', 'imported'].includes(source)),
     repaired: only(isText),
     lowAccuracy: Boolean,
+    weakCorners: only(({ corners, othersM }) => isListOf(isWeakCorner)(corners) && isAccuracy(othersM)),
     unreadCountry: unread,
     unreadSize: unread,
     unreadShape: unread,

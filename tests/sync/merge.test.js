@@ -338,6 +338,19 @@ describe('a program that pushes whole records', () => {
     });
   });
 
+  test('gives a new boundary none of the old one\'s weak corners', async () => {
+    const weakCorners = { corners: [{ point: RING[0], accuracyM: 50 }], othersM: 4 };
+    await change(asha, { polygon: RING, lowAccuracy: true, weakCorners });
+    await asha.backUp();
+    const program = asOldProgram(asha);
+    const { farms: [copy] } = await program.pull();
+    expect(copy.weakCorners).toEqual(weakCorners);
+    const polygon = RING.map(([lon, lat]) => [lon + 1, lat]);
+    await program.push({ farms: [{ ...copy, polygon, updatedAt: soon() }] });
+    const [moved] = (await meet()).farms;
+    expect([moved.lowAccuracy, moved.weakCorners]).toEqual([undefined, undefined]);
+  });
+
   test('leaves nothing to choose by sending an old copy again', async () => {
     await change(asha, { polygon: RING, village: 'Uru' });
     await asha.backUp();

@@ -8,6 +8,7 @@ import { digestOfFarm } from '../../src/plots/farm/digest';
 import { FIELDS, searchedTexts } from '../../src/plots/farm/fields';
 import { writeExportKey } from '../../src/plots/formats/exportKey';
 import { finish } from '../../src/plots/steps';
+import { withStoredAccuracy } from '../../src/plots/walk/accuracy';
 import { farmFields } from '../storage/support';
 
 const TIME = '2026-01-01T00:00:00Z';
@@ -60,6 +61,14 @@ test('a size in a unit that the app lacks is not taken for hectares', () => {
     ...farmFields(0, { sizeUnit: 'manzana' }), id: 'a', siteId: 'site', updatedAt: TIME,
   });
   expect(farm).toMatchObject({ declaredSize: null, validation: 'error', unreadSize: { text: '2 manzana' } });
+});
+
+test.each([true, { corners: 'x' }, { corners: [null] }, { corners: [], othersM: {} }])('weak corners like %j count as not noted', (weakCorners) => {
+  const polygon = [[1, 1], [1.001, 1], [1, 1.001], [1, 1]];
+  const farm = received('farms', {
+    ...farmFields(0), polygon, accuracyM: 40, lowAccuracy: true, weakCorners, id: 'a', siteId: 'site', updatedAt: TIME,
+  });
+  expect(withStoredAccuracy([{ point: [1, 1] }], farm)).toMatchObject([{ accuracyM: 40, lowAccuracy: true }]);
 });
 
 test('a revision always has its counts, which the screens put into words', () => {
