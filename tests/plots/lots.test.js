@@ -160,6 +160,10 @@ describe('matching', () => {
     expect(plotIdsOf(coverage)).toEqual(['M1-1', '007-1', '150-1', '012-1', 'P 5', 'M2-1']);
   });
 
+  test.each(['M1\u20111', 'M1–1', '\u202aM1-1\u202c', 'M1\u00ad-1'])('%j, as a word processor or a chat leaves it, is M1-1', (code) => {
+    expect(plotIdsOf(coverageOf(code, LETTERED))).toEqual(['M1-1']);
+  });
+
   test('nothing else is guessed', () => {
     expect(coverageOf('M01\n1\nM-1\n15\nGrower M1', [...LETTERED, ...NUMBERED]).counts.unknown).toBe(5);
   });

@@ -12,17 +12,13 @@ import { eachInSteps } from '../steps.js';
  * @property {Farm[]} farms its plots, of every commodity
  */
 
-const INVISIBLE = /[\u200b-\u200f]/g;
 const NUMBER = /^\d+(\.\d+)?$/;
 
-/** A code without its case and spaces. */
-export const plainCode = (code) => plotIdKey(code.replace(INVISIBLE, ''));
-
-export const isNumeric = (code) => NUMBER.test(plainCode(code));
+export const isNumeric = (code) => NUMBER.test(plotIdKey(code));
 
 /** Also without the zeros that a spreadsheet drops from what it takes for a number: 007, 1.10. */
 function looseCode(code) {
-  const plain = plainCode(code);
+  const plain = plotIdKey(code);
   if (!/^[\d.-]+$/.test(plain)) return plain;
   return zerolessKey(plain.includes('.') && NUMBER.test(plain) ? plain.replace(/\.?0*$/, '') : plain);
 }
@@ -34,7 +30,7 @@ function closestInEachSite(holders, code) {
   const siteIds = Array.from(new Set(holders.map((holder) => holder.siteId)));
   return siteIds.flatMap((siteId) => {
     const ofSite = holders.filter((holder) => holder.siteId === siteId);
-    const alike = preferring(ofSite, ({ codes }) => codes.map(plainCode).includes(plainCode(code)));
+    const alike = preferring(ofSite, ({ codes }) => codes.map(plotIdKey).includes(plotIdKey(code)));
     return preferring(alike, ({ codes }) => codes.includes(code));
   });
 }

@@ -1,7 +1,7 @@
+import { plotIdKey } from '../farm/plotIds.js';
 import { surveyRegister } from '../checks/survey.js';
 import { reasonToLeaveOut } from '../formats/export/writeEu.js';
 import { eachInSteps } from '../steps.js';
-import { plainCode } from './codeIndex.js';
 import { entryKey } from './entries.js';
 
 /**
@@ -49,7 +49,7 @@ export function* coverLot(entries, commodity, index) {
   yield* eachInSteps(entries, (entry) => {
     const choices = index.holdersOf(entry);
     const holders = holdersAmong(choices, entry);
-    const key = holders.map((holder) => holder.key).join() || plainCode(entryKey({ ...entry, kind: null }));
+    const key = holders.map((holder) => holder.key).join() || plotIdKey(entryKey({ ...entry, kind: null }));
     if (lines.has(key)) {
       lines.get(key).entries.push(entry);
       return;

@@ -1,6 +1,7 @@
+import { plotIdKey } from '../farm/plotIds.js';
 import { readHeader } from '../formats/table/readHeader.js';
 import { wordTable, wordsOf } from '../words.js';
-import { isNumeric, plainCode } from './codeIndex.js';
+import { isNumeric } from './codeIndex.js';
 
 /** In place of a column: the list is a run of codes, several to a line. */
 export const EVERY_CELL = 'all';
@@ -37,7 +38,7 @@ function headerPlace(rows, index) {
     .findLastIndex((cells) => isHeading(cells) && !/\d/.test(cells.join()));
 }
 
-const shapeOf = (code) => plainCode(code).replace(/\d+/g, '9');
+const shapeOf = (code) => plotIdKey(code).replace(/\d+/g, '9');
 
 const knownShare = ({ known, cells }) => known.length / cells.length;
 

@@ -1,11 +1,9 @@
 // Finds the plots that a list or a buyer's message names, by plot ID, member ID or the EU file's own code.
-import { plotIdKey } from '../farm/plotIds.js';
+import { asTyped, plotIdKey } from '../farm/plotIds.js';
 import { idStartOf } from '../formats/export/euNames.js';
 import { eachInSteps } from '../steps.js';
 import { fold, foldList } from '../words.js';
 
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\ufeff]/g;
-const DASHES = /[\u2010-\u2012\u2212]|\b\u2013(?=\d)/g;
 const BETWEEN_TOKENS = /[\s,;:|"'`“”„‘’«»()[\]{}<>*!?=#•·…–—]+/;
 const EDGE_MARKS = /^[-._/]+|[-._/]+$/g;
 const ID_START = /^[0-9a-f]{8}$/i;
@@ -15,7 +13,7 @@ const MONTHS = new Set(foldList(`january, february, march, april, may, june, jul
   décembre`));
 const COUNTED = new Set(foldList('plots, farms, farmers, days, parcelles, producteurs, jours, ha, hectares, kg'));
 
-const tokensOf = (text) => text.normalize('NFC').replace(INVISIBLE, '').replace(DASHES, '-').split(BETWEEN_TOKENS)
+const tokensOf = (text) => asTyped(text.normalize('NFC')).split(BETWEEN_TOKENS)
   .map((token) => token.replace(EDGE_MARKS, ''))
   .filter(Boolean);
 
