@@ -75,13 +75,15 @@ test('"Select all shown" and "Set commodity" change only the farms shown', async
   expect(await figure('Ready: 2')).toBeVisible();
 });
 
-test('"Move to site" takes the farms out of this site and into the other', async () => {
+test('"Move to site" takes the farms out of this site and into the one chosen last', async () => {
   await press('Back');
+  await createSite('Hilltop');
   await createSite('Lakeside');
   await openSite('North Ridge');
   await press('Select');
   await press(/^Awa Koné,/, 'checkbox');
   await press('Move to site');
+  await choose('Site', 'Hilltop');
   await choose('Site', 'Lakeside');
   await press('Move');
   expect(await screen.findByRole('heading', { name: '6 farms' })).toBeVisible();

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import Notice from '../../components/display/Notice';
 import { siteOptions } from '../../components/fields/choices';
 import SelectField from '../../components/fields/SelectField';
 import useCountries from '../../components/fields/useCountries';
+import useRead from '../../components/hooks/useRead';
 import useText from '../../i18n/useText';
 import { plotIdKey } from '../../plots/farm/plotIds';
 import { useRecords } from '../../redux/hooks';
@@ -34,17 +35,11 @@ const MoveSheet = ({ siteId, farms: selected, ...props }) => {
   const others = summaries.filter(({ site }) => site.id !== siteId);
   const siteWith = (id) => summaries.find(({ site }) => site.id === id)?.site;
   const [farms] = useState(selected);
-  const [targetId, setTargetId] = useState(null);
-  const [lastPlan, setPlan] = useState(null);
-  const plan = lastPlan?.site.id === targetId ? lastPlan : null;
-
-  const [error, setError] = useState(null);
-  const choose = (id) => {
-    setTargetId(id);
-    setError(null);
-    // The store answers in turn, so the last choice has the last word.
-    if (id) planMove(records, farms, siteWith(id)).then(setPlan, setError);
-  };
+  const [target, setTarget] = useState(null);
+  const { value: plan, error } = useRead(useMemo(
+    () => target && (() => planMove(records, farms, target)),
+    [records, farms, target],
+  ));
 
   const { country } = siteWith(siteId);
   const crossesBorder = plan && (plan.site.country || null) !== (country || null);
@@ -53,8 +48,8 @@ const MoveSheet = ({ siteId, farms: selected, ...props }) => {
     const ids = plan.moving.map(({ id }) => id);
     const pinned = new Set(country ? heirs.map(({ id }) => id) : []);
     const withCountry = (code) => (farm) => (pinned.has(farm.id) ? { ...farm, country: code } : farm);
-    await records.moveFarms(siteId, ids, targetId, { ...control, change: withCountry(country) });
-    return () => records.moveFarms(targetId, ids, siteId, { change: withCountry(null) });
+    await records.moveFarms(siteId, ids, target.id, { ...control, change: withCountry(country) });
+    return () => records.moveFarms(target.id, ids, siteId, { change: withCountry(null) });
   };
 
   return (
@@ -65,8 +60,8 @@ const MoveSheet = ({ siteId, farms: selected, ...props }) => {
         hint={others.length === 0 && t('selection.moveSheet.noOtherSite')}
         error={error && failure(error)}
         options={siteOptions(others, t)}
-        value={targetId}
-        onChange={choose}
+        value={target?.id ?? null}
+        onChange={(id) => setTarget(siteWith(id))}
       />
       {plan?.staying.length > 0 && (
         <Notice
