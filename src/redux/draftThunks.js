@@ -73,14 +73,13 @@ export const changeDraft = (blank, change) => async (dispatch, getState, { recor
 
 /** Takes each draft to the site where its farm now lies. Of a deleted farm, only a walk or a fix is kept. */
 export const followFarms = () => async (dispatch, getState, { records }) => {
-  const drafts = Object.values(selectDrafts(getState()))
-    .filter(({ storedName, isOrphan }) => storedName && !isOrphan);
+  const drafts = Object.values(selectDrafts(getState())).filter(({ storedName }) => storedName);
   if (drafts.length === 0) return;
   const farms = await records.findFarms(drafts.map(({ id }) => id));
   for (const draft of drafts) {
     const farm = farms.find(({ id }) => id === draft.id);
-    const found = farm ? { siteId: farm.siteId, storedName: farm.farmerName } : { isOrphan: true };
-    if (!farm && !hasMeasurements(draft)) await dispatch(discardDraft(draft.id));
+    const found = { isOrphan: !farm, ...farm && { siteId: farm.siteId, storedName: farm.farmerName } };
+    if (!farm && !draft.isOrphan && !hasMeasurements(draft)) await dispatch(discardDraft(draft.id));
     else if (selectDrafts(getState())[draft.id]) await dispatch(changeDraft(draft, () => found));
   }
 };

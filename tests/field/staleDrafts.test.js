@@ -124,6 +124,20 @@ test('a deleted farm\'s walk is offered as such, and can become a new farm', asy
   expect(farm.id).not.toBe(id);
 });
 
+test('a walk belongs to its farm again once the deletion is undone', async () => {
+  await mapSquare();
+  const [farm] = await storedFarms();
+  let steps;
+  await meanwhile(async (records) => {
+    steps = await records.editFarms(farm.siteId, [{ before: farm, after: null }]);
+  });
+  await screen.findByText('Asha Mwangi was deleted with unsaved mapping');
+  await meanwhile((records) => records.undoEdits(farm.siteId, steps));
+  await press('Continue');
+  await saveFarm();
+  expect(await storedFarms()).toMatchObject([{ id: farm.id, geometryType: 'polygon' }]);
+});
+
 test('the details say that a mapped boundary waits, and lead to it', async () => {
   await mapSquare();
   await screen.findByText('Computed area');

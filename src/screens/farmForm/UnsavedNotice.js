@@ -15,7 +15,7 @@ const UnsavedNotice = ({ farm }) => {
     <>
       {draft && (
         <DraftOffer
-          draft={{ ...draft, isOrphan: false }}
+          draft={draft}
           siteId={farm.siteId}
           tone="warning"
           title={t(isEdited(draft.sketch) ? 'draft.boundaryWaits' : 'draft.changesWait')}
