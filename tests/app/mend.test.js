@@ -74,6 +74,20 @@ test('a warning is accepted only with a note, and can be taken back', async () =
   await see(/^The boundary measures/);
 });
 
+test('an accepted overlap is no longer listed once its neighbour is gone', async () => {
+  await openFarm('Strip West', 'Strip East');
+  await press('Accept');
+  await type('Note', 'They share a path');
+  await press('Accept warning');
+  await press('Back');
+  await screen.findByRole('checkbox', { name: /^Accepted/ });
+  await press(/^Strip East,/);
+  await press('Delete farm');
+  await press('Delete');
+  await screen.findByRole('heading', { name: '1 farm' });
+  expect(screen.queryByRole('checkbox', { name: /^Accepted/ })).toBeNull();
+});
+
 test('a plot is held back with a reason that cannot be accepted, and released', async () => {
   await openFarm('Sound');
   await press('Hold back from EU files');

@@ -17,12 +17,12 @@ export function isAccepted(farm, finding, other) {
 }
 
 /**
- * The acceptances that no change to the farm has overtaken. Given its `neighbours`, nor a change to the one
- * that it was compared with.
+ * The acceptances that no change to the farm has overtaken. Given a function for its `neighbours`, nor a
+ * change to the one that it was compared with.
  */
 export function standingAcceptances(farm, neighbours) {
   if (!farm.accepted) return [];
   const own = basisOf(farm);
   return farm.accepted.filter(({ basis }) => basis === own || (basis.startsWith(own)
-    && (!neighbours || neighbours.some((other) => basis === basisOf(farm, other)))));
+    && (!neighbours || neighbours().some((other) => basis === basisOf(farm, other)))));
 }

@@ -5,6 +5,10 @@ import {
 } from '../checks/accepted.js';
 import { withValues } from '../checks/revise.js';
 import { fieldNamed } from '../farm/fields.js';
+import { farmsAround } from './doubles.js';
+
+/** The acceptances that hold for a farm of this survey today. */
+export const acceptancesIn = (survey, farm) => standingAcceptances(farm, () => farmsAround(survey, farm));
 
 const withValue = (farm, name, value) => withValues(farm, [[fieldNamed(name), value]]);
 

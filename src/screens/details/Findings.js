@@ -4,11 +4,9 @@ import Notice from '../../components/display/Notice';
 import ProgressBar from '../../components/display/ProgressBar';
 import { showToast } from '../../components/display/toast';
 import useText from '../../i18n/useText';
-import { standingAcceptances } from '../../plots/checks/accepted';
 import { keepsOutOfEuFile, validationOf } from '../../plots/checks/catalogue';
 import { reviseFarm } from '../../plots/checks/revise';
-import { releasing, takingBack } from '../../plots/mend/decisions';
-import { farmsAround } from '../../plots/mend/doubles';
+import { acceptancesIn, releasing, takingBack } from '../../plots/mend/decisions';
 import {
   axisMendOf, hasSafeRepair, safeRepairOf, takenPlotIds, withAxesMended,
 } from '../../plots/mend/mends';
@@ -66,7 +64,7 @@ const Findings = ({
   };
   const labelOf = (name, finding) => t(`details.mends.${name === 'axes' ? axisMendOf(finding) : name}`);
   const harmless = findings.some(keepsOutOfEuFile) ? 'details.letsIn' : 'details.goesIn';
-  const accepted = farm.accepted ? standingAcceptances(farm, farmsAround(survey, farm)) : [];
+  const accepted = acceptancesIn(survey, farm);
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { commodityName } from '../../components/fields/choices';
-import { standingAcceptances } from '../../plots/checks/accepted';
 import { keepsOutOfEuFile, validationOf } from '../../plots/checks/catalogue';
 import { COMMODITIES } from '../../plots/commodities';
+import { acceptancesIn } from '../../plots/mend/decisions';
 import { searchFarms } from '../../plots/search/searchFarms';
 import { naturalKey, sortInSteps } from '../../plots/search/sortInSteps';
 import { eachInSteps } from '../../plots/steps';
@@ -45,7 +45,7 @@ const rowOf = (survey, farm) => {
   const findings = codes.map((code) => ({ code })).sort((a, b) => gravity(b) - gravity(a));
   const validation = validationOf(findings);
   const statuses = [validation, ...codes];
-  if (standingAcceptances(farm).some(({ code }) => !codes.includes(code))) statuses.push(ACCEPTED);
+  if (acceptancesIn(survey, farm).some(({ code }) => !codes.includes(code))) statuses.push(ACCEPTED);
   return {
     id: farm.id, farm, findings, validation, statuses,
   };

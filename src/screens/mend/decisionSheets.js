@@ -6,9 +6,9 @@ import ProgressBar from '../../components/display/ProgressBar';
 import TextField from '../../components/fields/TextField';
 import useSteps from '../../components/hooks/useSteps';
 import useText from '../../i18n/useText';
-import { canAccept, standingAcceptances } from '../../plots/checks/accepted';
+import { canAccept } from '../../plots/checks/accepted';
 import {
-  accepting, holdingBack, releasing, takingBack,
+  acceptancesIn, accepting, holdingBack, releasing, takingBack,
 } from '../../plots/mend/decisions';
 import { axisMendOf, withAxesMended } from '../../plots/mend/mends';
 import { eachInSteps } from '../../plots/steps';
@@ -137,12 +137,14 @@ export const AcceptOneSheet = ({
   </DecisionSheet>
 );
 
-const acceptedKinds = (farm) => codesOf(standingAcceptances(farm));
 const takeBackKind = (farm, kind) => takingBack(farm, ({ code }) => code === kind);
 
-export const TakeBackSheet = (props) => (
-  <KindSheet {...props} action="takeBack" kindsOf={acceptedKinds} decide={takeBackKind} />
-);
+export const TakeBackSheet = (props) => {
+  const { siteId } = props;
+  const { survey } = useOpenSite(siteId);
+  const kindsOf = useCallback((farm) => codesOf(acceptancesIn(survey, farm)), [survey]);
+  return <KindSheet {...props} action="takeBack" kindsOf={kindsOf} decide={takeBackKind} />;
+};
 
 export const HoldSheet = ({ farms, ...props }) => {
   const free = useMemo(() => farms.filter((farm) => !farm.heldBack), [farms]);
