@@ -31,7 +31,7 @@ function identityOf(farm) {
       name: wordsOf(farm.farmerName ?? '').sort().join(' ') || null,
       member: farm.memberId && zerolessKey(farm.memberId),
       plot: farm.plotId && plotIdKey(farm.plotId),
-      commodity: givenCommodity(farm) && `${farm.commodity} ${fold(farm.commodityOther ?? '')}`,
+      commodity: givenCommodity(farm) && `${farm.commodity} ${farm.commodityOther ? fold(farm.commodityOther) : ''}`,
     });
   }
   return identities.get(farm);
@@ -139,6 +139,14 @@ function byAge(a, b) {
   return Boolean(a.box.ring) - Boolean(b.box.ring) || a.order - b.order;
 }
 
+/** Whether their plot IDs tell all farms apart, as in a register that is numbered throughout. */
+function* haveOwnIds(farms) {
+  if (!farms.every(({ plotId }) => plotId)) return false;
+  const keys = new Set();
+  yield* eachInSteps(farms, ({ plotId }) => keys.add(plotIdKey(plotId)), 0, 0);
+  return keys.size === farms.length;
+}
+
 /**
  * The plots that are declared twice: a member's point inside that member's boundary or close to that
  * member's other point, or two boundaries of one member on the same ground. A farm is in one pair at most,
@@ -148,6 +156,7 @@ function byAge(a, b) {
  * @returns {Array<{keep: Farm, drop: Farm}>} `keep` is the older record, and either may have the boundary
  */
 export function* findDoubles(farms, isWanted = () => true) {
+  if (yield* haveOwnIds(farms)) return [];
   const entries = yield* indexByMember(farms);
   const pairs = [];
   yield* eachInSteps(entries, (entry) => entry.box && match(entry, pairs), 0.5, 0.9);

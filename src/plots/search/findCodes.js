@@ -6,6 +6,8 @@ import { fold, foldList } from '../words.js';
 
 const BETWEEN_TOKENS = /[\s,;:|"'`“”„‘’«»()[\]{}<>*!?=#•·…–—]+/;
 const EDGE_MARKS = /^[-._/]+|[-._/]+$/g;
+// One token that is its own key, as most codes are. Testing for that is ten times as fast as making the key.
+const TIDY_CODE = /^[\dA-Z]([-\dA-Z_/.]*[\dA-Z])?$/;
 const ID_START = /^[0-9a-f]{8}$/i;
 const NUMBER = /^\d+$/;
 const MONTHS = new Set(foldList(`january, february, march, april, may, june, july, august, september, october,
@@ -21,7 +23,12 @@ const tokensOf = (text) => asTyped(text.normalize('NFC')).split(BETWEEN_TOKENS)
 const keyOf = (tokens) => plotIdKey(tokens.join(' ').replace(/(\d) (?=\d)/g, '$1,'));
 
 /** "M0-00" for M1-10, and for every code of its length. */
-const patternOf = (key) => key.replace(/\d/g, '0');
+function patternOf(key) {
+  // A replacement for each digit takes Hermes eight times as long.
+  let pattern = '';
+  for (let at = 0; at < key.length; at += 1) pattern += key[at] >= '0' && key[at] <= '9' ? '0' : key[at];
+  return pattern;
+}
 
 /** "M0-0" for M1-10, and for every code of its series. */
 const seriesOf = (key) => key.replace(/\d+/g, '0');
@@ -34,7 +41,7 @@ const books = new WeakMap();
 function* codeBookOf(farms) {
   if (books.has(farms)) return books.get(farms);
   const book = {
-    plots: new Map(), members: new Map(), patterns: new Set(), series: new Set(), mostTokens: 1, longest: 0,
+    plots: new Map(), members: new Map(), patterns: new Set(), series: null, mostTokens: 1, longest: 0,
   };
   const enter = (byKey, key, farm) => {
     if (byKey.has(key)) byKey.get(key).push(farm);
@@ -42,19 +49,20 @@ function* codeBookOf(farms) {
     book.longest = Math.max(book.longest, key.length);
   };
   const enterCode = (byKey, code, farm) => {
-    const tokens = tokensOf(code);
-    const key = keyOf(tokens);
+    const tokens = TIDY_CODE.test(code) ? null : tokensOf(code);
+    const key = tokens ? keyOf(tokens) : code;
     enter(byKey, key, farm);
     book.patterns.add(patternOf(key));
-    book.series.add(seriesOf(key));
-    book.mostTokens = Math.max(book.mostTokens, tokens.length);
+    if (tokens) book.mostTokens = Math.max(book.mostTokens, tokens.length);
   };
   yield* eachInSteps(farms, (farm) => {
     if (farm.plotId) enterCode(book.plots, farm.plotId, farm);
     if (farm.memberId) enterCode(book.members, farm.memberId, farm);
     // A file that was sent before the plot had its ID still calls it by the start of this one.
-    [idStartOf(farm), farm.id].forEach((code) => enter(book.plots, code.toUpperCase(), farm));
+    enter(book.plots, idStartOf(farm).toUpperCase(), farm);
+    enter(book.plots, farm.id.toUpperCase(), farm);
   });
+  book.series = new Set(Array.from(book.patterns, seriesOf));
   books.set(farms, book);
   return book;
 }
