@@ -49,6 +49,7 @@ function traced(ring) {
   let lastX = 0;
   let lastY = 0;
   let reachSquared = 0;
+  let sideSquared = 0;
   let twiceArea = 0;
   let momentX = 0;
   let momentY = 0;
@@ -64,7 +65,9 @@ function traced(ring) {
     let x = microLon - originX;
     const y = microLat - originY;
     if (x > 180e6 || x < -180e6) x -= Math.sign(x) * 360e6;
-    if (x === lastX && y === lastY && count > 1) return null;
+    const stepSquared = (x - lastX) * (x - lastX) + (y - lastY) * (y - lastY);
+    if (stepSquared === 0 && count > 1) return null;
+    if (stepSquared > sideSquared) sideSquared = stepSquared;
 
     xs[index] = x;
     ys[index] = y;
@@ -79,8 +82,9 @@ function traced(ring) {
   }
 
   const centre = twiceArea === 0 ? [0, 0] : [momentX / (3 * twiceArea), momentY / (3 * twiceArea)];
+  const reach = Math.sqrt(reachSquared);
   return {
-    ring, count, xs, ys, reach: Math.sqrt(reachSquared), centre, isClockwise: twiceArea < 0,
+    ring, count, xs, ys, reach, longestSide: Math.sqrt(sideSquared), centre, isClockwise: twiceArea < 0,
   };
 }
 
@@ -89,7 +93,7 @@ function traced(ring) {
  * need none of this are the `ring` themselves.
  * Beside `ring`, `xs` and `ys` hold its `count` corners and the first one again, as whole millionths of
  * a degree from the first, unbroken across 180°; they are good until the next call. `reach` is the
- * largest of them, and `centre` their planar centroid.
+ * largest of them, `longestSide` is in the same unit, and `centre` is their planar centroid.
  * @returns {?object} null when a corner is not a position on earth
  */
 export function snapRing(corners) {

@@ -2,14 +2,18 @@ import { MICRO } from './coordinates.js';
 import { distanceM } from './distance.js';
 import { RADIANS, metresPerDegree } from './ellipsoid.js';
 
+// Of latitude, at a pole.
+const LONGEST_DEGREE_M = 111700;
+
 /**
  * The longest corner of a snapped ring that is sharper than `maxAngle` degrees between two sides
  * of `minSideM` or more.
  * @returns {?{at: number[], lengthM: number}}
  */
 export function findSpike({
-  ring, count, xs, ys,
+  ring, count, xs, ys, longestSide,
 }, maxAngle, minSideM) {
+  if ((longestSide / MICRO) * LONGEST_DEGREE_M < minSideM) return null;
   const { east, north } = metresPerDegree(ring[0][1]);
   const scaleX = east / MICRO;
   const scaleY = north / MICRO;
