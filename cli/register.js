@@ -1,5 +1,5 @@
 // The command has no store, so a file stands for a site.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { parse } from 'node:path';
 import { digest, groundText, sizeText } from '../src/plots/farm/digest.js';
 import { plotIdKey } from '../src/plots/farm/plotIds.js';
@@ -20,8 +20,7 @@ export function siteOfFile(path) {
 function idFor(farm, taken) {
   const seed = farm.plotId ? plotIdKey(farm.plotId) : [farm.farmerName, farm.commodity, groundText(farm)].join('\n');
   for (let text = seed; ; text = `${text} ${sizeText(farm)} ${taken.size}`) {
-    const id = createHash('sha256').update(text).digest('hex')
-      .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+    const id = hash('sha256', text).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
     if (!taken.has(id)) return id;
   }
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { standingAcceptances } from '../../src/plots/checks/accepted';
 import { reviseFarm } from '../../src/plots/checks/revise';
 import { surveyFarms } from '../../src/plots/checks/survey';
-import { accepting, takingBack } from '../../src/plots/mend/decisions';
+import { acceptancesIn, accepting, takingBack } from '../../src/plots/mend/decisions';
 import { SAME_PLACE, findDoubles } from '../../src/plots/mend/doubles';
 import { editsOf, safeRepairOf, withAxesMended } from '../../src/plots/mend/mends';
 import { proposalsFor } from '../../src/plots/mend/proposals';
@@ -110,7 +110,7 @@ describe('accepting', () => {
     const west = acceptAll(odd('Strip West'), surveyOf(odd('Strip West'), east));
     const moved = reviseFarm(east, { polygon: east.polygon.map(([lon, lat]) => [lon - 0.0001, lat]) }).farm;
     expect([east, moved].map((other) => surveyOf(west, other).validationOf(west.id))).toEqual(['ok', 'warning']);
-    expect([east, moved].map((other) => standingAcceptances(west, [other]).length)).toEqual([1, 0]);
+    expect([east, moved].map((other) => acceptancesIn(surveyOf(west, other), west).length)).toEqual([1, 0]);
   });
 
   test('nothing that keeps a plot out of the EU file can be accepted', () => {
