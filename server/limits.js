@@ -4,7 +4,6 @@ export const MAX_PUSH_RECORDS = 1000;
 export const MAX_RECORD_BYTES = 512 * 1024;
 // Of the stored records that one push is compared with.
 export const MAX_PUSH_READ_BYTES = 2 * MAX_PUSH_BYTES;
-export const MAX_CLOCK_LEAD_MS = 24 * 60 * 60 * 1000;
 
 export const MAX_PAGE_RECORDS = 1000;
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;

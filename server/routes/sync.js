@@ -1,3 +1,4 @@
+import { ID_PATTERN } from '../../src/models/ids.js';
 import { signedInUserId } from '../auth/sessions.js';
 import { ServerProblem } from '../errors.js';
 import { MAX_PUSH_BYTES, MAX_RECORD_BYTES } from '../limits.js';
@@ -7,7 +8,7 @@ import { pullRecords } from '../sync/pull.js';
 import { pushRecords } from '../sync/push.js';
 
 const DIGITS = { type: 'string', pattern: '^\\d{0,16}$' };
-const ID = { type: 'string', pattern: '^[\\w-]{1,64}$' };
+const ID = { type: 'string', pattern: ID_PATTERN.source };
 const RECORDS = { type: 'array', default: [] };
 
 const objectOf = (properties, required) => ({ type: 'object', properties, required });

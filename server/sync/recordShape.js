@@ -1,6 +1,8 @@
+import { MAX_LEAD_MS } from '../../src/models/clock.js';
 import { isTooDeep } from '../../src/models/depth.js';
+import { ID_PATTERN } from '../../src/models/ids.js';
 import { ServerProblem } from '../errors.js';
-import { MAX_CLOCK_LEAD_MS, MAX_RECORD_BYTES } from '../limits.js';
+import { MAX_RECORD_BYTES } from '../limits.js';
 
 // Shape and size only: a plot rule that grows stricter must never block a backup.
 
@@ -13,7 +15,7 @@ export const isIsoTime = (value) => isText(value) && ISO_TIME.test(value) && !Nu
 
 const TEXT = ['text', isText];
 const DEGREES = ['a number, or null for a farm that is not mapped', (value) => value === null || Number.isFinite(value)];
-const ID = ['1 to 64 letters, digits or dashes', (value) => isText(value) && /^[\w-]{1,64}$/.test(value)];
+const ID = ['1 to 64 letters, digits or dashes', (value) => isText(value) && ID_PATTERN.test(value)];
 const TIME = ['an ISO 8601 time with its zone', isIsoTime];
 const FLAG = ['true or false', (value) => value === undefined || typeof value === 'boolean'];
 const RING = ['null or a list of [lon, lat]', (value = null) => value === null || (Array.isArray(value) && value.every(isPair))];
@@ -38,7 +40,7 @@ export const toVersion = (kind, record) => {
     if (!fits(record?.[field])) throw new ServerProblem('bad-record', `${field} must be ${expected}`);
   }
   const updatedAt = Date.parse(record.updatedAt);
-  if (updatedAt > Date.now() + MAX_CLOCK_LEAD_MS) throw new ServerProblem('clock-ahead');
+  if (updatedAt > Date.now() + MAX_LEAD_MS) throw new ServerProblem('clock-ahead');
 
   // A ring's depth is known by now, and it is most of a farm.
   const unchecked = shape.polygon ? { ...record, polygon: null } : record;

@@ -5,7 +5,7 @@ import { isPending } from './record.js';
 
 const TOLERANCE_MS = 5 * 60 * 1000;
 // The server takes nothing further ahead.
-const MAX_LEAD_MS = 24 * 60 * 60 * 1000;
+export const MAX_LEAD_MS = 24 * 60 * 60 * 1000;
 
 /** `skew` is what must be added to the device's clock, or 0 when that is about right. */
 export const clockFrom = (serverTime, askedAt) => {

@@ -1,5 +1,8 @@
 import { customAlphabet } from 'nanoid';
 
+/** What the app and the server take for a record's id, whichever program made it. */
+export const ID_PATTERN = /^[\w-]{1,64}$/;
+
 const UUID_DIGITS = 32;
 const randomHex = customAlphabet('0123456789abcdef');
 

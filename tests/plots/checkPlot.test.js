@@ -57,8 +57,8 @@ test('a large point is stored with an error in the words of the badge', () => {
 });
 
 test('out of range says so only when a swap would fit', () => {
-  expect(check({ point: [-2.5, 110.4] }).findings[0].swapMends).toBe(true);
-  expect(check({ point: [110.4, 95] }).findings[0].swapMends).toBeUndefined();
+  expect(check({ point: [-2.5, 110.4] }).findings[0].mend).toBe('swap');
+  expect(check({ point: [110.4, 95] }).findings[0].mend).toBeUndefined();
 });
 
 test('a boundary gives the position, and the size when there is none', () => {

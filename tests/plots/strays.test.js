@@ -81,7 +81,7 @@ test('a boundary has its mend too, which a draft shows before it is saved and a 
   const survey = surveyOf(district(HOME, 2));
   const polygon = rectangle(500, 500, 100, 100);
   const slipped = polygon.map(AXIS_MENDS.swap);
-  expect(survey.probe(farmOf('x', { polygon: slipped }))).toMatchObject([{ mend: 'swap', swapMends: true }]);
+  expect(survey.probe(farmOf('x', { polygon: slipped }))).toMatchObject([{ mend: 'swap' }]);
   survey.put(farmOf('x', { polygon: slipped }));
   expect(survey.farms().filter((farm) => survey.isFar(farm))).toEqual([survey.get('x')]);
   expect(survey.probe(farmOf('x', { polygon }))).toEqual([]);

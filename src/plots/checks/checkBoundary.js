@@ -69,3 +69,6 @@ export function checkBoundary(corners) {
     ring, areaHa, centroid, findings: adviceOn(snapped, areaHa),
   };
 }
+
+/** Where a boundary that was checked crosses itself, else null. */
+export const crossingOf = ({ findings: [first] }) => (first?.code === 'self-intersection' ? first.at : null);

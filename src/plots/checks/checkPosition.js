@@ -13,7 +13,7 @@ export function rangeFinding(positions) {
   const value = Number((axis === 'latitude' ? lat : lon).toFixed(6));
   const finding = { code: 'out-of-range', variant: axis, params: { value } };
   if (positions.every((position) => fits(position[1], position[0]))) {
-    return { ...finding, variant: 'swap', swapMends: true };
+    return { ...finding, variant: 'swap', mend: 'swap' };
   }
   return Math.abs(value) >= LIKELY_METRES ? { ...finding, variant: 'projected' } : finding;
 }

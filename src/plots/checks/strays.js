@@ -103,13 +103,12 @@ function mendFinding(site, group, isStray) {
   }).sort((a, b) => Math.max(a.metres, EXACT_FIT_M) - Math.max(b.metres, EXACT_FIT_M));
   if (!best) return null;
   const { mend } = best;
-  const finding = {
+  return {
     code: 'far-from-site',
     variant: mend.startsWith('swap-') ? 'swap-negate' : mend,
     params: kilometres(distanceM(place, best.cell.place)),
     mend,
   };
-  return mend === 'swap' ? { ...finding, swapMends: true } : finding;
 }
 
 /** The gap from a plot to the next that half of the plots do not pass. Within a cell it counts as none. */

@@ -6,6 +6,7 @@ import { sameRing } from '../geometry/coordinates.js';
  * @property {string} [variant] picks one of the code's sentences
  * @property {object} [params] the values in that sentence
  * @property {number[]} [at] the [lon, lat] that it points to
+ * @property {string} [mend] the name in AXIS_MENDS of what would put it right
  * @property {string} [otherId] the farm that it was compared with
  */
 

@@ -1,4 +1,4 @@
-import { checkBoundary } from '../checks/checkBoundary.js';
+import { checkBoundary, crossingOf } from '../checks/checkBoundary.js';
 import { wrapLongitude } from '../geometry/coordinates.js';
 import { finish } from '../steps.js';
 
@@ -34,8 +34,6 @@ export function sidesAt(ring, crossing) {
 
 /** A crossed ring has no inside, and so no area or centre. */
 export const isCrossed = (farm) => Boolean(farm.polygon) && !farm.computedAreaHa;
-
-export const crossingOf = ({ findings: [first] }) => (first?.code === 'self-intersection' ? first.at : null);
 
 function* cutIntoLoops(corners) {
   const loops = [];

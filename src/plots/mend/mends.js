@@ -29,9 +29,6 @@ export const withGeometry = (farm, changes) => (
   withValues(farm, [[GEOMETRY, { ...GEOMETRY.valueOf(farm), ...changes }]])
 );
 
-/** The name in AXIS_MENDS of what would put a finding right, if any. */
-export const axisMendOf = ({ mend, swapMends }) => mend ?? (swapMends ? 'swap' : null);
-
 /** A farm whose every position is put right by one of AXIS_MENDS. */
 export function withAxesMended(farm, name) {
   const move = AXIS_MENDS[name];

@@ -1,11 +1,11 @@
 // The repairs that somebody must choose. Each gives a sound ring, or null where it cannot.
-import { checkBoundary } from '../checks/checkBoundary.js';
+import { checkBoundary, crossingOf } from '../checks/checkBoundary.js';
 import { difference } from '../geometry/clipping.cjs';
 import { wrapLongitude } from '../geometry/coordinates.js';
 import { footprintOf, turnBetween } from '../geometry/footprint.js';
 import { withinProgress } from '../steps.js';
 import {
-  MAX_CROSSINGS, crossingOf, findLoops, loopsOf, sidesAt,
+  MAX_CROSSINGS, findLoops, loopsOf, sidesAt,
 } from './loops.js';
 import { withGeometry } from './mends.js';
 import { isSound, mainLoop, withoutScraps } from './safeRepairs.js';

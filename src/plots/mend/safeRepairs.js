@@ -1,9 +1,9 @@
 import { validationOf } from '../checks/catalogue.js';
-import { checkBoundary } from '../checks/checkBoundary.js';
+import { checkBoundary, crossingOf } from '../checks/checkBoundary.js';
 import { checkPoint } from '../checks/checkPosition.js';
 import { toMicro } from '../geometry/coordinates.js';
 import { containsPoint, footprintOf } from '../geometry/footprint.js';
-import { crossingOf, loopsOf, totalHectares } from './loops.js';
+import { loopsOf, totalHectares } from './loops.js';
 import { piecesOf } from './pieces.js';
 
 const MAX_LOOP_SHARE = 0.05;

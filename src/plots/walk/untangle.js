@@ -1,4 +1,4 @@
-import { checkBoundary } from '../checks/checkBoundary.js';
+import { checkBoundary, crossingOf } from '../checks/checkBoundary.js';
 import { localPlane } from '../geometry/localPlane.js';
 import { areaWithin, distancesToSides, lengthBetween } from './flat.js';
 import { isAutomatic, pointsOf } from './sketch.js';
@@ -21,8 +21,7 @@ const offsetsFrom = (corners, others, toXY) => {
   return others.map(({ point }) => Math.min(...distancesToSides(toXY(point), ring)));
 };
 
-const crossingOf = (corners) => checkBoundary(pointsOf(corners)).findings
-  .find(({ code }) => code === 'self-intersection')?.at;
+const crossingIn = (corners) => crossingOf(checkBoundary(pointsOf(corners)));
 
 /** Each way to cut a ring in two at a crossing: the corners between sides `from` and `to`, and the rest. */
 const cutsAt = (ring, crossing) => {
@@ -62,7 +61,7 @@ const withoutLoop = (corners, at, toXY) => {
 /** The corners without any crossing, or null where that would drop more than drift. */
 const withoutLoops = (corners, toXY) => {
   let kept = corners;
-  for (let round = 0, at = crossingOf(kept); at; round += 1, at = crossingOf(kept)) {
+  for (let round = 0, at = crossingIn(kept); at; round += 1, at = crossingIn(kept)) {
     kept = round < MOST_ROUNDS && withoutLoop(kept, at, toXY);
     if (!kept || kept.length < 3) return null;
   }
@@ -76,7 +75,7 @@ const withSidesApart = (corners, toXY) => {
   if (!corners.every(({ walked, gap }) => walked && !gap)) return corners;
   const ringOf = (some) => pointsOf(some).map(toXY);
   let apart = corners;
-  for (let round = 0, at = crossingOf(apart); at; round += 1, at = crossingOf(apart)) {
+  for (let round = 0, at = crossingIn(apart); at; round += 1, at = crossingIn(apart)) {
     const [cut] = cutsAt(ringOf(apart), toXY(at));
     if (!cut || round === MOST_ROUNDS) return corners;
     const loop = apart.slice(cut.from + 1, cut.to + 1);

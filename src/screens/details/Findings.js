@@ -8,7 +8,7 @@ import { keepsOutOfEuFile, validationOf } from '../../plots/checks/catalogue';
 import { reviseFarm } from '../../plots/checks/revise';
 import { acceptancesIn, releasing, takingBack } from '../../plots/mend/decisions';
 import {
-  axisMendOf, hasSafeRepair, safeRepairOf, takenPlotIds, withAxesMended,
+  hasSafeRepair, safeRepairOf, takenPlotIds, withAxesMended,
 } from '../../plots/mend/mends';
 import { proposalsFor } from '../../plots/mend/proposals';
 import useOpenSite from '../../redux/useOpenSite';
@@ -57,12 +57,12 @@ const Findings = ({
     repair: propose,
     removeSpike: propose,
     giveStrip: propose,
-    axes: (finding) => change('axes', withAxesMended(farm, axisMendOf(finding))),
+    axes: (finding) => change('axes', withAxesMended(farm, finding.mend)),
     useComputedSize: () => change('size', reviseFarm(farm, { declaredSize: null }).farm),
     release: () => change('release', releasing(farm)),
     accept: (finding) => setAsked({ finding }),
   };
-  const labelOf = (name, finding) => t(`details.mends.${name === 'axes' ? axisMendOf(finding) : name}`);
+  const labelOf = (name, finding) => t(`details.mends.${name === 'axes' ? finding.mend : name}`);
   const harmless = findings.some(keepsOutOfEuFile) ? 'details.letsIn' : 'details.goesIn';
   const accepted = acceptancesIn(survey, farm);
 

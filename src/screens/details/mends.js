@@ -1,5 +1,5 @@
 import { canAccept } from '../../plots/checks/accepted';
-import { axisMendOf, hasSafeRepair } from '../../plots/mend/mends';
+import { hasSafeRepair } from '../../plots/mend/mends';
 
 const UNUSABLE_SHAPE = ['mapBoundary', 'editFarm'];
 const UNMAPPED = ['mapBoundary', 'capturePoint'];
@@ -36,7 +36,7 @@ function ownMends(farm, { code, otherId }) {
 
 /** The names of the actions that can mend a finding, the likeliest first. */
 export const mendsFor = (farm, finding) => [
-  ...(axisMendOf(finding) ? ['axes'] : []),
+  ...(finding.mend ? ['axes'] : []),
   ...ownMends(farm, finding),
   ...(canAccept(finding) ? ['accept'] : []),
 ];

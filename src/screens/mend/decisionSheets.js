@@ -10,7 +10,7 @@ import { canAccept } from '../../plots/checks/accepted';
 import {
   acceptancesIn, accepting, holdingBack, releasing, takingBack,
 } from '../../plots/mend/decisions';
-import { axisMendOf, withAxesMended } from '../../plots/mend/mends';
+import { withAxesMended } from '../../plots/mend/mends';
 import { eachInSteps } from '../../plots/steps';
 import useOpenSite from '../../redux/useOpenSite';
 import { SentLotsNotice } from '../lots/FarmLots';
@@ -112,11 +112,13 @@ export const AcceptSheet = (props) => {
   return <KindSheet {...props} action="accept" asksNote kindsOf={kindsOf} decide={decide} />;
 };
 
+const mendsOf = (findings) => findings.flatMap(({ mend }) => mend ?? []);
+
 /** Swaps the axes, or changes a sign, of the farms that this would bring home. */
 export const AxesSheet = (props) => {
   const { siteId } = props;
   const { survey } = useOpenSite(siteId);
-  const kindsOf = useCallback((farm) => survey.findingsOf(farm.id).map(axisMendOf).filter(Boolean), [survey]);
+  const kindsOf = useCallback((farm) => mendsOf(survey.findingsOf(farm.id)), [survey]);
   return (
     <KindSheet {...props} action="axes" kindsOf={kindsOf} titles="details.mends" label="mend.axes.choose" decide={withAxesMended} />
   );

@@ -49,6 +49,11 @@ export class Database {
     });
   }
 
+  /** The same as `task(snapshot, summary)`, for a site that must be there. */
+  runInSite(siteId, task) {
+    return this.run(async (snapshot) => task(snapshot, await snapshot.requireSummary(siteId)));
+  }
+
   /** Shows all that `snapshot` holds, in place of what was shown. */
   async show(snapshot) {
     await snapshot.readSummaries();

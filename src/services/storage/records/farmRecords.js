@@ -21,8 +21,7 @@ const changeFarms = async (database, snapshot, { siteId, ids, control }, change)
 /** Every write is all or nothing, and takes a `control` of `{ onProgress, signal }`. */
 export const farmRecords = (database) => ({
   /** The live farms that can be read. A 'problem' event tells of the rest. */
-  loadFarms: (siteId, { onProgress } = {}) => database.run(async (snapshot) => {
-    const summary = await snapshot.requireSummary(siteId);
+  loadFarms: (siteId, { onProgress } = {}) => database.runInSite(siteId, async (snapshot, summary) => {
     const total = Math.max(1, farmCountOf(summary));
     const live = [];
     await snapshot.readBuckets(siteId, summary.buckets, (farms) => {
@@ -33,9 +32,9 @@ export const farmRecords = (database) => ({
   }),
 
   /** Replaces each farm whole; one without an `id` is new. Returns the farms as stored. */
-  saveFarms: (siteId, farms, control = {}) => database.run(async (snapshot) => {
+  saveFarms: (siteId, farms, control = {}) => database.runInSite(siteId, async (snapshot, summary) => {
     const edits = farms.map((after) => ({ before: null, after }));
-    const settled = await settleEdits(snapshot, await snapshot.requireSummary(siteId), edits, control.signal);
+    const settled = await settleEdits(snapshot, summary, edits, control.signal);
     await database.save(snapshot, { farms: settled.farms }, control);
     return settled.farms;
   }),
@@ -44,16 +43,15 @@ export const farmRecords = (database) => ({
    * Makes edits (models/edits.js). Only the fields that an edit changes are written, over the farm as it is
    * stored now and in whichever site it lies. Returns the steps that `undoEdits` takes back.
    */
-  editFarms: (siteId, edits, control = {}) => database.run(async (snapshot) => {
-    const settled = await settleEdits(snapshot, await snapshot.requireSummary(siteId), edits, control.signal);
+  editFarms: (siteId, edits, control = {}) => database.runInSite(siteId, async (snapshot, summary) => {
+    const settled = await settleEdits(snapshot, summary, edits, control.signal);
     const steps = await runMap(settled.edits, undoStepOf);
     await database.save(snapshot, { farms: settled.farms }, control);
     return steps;
   }),
 
   /** Returns the farms that it leaves, because they were edited since. */
-  undoEdits: (siteId, steps, control = {}) => database.run(async (snapshot) => {
-    const summary = await snapshot.requireSummary(siteId);
+  undoEdits: (siteId, steps, control = {}) => database.runInSite(siteId, async (snapshot, summary) => {
     const { farms, left } = await settleUndo(snapshot, summary, steps, control.signal);
     await database.save(snapshot, { farms }, control);
     return left;

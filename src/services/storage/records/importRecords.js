@@ -27,11 +27,8 @@ const withoutPartsOf = (farms, steps) => {
 };
 
 export const importRecords = (database) => {
-  const withSite = (siteId, task) => database.run(async (snapshot) => (
-    task(snapshot, await snapshot.requireSummary(siteId))
-  ));
   const read = (siteId, name) => (
-    withSite(siteId, (snapshot, summary) => readAttachment(snapshot, summary, name))
+    database.runInSite(siteId, (snapshot, summary) => readAttachment(snapshot, summary, name))
   );
 
   return {
@@ -42,7 +39,7 @@ export const importRecords = (database) => {
      */
     saveImport: (siteId, {
       edits, job: facts, errors = [], refusedFile = '',
-    }, control = {}) => withSite(siteId, async (snapshot, summary) => {
+    }, control = {}) => database.runInSite(siteId, async (snapshot, summary) => {
       const settled = await settleEdits(snapshot, summary, edits, control.signal);
       const undo = await runMap(settled.edits, (edit, index) => {
         if (edit.before) Object.assign(edit.after, { importedAt: edit.after.updatedAt });
@@ -65,7 +62,7 @@ export const importRecords = (database) => {
     }),
 
     /** Takes the last import back. Returns the names of the farms that it leaves, as edited since. */
-    undoImport: (siteId, jobId, control = {}) => withSite(siteId, async (snapshot, summary) => {
+    undoImport: (siteId, jobId, control = {}) => database.runInSite(siteId, async (snapshot, summary) => {
       const steps = await readAttachment(snapshot, summary, nameOf('undo', jobId));
       if (steps.length === 0) throw new StorageError('undo-gone');
       const settle = (taken) => settleUndo(snapshot, summary, taken, control.signal);
@@ -81,7 +78,8 @@ export const importRecords = (database) => {
     }),
 
     /** Newest first, each with `canUndo`, `isUndone` and `hasRefusedFile`. */
-    listImportJobs: (siteId) => withSite(siteId, async (snapshot, { jobs: suffixes, attachments = {} }) => {
+    listImportJobs: (siteId) => database.runInSite(siteId, async (snapshot, summary) => {
+      const { jobs: suffixes, attachments = {} } = summary;
       const jobs = [];
       for (const suffix of suffixes) {
         const [{ data: job, problem }] = await snapshot.values.read([jobKey(snapshot.folder(siteId), suffix)], 'job');

@@ -50,8 +50,7 @@ const stepsBeside = (left, steps) => {
  */
 export const mendRecords = (database) => ({
   /** As `editFarms`, and puts `label`, any plain object, at the head of the history. */
-  mendFarms: (siteId, edits, label, control = {}) => database.run(async (snapshot) => {
-    const summary = await snapshot.requireSummary(siteId);
+  mendFarms: (siteId, edits, label, control = {}) => database.runInSite(siteId, async (snapshot, summary) => {
     const { farms, edits: made } = await settleEdits(snapshot, summary, edits, control.signal);
     const id = newKeySuffix();
     const history = [{ ...label, id }, ...await readHistory(snapshot, summary)].slice(0, MAX_MENDS);
@@ -60,13 +59,10 @@ export const mendRecords = (database) => ({
   }),
 
   /** The labels, each with an `id`, the last first. */
-  listMends: (siteId) => database.run(async (snapshot) => (
-    readHistory(snapshot, await snapshot.requireSummary(siteId))
-  )),
+  listMends: (siteId) => database.runInSite(siteId, readHistory),
 
   /** Returns the farms that it leaves, because they were edited since. */
-  undoMend: (siteId, id, control = {}) => database.run(async (snapshot) => {
-    const summary = await snapshot.requireSummary(siteId);
+  undoMend: (siteId, id, control = {}) => database.runInSite(siteId, async (snapshot, summary) => {
     const history = (await readHistory(snapshot, summary)).filter((mend) => mend.id !== id);
     const settle = (steps) => settleUndo(snapshot, summary, steps, control.signal);
     const steps = await readAttachment(snapshot, summary, STEPS + id);
@@ -76,7 +72,7 @@ export const mendRecords = (database) => ({
     return left;
   }),
 
-  forgetMends: (siteId) => database.run(async (snapshot) => {
-    await database.save(snapshot, { farms: [], ...withHistory(await snapshot.requireSummary(siteId), []) });
+  forgetMends: (siteId) => database.runInSite(siteId, async (snapshot, summary) => {
+    await database.save(snapshot, { farms: [], ...withHistory(summary, []) });
   }),
 });

@@ -32,8 +32,7 @@ export const siteRecords = (database) => ({
     return site;
   }),
 
-  deleteSite: (siteId, control) => database.run(async (snapshot) => {
-    const summary = await snapshot.requireSummary(siteId);
+  deleteSite: (siteId, control) => database.runInSite(siteId, async (snapshot, summary) => {
     const farms = await snapshot.holdFarms(summary, (farm) => !farm.deleted);
     snapshot.requireCertainty();
     const now = new Date().toISOString();
