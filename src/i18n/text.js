@@ -70,6 +70,9 @@ const createText = (language, areaUnit) => {
   };
 };
 
+/** Short facts on one line, without those that are missing. */
+export const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
 const texts = new Map();
 
 /** Words, numbers and dates in a language (null: the device's), with areas in the given unit. */

@@ -6,6 +6,7 @@ import AppText from '../../components/display/AppText';
 import Notice from '../../components/display/Notice';
 import useTask from '../../components/hooks/useTask';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { openChoicesOf } from '../../models/merge';
 import { useRecords } from '../../redux/hooks';
@@ -16,7 +17,7 @@ const SHOWN = 20;
 const titleOf = ({ kind, record }, summaries, t) => {
   if (kind !== 'farms') return t(`kept.titles.${kind}`, { name: record.name });
   const site = summaries.find((summary) => summary.site.id === record.siteId)?.site;
-  return [record.farmerName, record.plotId, site?.name].filter(Boolean).join(' · ');
+  return joined(record.farmerName, record.plotId, site?.name);
 };
 
 /** Every value of the account that lost to another device's change. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Column from '../../components/layout/Column';
 import MenuRow from '../../components/controls/MenuRow';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { space } from '../../themes/theme';
 
@@ -13,7 +14,7 @@ const LeftOutRow = ({ farm, reason }) => {
     <Column style={styles.inset}>
       <MenuRow
         icon="alert-octagon-outline"
-        label={[farm.farmerName, farm.plotId].filter(Boolean).join(' · ')}
+        label={joined(farm.farmerName, farm.plotId)}
         hint={message(reason)}
         onPress={() => navigate('FarmDetails', { siteId: farm.siteId, farmId: farm.id })}
       />

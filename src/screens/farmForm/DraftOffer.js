@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Notice from '../../components/display/Notice';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { isEdited } from '../../plots/walk/sketch';
 import { isUnfinished } from './draftPlace';
@@ -19,7 +20,7 @@ const DraftOffer = ({
     <Notice
       tone={tone}
       title={title}
-      message={[...notes, corners].filter(Boolean).join(' · ')}
+      message={joined(...notes, corners)}
       actions={[
         { label: t(draft.isOrphan ? 'draft.keepAsNew' : 'draft.continue'), disabled: !siteId, onPress: resume },
         { label: t('draft.discard'), onPress: onDiscard },

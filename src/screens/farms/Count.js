@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Touchable from '../../components/controls/Touchable';
 import AppText from '../../components/display/AppText';
 import StatusMark from '../../components/display/StatusMark';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { colors, sizes, space } from '../../themes/theme';
 
@@ -15,7 +16,7 @@ const Count = ({
   return (
     <Touchable
       role="checkbox"
-      aria-label={`${label}: ${[number(count), detail].filter(Boolean).join(' · ')}`}
+      aria-label={`${label}: ${joined(number(count), detail)}`}
       aria-checked={selected}
       onPress={onPress}
       style={({ pressed, hovered }) => [

@@ -4,6 +4,7 @@ import FarmBadge, { verdictOf } from '../../components/farm/FarmBadge';
 import PlotOutline from '../../components/farm/PlotOutline';
 import { commodityName } from '../../components/fields/choices';
 import ListRow from '../../components/layout/ListRow';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { hectaresOf } from '../../plots/units';
 
@@ -11,7 +12,7 @@ export const sizeOf = ({ t, area }, farm) => (hectaresOf(farm) ? area(hectaresOf
 
 /** A plot ID that starts with the member's says both. */
 const identityOf = ({ plotId, memberId, village }) => (
-  [plotId, !plotId?.startsWith(`${memberId}-`) && memberId, village].filter(Boolean).join(' · ')
+  joined(plotId, !plotId?.startsWith(`${memberId}-`) && memberId, village)
 );
 
 /** `selected` is undefined outside multi-select. */

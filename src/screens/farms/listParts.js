@@ -5,6 +5,7 @@ import Button from '../../components/controls/Button';
 import Notice from '../../components/display/Notice';
 import SiteLoading from '../../components/farm/SiteLoading';
 import EmptyState from '../../components/layout/EmptyState';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { excerpt } from '../../plots/words';
 import { space } from '../../themes/theme';
@@ -25,10 +26,10 @@ export const countOf = (t, { rows, table }) => (rows.length === table.rows.lengt
   ? t('farms.count', { count: rows.length })
   : t('farms.shownOf', { shown: rows.length, count: table.rows.length }));
 
-export const selectedOf = (t, { farms, hidden }) => [
+export const selectedOf = (t, { farms, hidden }) => joined(
   t('selection.count', { count: farms.length }),
   hidden.length > 0 && t('selection.hidden', { count: hidden.length }),
-].filter(Boolean).join(' · ');
+);
 
 /** Pasted codes give exactly their plots, so whatever is not in the list is said. */
 const CodeNotices = ({ list: { listing, filter } }) => {

@@ -6,18 +6,19 @@ import Notice from '../../components/display/Notice';
 import useRead from '../../components/hooks/useRead';
 import LongList from '../../components/layout/LongList';
 import Sheet from '../../components/sheets/Sheet';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { useRecords } from '../../redux/hooks';
 import ReportRow from './ReportRow';
 import SaveRefusedRows from './SaveRefusedRows';
 import UndoImport from './UndoImport';
 
-const outcomeOf = (t, job) => [
+const outcomeOf = (t, job) => joined(
   t('import.jobOutcome', job),
   job.updated > 0 && t('import.jobUpdated', job),
   job.duplicates > 0 && t('import.jobDuplicates', job),
   job.isUndone && t('import.undo.done'),
-].filter(Boolean).join(' · ');
+);
 
 const JobSheet = ({ job, onClose }) => {
   const { t, message, failure } = useText();

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Badge from '../../components/display/Badge';
 import { commodityName, fieldName } from '../../components/fields/choices';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { changeText } from '../../plots/formats/import/changeText';
 import { selectSummary } from '../../redux/sitesSlice';
@@ -48,7 +49,7 @@ const PreviewRow = ({ row, isWide }) => {
     <ReportRow
       row={row.row}
       name={row.name || t('import.noName')}
-      facts={facts.filter(Boolean).join(' · ')}
+      facts={joined(...facts)}
       badge={<Badge tone={ROW_GROUPS[group].tone} label={t(`import.statuses.${group}`)} />}
       changes={changes.map((field) => changeOf(field, farm))}
       notes={[

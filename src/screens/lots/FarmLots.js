@@ -7,11 +7,12 @@ import MenuRow from '../../components/controls/MenuRow';
 import AppText from '../../components/display/AppText';
 import Notice from '../../components/display/Notice';
 import useRead from '../../components/hooks/useRead';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { useRecords } from '../../redux/hooks';
 import { selectSummary } from '../../redux/sitesSlice';
 import { lotsOfFarm, sentLotsOf } from '../../services/lots/storedLots';
-import { joined, revisionName } from './lotWords';
+import { revisionName } from './lotWords';
 import { useLots } from './useLots';
 
 /** The lots that a farm is in; nothing when there are none. */

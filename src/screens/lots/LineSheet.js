@@ -11,6 +11,7 @@ import TextField from '../../components/fields/TextField';
 import useTask from '../../components/hooks/useTask';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import Sheet from '../../components/sheets/Sheet';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { productionPlaceOf } from '../../plots/formats/export/euNames';
 import { MAX_TEXT_LENGTH } from '../../plots/limits';
@@ -19,7 +20,7 @@ import { withAnswer, withCode, withoutLine } from '../../plots/lots/entries';
 import { useRecords } from '../../redux/hooks';
 import { saveWithList } from '../../services/lots/storedLots';
 import { farmerOf } from '../farmForm/formValues';
-import { joined, titleOfLine } from './lotWords';
+import { titleOfLine } from './lotWords';
 
 const MOST_PLOTS_SHOWN = 50;
 

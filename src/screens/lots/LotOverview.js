@@ -7,12 +7,11 @@ import ProgressBar from '../../components/display/ProgressBar';
 import CountryField from '../../components/fields/CountryField';
 import useTask from '../../components/hooks/useTask';
 import Card from '../../components/layout/Card';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { hectaresOf } from '../../plots/units';
 import { useRecords } from '../../redux/hooks';
-import {
-  STATUS_TONES, harvestText, joined, statusName,
-} from './lotWords';
+import { STATUS_TONES, harvestText, statusName } from './lotWords';
 import Revisions from './Revisions';
 
 const FIGURE_ROWS = [['covered', 'blocked'], ['no-plot', 'unknown']];

@@ -4,12 +4,11 @@ import Icon from '../../components/display/Icon';
 import FarmBadge, { verdictOf } from '../../components/farm/FarmBadge';
 import PlotOutline from '../../components/farm/PlotOutline';
 import ListRow from '../../components/layout/ListRow';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { productionPlaceOf } from '../../plots/formats/export/euNames';
 import { hectaresOf } from '../../plots/units';
-import {
-  STATUS_TONES, joined, statusName, titleOfLine,
-} from './lotWords';
+import { STATUS_TONES, statusName, titleOfLine } from './lotWords';
 
 function subtitleOf({ t, area }, {
   status, plots, choices, otherFarms, entries,

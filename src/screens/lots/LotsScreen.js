@@ -14,11 +14,11 @@ import Header from '../../components/layout/Header';
 import ListRow from '../../components/layout/ListRow';
 import LongList from '../../components/layout/LongList';
 import Screen from '../../components/layout/Screen';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { fold } from '../../plots/words';
 import { colors, space } from '../../themes/theme';
 import { useFarmCache } from '../export/useRegister';
-import { joined } from './lotWords';
 import { useLots } from './useLots';
 
 const LOT_ICON = 'package-variant-closed';

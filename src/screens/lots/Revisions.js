@@ -8,13 +8,14 @@ import Notice from '../../components/display/Notice';
 import useTask from '../../components/hooks/useTask';
 import Card from '../../components/layout/Card';
 import Sheet from '../../components/sheets/Sheet';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { EU_PARTS_ADVICE } from '../../plots/formats/export/writeEu';
 import { useRecords } from '../../redux/hooks';
 import { shareFiles } from '../../services/files';
 import { filesOfRevision } from '../../services/lots/storedLots';
 import { HAND_OVER } from '../export/handOver';
-import { harvestText, joined, revisionName } from './lotWords';
+import { harvestText, revisionName } from './lotWords';
 
 // One of its files is the summary.
 const hasParts = ({ files }) => files?.length > 2;

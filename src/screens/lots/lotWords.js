@@ -1,10 +1,9 @@
+import { joined } from '../../i18n/text';
 import { farmerNameOf } from '../../plots/lots/coverage';
 
 export const STATUS_TONES = {
   covered: 'ok', blocked: 'error', 'no-plot': 'warning', unknown: 'error', ambiguous: 'warning',
 };
-
-export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const statusName = (t, status, commodity) => (
   t(`lots.statuses.${status}`, { commodity: t(`commodities.${commodity}`).toLowerCase() })

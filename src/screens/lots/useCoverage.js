@@ -70,6 +70,10 @@ export const useCoverage = (lot) => {
     coverage && survey && (() => warnedFarms(coverage, survey))
   ), [coverage, survey]));
 
+  const withoutCountry = useMemo(() => (
+    covering.last?.farms.filter((farm) => !facts.countryOf(farm)).length ?? 0
+  ), [covering.last, facts]);
+
   return {
     sites,
     siteNameOf: facts.siteNameOf,
@@ -79,7 +83,7 @@ export const useCoverage = (lot) => {
     sentPlots: sending.last,
     changes: comparing.last ?? NONE,
     warned: warning.last ?? NONE,
-    withoutCountry: covering.last?.farms.filter((farm) => !facts.countryOf(farm)).length ?? 0,
+    withoutCountry,
     job: coverage && survey && {
       lot, coverage, survey, register: farms, ...facts,
     },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import AppText from '../../components/display/AppText';
 import Icon from '../../components/display/Icon';
+import { joined } from '../../i18n/text';
 import useText from '../../i18n/useText';
 import { wrapLongitude } from '../../plots/geometry/coordinates';
 import { RADIANS } from '../../plots/geometry/ellipsoid';
@@ -82,7 +83,7 @@ const RepairPicture = ({
   const { t, area, number } = useText();
   const [old, mended] = useMemo(() => [outlineOf(before), outlineOf(after)], [before, after]);
   const place = useMemo(() => fitting([...old.pieces, ...mended.pieces]), [old, mended]);
-  const labelOf = (name, { hectares }) => [t(`mend.${name}`), hectares > 0 && area(hectares)].filter(Boolean).join(' · ');
+  const labelOf = (name, { hectares }) => joined(t(`mend.${name}`), hectares > 0 && area(hectares));
   const change = mended.hectares - old.hectares;
   const sign = change < 0 ? '−' : '+';
   return (

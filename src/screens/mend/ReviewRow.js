@@ -5,6 +5,7 @@ import AppText from '../../components/display/AppText';
 import Icon from '../../components/display/Icon';
 import useIsDesk from '../../components/farm/useIsDesk';
 import Column from '../../components/layout/Column';
+import { joined } from '../../i18n/text';
 import { colors, sizes, space } from '../../themes/theme';
 import MendWords from './MendWords';
 import RepairPicture from './RepairPicture';
@@ -16,7 +17,7 @@ const ReviewRow = ({
   const isDesk = useIsDesk();
   const mend = useMemo(() => mendOf(item), [mendOf, item]);
   const [farm] = mend.kind === 'merge' ? mend.after : mend.before;
-  const codes = [farm.plotId, farm.memberId, farm.village].filter(Boolean).join(' · ');
+  const codes = joined(farm.plotId, farm.memberId, farm.village);
   return (
     <Column style={[styles.row, isDesk && styles.sideBySide]}>
       <View style={isDesk && styles.words}>

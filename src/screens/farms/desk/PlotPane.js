@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/controls/Button';
 import IconButton from '../../../components/controls/IconButton';
 import AppText from '../../../components/display/AppText';
+import { joined } from '../../../i18n/text';
 import useText from '../../../i18n/useText';
 import { colors, space } from '../../../themes/theme';
 import FarmFacts from '../../details/FarmFacts';
@@ -31,7 +32,7 @@ const PlotPane = ({
       <View style={styles.bar}>
         <View style={styles.words}>
           <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>{farm?.farmerName ?? t('details.gone')}</AppText>
-          <AppText variant="label" tone="muted">{[farm?.plotId, place].filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="label" tone="muted">{joined(farm?.plotId, place)}</AppText>
         </View>
         {step('chevron-up', 'farms.previous', cursor.neighbour(-1))}
         {step('chevron-down', 'farms.next', cursor.neighbour(1))}
