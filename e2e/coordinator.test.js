@@ -5,15 +5,13 @@ import {
 import { FIVE_ROWS, MESSY } from '../tests/support/plotFiles.js';
 import { startRig } from './support/browser.js';
 import {
-  button, choose, chooseCountry, chooseFile, confirmImport, continueOffline, createSite, download, importFile,
-  press, see, startInSite, tick, type,
+  button, choose, chooseCountry, chooseFile, confirmImport, continueOffline, createSite, download, figure,
+  importFile, press, see, startInSite, tick, type,
 } from './support/steps.js';
 
 let rig;
 let device;
 let page;
-
-const figure = (name) => page.getByRole('checkbox', { name, exact: true }).waitFor();
 
 before(async () => {
   rig = await startRig();
@@ -47,7 +45,7 @@ test('acceptance 7: five rows preview as 3 valid, 1 invalid and 1 duplicate, and
   await startInSite(page);
   await press(page, 'Import');
   await chooseFile(page, 'five.csv', FIVE_ROWS);
-  await Promise.all(['Valid: 3', 'Invalid: 1', 'Duplicates: 1'].map(figure));
+  await Promise.all(['Valid: 3', 'Invalid: 1', 'Duplicates: 1'].map((name) => figure(page, name)));
   await confirmImport(page);
   await see(page, 'Yaw Oppong');
   assert.equal(await button(page, /, Ready, Point$/).count(), 3);
@@ -88,7 +86,7 @@ test('a messy file is mended from the details screen and ends as a complete EU f
     for (const name of ['Open the other farm', 'Delete farm', 'Delete']) await press(page, name);
   });
   await page.getByRole('searchbox').fill('');
-  await figure('Ready: 6');
+  await figure(page, 'Ready: 6');
 
   await press(page, 'Export');
   await chooseCountry(page, 'Country of production', 'Ghana');

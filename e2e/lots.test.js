@@ -7,7 +7,7 @@ import {
   createLot, importKeepingRefused, placesIn, seeCoverage,
 } from './support/lotSteps.js';
 import {
-  button, continueOffline, createSite, download, importFile, openSite, press, see, type,
+  button, continueOffline, createSite, download, importFile, openSite, press, see, signIn, type,
 } from './support/steps.js';
 
 const example = (name) => readFileSync(`examples/${name}`);
@@ -21,18 +21,6 @@ after(() => rig.close());
 
 const pressAll = async (page, ...names) => {
   for (const name of names) await press(page, name);
-};
-
-const signIn = async (page, isNew) => {
-  await press(page, 'Sign in');
-  if (isNew) {
-    await press(page, 'New here? Create an account');
-    await type(page, 'Your name', 'Asha');
-  }
-  await type(page, 'E-mail', 'lots@example.org');
-  await page.getByLabel('Password', { exact: true }).fill('correct horse');
-  await press(page, isNew ? 'Create account' : 'Sign in');
-  await see(page, /^Signed in as/);
 };
 
 /** From an empty Sites to Sites with the example register and its boundaries. */
@@ -56,7 +44,7 @@ const search = (page, text) => page.getByRole('searchbox', { name: 'Search, or p
 
 test('a lot is sent, comes back from a rejection, and keeps every revision on a restored device', async () => {
   const { page, context, errors } = await rig.openDevice();
-  await signIn(page, true);
+  await signIn(page, 'lots@example.org', 'Asha');
   await context.setOffline(true);
   await importExamples(page);
   await createLot(page, 'October 1', example('deliveries.csv'));
@@ -92,7 +80,7 @@ test('a lot is sent, comes back from a rejection, and keeps every revision on a 
   await see(page, 'Synced');
 
   const { page: restored } = await rig.openDevice();
-  await signIn(restored, false);
+  await signIn(restored, 'lots@example.org');
   await pressAll(restored, 'Menu', 'Restore', 'Merge');
   await see(restored, 'Merge the backup?');
   await press(restored, 'Merge');

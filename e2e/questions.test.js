@@ -5,7 +5,7 @@ import {
 import Papa from 'papaparse';
 import { startRig } from './support/browser.js';
 import {
-  button, choose, chooseFile, confirmImport, download, press, see, startInSite, tick, type,
+  button, choose, chooseFile, confirmImport, download, figure, press, see, startInSite, tick, type,
 } from './support/steps.js';
 
 const CORNERS = ['-2.487631,6.204517', '-2.486731,6.204517', '-2.486731,6.205417', '-2.487631,6.205417'];
@@ -13,8 +13,6 @@ const CORNERS = ['-2.487631,6.204517', '-2.486731,6.204517', '-2.486731,6.205417
 let rig;
 let device;
 let page;
-
-const figure = (name) => page.getByRole('checkbox', { name, exact: true }).waitFor();
 
 const noFigure = (label) => page.getByRole('checkbox', { name: new RegExp(`^${label}: [1-9]`) })
   .waitFor({ state: 'detached' });
@@ -80,7 +78,7 @@ test('the decimal mark and the order of dates are each answered once', async () 
     'Kofi;cocoa;6.214517;-2.487631;2,500;05/04/2026',
   );
   await tick(page, 'Comma: about 1.25');
-  await figure('Warnings: 2');
+  await figure(page, 'Warnings: 2');
   await tick(page, 'Day first: 3 Apr 2026');
   await noFigure('Warnings');
   assert.deepEqual(
@@ -96,7 +94,7 @@ test('unknown commodities, countries and units are assigned', async () => {
     ...['Maize', 'Beans', 'Yams', 'Kakaobohnen'].map((crop, index) => `Grower ${index},${crop},CD,1,ha,0.5${index}1234,29.471234`),
   );
   await choose(page, '“Hktr” means', 'Hectares');
-  await figure('Need fixing: 1');
+  await figure(page, 'Need fixing: 1');
   await press(page, /^“Congo” means/);
   await page.getByRole('dialog').getByRole('searchbox').fill('Congo');
   await press(page, /, CD$/);
@@ -104,7 +102,7 @@ test('unknown commodities, countries and units are assigned', async () => {
   await choose(page, '“Kaffee” means', 'Coffee');
   await press(page, /^Show more/);
   await choose(page, '“Kakaobohnen” means', 'Cocoa');
-  await figure('Warnings: 3');
+  await figure(page, 'Warnings: 3');
   const farms = await imported();
   const marie = farms.find((farm) => farm.farmer_name === 'Marie');
   assert.deepEqual([marie.commodity, marie.country, marie.size_unit], ['coffee', 'CD', 'ha']);
@@ -121,9 +119,9 @@ test('points without a size take the one that is given', async () => {
 
 test('rows that are corners are joined when the user says so', async () => {
   await preview('plot_id,name,crop,size,lon,lat', ...CORNERS.map((corner) => `P-1,Ama,cocoa,1,${corner}`));
-  await figure('Invalid: 4');
+  await figure(page, 'Invalid: 4');
   await page.getByRole('switch', { name: 'Each row is a corner' }).click();
-  await figure('Valid: 1');
+  await figure(page, 'Valid: 1');
   assert.deepEqual((await imported()).map((farm) => JSON.parse(farm.polygon).length), [5]);
 });
 

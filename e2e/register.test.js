@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DESK, startRig } from './support/browser.js';
 import {
-  button, chooseFile, confirmImport, createSite, download, importFile, openSite, press, see, startInSite,
-  tick,
+  button, chooseFile, confirmImport, createSite, download, figure, importFile, openSite, press, see,
+  startInSite, tick,
 } from './support/steps.js';
 
 const PLOTS = 1500;
@@ -22,7 +22,6 @@ before(async () => {
 });
 after(() => rig.close());
 
-const figure = (page, name) => page.getByRole('checkbox', { name, exact: true }).waitFor();
 const preview = async (page, name, text) => {
   await press(page, 'Import');
   await chooseFile(page, name, text);

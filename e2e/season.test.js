@@ -10,7 +10,7 @@ import { test } from 'node:test';
 import Papa from 'papaparse';
 import { startRig } from './support/browser.js';
 import {
-  button, chooseFile, confirmImport, download, press, see, startInSite, tick,
+  button, chooseFile, confirmImport, download, figure, press, see, startInSite, tick,
 } from './support/steps.js';
 
 const { SAMPLES_DIR } = process.env;
@@ -53,7 +53,6 @@ test('the season through the screens', options, async (t) => {
   const rig = await startRig();
   t.after(rig.close);
   const { page, errors } = await rig.openDevice();
-  const figure = (name) => page.getByRole('checkbox', { name, exact: true }).waitFor();
   const open = async (name) => {
     await press(page, 'Import');
     await chooseFile(page, name, readFileSync(pathOf(name)));
@@ -72,7 +71,7 @@ test('the season through the screens', options, async (t) => {
     await open(name);
     const keep = page.getByRole('switch', { name: 'Keep plots still to be mapped' });
     if (await keep.count() > 0) await keep.click();
-    for (const shown of figures[index]) await figure(shown);
+    for (const shown of figures[index]) await figure(page, shown);
     await confirmImport(page);
   }
   await open(FILES[3]);

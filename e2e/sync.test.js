@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startRig } from './support/browser.js';
 import {
-  button, continueOffline, createSite, importFile, openSite, press, see, type,
+  button, continueOffline, createSite, importFile, openSite, press, see, signIn, type,
 } from './support/steps.js';
 
 const FARMS = `farmer_name,latitude,longitude,size,commodity
@@ -15,20 +15,6 @@ before(async () => {
   rig = await startRig();
 });
 after(() => rig.close());
-
-/** From any "Sign in" button. With a `name` it creates the account. */
-const signIn = async (page, email, name, answer) => {
-  await press(page, 'Sign in');
-  if (name) {
-    await press(page, 'New here? Create an account');
-    await type(page, 'Your name', name);
-  }
-  await type(page, 'E-mail', email);
-  await page.getByLabel('Password', { exact: true }).fill('correct horse');
-  await press(page, name ? 'Create account' : 'Sign in');
-  if (answer) await press(page, answer);
-  await see(page, /^Signed in as/);
-};
 
 const openMenu = async (page, item) => {
   await press(page, 'Menu');

@@ -6,6 +6,8 @@ export const press = (page, name) => button(page, name).click();
 
 export const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
 
+export const figure = (page, name) => page.getByRole('checkbox', { name, exact: true }).waitFor();
+
 export const type = (page, label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text);
 
 export const choose = (page, label, option) => page.getByRole('combobox', { name: label, exact: true })
@@ -27,6 +29,20 @@ export const continueOffline = async (page) => {
 };
 
 /** From Sites, creates a site and returns to Sites. `fields` maps labels to text. */
+/** From any "Sign in" button. With a `name` it creates the account. */
+export const signIn = async (page, email, name, answer) => {
+  await press(page, 'Sign in');
+  if (name) {
+    await press(page, 'New here? Create an account');
+    await type(page, 'Your name', name);
+  }
+  await type(page, 'E-mail', email);
+  await page.getByLabel('Password', { exact: true }).fill('correct horse');
+  await press(page, name ? 'Create account' : 'Sign in');
+  if (answer) await press(page, answer);
+  await see(page, /^Signed in as/);
+};
+
 export const createSite = async (page, name, fields = {}) => {
   await press(page, 'Create site');
   for (const [label, text] of Object.entries({ 'Site name': name, ...fields })) await type(page, label, text);

@@ -5,10 +5,9 @@ import { disk } from '../support/native/asyncStorage';
 import { mapPage } from '../support/native/webview';
 import { MESSY } from '../support/plotFiles';
 import {
-  choose, createSite, exportedFiles, importFile, openSite, press, resetPhone, startInSite, type,
+  choose, createSite, exportedFiles, figure, importFile, openSite, press, resetPhone, startInSite, type,
 } from '../support/renderApp';
 
-const figure = (name) => screen.findByRole('checkbox', { name });
 const expectRows = (names) => waitFor(() => expect(
   screen.queryAllByRole('button', { name: / · .*, (Point|Boundary)$/ }).map((row) => row.props.accessibilityLabel.split(',')[0]),
 ).toEqual(names));

@@ -3,15 +3,13 @@ import { disk as storage } from '../support/native/asyncStorage';
 import { picker } from '../support/native/picker';
 import { shareSheet } from '../support/native/share';
 import {
-  importFile, press, resetPhone, startInSite, type, waitForShare,
+  figure, importFile, press, resetPhone, startInSite, type, waitForShare,
 } from '../support/renderApp';
 
 const REGISTER = `member_id,plot_id,farmer_name,country,commodity,size,latitude,longitude
 007,NR-101,Asha Mwangi,GH,cocoa,1,6.201234,-2.481234
 012,NR-102,Kofi Boadu,GH,cocoa,2,6.203234,-2.481234
 150,NR-103,Yaw Oppong,GH,cocoa,3,6.205234,-2.481234`;
-
-const figure = (name) => screen.findByRole('checkbox', { name });
 
 const sentPlaces = async () => JSON.parse((await waitForShare())[0].text).features
   .map(({ properties }) => properties.ProductionPlace);

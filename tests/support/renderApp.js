@@ -44,6 +44,8 @@ export const choose = async (label, wanted) => {
 };
 
 /** Starts the app on whatever is stored, as after a kill. */
+export const figure = (name) => screen.findByRole('checkbox', { name });
+
 export const launchApp = () => render(<App />);
 
 /** A first launch, continued offline to Sites. */
