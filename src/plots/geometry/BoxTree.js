@@ -67,12 +67,12 @@ function searchLeaf(entries, west, south, east, north, test) {
 function search(node, west, south, east, north, slanted, test) {
   const { quarters } = node;
   if (quarters === null) return searchLeaf(node.entries, west, south, east, north, test);
-  // Boxes are filed by their south-west corner, so quarters east or north of the box sought hold no match.
-  const last = (east < node.x ? 0 : 1) + (north < node.y ? 0 : 2);
-  for (let index = last; index >= 0; index -= last === 2 ? 2 : 1) {
-    const child = quarters[index];
-    if (child !== null && child.east >= west && child.north >= south && child.west <= east
-      && child.south <= north && (slanted === null || !passEachOther(slanted, child))
+  // The nearest quarter first: there a search among stacked plots ends soonest.
+  const first = (west < node.x ? 0 : 1) + (south < node.y ? 0 : 2);
+  for (let index = first; index < first + 4; index += 1) {
+    const child = quarters[index > 3 ? index - 4 : index];
+    if (child !== null && child.west <= east && child.east >= west && child.south <= north
+      && child.north >= south && (slanted === null || !passEachOther(slanted, child))
       && search(child, west, south, east, north, slanted, test)) return true;
   }
   return false;
