@@ -21,8 +21,16 @@ describe('GeoJSON', () => {
   const plain = (extra) => collectionOf(NAMES.map((name) => [{ name }, POINT]), extra);
   const expected = NAMES.map((name) => [POINT, name]);
 
-  test('is parsed in several pieces', () => {
-    const text = plain();
+  const visits = Array.from({ length: 40 }, (_, id) => (id % 2 ? { id } : { type: 'audit' }));
+  const withVisits = collectionOf(NAMES.map((name) => [{ name, visits }, POINT]));
+  const bareList = JSON.stringify(JSON.parse(plain()).features);
+
+  test.each([
+    ['as a collection', plain()],
+    ['indented', JSON.stringify(JSON.parse(plain()), null, 2)],
+    ['as a bare list', bareList],
+    ['with lists of objects in its features', withVisits],
+  ])('is parsed in several pieces, %s', (_, text) => {
     const parse = jest.spyOn(JSON, 'parse');
     Array.from(openTable(text));
     const longest = Math.max(...parse.mock.calls.map(([piece]) => piece.length));
@@ -36,20 +44,21 @@ describe('GeoJSON', () => {
     ['with members after its features', `${plain().slice(0, -1)},"links":[{"id":1},{"id":2}]}`],
     ['after a nested list of features', plain({ source: { features: [{ id: 1 }, { id: 2 }] } })],
     ['after a key that ends like the list', plain({ 'old"features': [{ id: 1 }, { id: 2 }] })],
-    ['as a bare list', JSON.stringify(JSON.parse(plain()).features)],
+    ['as a bare list', bareList],
   ])('gives every feature once, %s', (_, text) => {
     expect(cellsOf(text)).toEqual(expected);
     expect(tableOf(text).rows.at(-1).row).toBe(COUNT);
   });
 
-  test('is not cut inside a feature', () => {
-    const visits = Array.from({ length: 40 }, (_, id) => ({ id }));
-    const text = collectionOf(NAMES.map((name) => [{ name, visits }, POINT]));
-    expect(cellsOf(text)).toEqual(NAMES.map((name) => [POINT, name, visits]));
+  test.each([
+    ['other objects', visits], ['features', Array.from({ length: 40 }, () => ({ type: 'Feature' }))],
+  ])('is not cut inside a feature that lists %s', (_, list) => {
+    const text = collectionOf(NAMES.map((name) => [{ name, list }, POINT]));
+    expect(cellsOf(text)).toEqual(NAMES.map((name) => [POINT, name, list]));
   });
 
   test('is not cut in a list that follows its features', () => {
-    const history = NAMES.map((name, id) => ({ id, name, note: 'x'.repeat(50) }));
+    const history = NAMES.map((name) => ({ type: 'Feature', name, note: 'x'.repeat(50) }));
     expect(cellsOf(`${plain().slice(0, -1)},"history":${JSON.stringify(history)}}`)).toEqual(expected);
   });
 
@@ -57,6 +66,10 @@ describe('GeoJSON', () => {
     expect(problemOf(plain().slice(0, -2)).code).toBe('json-broken');
     const broken = plain().replace('Koné 3000"}', 'Koné 3000"!');
     expect(problemOf(broken).params.detail).toContain(String(broken.indexOf('!')));
+  });
+
+  test('is refused as a long list of other things', () => {
+    expect(problemOf(JSON.stringify(NAMES.map((name) => ({ name, note: 'x'.repeat(50) })))).code).toBe('not-geojson');
   });
 
   test('is refused for a CRS that follows its features', () => {

@@ -5,7 +5,8 @@ import { excerpt } from '../../words.js';
 import { cellText, parsedOrNull } from './cells.js';
 
 const BATCH_LENGTH = 100000;
-const LIST_START = /"features"\s*:\s*\[/;
+const LIST_START = /^\s*\[|"features"\s*:\s*\[/;
+const OPENING = /^\s*\{\s*("type"\s*:\s*"Feature"|"\w+")/;
 const WGS84_NAME = /(CRS:?84h?|EPSG\D*(\d+(\.\d+)*[:/])?(4326|4979)|^4326|^WGS ?_?(19)?84)$/i;
 
 export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -36,19 +37,25 @@ function featuresOf(root) {
   throw new FileProblem('not-geojson');
 }
 
-/** A collection's text up to its first feature, else null. */
+/** The text of a collection, or of a bare list, up to its first feature, else null. */
 function headOf(text) {
   const start = LIST_START.exec(text.slice(0, BATCH_LENGTH));
   const head = start && text.slice(0, start.index + start[0].length);
-  return head && parsedOrNull(`${head}]}`)?.features ? head : null;
+  return head && (head.trim() === '[' || parsedOrNull(`${head}]}`)?.features) ? head : null;
+}
+
+/** Finds the gaps before objects that open as the first feature does, which those inside one seldom do. */
+function gapAfter(head, text) {
+  const opening = OPENING.exec(text.slice(head.length, BATCH_LENGTH));
+  return opening && new RegExp(`\\}\\s*,(?=\\s*\\{\\s*${opening[1]})`, 'g');
 }
 
 /** Each `{ features, progress }` of a GeoJSON text, in order. Throws a FileProblem when it is unusable. */
 export function* featureBatches(text) {
   const head = headOf(text);
-  const gap = /\}\s*,(?=\s*\{\s*"(type|id|geometry|properties)")/g;
+  const gap = head && gapAfter(head, text);
   let from = head?.length;
-  while (head) {
+  while (gap) {
     gap.lastIndex = from + BATCH_LENGTH;
     const cut = gap.exec(text);
     const features = cut && parsedOrNull(`[${text.slice(from, cut.index + 1)}]`);
