@@ -28,7 +28,6 @@ export const continueOffline = async (page) => {
   await see(page, 'No sites yet');
 };
 
-/** From Sites, creates a site and returns to Sites. `fields` maps labels to text. */
 /** From any "Sign in" button. With a `name` it creates the account. */
 export const signIn = async (page, email, name, answer) => {
   await press(page, 'Sign in');
@@ -43,6 +42,7 @@ export const signIn = async (page, email, name, answer) => {
   await see(page, /^Signed in as/);
 };
 
+/** From Sites, creates a site and returns to Sites. `fields` maps labels to text. */
 export const createSite = async (page, name, fields = {}) => {
   await press(page, 'Create site');
   for (const [label, text] of Object.entries({ 'Site name': name, ...fields })) await type(page, label, text);
