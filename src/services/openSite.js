@@ -1,5 +1,7 @@
 import { surveyFarms } from '../plots/checks/survey';
-import { giveWay, runSteps, throttled } from './runSteps';
+import {
+  giveWay, runForEach, runSteps, throttled,
+} from './runSteps';
 
 // More changes than this are surveyed afresh in steps, rather than applied at once.
 const SMALL_CHANGE = 20;
@@ -11,13 +13,15 @@ export const CLOSED_SITE = {
 const showing = (survey) => ({ survey, contents: survey && { survey } });
 
 /** The farms after a change, in the order of the store, or null where only the store knows that order. */
-const farmsAfter = (farms, { put, removed }) => {
+const farmsAfter = async (farms, { put, removed }) => {
+  // The change has the screens drawn again, which is enough for one turn.
+  await giveWay();
   const byId = new Map();
-  farms.forEach((farm) => byId.set(farm.id, farm));
+  await runForEach(farms, (farm) => byId.set(farm.id, farm));
   // A farm that comes back takes its old place.
   if (put.some(({ id, createdAt, updatedAt }) => createdAt !== updatedAt && !byId.has(id))) return null;
   removed.forEach((id) => byId.delete(id));
-  put.forEach((farm) => byId.set(farm.id, farm));
+  await runForEach(put, (farm) => byId.set(farm.id, farm));
   return [...byId.values()];
 };
 
@@ -38,7 +42,7 @@ export const createOpenSite = (records) => {
     listeners.forEach((listener) => listener());
   };
 
-  /** The site's last survey stays on show meanwhile. `heldFarms`, if any, save reading the store. */
+  /** The site's last survey stays on show meanwhile. `heldFarms` may promise what saves reading the store. */
   const load = async (siteId, heldFarms) => {
     loading?.abort();
     loading = new AbortController();
@@ -49,7 +53,7 @@ export const createOpenSite = (records) => {
       ...(siteId !== view.siteId && CLOSED_SITE), siteId, progress: 0, error: null,
     });
     try {
-      const farms = heldFarms ?? await records.loadFarms(siteId, {
+      const farms = await heldFarms ?? await records.loadFarms(siteId, {
         signal, onProgress: throttled((share) => showIfCurrent({ progress: share / 2 })),
       });
       await giveWay();
