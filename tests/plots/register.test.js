@@ -41,6 +41,11 @@ describe('with a first register', () => {
     expect(plotIdsOf({ farms: absent })).toEqual(['M2-1']);
   });
 
+  test('an ID with a word processor\'s dash or a chat\'s marks updates its plot, and keeps its spelling', () => {
+    site.import('Plot ID,Village\nM1\u20111,Uru\n\u202aM1–2\u202c,Uru');
+    expect(site.farms.map(({ plotId, village }) => `${plotId} ${village}`)).toEqual(['M1-1 Uru', 'M1-2 Uru', 'M2-1 null']);
+  });
+
   test('a point replaces a boundary only by choice', () => {
     site.import(`plot_id,polygon\nM1-1,${ring(-70, -70, 150, 150)}`);
     const points = 'plot_id,latitude,longitude,size,date\nM1-1,6.204611,-2.487631,2.2,2026-05-01';
