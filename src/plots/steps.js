@@ -28,6 +28,8 @@ export function* eachInSteps(items, visit, from = 0, to = 1) {
 
 /** Runs long work as part of a longer job, whose progress it takes from `from` to `to`. */
 export function* withinProgress(steps, from, to) {
+  // Or what ends one part and what starts the next would make one long step.
+  yield from;
   let step = steps.next();
   while (!step.done) {
     yield from + (to - from) * step.value;

@@ -34,9 +34,11 @@ export function* settleDuplicates(rows, siteFarms, update) {
  * The site's farm then takes the row as an update. A merged row `stays` out of what both have filled.
  */
 export function* settleDoubles(rows, siteFarms, merges) {
-  const rowOf = new Map(rows.filter((row) => row.status === 'valid').map((row) => [row.farm, row]));
-  const farms = [...siteFarms, ...rowOf.keys()];
+  const added = rows.filter((row) => row.status === 'valid');
+  const farms = siteFarms.concat(added.map((row) => row.farm));
   if (farms.every(hasPlotId)) return 0;
+  const rowOf = new Map();
+  yield* eachInSteps(added, (row) => rowOf.set(row.farm, row), 0, 0);
   const pairs = yield* findDoubles(farms, (one, other) => rowOf.has(one) || rowOf.has(other));
   if (!merges) return pairs.length;
 
