@@ -5,8 +5,10 @@ import { keepsOutOfEuFile } from './catalogue.js';
 
 export const canAccept = (finding) => !keepsOutOfEuFile(finding);
 
+const groundDigest = (farm) => digest(groundText(farm));
+
 export const basisOf = (farm, other) => (
-  digest(`${groundText(farm)} ${sizeText(farm)}`) + (other ? digest(groundText(other)) : '')
+  digest(`${groundText(farm)} ${sizeText(farm)}`) + (other ? groundDigest(other) : '')
 );
 
 /** `other` is the farm that the finding compares it with, if any. */
@@ -23,6 +25,11 @@ export function isAccepted(farm, finding, other) {
 export function standingAcceptances(farm, neighbours) {
   if (!farm.accepted) return [];
   const own = basisOf(farm);
-  return farm.accepted.filter(({ basis }) => basis === own || (basis.startsWith(own)
-    && (!neighbours || neighbours().some((other) => basis === basisOf(farm, other)))));
+  let around;
+  const holdsWithNeighbour = (basis) => {
+    around ??= neighbours();
+    return around.some((other) => basis === own + groundDigest(other));
+  };
+  return farm.accepted.filter(({ basis }) => basis === own
+    || (basis.startsWith(own) && (!neighbours || holdsWithNeighbour(basis))));
 }
