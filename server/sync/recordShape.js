@@ -1,6 +1,6 @@
 import { MAX_LEAD_MS } from '../../src/models/clock.js';
 import { isTooDeep } from '../../src/models/depth.js';
-import { ID_PATTERN } from '../../src/models/ids.js';
+import { isId } from '../../src/models/ids.js';
 import { ServerProblem } from '../errors.js';
 import { MAX_RECORD_BYTES } from '../limits.js';
 
@@ -15,7 +15,7 @@ export const isIsoTime = (value) => isText(value) && ISO_TIME.test(value) && !Nu
 
 const TEXT = ['text', isText];
 const DEGREES = ['a number, or null for a farm that is not mapped', (value) => value === null || Number.isFinite(value)];
-const ID = ['1 to 64 letters, digits or dashes', (value) => isText(value) && ID_PATTERN.test(value)];
+const ID = ['1 to 64 letters, digits or dashes', isId];
 const TIME = ['an ISO 8601 time with its zone', isIsoTime];
 const FLAG = ['true or false', (value) => value === undefined || typeof value === 'boolean'];
 const RING = ['null or a list of [lon, lat]', (value = null) => value === null || (Array.isArray(value) && value.every(isPair))];

@@ -3,6 +3,8 @@ import { customAlphabet } from 'nanoid';
 /** What the app and the server take for a record's id, whichever program made it. */
 export const ID_PATTERN = /^[\w-]{1,64}$/;
 
+export const isId = (value) => typeof value === 'string' && ID_PATTERN.test(value);
+
 const UUID_DIGITS = 32;
 const randomHex = customAlphabet('0123456789abcdef');
 

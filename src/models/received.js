@@ -5,7 +5,7 @@ import { COMMODITIES } from '../plots/commodities.js';
 import { TEXT_FIELDS } from '../plots/farm/fields.js';
 import { UNITS } from '../plots/units.js';
 import { isTooDeep } from './depth.js';
-import { ID_PATTERN } from './ids.js';
+import { isId } from './ids.js';
 import { KINDS } from './kinds.js';
 import { isTextRef } from './lot.js';
 import { withKeptValue } from './merge.js';
@@ -13,7 +13,6 @@ import { isTime } from './seen.js';
 import { tidySite } from './site.js';
 
 const isText = (value) => typeof value === 'string';
-const isId = (value) => isText(value) && ID_PATTERN.test(value);
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 const isScalar = (value) => typeof value !== 'object' || value === null;
 const isPair = (value) => Array.isArray(value) && value.length === 2 && value.every(Number.isFinite);
