@@ -1,12 +1,12 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import {
   mkdtempSync, readFileSync, readdirSync, rmSync, truncateSync, writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
+import { COMMAND, runIn } from './support';
 
-const COMMAND = resolve('cli/farmtrace.js');
 const HEADER = 'farmer_name,commodity,latitude,longitude,size';
 const GOOD = 'Asha Mwangi,cocoa,6.204517,-2.487631,2';
 const BAD = 'Ama Serwaa,coffee,95,-2.480013,1';
@@ -18,7 +18,7 @@ beforeEach(() => {
 afterEach(() => rmSync(folder, { recursive: true }));
 
 const save = (...lines) => writeFileSync(join(folder, 'plots.csv'), lines.join('\n'));
-const run = (...args) => spawnSync(process.execPath, [COMMAND, ...args], { cwd: folder, encoding: 'utf8' });
+const run = (...args) => runIn(folder, ...args);
 
 function expectUnusable({ status, stdout, stderr }, cause) {
   expect({ status, stdout }).toEqual({ status: 2, stdout: '' });

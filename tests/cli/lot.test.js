@@ -1,9 +1,9 @@
-import { spawnSync } from 'node:child_process';
 import {
   existsSync, mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { runIn } from './support';
 
 const REGISTER = resolve('examples/register.csv');
 const LOT = ['--lot', 'October 1', '--lot-commodity', 'Cacao'];
@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(folder, { recursive: true }));
 
-const convert = (...args) => spawnSync(process.execPath, [resolve('cli/farmtrace.js'), 'convert', ...args], { cwd: folder, encoding: 'utf8' });
+const convert = (...args) => runIn(folder, 'convert', ...args);
 
 function lotOf(list, options = LOT, register = REGISTER) {
   writeFileSync(join(folder, 'list.csv'), list);

@@ -1,7 +1,7 @@
-import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { runIn } from './support';
 
 const FILE = [
   'name\tcrop\tcountry\tsize\tunit\tdate\tlat\tlon\tGPS\tboundary',
@@ -18,11 +18,7 @@ beforeAll(() => {
 });
 afterAll(() => rmSync(folder, { recursive: true }));
 
-const check = (options = '') => spawnSync(
-  process.execPath,
-  ['cli/farmtrace.js', 'check', join(folder, 'plots.tsv'), ...options.split(' ').filter(Boolean)],
-  { encoding: 'utf8' },
-);
+const check = (options = '') => runIn(folder, 'check', 'plots.tsv', ...options.split(' ').filter(Boolean));
 
 test('the report names the option that answers each question', () => {
   const { status, stdout } = check();

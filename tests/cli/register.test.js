@@ -1,12 +1,11 @@
-import { spawnSync } from 'node:child_process';
 import {
   mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { Register, statusesOf } from '../plots/support/register';
+import { runIn } from './support';
 
-const COMMAND = resolve('cli/farmtrace.js');
 const FIRST = `Plot ID,Name,Phone,Crop,Size,Latitude,Longitude
 P1,Ama,0201,cocoa,2.4,6.204517,-2.487631
 P2,Kofi,0202,cocoa,3,,
@@ -18,7 +17,7 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(folder, { recursive: true }));
 
-const run = (...args) => spawnSync(process.execPath, [COMMAND, ...args], { cwd: folder, encoding: 'utf8' });
+const run = (...args) => runIn(folder, ...args);
 const save = (name, text) => writeFileSync(join(folder, name), text) ?? name;
 const fileIn = (out) => join(out, readdirSync(join(folder, out))[0]);
 const textIn = (out) => readFileSync(join(folder, fileIn(out)), 'utf8');
