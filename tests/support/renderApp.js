@@ -43,16 +43,17 @@ export const choose = async (label, wanted) => {
   await fireEventAsync(node, 'valueChange', value);
 };
 
-/** Starts the app on whatever is stored, as after a kill. */
 export const figure = (name) => screen.findByRole('checkbox', { name });
 
+/** Starts the app on whatever is stored, as after a kill. */
 export const launchApp = () => render(<App />);
 
 /** A first launch, continued offline to Sites. */
 export const startOffline = async () => {
   const app = launchApp();
   await press('Continue offline');
-  await screen.findByText('No sites yet');
+  // A new screen is there a moment before it fades in.
+  await waitFor(() => expect(screen.getByText('No sites yet')).toBeVisible());
   return app;
 };
 
